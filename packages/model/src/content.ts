@@ -1,0 +1,81 @@
+import { z } from 'zod';
+import { orderSchema } from './order.ts';
+import {
+  drawingFieldsSchema,
+  layerFieldsSchema,
+  sequenceFieldsSchema,
+  type DrawingFields,
+  type LayerFields,
+  type SequenceFields,
+} from './records/shot.ts';
+
+// A shot's content is an immutable tree. An op copies only the path to what it changes,
+// so "is this the same object?" answers "did this change?". Every list is sorted by `order`.
+
+export interface LayerNode extends Readonly<LayerFields> {
+  readonly order: string;
+}
+
+export interface DrawingNode extends Readonly<DrawingFields> {
+  readonly order: string;
+  /** All of its layers, whatever their group. `childrenOf` gives one level, bottom first. */
+  readonly layers: readonly LayerNode[];
+}
+
+export interface SequenceNode extends Readonly<SequenceFields> {
+  readonly order: string;
+  readonly drawings: readonly DrawingNode[];
+}
+
+export interface ShotContent {
+  readonly filmId: string;
+  /** Bottom first. */
+  readonly sequences: readonly SequenceNode[];
+}
+
+const layerNodeSchema = layerFieldsSchema.extend({ order: orderSchema });
+const drawingNodeSchema = drawingFieldsSchema.extend({
+  order: orderSchema,
+  layers: z.array(layerNodeSchema).readonly(),
+});
+export const sequenceNodeSchema = sequenceFieldsSchema.extend({
+  order: orderSchema,
+  drawings: z.array(drawingNodeSchema).readonly(),
+});
+
+export interface DrawingLocation {
+  readonly sequence: SequenceNode;
+  readonly drawing: DrawingNode;
+}
+
+export function findSequence(content: ShotContent, sequenceId: string): SequenceNode | undefined {
+  return content.sequences.find(({ id }) => id === sequenceId);
+}
+
+export function findDrawing(content: ShotContent, drawingId: string): DrawingLocation | undefined {
+  for (const sequence of content.sequences) {
+    const drawing = sequence.drawings.find(({ id }) => id === drawingId);
+    if (drawing) return { sequence, drawing };
+  }
+  return undefined;
+}
+
+export function findLayer(drawing: DrawingNode, layerId: string): LayerNode | undefined {
+  return drawing.layers.find(({ id }) => id === layerId);
+}
+
+export function layersIn(sequences: readonly SequenceNode[]): LayerNode[] {
+  return sequences.flatMap(({ drawings }) => drawings.flatMap(({ layers }) => layers));
+}
+
+export function withSequence(content: ShotContent, sequence: SequenceNode): ShotContent {
+  return { ...content, sequences: replaced(content.sequences, sequence) };
+}
+
+export function withDrawing(content: ShotContent, sequence: SequenceNode, drawing: DrawingNode): ShotContent {
+  return withSequence(content, { ...sequence, drawings: replaced(sequence.drawings, drawing) });
+}
+
+export function replaced<T extends { readonly id: string }>(list: readonly T[], item: T): T[] {
+  return list.map((each) => (each.id === item.id ? item : each));
+}

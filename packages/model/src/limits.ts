@@ -1,0 +1,20 @@
+export const LIMITS = {
+  nameCharacters: 80,
+  membersInFilm: 50,
+  shotsInFilm: 2_000,
+  sequencesInShot: 64,
+  drawingsInShot: 10_000,
+  layersInDrawing: 256,
+  groupNesting: 16,
+  holdFrames: 240,
+  shotSidePx: 4_096,
+  bitmapSidePx: 8_192,
+  bitmapBytes: 64 * 1024 * 1024,
+  brushWidthPx: 1_024,
+  onionSkinsASide: 6,
+  opsInBatch: 500,
+  /** Counts each step of a `together` op. */
+  stepsInBatch: 5_000,
+} as const;
+
+export const SHOT_DEFAULTS = { fps: 24, width: 1280, height: 720 } as const;

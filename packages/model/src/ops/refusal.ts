@@ -1,0 +1,16 @@
+export type RefusalReason =
+  /** Something that the op names is not in the shot. */
+  | 'missing'
+  /** A layer no longer holds the picture that the op's author saw. */
+  | 'repainted'
+  | 'limit'
+  | 'invalid';
+
+export class Refusal extends Error {
+  readonly reason: RefusalReason;
+
+  constructor(reason: RefusalReason, message: string) {
+    super(message);
+    this.reason = reason;
+  }
+}

@@ -1,0 +1,50 @@
+import { layersIn, withSequence, type ShotContent } from '../content.ts';
+import { LIMITS } from '../limits.ts';
+import { hasDistinctOrders, orderAt, placeOf, withInserted, withOrders } from '../order.ts';
+import {
+  picturesSeenIn,
+  requireSeen,
+  requireSequence,
+  requireWithin,
+  updated,
+  type Outcome,
+} from './checks.ts';
+import { admitDrawings } from './drawing-steps.ts';
+import type { StepOf } from './op.ts';
+import { Refusal } from './refusal.ts';
+
+export function addSequence(content: ShotContent, step: StepOf<'addSequence'>): Outcome {
+  requireWithin(LIMITS.sequencesInShot, content.sequences.length + 1, 'shot', 'sequences');
+  const drawings = admitDrawings(content, withOrders(step.sequence.drawings), [step.sequence.id]);
+  if (!hasDistinctOrders(drawings)) throw new Refusal('invalid', 'Two drawings have the same order key.');
+  const sequence = { ...step.sequence, drawings, order: orderAt(content.sequences, step.place) };
+  return {
+    content: { ...content, sequences: withInserted(content.sequences, sequence) },
+    inverse: { type: 'deleteSequence', sequenceId: sequence.id, saw: picturesSeenIn(layersIn([sequence])) },
+  };
+}
+
+export function updateSequence(content: ShotContent, step: StepOf<'updateSequence'>): Outcome {
+  const { node, previous } = updated(requireSequence(content, step.sequenceId), step.set);
+  return { content: withSequence(content, node), inverse: { ...step, set: previous } };
+}
+
+export function moveSequence(content: ShotContent, step: StepOf<'moveSequence'>): Outcome {
+  const sequence = requireSequence(content, step.sequenceId);
+  if (step.place.after === sequence.id) throw new Refusal('invalid', 'A sequence cannot follow itself.');
+  const others = content.sequences.filter((each) => each !== sequence);
+  const moved = { ...sequence, order: orderAt(others, step.place) };
+  return {
+    content: { ...content, sequences: withInserted(others, moved) },
+    inverse: { ...step, place: placeOf(content.sequences, sequence) },
+  };
+}
+
+export function deleteSequence(content: ShotContent, step: StepOf<'deleteSequence'>): Outcome {
+  const sequence = requireSequence(content, step.sequenceId);
+  requireSeen(layersIn([sequence]), step.saw);
+  return {
+    content: { ...content, sequences: content.sequences.filter((each) => each !== sequence) },
+    inverse: { type: 'addSequence', place: placeOf(content.sequences, sequence), sequence },
+  };
+}

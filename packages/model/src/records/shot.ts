@@ -1,0 +1,103 @@
+import { z } from 'zod';
+import { fractionSchema, idSchema, nameSchema, positionSchema, timestampSchema } from '../fields.ts';
+import { LIMITS, SHOT_DEFAULTS } from '../limits.ts';
+import { bitmapKeySchema, IDENTITY, transformSchema } from '../picture.ts';
+
+const sideSchema = z.int().min(1).max(LIMITS.shotSidePx);
+
+export const shotSchema = z.object({
+  id: idSchema,
+  filmId: idSchema,
+  name: nameSchema,
+  position: positionSchema,
+  fps: z.int().min(1).default(SHOT_DEFAULTS.fps),
+  width: sideSchema.default(SHOT_DEFAULTS.width),
+  height: sideSchema.default(SHOT_DEFAULTS.height),
+  frameCount: z.int().min(0),
+  revision: z.int().min(0),
+  updatedAt: timestampSchema,
+  updatedBy: z.string(),
+});
+export type Shot = z.infer<typeof shotSchema>;
+
+export const shotLockSchema = z.object({ shotId: idSchema, userId: z.string(), acquiredAt: timestampSchema });
+export type ShotLock = z.infer<typeof shotLockSchema>;
+
+export const BLEND_MODES = ['normal', 'multiply', 'screen', 'overlay', 'add', 'darken', 'lighten'] as const;
+export type BlendMode = (typeof BLEND_MODES)[number];
+
+const HOLD_RANGE = `Hold a drawing for 1 to ${LIMITS.holdFrames} frames.`;
+export const holdFramesSchema = z.int(HOLD_RANGE).min(1, HOLD_RANGE).max(LIMITS.holdFrames, HOLD_RANGE);
+
+// "Settings" are the fields that an update op may set. They carry no defaults, so that a partial update stays partial.
+
+export const sequenceSettingsSchema = z.object({ name: nameSchema, hidden: z.boolean(), loop: z.boolean() });
+
+export const drawingSettingsSchema = z.object({ hidden: z.boolean() });
+
+export const layerSettingsSchema = z.object({
+  name: nameSchema,
+  opacity: fractionSchema,
+  blendMode: z.enum(BLEND_MODES),
+  /** For a group: its layers blend with what lies below the group, and `blendMode` is unused. */
+  passThrough: z.boolean(),
+  visible: z.boolean(),
+  clipped: z.boolean(),
+  alphaLocked: z.boolean(),
+  maskOf: idSchema.nullable(),
+});
+
+// "Fields" are all that a record holds, apart from its parent and its place among its siblings.
+
+const sequence = sequenceSettingsSchema.shape;
+export const sequenceFieldsSchema = z.object({
+  id: idSchema,
+  name: sequence.name,
+  hidden: sequence.hidden.default(false),
+  loop: sequence.loop.default(false),
+  /** Holds late work whose place was deleted. It does not count towards the shot's length. */
+  recovered: z.boolean().default(false),
+});
+export type SequenceFields = z.infer<typeof sequenceFieldsSchema>;
+
+export const drawingFieldsSchema = z.object({
+  id: idSchema,
+  holdFrames: holdFramesSchema.default(1),
+  hidden: drawingSettingsSchema.shape.hidden.default(false),
+});
+export type DrawingFields = z.infer<typeof drawingFieldsSchema>;
+
+const layer = layerSettingsSchema.shape;
+export const layerFieldsSchema = z.object({
+  id: idSchema,
+  parentGroupId: idSchema.nullable().default(null),
+  kind: z.enum(['paint', 'group', 'image']).default('paint'),
+  name: layer.name,
+  opacity: layer.opacity.default(1),
+  blendMode: layer.blendMode.default('normal'),
+  passThrough: layer.passThrough.default(true),
+  visible: layer.visible.default(true),
+  clipped: layer.clipped.default(false),
+  alphaLocked: layer.alphaLocked.default(false),
+  maskOf: layer.maskOf.default(null),
+  /** For a conflict copy: the layer that these pixels were meant for. */
+  conflictOf: idSchema.nullable().default(null),
+  bitmapKey: bitmapKeySchema.nullable().default(null),
+  transform: transformSchema.default(IDENTITY),
+});
+export type LayerFields = z.infer<typeof layerFieldsSchema>;
+
+// The records as the REST API shows them.
+
+export const sequenceSchema = sequenceFieldsSchema.extend({ shotId: idSchema, position: positionSchema });
+export type Sequence = z.infer<typeof sequenceSchema>;
+
+export const drawingSchema = drawingFieldsSchema.extend({ sequenceId: idSchema, position: positionSchema });
+export type Drawing = z.infer<typeof drawingSchema>;
+
+export const layerSchema = layerFieldsSchema.extend({
+  drawingId: idSchema,
+  position: positionSchema,
+  bitmapRevision: z.int().min(0),
+});
+export type Layer = z.infer<typeof layerSchema>;

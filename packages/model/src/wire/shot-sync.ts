@@ -1,0 +1,48 @@
+import { z } from 'zod';
+import { shotChangesSchema } from '../changes.ts';
+import { sequenceNodeSchema } from '../content.ts';
+import { idSchema } from '../fields.ts';
+import { LIMITS } from '../limits.ts';
+import { opSchema, stepsOf } from '../ops/op.ts';
+import { shotSchema } from '../records/shot.ts';
+
+const syncState = {
+  shot: shotSchema,
+  /** Changes when the server's data is restored from a backup, which makes its revisions mean something else. */
+  epoch: z.string(),
+  /** The number of the last op that the server took from the caller's outbox; 0 for none. */
+  applied: z.int().min(0),
+};
+
+/** `GET /shots/{id}/content?outboxId=` */
+export const shotSnapshotSchema = z.object({
+  ...syncState,
+  sequences: z.array(sequenceNodeSchema).readonly(),
+});
+export type ShotSnapshot = z.infer<typeof shotSnapshotSchema>;
+
+/**
+ * `POST /shots/{id}/ops`. Ops from an outbox are numbered from `firstNumber`: those already taken are passed over,
+ * and late ones are merged. Without an outbox, one refusal fails the whole batch.
+ */
+export const opBatchSchema = z.object({
+  outbox: z.object({ id: idSchema, firstNumber: z.int().min(1) }).optional(),
+  ops: z
+    .array(opSchema)
+    .max(LIMITS.opsInBatch, `Send at most ${LIMITS.opsInBatch} ops in a batch.`)
+    .refine(
+      (ops) => ops.reduce((sum, op) => sum + stepsOf(op).length, 0) <= LIMITS.stepsInBatch,
+      `Send at most ${LIMITS.stepsInBatch} steps in a batch.`,
+    ),
+});
+export type OpBatch = z.infer<typeof opBatchSchema>;
+
+export const opBatchAnswerSchema = z.object({
+  ...syncState,
+  /** The revision that `changes` lead on from. */
+  baseRevision: z.int().min(0),
+  changes: shotChangesSchema,
+  /** The ops that did not apply as written, by their index in the batch. */
+  notices: z.array(z.object({ index: z.int(), message: z.string(), rescued: z.boolean() })),
+});
+export type OpBatchAnswer = z.infer<typeof opBatchAnswerSchema>;
