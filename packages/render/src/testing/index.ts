@@ -1,0 +1,2 @@
+export * from './node-graphics.ts';
+export * from './pixels.ts';

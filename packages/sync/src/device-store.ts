@@ -1,0 +1,19 @@
+export type StoredValue = string | Uint8Array;
+
+/** One atomic write. Removals apply before puts. */
+export interface StoreWrite {
+  readonly put?: readonly (readonly [key: string, value: StoredValue])[];
+  readonly remove?: readonly string[];
+  /** If this key exists, nothing is written. It is how a tab finds that another took its lease. */
+  readonly unless?: string;
+}
+
+/** Durable storage for one person on one server. Calls take effect in the order in which they were made. */
+export interface DeviceStore {
+  get(key: string): Promise<StoredValue | undefined>;
+  /** Keys are ASCII, and come back in order. */
+  keys(prefix: string): Promise<string[]>;
+  entries(prefix: string): Promise<[key: string, value: StoredValue][]>;
+  /** Resolves once the write would survive a crash; with false if `unless` stopped it. */
+  write(write: StoreWrite): Promise<boolean>;
+}

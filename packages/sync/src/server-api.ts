@@ -1,0 +1,100 @@
+import { problemSchema, type Problem } from '@pegbar/model';
+
+const TIMEOUT_MS = 10_000;
+/** A file gets this much longer for each of its bytes, so that a large one gets through a link of 80 kbit/s. */
+const UPLOAD_MS_PER_BYTE = 0.1;
+/** A download's size is unknown until it has started. */
+const DOWNLOAD_TIMEOUT_MS = 120_000;
+
+/** The server answered with an error. */
+export class ProblemError extends Error {
+  readonly problem: Problem;
+
+  constructor(problem: Problem) {
+    super(problem.detail);
+    this.problem = problem;
+  }
+}
+
+export class UnreachableError extends Error {
+  readonly timedOut: boolean;
+
+  constructor(timedOut: boolean, cause: unknown) {
+    super(timedOut ? 'The server took too long to answer.' : 'The server cannot be reached.', { cause });
+    this.timedOut = timedOut;
+  }
+}
+
+export interface ServerAccess {
+  /** Such as `http://localhost:4024`, with no slash at its end. */
+  readonly address: string;
+  readonly token?: string | undefined;
+  readonly fetch: typeof fetch;
+}
+
+export interface ServerApi {
+  json<Answer>(
+    method: 'GET' | 'POST' | 'PUT' | 'PATCH' | 'DELETE',
+    path: string,
+    body?: unknown,
+  ): Promise<Answer>;
+  download(path: string): Promise<Uint8Array>;
+  uploadPng(key: string, png: Uint8Array): Promise<void>;
+}
+
+/** A proxy in front of the server may answer with a page of its own. */
+async function problemIn(response: Response): Promise<Problem> {
+  const { status } = response;
+  const body: unknown = await response.json().catch(() => undefined);
+  return (
+    problemSchema.safeParse(body).data ?? { status, title: 'Error', detail: `The server answered ${status}.` }
+  );
+}
+
+export function createServerApi({ address, token, fetch }: ServerAccess): ServerApi {
+  async function send<Answer>(
+    path: string,
+    init: { method: string; headers?: Record<string, string>; body?: BodyInit },
+    timeoutMs: number,
+    read: (response: Response) => Promise<Answer>,
+  ): Promise<Answer> {
+    const abort = new AbortController();
+    const timer = setTimeout(() => abort.abort(), timeoutMs);
+    const headers = { ...init.headers, ...(token && { authorization: `Bearer ${token}` }) };
+    try {
+      const response = await fetch(address + path, { ...init, headers, signal: abort.signal });
+      if (!response.ok) throw new ProblemError(await problemIn(response));
+      return await read(response);
+    } catch (error) {
+      throw error instanceof ProblemError ? error : new UnreachableError(abort.signal.aborted, error);
+    } finally {
+      clearTimeout(timer);
+    }
+  }
+
+  return {
+    json: (method, path, body) =>
+      send(
+        path,
+        body === undefined
+          ? { method }
+          : { method, headers: { 'content-type': 'application/json' }, body: JSON.stringify(body) },
+        TIMEOUT_MS,
+        async (response) => (response.status === 204 ? undefined : response.json()),
+      ),
+    download: (path) =>
+      send(
+        path,
+        { method: 'GET' },
+        DOWNLOAD_TIMEOUT_MS,
+        async (response) => new Uint8Array(await response.arrayBuffer()),
+      ),
+    uploadPng: (key, png) =>
+      send(
+        `/media/${key}`,
+        { method: 'PUT', headers: { 'content-type': 'image/png' }, body: png as Uint8Array<ArrayBuffer> },
+        TIMEOUT_MS + png.length * UPLOAD_MS_PER_BYTE,
+        async (response) => void (await response.text()),
+      ),
+  };
+}
