@@ -1,0 +1,3 @@
+export * from './gesture.ts';
+export * from './input.ts';
+export * from './recogniser.ts';
