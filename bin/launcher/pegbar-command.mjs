@@ -1,0 +1,23 @@
+import { ensureDependencies } from './dependencies.mjs';
+import { ROOT, SERVER_MAIN } from './places.mjs';
+import { run } from './processes.mjs';
+import { findToolchain } from './toolchain.mjs';
+import { ensureWebApp } from './web-app.mjs';
+
+export async function prepareCheckout() {
+  const toolchain = await findToolchain();
+  await ensureDependencies(ROOT, toolchain);
+  return toolchain;
+}
+
+/** PEGBAR_WEB_DIR names a build that the user looks after. */
+export async function prepareWebApp(toolchain) {
+  if (!process.env.PEGBAR_WEB_DIR) await ensureWebApp(ROOT, toolchain);
+}
+
+export async function runPegbar(args, cwd) {
+  const toolchain = await prepareCheckout();
+  const asksForHelp = args.includes('--help') || args.includes('-h');
+  if (args[0] === 'serve' && !asksForHelp) await prepareWebApp(toolchain);
+  return run(toolchain.node(SERVER_MAIN, ...args), { cwd });
+}

@@ -1,0 +1,22 @@
+// What the root package.json's scripts run.
+import { join } from 'node:path';
+import { prepareCheckout, runPegbar } from './launcher/pegbar-command.mjs';
+import { ROOT } from './launcher/places.mjs';
+import { run } from './launcher/processes.mjs';
+import { exitWith } from './launcher/report.mjs';
+import { develop } from './tasks/dev.mjs';
+import { runTests } from './tasks/test.mjs';
+
+// npm moves to the root before it runs a script, but paths in the arguments start where the user was.
+const cwd = process.env.INIT_CWD ?? process.cwd();
+
+const TASKS = {
+  start: (args) => runPegbar(['serve', ...args], cwd),
+  dev: (args) => develop(args, cwd),
+  test: runTests,
+  format: async () => run((await prepareCheckout()).tool('prettier', '--write', '--log-level=warn', '.')),
+  bench: async (args) => run((await prepareCheckout()).node(join(ROOT, 'bench/main.ts'), ...args), { cwd }),
+};
+
+const [name, ...args] = process.argv.slice(2);
+await exitWith(() => TASKS[name](args));

@@ -1,0 +1,53 @@
+import { prepareCheckout, prepareWebApp } from '../launcher/pegbar-command.mjs';
+import { runInSeries } from '../launcher/processes.mjs';
+import { Failure, say, secondsSince } from '../launcher/report.mjs';
+import { ensureChromium } from './chromium.mjs';
+
+const TYPED_PROJECTS = ['.', 'apps/studio', 'bin'];
+
+const studioScript = (tools, name, args) => tools.npm('run', name, '--workspace=apps/studio', '--', ...args);
+
+/** Each gives the commands to run, after any set-up that they need. The quickest come first. */
+const STEPS = {
+  format: (tools, args) => [tools.tool('prettier', '--check', ...(args.length > 0 ? args : ['.']))],
+  lint: (tools, args) => [tools.tool('oxlint', '--type-aware', '--deny-warnings', ...args)],
+  types: (tools, args) => TYPED_PROJECTS.map((project) => tools.tool('typescript', '-p', project, ...args)),
+  unused: (tools, args) => [tools.tool('knip', ...args)],
+  unit: (tools, args) => [tools.tool('vitest', 'run', ...args)],
+  native: (tools, args) => [studioScript(tools, 'test:native', args)],
+  bundles: (tools, args) => [studioScript(tools, 'check:native', args)],
+  browser: async (tools, args) => {
+    await ensureChromium(process.env);
+    await prepareWebApp(tools);
+    return [tools.tool('@playwright/test', 'test', ...args)];
+  },
+};
+
+/** `lint types` picks steps. After a single step, the other words go to its tool: `unit timing`. */
+export function chooseSteps(words) {
+  const all = Object.keys(STEPS);
+  const firstOther = words.findIndex((word) => !all.includes(word));
+  if (firstOther < 0) return { names: words.length > 0 ? words : all, args: [] };
+  if (firstOther === 1) return { names: words.slice(0, 1), args: words.slice(1) };
+  throw new Failure(`There is no test step "${words[firstOther]}": choose from ${all.join(', ')}.`);
+}
+
+/** A failed step does not stop the later ones, so that one run shows all that is wrong. */
+export async function runTests(words) {
+  const { names, args } = chooseSteps(words);
+  const toolchain = await prepareCheckout();
+  const results = [];
+  for (const name of names) {
+    say(`\n── ${name} ──`);
+    const startMs = performance.now();
+    let passed = true;
+    for (const command of await STEPS[name](toolchain, args)) {
+      if ((await runInSeries(command)) !== 0) passed = false;
+    }
+    results.push({ name, passed, seconds: secondsSince(startMs) });
+  }
+  say('');
+  for (const { name, passed, seconds } of results)
+    say(`${passed ? 'passed' : 'FAILED'}  ${name} (${seconds} s)`);
+  return results.every(({ passed }) => passed) ? 0 : 1;
+}
