@@ -14,8 +14,11 @@ export type MemberFilm = z.infer<typeof memberFilmSchema>;
 export const teamMemberSchema = memberSchema.extend({ displayName: z.string(), email: z.string() });
 export type TeamMember = z.infer<typeof teamMemberSchema>;
 
-/** `POST /films` */
+/** `POST /films` and `PATCH /films/{id}` */
 export const filmInputSchema = z.object({ title: nameSchema });
 
 /** `POST /films/{id}/shots` */
 export const shotInputSchema = z.object({ name: nameSchema });
+
+/** `PATCH /shots/{id}`. With a `revision`, it is refused if the shot has changed since. */
+export const shotPatchSchema = shotInputSchema.extend({ revision: z.int().min(0).optional() });

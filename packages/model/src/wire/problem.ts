@@ -10,5 +10,7 @@ export const problemSchema = z.object({
   errors: z.array(z.object({ field: z.string(), message: z.string() })).optional(),
   /** For ops that name files which the server lacks: upload these, and send the ops again. */
   missingFiles: z.array(z.string()).optional(),
+  /** For an update whose `revision` is stale: the record as it is now. */
+  current: z.unknown().optional(),
 });
 export type Problem = z.infer<typeof problemSchema>;

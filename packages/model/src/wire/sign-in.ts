@@ -1,8 +1,8 @@
 import { z } from 'zod';
-import { emailSchema } from '../fields.ts';
+import { emailSchema, nameSchema } from '../fields.ts';
 import { userSchema } from '../records/people.ts';
 
-/** `GET /auth/options` */
+/** `GET /auth/options`, and the answer to `POST /auth/email`. */
 export const signInOptionsSchema = z.object({
   /** `console`: no mail server is set, so mail is printed on the server's console. */
   mail: z.enum(['console', 'smtp']),
@@ -27,3 +27,6 @@ export type EmailProof = z.infer<typeof emailProofSchema>;
 
 export const sessionSchema = z.object({ token: z.string(), user: userSchema });
 export type Session = z.infer<typeof sessionSchema>;
+
+/** `PATCH /me` */
+export const accountInputSchema = z.object({ displayName: nameSchema });

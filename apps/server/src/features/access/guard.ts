@@ -1,0 +1,57 @@
+import { idSchema, type User } from '@pegbar/model';
+import type { FastifyInstance, FastifyRequest, RouteOptions } from 'fastify';
+import type { Database, Queries } from '../../platform/database/database.ts';
+import { HttpProblem, notFound } from '../../platform/http/problem.ts';
+import { findUser } from '../account/users.ts';
+import type { SessionTokens } from '../auth/session-tokens.ts';
+import { roleIn } from '../team/members.ts';
+import { FILM_OF, type FilmAccess } from './access.ts';
+
+const callers = new WeakMap<FastifyRequest, User>();
+
+/** The signed-in user, in any route that is not public. */
+export function callerOf(request: FastifyRequest): User {
+  const caller = callers.get(request);
+  if (!caller) throw new Error('A public route has no caller.');
+  return caller;
+}
+
+function requireDeclaredAccess({ method, url, config }: RouteOptions): void {
+  const route = `${String(method)} ${url}`;
+  const access = config?.access;
+  if (!access) throw new Error(`${route} must say who may call it, in config.access.`);
+  if (typeof access === 'object' && !new RegExp(`:${access.param}\\b`).test(url)) {
+    throw new Error(`${route} has no parameter "${access.param}" to find its film by.`);
+  }
+}
+
+async function requireRole(db: Queries, user: User, access: FilmAccess, params: unknown): Promise<void> {
+  const id = idSchema.safeParse((params as Record<string, unknown>)[access.param]).data;
+  const filmId = id && (await FILM_OF[access.of](db, id));
+  const role = filmId && (await roleIn(db, filmId, user.id));
+  if (!role) throw notFound(access.of);
+  if (access.role === 'admin' && role !== 'admin') {
+    throw new HttpProblem(403, "Only the film's admins can do that.");
+  }
+}
+
+/** Holds every route that is added after it to the access that it declares, before its body is read. */
+export function guardRoutes(app: FastifyInstance, database: Database, tokens: SessionTokens): void {
+  app.addHook('onRoute', requireDeclaredAccess);
+
+  app.addHook('onRequest', async (request) => {
+    const { access } = request.routeOptions.config;
+    if (!access) throw notFound('page or route');
+    if (access === 'public') return;
+
+    const token = /^Bearer +(\S+)$/i.exec(request.headers.authorization ?? '')?.[1];
+    if (!token) throw new HttpProblem(401, 'Sign in first.');
+    const userId = await tokens.userIdIn(token);
+    await database.read(async (db) => {
+      const user = userId && (await findUser(db, userId));
+      if (!user) throw new HttpProblem(401, 'Your sign-in is no longer valid. Sign in again.');
+      if (access !== 'signed-in') await requireRole(db, user, access, request.params);
+      callers.set(request, user);
+    });
+  });
+}

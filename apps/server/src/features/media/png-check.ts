@@ -1,0 +1,103 @@
+import { LIMITS } from '@pegbar/model';
+import { crc32, createInflate } from 'node:zlib';
+
+const SIGNATURE = Buffer.from('\x89PNG\r\n\x1a\n', 'latin1');
+/** Length, type and checksum. */
+const CHUNK_FRAME_BYTES = 12;
+/** Far more than an encoder writes, and few enough to walk without holding up other requests. */
+const MOST_CHUNKS = 100_000;
+const PALETTED = 3;
+const LAST_FILTER = 4;
+
+const COLOR_TYPES: Partial<Record<number, { channels: number; depths: number[] }>> = {
+  0: { channels: 1, depths: [1, 2, 4, 8, 16] },
+  2: { channels: 3, depths: [8, 16] },
+  [PALETTED]: { channels: 1, depths: [1, 2, 4, 8] },
+  4: { channels: 2, depths: [8, 16] },
+  6: { channels: 4, depths: [8, 16] },
+};
+
+type Pass = readonly [left: number, top: number, stepX: number, stepY: number];
+
+/** By interlace method: the pixels that each pass holds. */
+const PASSES: readonly (readonly Pass[])[] = [
+  [[0, 0, 1, 1]],
+  [
+    [0, 0, 8, 8],
+    [4, 0, 8, 8],
+    [0, 4, 4, 8],
+    [2, 0, 4, 4],
+    [0, 2, 2, 4],
+    [1, 0, 2, 2],
+    [0, 1, 1, 2],
+  ],
+];
+
+interface Chunk {
+  readonly type: string;
+  readonly data: Buffer;
+}
+
+/** The chunks up to the end mark. Nothing if one is damaged, or if the file does not end there. */
+function chunksOf(png: Buffer): Chunk[] | undefined {
+  const chunks: Chunk[] = [];
+  let start = SIGNATURE.length;
+  while (start + CHUNK_FRAME_BYTES <= png.length && chunks.length < MOST_CHUNKS) {
+    const end = start + CHUNK_FRAME_BYTES + png.readUInt32BE(start);
+    if (end > png.length || crc32(png.subarray(start + 4, end - 4)) !== png.readUInt32BE(end - 4)) break;
+    const type = png.toString('latin1', start + 4, start + 8);
+    if (type === 'IEND') return end === png.length ? chunks : undefined;
+    chunks.push({ type, data: png.subarray(start + 8, end - 4) });
+    start = end;
+  }
+  return undefined;
+}
+
+/** The unpacked length of each row, with its filter byte. Nothing if the header is not valid. */
+function rowLengths(header: Buffer, width: number, height: number): number[] | undefined {
+  const [depth, colorType, compression, filtering, interlace] = header.subarray(8);
+  const color = COLOR_TYPES[colorType!];
+  if (!color?.depths.includes(depth!) || compression !== 0 || filtering !== 0) return undefined;
+  return PASSES[interlace!]?.flatMap(([left, top, stepX, stepY]) => {
+    const [columns, rows] = [Math.ceil((width - left) / stepX), Math.ceil((height - top) / stepY)];
+    const length = 1 + Math.ceil((columns * color.channels * depth!) / 8);
+    return columns > 0 && rows > 0 ? Array<number>(rows).fill(length) : [];
+  });
+}
+
+/** Unpacks on Node's thread pool, keeps nothing, and stops at the first byte too many. */
+async function unpacksToRows(packed: Buffer, rows: readonly number[]): Promise<boolean> {
+  const inflate = createInflate({ chunkSize: 256 * 1024 });
+  inflate.end(packed);
+  let row = 0;
+  // Where the next row starts, counted from the start of the piece in hand.
+  let next = 0;
+  try {
+    for await (const piece of inflate as AsyncIterable<Buffer>) {
+      for (; next < piece.length; next += rows[row++]!) {
+        if (row === rows.length || piece[next]! > LAST_FILTER) return false;
+      }
+      next -= piece.length;
+    }
+  } catch {
+    return false;
+  }
+  return row === rows.length && next === 0;
+}
+
+/** Says why a file cannot be a layer's bitmap. A key is written once, so a broken file could never be mended. */
+export async function pngFlaw(png: Buffer): Promise<string | undefined> {
+  const damaged = 'That PNG is damaged or cut short.';
+  if (!png.subarray(0, SIGNATURE.length).equals(SIGNATURE)) return 'That file is not a PNG.';
+  const [header, ...chunks] = chunksOf(png) ?? [];
+  if (header?.type !== 'IHDR' || header.data.length !== 13) return damaged;
+
+  const [width, height] = [header.data.readUInt32BE(0), header.data.readUInt32BE(4)];
+  if (Math.min(width, height) < 1 || Math.max(width, height) > LIMITS.bitmapSidePx) {
+    return `A layer's bitmap is 1 to ${LIMITS.bitmapSidePx} px a side.`;
+  }
+  const rows = rowLengths(header.data, width, height);
+  const lacksPalette = header.data[9] === PALETTED && !chunks.some(({ type }) => type === 'PLTE');
+  const packed = Buffer.concat(chunks.filter(({ type }) => type === 'IDAT').map(({ data }) => data));
+  return rows && !lacksPalette && (await unpacksToRows(packed, rows)) ? undefined : damaged;
+}

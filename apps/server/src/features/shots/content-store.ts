@@ -1,0 +1,57 @@
+import { isUnchanged, shotLength, type ShotChanges, type ShotContent } from '@pegbar/model';
+import { LRUCache } from 'lru-cache';
+import { randomUUID } from 'node:crypto';
+import type { Queries } from '../../platform/database/database.ts';
+import { readContent, writeChanges } from './content-rows.ts';
+import { reviseShot, type Edit, type ShotRow } from './shot-rows.ts';
+
+/** About 100 MB. */
+const CACHED_RECORDS = 200_000;
+
+/** A shot's next content, and how it differs from the present one. */
+export interface NextContent {
+  readonly content: ShotContent;
+  readonly changes: ShotChanges;
+}
+
+/** Both take the shot's row as the same transaction read it. */
+export interface ContentStore {
+  load(db: Queries, row: ShotRow): Promise<ShotContent>;
+  /** Gives the row as it is afterwards: the same one if nothing changed. */
+  save(db: Queries, row: ShotRow, next: NextContent, edit: Edit): Promise<ShotRow>;
+}
+
+function countRecords({ sequences }: ShotContent): number {
+  let count = 1 + sequences.length;
+  for (const { drawings } of sequences) for (const { layers } of drawings) count += 1 + layers.length;
+  return count;
+}
+
+/**
+ * Keeps the shots in use in memory, so that an op does not read a whole shot. An entry counts only while its stamp
+ * is the row's. A revision would not do: after a rollback or a restore, the same one can come to mean other content.
+ */
+export function createContentStore(): ContentStore {
+  const cache = new LRUCache<string, { stamp: string; content: ShotContent }>({
+    maxSize: CACHED_RECORDS,
+    sizeCalculation: ({ content }) => countRecords(content),
+  });
+
+  return {
+    async load(db, row) {
+      const cached = cache.get(row.id);
+      if (cached?.stamp === row.contentStamp) return cached.content;
+      const content = await readContent(db, row);
+      cache.set(row.id, { stamp: row.contentStamp, content });
+      return content;
+    },
+
+    async save(db, row, { content, changes }, edit) {
+      if (isUnchanged(changes)) return row;
+      const stamp = randomUUID();
+      await writeChanges(db, row.id, changes);
+      cache.set(row.id, { stamp, content });
+      return reviseShot(db, row, { contentStamp: stamp, frameCount: shotLength(content) }, edit);
+    },
+  };
+}

@@ -1,0 +1,28 @@
+import type { ShotChanges } from '@pegbar/model';
+import { randomUUID } from 'node:crypto';
+
+/** Gives these records new ids. Their children, and the links to them, follow. */
+export function withIdsReplaced(
+  { sequences, drawings, layers }: ShotChanges,
+  ids: readonly string[],
+): ShotChanges {
+  const fresh = new Map<string, string>(ids.map((id) => [id, randomUUID()]));
+  const follow = (id: string) => fresh.get(id) ?? id;
+  return {
+    sequences: { ...sequences, put: sequences.put.map((row) => ({ ...row, id: follow(row.id) })) },
+    drawings: {
+      ...drawings,
+      put: drawings.put.map((row) => ({ ...row, id: follow(row.id), sequenceId: follow(row.sequenceId) })),
+    },
+    layers: {
+      ...layers,
+      put: layers.put.map((row) => ({
+        ...row,
+        id: follow(row.id),
+        drawingId: follow(row.drawingId),
+        parentGroupId: row.parentGroupId && follow(row.parentGroupId),
+        maskOf: row.maskOf && follow(row.maskOf),
+      })),
+    },
+  };
+}

@@ -1,0 +1,89 @@
+import { LIMITS, SHOT_DEFAULTS, type Shot } from '@pegbar/model';
+import { randomUUID } from 'node:crypto';
+import type { Queries } from '../../platform/database/database.ts';
+import type { Tables } from '../../platform/database/tables.ts';
+import { HttpProblem, notFound } from '../../platform/http/problem.ts';
+import { updateFilm } from '../films/films.ts';
+
+export type ShotRow = Tables['shots'];
+
+/** Who changes a shot, and when. */
+export interface Edit {
+  readonly userId: string;
+  readonly at: string;
+}
+
+/** The record as the API shows it. */
+export function shotOf({ contentStamp: _stamp, ...shot }: ShotRow): Shot {
+  return shot;
+}
+
+export async function requireShot(db: Queries, id: string): Promise<ShotRow> {
+  const row = await db.selectFrom('shots').selectAll().where('id', '=', id).executeTakeFirst();
+  if (!row) throw notFound('shot');
+  return row;
+}
+
+/** For a request that may name the revision which its sender last saw. */
+export function requireRevision(row: ShotRow, revision: number | undefined): void {
+  if (revision === undefined || revision === row.revision) return;
+  const message = 'The shot has changed since you fetched it.';
+  throw new HttpProblem(409, message, { errors: [{ field: 'revision', message }], current: shotOf(row) });
+}
+
+export async function listShots(db: Queries, filmId: string): Promise<Shot[]> {
+  const rows = await db
+    .selectFrom('shots')
+    .selectAll()
+    .where('filmId', '=', filmId)
+    .orderBy('position')
+    .execute();
+  return rows.map(shotOf);
+}
+
+/** Adds a shot with no sequences at the film's end. A film's positions run from 0 without gaps. */
+export async function appendEmptyShot(
+  db: Queries,
+  filmId: string,
+  name: string,
+  edit: Edit,
+): Promise<ShotRow> {
+  const { count } = await db
+    .selectFrom('shots')
+    .select(db.fn.countAll().as('count'))
+    .where('filmId', '=', filmId)
+    .executeTakeFirstOrThrow();
+  const position = Number(count);
+  if (position >= LIMITS.shotsInFilm) {
+    throw new HttpProblem(422, `A film holds at most ${LIMITS.shotsInFilm} shots.`);
+  }
+  return db
+    .insertInto('shots')
+    .values({
+      ...SHOT_DEFAULTS,
+      id: randomUUID(),
+      filmId,
+      name,
+      position,
+      frameCount: 0,
+      revision: 0,
+      contentStamp: randomUUID(),
+      updatedAt: edit.at,
+      updatedBy: edit.userId,
+    })
+    .returningAll()
+    .executeTakeFirstOrThrow();
+}
+
+/** Every change to a shot ends here, which raises its revision and marks its film as changed. */
+export async function reviseShot(
+  db: Queries,
+  row: ShotRow,
+  fields: Partial<Pick<ShotRow, 'name' | 'frameCount' | 'contentStamp'>>,
+  edit: Edit,
+): Promise<ShotRow> {
+  const revised = { ...fields, revision: row.revision + 1, updatedAt: edit.at, updatedBy: edit.userId };
+  await db.updateTable('shots').set(revised).where('id', '=', row.id).execute();
+  await updateFilm(db, row.filmId, { updatedAt: edit.at });
+  return { ...row, ...revised };
+}

@@ -1,0 +1,46 @@
+import { isAbortedTransactionError, sql, type Kysely } from 'kysely';
+import { setImmediate as nextTurn } from 'node:timers/promises';
+import type { Database, Queries, Work } from './database.ts';
+import type { Tables } from './tables.ts';
+
+/** Runs work in a savepoint, so that its failure leaves the rest of the group alone. */
+async function attempt(db: Queries, work: Work<unknown>): Promise<PromiseSettledResult<unknown>> {
+  await sql`savepoint work`.execute(db);
+  let outcome: PromiseSettledResult<unknown>;
+  try {
+    outcome = { status: 'fulfilled', value: await work(db) };
+  } catch (reason) {
+    // Some failures, such as a full disk, end the whole transaction.
+    if (isAbortedTransactionError(reason)) throw reason;
+    await sql`rollback to work`.execute(db);
+    outcome = { status: 'rejected', reason };
+  }
+  await sql`release work`.execute(db);
+  return outcome;
+}
+
+/** Flushing to disk is most of a write's cost, so writes that arrive in one turn of the event loop share a commit. */
+export function groupCommits(kysely: Kysely<Tables>): Database['write'] {
+  let gathering: { works: Work<unknown>[]; committed: Promise<PromiseSettledResult<unknown>[]> } | undefined;
+
+  async function commitSoon(works: readonly Work<unknown>[]) {
+    await nextTurn();
+    gathering = undefined;
+    return kysely.transaction().execute(async (db) => {
+      const outcomes = [];
+      for (const work of works) outcomes.push(await attempt(db, work));
+      return outcomes;
+    });
+  }
+
+  return async <Result>(work: Work<Result>) => {
+    if (!gathering) {
+      const works: Work<unknown>[] = [];
+      gathering = { works, committed: commitSoon(works) };
+    }
+    const index = gathering.works.push(work) - 1;
+    const outcome = (await gathering.committed)[index]!;
+    if (outcome.status === 'rejected') throw outcome.reason;
+    return outcome.value as Result;
+  };
+}

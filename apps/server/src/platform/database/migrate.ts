@@ -1,0 +1,31 @@
+import { sql } from 'kysely';
+import { DEFAULT_MIGRATION_TABLE, Migrator, type Migration } from 'kysely/migration';
+import { OperatorError } from '../errors.ts';
+import type { Database, Queries } from './database.ts';
+import * as first from './migrations/0001-films-and-shots.ts';
+
+/** They run in the order of their names. A released migration never changes: add another. */
+export const MIGRATIONS: Readonly<Record<string, Migration>> = { '0001-films-and-shots': first };
+
+async function namesAlreadyRun(db: Queries): Promise<string[]> {
+  const tables = await db.introspection.getTables({ withInternalKyselyTables: true });
+  if (!tables.some(({ name }) => name === DEFAULT_MIGRATION_TABLE)) return [];
+  const { rows } = await sql<{
+    name: string;
+  }>`select name from ${sql.table(DEFAULT_MIGRATION_TABLE)}`.execute(db);
+  return rows.map(({ name }) => name);
+}
+
+/** Brings the schema up to date in one transaction, so a failed upgrade leaves the database as it was. */
+export function migrate(database: Database, migrations = MIGRATIONS): Promise<void> {
+  return database.write(async (db) => {
+    if ((await namesAlreadyRun(db)).some((name) => !(name in migrations))) {
+      throw new OperatorError(
+        'This data was written by a newer version of Pegbar; upgrade Pegbar to open it.',
+      );
+    }
+    const provider = { getMigrations: () => Promise.resolve(migrations) };
+    const { error } = await new Migrator({ db, provider }).migrateToLatest();
+    if (error) throw new Error('The database could not be upgraded, and is unchanged.', { cause: error });
+  });
+}

@@ -1,0 +1,68 @@
+import Sqlite from 'better-sqlite3';
+import {
+  CompiledQuery,
+  Kysely,
+  SqliteAdapter,
+  SqliteDialect,
+  SqliteDriver,
+  type DatabaseConnection,
+  type TransactionSettings,
+} from 'kysely';
+import { closeSync, existsSync, openSync } from 'node:fs';
+import { setTimeout as sleep } from 'node:timers/promises';
+import { codeOf } from '../errors.ts';
+import type { Database } from './database.ts';
+import { groupCommits } from './group-commit.ts';
+import type { Tables } from './tables.ts';
+
+class LockingDriver extends SqliteDriver {
+  /** A writer takes its lock first. One that asked only after reading would fail if another process had written. */
+  override async beginTransaction(connection: DatabaseConnection, settings?: TransactionSettings) {
+    const statement = settings?.accessMode === 'read only' ? 'begin' : 'begin immediate';
+    await connection.executeQuery(CompiledQuery.raw(statement));
+  }
+}
+
+/** SQLite can roll back schema changes, though kysely assumes that it cannot. */
+class TransactionalAdapter extends SqliteAdapter {
+  override get supportsTransactionalDdl() {
+    return true;
+  }
+}
+
+/** This one statement does not wait for a lock, so it fails if two processes create the database at once. */
+async function switchToWal(sqlite: Sqlite.Database, triesLeft = 100): Promise<void> {
+  try {
+    sqlite.pragma('journal_mode = WAL');
+  } catch (error) {
+    if (codeOf(error) !== 'SQLITE_BUSY' || triesLeft === 0) throw error;
+    await sleep(20);
+    await switchToWal(sqlite, triesLeft - 1);
+  }
+}
+
+export async function openSqlite(path: string): Promise<Database> {
+  // The file holds the signing secret. SQLite gives its side files the same mode.
+  if (!existsSync(path)) closeSync(openSync(path, 'a', 0o600));
+  const sqlite = new Sqlite(path);
+  try {
+    await switchToWal(sqlite);
+    sqlite.pragma('synchronous = FULL');
+    // Without this, macOS leaves a flushed write in the drive's cache.
+    sqlite.pragma('fullfsync = ON');
+    sqlite.pragma('foreign_keys = ON');
+  } catch (error) {
+    sqlite.close();
+    throw error;
+  }
+
+  const dialect = new SqliteDialect({ database: sqlite });
+  dialect.createDriver = () => new LockingDriver({ database: sqlite });
+  dialect.createAdapter = () => new TransactionalAdapter();
+  const kysely = new Kysely<Tables>({ dialect });
+  return {
+    read: (work) => kysely.transaction().setAccessMode('read only').execute(work),
+    write: groupCommits(kysely),
+    close: () => kysely.destroy(),
+  };
+}

@@ -1,0 +1,33 @@
+import type { Film, Member, Shot, User } from '@pegbar/model';
+
+/** A sequence, drawing or layer. The model owns its fields, so they are stored as its JSON. */
+interface ContentTable {
+  id: string;
+  shotId: string;
+  record: string;
+}
+
+/** The schema as the last migration leaves it. Times are ISO timestamps. */
+export interface Tables {
+  /** One row. */
+  installation: { id: 1; secret: string; epoch: string };
+  users: User;
+  signInMails: {
+    linkHash: string;
+    /** Null once a newer mail has replaced the code. */
+    codeHash: string | null;
+    email: string;
+    wrongTries: number;
+    expiresAt: string;
+  };
+  wrongCodes: { email: string; triedAt: string };
+  films: Film;
+  members: Member;
+  /** `contentStamp` is a random name for the present state of the shot's sequences, drawings and layers. */
+  shots: Shot & { contentStamp: string };
+  sequences: ContentTable;
+  drawings: ContentTable;
+  layers: ContentTable;
+  outboxes: { shotId: string; userId: string; outboxId: string; lastNumber: number };
+  files: { key: string; filmId: string; sizeBytes: number; sha256: string; uploadedAt: string };
+}

@@ -1,0 +1,23 @@
+import type { Problem } from '@pegbar/model';
+import { STATUS_CODES } from 'node:http';
+
+type Extras = Omit<Problem, 'status' | 'title' | 'detail'>;
+
+/** Throw one anywhere under a route to answer with it. Inside `database.write` it also undoes the work. */
+export class HttpProblem extends Error {
+  readonly body: Problem;
+
+  constructor(status: number, detail: string, extras: Extras = {}) {
+    super(detail);
+    this.body = { status, title: STATUS_CODES[status] ?? 'Error', detail, ...extras };
+  }
+}
+
+export function fieldProblem(status: number, field: string, message: string): HttpProblem {
+  return new HttpProblem(status, message, { errors: [{ field, message }] });
+}
+
+/** The one answer both for what does not exist and for what the caller may not know of. */
+export function notFound(thing: string): HttpProblem {
+  return new HttpProblem(404, `There is no such ${thing}.`);
+}

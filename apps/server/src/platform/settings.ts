@@ -1,0 +1,77 @@
+import envPaths from 'env-paths';
+import { resolve } from 'node:path';
+import { z } from 'zod';
+import { OperatorError } from './errors.ts';
+
+const PORT_RANGE = 'must be a whole number from 0 to 65535';
+const portSchema = z
+  .string()
+  .refine((text) => /^\d+$/.test(text) && Number(text) <= 65_535, PORT_RANGE)
+  .transform(Number);
+
+const folderSchema = z
+  .string()
+  .min(1, 'must name a folder')
+  .transform((path) => resolve(path));
+
+function isOrigin(text: string): boolean {
+  const url = URL.parse(text);
+  return url !== null && /^https?:$/.test(url.protocol) && url.href === `${url.origin}/`;
+}
+
+const originSchema = z
+  .string()
+  .refine(isOrigin, 'must be an address with no path, such as https://pegbar.example.com')
+  .transform((text) => new URL(text).origin);
+
+const originsSchema = z
+  .string()
+  .transform((list) => list.split(',').map((each) => each.trim()))
+  .pipe(z.array(originSchema));
+
+const logLevelSchema = z.enum(['silent', 'error', 'warn', 'info'], 'must be silent, error, warn or info');
+
+export interface Settings {
+  readonly port: number;
+  /** Listen on every interface, not only on loopback. */
+  readonly lan: boolean;
+  readonly dataDir: string;
+  readonly webDir: string;
+  /** The address that links use, if people do not reach the server where it listens. */
+  readonly publicUrl: string | undefined;
+  /** Other origins whose pages may call the API. */
+  readonly allowedOrigins: readonly string[];
+  readonly logLevel: z.infer<typeof logLevelSchema>;
+}
+
+/** Command-line options, which win over their variables. */
+export interface SettingFlags {
+  readonly port?: string;
+  readonly data?: string;
+  readonly lan?: boolean;
+}
+
+function checked<Value>(name: string, text: string | undefined, schema: z.ZodType<Value>): Value | undefined {
+  if (text === undefined) return undefined;
+  const { data, error } = schema.safeParse(text);
+  if (error) throw new OperatorError(`${name} ${error.issues[0]!.message}.`);
+  return data;
+}
+
+export function readSettings(env: NodeJS.ProcessEnv, flags: SettingFlags): Settings {
+  // An empty variable counts as unset, which is how compose files and shells pass on a missing one.
+  const variable = <Value>(name: string, schema: z.ZodType<Value>) =>
+    checked(name, env[name] === '' ? undefined : env[name], schema);
+  return {
+    port: checked('--port', flags.port, portSchema) ?? variable('PEGBAR_PORT', portSchema) ?? 4024,
+    lan: flags.lan ?? false,
+    dataDir:
+      checked('--data', flags.data, folderSchema) ??
+      variable('PEGBAR_DATA_DIR', folderSchema) ??
+      envPaths('pegbar', { suffix: '' }).data,
+    webDir: variable('PEGBAR_WEB_DIR', folderSchema) ?? resolve(import.meta.dirname, '../../../studio/dist'),
+    publicUrl: variable('PEGBAR_PUBLIC_URL', originSchema),
+    allowedOrigins: variable('PEGBAR_ALLOWED_ORIGINS', originsSchema) ?? [],
+    logLevel: variable('PEGBAR_LOG_LEVEL', logLevelSchema) ?? 'warn',
+  };
+}

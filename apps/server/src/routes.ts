@@ -1,0 +1,33 @@
+import type { FastifyInstance } from 'fastify';
+import { guardRoutes } from './features/access/guard.ts';
+import { accountRoutes } from './features/account/routes.ts';
+import { authRoutes } from './features/auth/routes.ts';
+import { filmRoutes } from './features/films/routes.ts';
+import { mediaRoutes } from './features/media/routes.ts';
+import { shotRoutes } from './features/shots/routes.ts';
+import { shotSyncRoutes } from './features/shots/sync-routes.ts';
+import { describeRoutes } from './features/status/openapi.ts';
+import { statusRoutes } from './features/status/routes.ts';
+import { teamRoutes } from './features/team/routes.ts';
+import { webRoutes } from './features/web/routes.ts';
+import type { Routes } from './platform/http/create-http-app.ts';
+import type { Services } from './services.ts';
+
+const FEATURES: readonly ((app: Routes, services: Services) => void)[] = [
+  statusRoutes,
+  authRoutes,
+  accountRoutes,
+  filmRoutes,
+  teamRoutes,
+  shotRoutes,
+  shotSyncRoutes,
+  mediaRoutes,
+];
+
+export async function addRoutes(app: FastifyInstance, services: Services, webDir: string): Promise<void> {
+  guardRoutes(app, services.database, services.tokens);
+  await describeRoutes(app);
+  // Each in a scope of its own, so that one feature's hooks and body parsers do not reach another.
+  for (const feature of FEATURES) await app.register(async (scope: Routes) => feature(scope, services));
+  await app.register((scope: Routes) => webRoutes(scope, webDir));
+}

@@ -1,0 +1,98 @@
+import { emailSchema, sessionSchema, type Role, type Session } from '@pegbar/model';
+import { mkdtemp, rm } from 'node:fs/promises';
+import { tmpdir } from 'node:os';
+import { join } from 'node:path';
+import { addMember } from '../features/team/members.ts';
+import { timestamp } from '../platform/clock.ts';
+import { consoleMailer } from '../platform/mail.ts';
+import { readSettings } from '../platform/settings.ts';
+import { startServer, type RunningServer } from '../server.ts';
+import type { Services } from '../services.ts';
+
+export interface TestServer {
+  /** Such as `http://127.0.0.1:40123`. */
+  readonly address: string;
+  readonly dataDir: string;
+  /** What the server printed: one entry for each mail. */
+  readonly mail: readonly string[];
+  readonly log: readonly string[];
+  /** The running server's own parts, for what no route does. */
+  readonly services: Services;
+  /** Through the real routes, with the code from the mail. */
+  signIn(email: string): Promise<Session>;
+  addMember(filmId: string, userId: string, role: Role): Promise<void>;
+  advanceClock(ms: number): void;
+  stop(): Promise<void>;
+  /** After `stop`: on the same port, with the same data. */
+  start(): Promise<void>;
+  /** Stops it, and removes its data. */
+  close(): Promise<void>;
+}
+
+/** A real server on a free loopback port, with a data folder of its own. `env` holds `PEGBAR_*` settings. */
+export async function startTestServer(env: Record<string, string> = {}): Promise<TestServer> {
+  const dataDir = await mkdtemp(join(tmpdir(), 'pegbar-test-'));
+  const mail: string[] = [];
+  const log: string[] = [];
+  let clockOffsetMs = 0;
+  const clock = () => Date.now() + clockOffsetMs;
+  const startOn = (port: number) =>
+    startServer(readSettings(env, { port: String(port), data: dataDir }), {
+      mailer: consoleMailer((text) => mail.push(text)),
+      clock,
+      log: (line) => log.push(line),
+    });
+
+  let running: RunningServer | undefined = await startOn(0);
+  const { port } = running;
+  const address = `http://127.0.0.1:${port}`;
+
+  function services(): Services {
+    if (!running) throw new Error('The test server is stopped.');
+    return running.services;
+  }
+
+  async function post(path: string, body: object): Promise<unknown> {
+    const headers = { 'content-type': 'application/json' };
+    const response = await fetch(address + path, { method: 'POST', headers, body: JSON.stringify(body) });
+    if (!response.ok) throw new Error(`${path} answered ${await response.text()}`);
+    return response.json();
+  }
+
+  async function stop(): Promise<void> {
+    const stopping = running;
+    running = undefined;
+    await stopping?.stop();
+  }
+
+  return {
+    address,
+    dataDir,
+    mail,
+    log,
+    get services() {
+      return services();
+    },
+    async signIn(email) {
+      await post('/auth/email', { email });
+      const text = mail.findLast((each) => each.includes(`Mail to ${emailSchema.parse(email)}:`));
+      const code = /Code: (\d{6})/.exec(text ?? '')?.[1];
+      return sessionSchema.parse(await post('/auth/email/verify', { email, code }));
+    },
+    addMember: (filmId, userId, role) =>
+      services().database.write((db) =>
+        addMember(db, { filmId, userId, role, joinedAt: timestamp(clock()) }),
+      ),
+    advanceClock(ms) {
+      clockOffsetMs += ms;
+    },
+    stop,
+    async start() {
+      running ??= await startOn(port);
+    },
+    async close() {
+      await stop();
+      await rm(dataDir, { recursive: true, force: true });
+    },
+  };
+}
