@@ -33,7 +33,7 @@ export function createGestureRecogniser({
   let panKeyHeld = false;
   const router = routeContacts({ clock, emit, penOnly, panKeyHeld: () => panKeyHeld });
   const palms = rejectPalms(clock, (contact) => router.take(contact));
-  const contacts = trackContacts((contact) => palms.take(contact));
+  const contacts = trackContacts(clock, (contact) => palms.take(contact));
 
   return {
     pointer(input) {
@@ -45,6 +45,7 @@ export function createGestureRecogniser({
       if (input.phase === 'leave') emit({ type: 'hover', at: undefined });
     },
     wheel(input) {
+      contacts.releaseSilent();
       if (router.isBusy()) return;
       emit({ type: 'transformStart', source: 'mouse' });
       emit({ type: 'transformChange', change: wheelChange(input) });

@@ -17,5 +17,5 @@ export const ROTATION_START_DEG = 3;
 /** Touches are still taken for a palm this long after the pen lifts. */
 export const PALM_AFTER_PEN_MS = 150;
 
-/** A pointer that has said nothing for this long may have lifted unheard, so it blocks no new touch. */
+/** A pointer that has said nothing for this long may have lifted unheard, so it blocks nothing. */
 export const SILENT_POINTER_MS = 3000;

@@ -1,3 +1,4 @@
+import type { Clock } from '@pegbar/sync';
 import type { Contact } from './contact.ts';
 import type { PointerInput, PointerSample } from './input.ts';
 import { SILENT_POINTER_MS } from './thresholds.ts';
@@ -6,8 +7,9 @@ import { SILENT_POINTER_MS } from './thresholds.ts';
  * The first stage. Platforms lose releases and report strays, so this ignores input from pointers that never
  * landed, and releases those that must have left. Later stages can then trust what they are given.
  */
-export function trackContacts(next: (contact: Contact) => void) {
+export function trackContacts(clock: Clock, next: (contact: Contact) => void) {
   const down = new Map<string, Contact>();
+  let heardClockMs = clock.now();
 
   function releaseWhere(isLost: (contact: Contact) => boolean) {
     for (const contact of [...down.values()].filter(isLost)) {
@@ -31,10 +33,13 @@ export function trackContacts(next: (contact: Contact) => void) {
       } else if (!down.has(key)) return;
 
       const contact: Contact = { ...input, phase, key, latest };
+      heardClockMs = clock.now();
       if (phase === 'down' || phase === 'move') down.set(key, contact);
       else down.delete(key);
       next(contact);
     },
+    /** For input that carries no time of its own. */
+    releaseSilent: () => releaseWhere(() => clock.now() - heardClockMs >= SILENT_POINTER_MS),
     reset: () => down.clear(),
   };
 }

@@ -22,9 +22,9 @@ export function threeFingers({ hand, clock, emit }: FingerContext, landedMs: num
   }
 
   return {
-    hear({ latest }) {
+    hear({ phase, latest }) {
       // Events that arrive late, in a burst, can span a hold before its timer has run.
-      if (latest.timeMs - landedMs >= HOLD_MS) hold();
+      if (phase !== 'cancel' && latest.timeMs - landedMs >= HOLD_MS) hold();
     },
     follow() {
       const pose = hand.pose();
