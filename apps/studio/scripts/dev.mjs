@@ -1,0 +1,4 @@
+import { expo, publishCanvasKit } from './expo.mjs';
+
+publishCanvasKit();
+expo(['start', ...process.argv.slice(2)]);

@@ -1,0 +1,47 @@
+import { createContext, Fragment, use, useId, useLayoutEffect, useState, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+interface Entry {
+  readonly content: ReactNode;
+  readonly modal: boolean;
+}
+type Entries = ReadonlyMap<string, Entry>;
+
+const SetEntries = createContext<((change: (entries: Entries) => Entries) => void) | undefined>(undefined);
+
+/**
+ * Shows the overlays of its children above them, and must fill the window. Every screen has one.
+ * An overlay sees the React contexts around its host: to give it a screen's own, nest a host inside them.
+ */
+export function OverlayHost({ children }: { children: ReactNode }) {
+  const [entries, setEntries] = useState<Entries>(new Map());
+  const covered = [...entries.values()].some((entry) => entry.modal);
+  return (
+    <SetEntries value={setEntries}>
+      <View style={styles.screen} aria-hidden={covered} collapsable={false}>
+        {children}
+      </View>
+      {[...entries].map(([id, { content }]) => (
+        <Fragment key={id}>{content}</Fragment>
+      ))}
+    </SetEntries>
+  );
+}
+
+/** React Native has no portals, and its Modal takes every touch, which would stop people drawing. */
+export function Overlay({ children, modal = false }: { children: ReactNode; modal?: boolean }) {
+  const setEntries = use(SetEntries);
+  if (!setEntries) throw new Error('An overlay needs an OverlayHost around it.');
+  const id = useId();
+  useLayoutEffect(
+    () => setEntries((entries) => new Map(entries).set(id, { content: children, modal })),
+    [setEntries, id, children, modal],
+  );
+  useLayoutEffect(
+    () => () => setEntries((entries) => new Map([...entries].filter(([key]) => key !== id))),
+    [setEntries, id],
+  );
+  return null;
+}
+
+const styles = StyleSheet.create({ screen: { flex: 1, zIndex: 0 } });

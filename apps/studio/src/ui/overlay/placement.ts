@@ -1,0 +1,22 @@
+export interface Box {
+  readonly x: number;
+  readonly y: number;
+  readonly width: number;
+  readonly height: number;
+}
+
+/**
+ * Where something of this size goes: below its anchor, or above it if that has the room,
+ * and always inside `bounds`. It is centred on a control, and starts at a point.
+ */
+export function placeBeside(anchor: Box, size: Pick<Box, 'width' | 'height'>, bounds: Box, gap: number) {
+  const wantedLeft = anchor.width === 0 ? anchor.x : anchor.x + (anchor.width - size.width) / 2;
+  const left = Math.max(bounds.x, Math.min(wantedLeft, bounds.x + bounds.width - size.width));
+  const belowTop = anchor.y + anchor.height + gap;
+  const roomBelow = bounds.y + bounds.height - belowTop;
+  const roomAbove = anchor.y - gap - bounds.y;
+  // What exactly fills the room below was cut to fit it, and may do better above.
+  if (size.height < roomBelow - 1 || roomBelow >= roomAbove)
+    return { left, top: belowTop, maxHeight: roomBelow };
+  return { left, top: anchor.y - gap - Math.min(size.height, roomAbove), maxHeight: roomAbove };
+}

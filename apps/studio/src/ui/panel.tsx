@@ -1,0 +1,81 @@
+import type { ReactNode } from 'react';
+import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useDismissKey } from '@/platform/overlay-keys';
+import { IconButton } from './icon-button';
+import { X } from './icons';
+import { useLayoutClass } from './layout-class';
+import { Anchored, type Anchor } from './overlay/anchored';
+import { Overlay } from './overlay/overlay';
+import { Text } from './text';
+import { floatingSurface, space } from './tokens';
+
+interface PanelProps {
+  title: string;
+  anchor: Anchor;
+  onClose: () => void;
+  children: ReactNode;
+  /** Icon buttons beside the title. */
+  actions?: ReactNode;
+  width?: number;
+}
+
+/**
+ * A popover on a tablet and a sheet on a phone, open for as long as it is rendered.
+ * Whatever it does not cover still takes input.
+ */
+export function Panel({ title, anchor, onClose, children, actions, width = 300 }: PanelProps) {
+  const isSheet = useLayoutClass() === 'phone';
+  const insets = useSafeAreaInsets();
+  useDismissKey(onClose);
+  const content = (
+    <>
+      <View style={styles.header}>
+        <Text strong role="heading" numberOfLines={1} style={styles.title}>
+          {title}
+        </Text>
+        {actions}
+        <IconButton label="Close" icon={X} onPress={onClose} />
+      </View>
+      <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.body}>
+        {children}
+      </ScrollView>
+    </>
+  );
+  return (
+    <Overlay>
+      {isSheet ? (
+        <KeyboardAvoidingView behavior="padding" style={styles.sheetArea}>
+          <View role="dialog" aria-label={title} style={[styles.sheet, { paddingBottom: insets.bottom }]}>
+            {content}
+          </View>
+        </KeyboardAvoidingView>
+      ) : (
+        <Anchored
+          anchor={anchor}
+          gap={space.lg}
+          role="dialog"
+          aria-label={title}
+          style={[styles.popover, { width }]}
+        >
+          {content}
+        </Anchored>
+      )}
+    </Overlay>
+  );
+}
+
+const styles = StyleSheet.create({
+  popover: { ...floatingSurface, overflow: 'hidden' },
+  sheetArea: { position: 'absolute', inset: 0, justifyContent: 'flex-end', pointerEvents: 'box-none' },
+  sheet: {
+    ...floatingSurface,
+    maxHeight: '55%',
+    borderBottomWidth: 0,
+    borderBottomLeftRadius: 0,
+    borderBottomRightRadius: 0,
+  },
+  header: { flexDirection: 'row', alignItems: 'center', padding: space.xs, paddingLeft: space.lg },
+  title: { flex: 1 },
+  body: { paddingHorizontal: space.lg, paddingBottom: space.lg, gap: space.md },
+});

@@ -1,0 +1,68 @@
+import { useId, useState } from 'react';
+import { Platform, StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
+import { Text } from './text';
+import { colors, fonts, radius, sizes, space } from './tokens';
+
+interface TextFieldProps extends TextInputProps {
+  label: string;
+  error?: string | undefined;
+  /** Called on Enter. */
+  onSubmit?: () => void;
+}
+
+export function TextField({ label, error, onSubmit, style, onFocus, onBlur, ...rest }: TextFieldProps) {
+  const [focused, setFocused] = useState(false);
+  const errorId = useId();
+  return (
+    <View style={styles.field}>
+      <Text size="small" secondary aria-hidden>
+        {label}
+      </Text>
+      <TextInput
+        aria-label={label}
+        {...(error !== undefined && { 'aria-invalid': true, 'aria-describedby': errorId })}
+        placeholderTextColor={colors.textSecondary}
+        keyboardAppearance="dark"
+        enterKeyHint="done"
+        // The focus stays, so that a refused entry can be corrected.
+        // oxlint-disable-next-line typescript/no-deprecated -- React Native Web knows only the older prop.
+        {...(Platform.OS === 'web' ? { blurOnSubmit: false } : { submitBehavior: 'submit' })}
+        onSubmitEditing={() => onSubmit?.()}
+        {...rest}
+        onFocus={(event) => {
+          setFocused(true);
+          onFocus?.(event);
+        }}
+        onBlur={(event) => {
+          setFocused(false);
+          onBlur?.(event);
+        }}
+        style={[styles.input, focused && styles.focused, error !== undefined && styles.invalid, style]}
+      />
+      {error !== undefined && (
+        <Text id={errorId} role="alert" size="small" color={colors.danger}>
+          {error}
+        </Text>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  field: { gap: space.sm },
+  input: {
+    minHeight: sizes.target,
+    paddingHorizontal: space.md,
+    borderRadius: radius.control,
+    borderWidth: 1,
+    borderColor: colors.border,
+    outlineWidth: 0,
+    backgroundColor: colors.bar,
+    color: colors.text,
+    fontFamily: fonts.regular,
+    // Safari on a phone zooms the page into any field with smaller text.
+    fontSize: 16,
+  },
+  focused: { borderColor: colors.information },
+  invalid: { borderColor: colors.danger },
+});
