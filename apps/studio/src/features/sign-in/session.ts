@@ -6,6 +6,9 @@ import { queryClient } from '@/features/server-data/query-client';
 import { openDeviceStore } from '@/platform/device-store';
 import { savedCredentials, type Credentials } from './saved-sign-in';
 
+/** A sign-in this soon after the account was made is taken for its first. */
+const NEW_ACCOUNT_MS = 2 * 60_000;
+
 /** One person on one server. It changes only with their name, and `api` and `store` stay the same even then. */
 export interface Session {
   readonly user: User;
@@ -20,12 +23,15 @@ interface SignInState {
   readonly session: Session | undefined;
   /** The server ended the last session, by refusing its token. */
   readonly expired: boolean;
+  /** The account is new, and still has the name that it took from its address. */
+  readonly offersName: boolean;
 }
 
 export const useSignInState = create<SignInState>(() => ({
   restored: false,
   session: undefined,
   expired: false,
+  offersName: false,
 }));
 
 export const SessionContext = createContext<Session | undefined>(undefined);
@@ -63,9 +69,9 @@ function sessionFor(credentials: Credentials): Session {
   return { ...credentials, api, store: storeFor(credentials) };
 }
 
-function show(session: Session | undefined, expired = false): void {
+function show(session: Session | undefined, { expired = false, offersName = false } = {}): void {
   queryClient.getQueryCache().clear();
-  useSignInState.setState({ restored: true, session, expired });
+  useSignInState.setState({ restored: true, session, expired, offersName });
 }
 
 /** Needs no network. */
@@ -76,7 +82,8 @@ export async function restoreSession(): Promise<void> {
 
 export async function beginSession(credentials: Credentials): Promise<void> {
   await savedCredentials.write(credentials);
-  show(sessionFor(credentials));
+  const offersName = Date.now() - Date.parse(credentials.user.createdAt) < NEW_ACCOUNT_MS;
+  show(sessionFor(credentials), { offersName });
 }
 
 /** The device keeps the person's shots and unsent work for when they sign in again. */
@@ -84,7 +91,7 @@ async function endSession(expired: boolean): Promise<void> {
   const token = useSignInState.getState().session?.token;
   // Another tab may have signed in since.
   if ((await savedCredentials.read())?.token === token) await savedCredentials.remove();
-  show(undefined, expired);
+  show(undefined, { expired });
 }
 
 export function signOut(): Promise<void> {
@@ -95,5 +102,9 @@ export async function changeName(session: Session, displayName: string): Promise
   const user = await session.api.json<User>('PATCH', '/me', { displayName });
   if (useSignInState.getState().session?.token !== session.token) return;
   await savedCredentials.write({ address: session.address, token: session.token, user });
-  useSignInState.setState({ session: { ...session, user } });
+  useSignInState.setState({ session: { ...session, user }, offersName: false });
+}
+
+export function dismissNameOffer(): void {
+  useSignInState.setState({ offersName: false });
 }

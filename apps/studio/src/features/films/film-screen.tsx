@@ -1,0 +1,52 @@
+import { durationLabel, type MemberFilm, type Shot } from '@pegbar/model';
+import { router } from 'expo-router';
+import { useState } from 'react';
+import { useResource } from '@/features/server-data/resource';
+import { NewShotButton } from '@/features/shots/new-shot-button';
+import { ShotsTab } from '@/features/shots/shots-tab';
+import { TeamTab } from '@/features/team/team-tab';
+import { Page, PageSection } from '@/ui/page';
+import { ErrorState, LoadingState } from '@/ui/states';
+import { Tabs } from '@/ui/tabs';
+import { counted } from '@/ui/wording';
+
+const TABS = ['Shots', 'Team'] as const;
+
+/** "7 shots · 24s" */
+function summary(shots: readonly Shot[]): string {
+  const [first] = shots;
+  if (!first) return 'No shots';
+  const frames = shots.reduce((total, shot) => total + shot.frameCount, 0);
+  return `${counted(shots.length, 'shot')} · ${durationLabel(frames, first.fps)}`;
+}
+
+const backToFilms = () => router.dismissTo('/');
+
+export function FilmScreen({ filmId }: { filmId: string }) {
+  const path = `/films/${encodeURIComponent(filmId)}`;
+  const { value: film, error, retry } = useResource<MemberFilm>(path);
+  const shots = useResource<Shot[]>(`${path}/shots`);
+  const [tab, setTab] = useState<(typeof TABS)[number]>('Shots');
+
+  if (!film) {
+    return (
+      <Page title="" onBack={backToFilms}>
+        {error ? <ErrorState error={error} onRetry={retry} /> : <LoadingState label="Loading the film" />}
+      </Page>
+    );
+  }
+  const canAddShot = film.role === 'admin' && tab === 'Shots';
+  return (
+    <Page
+      title={film.title}
+      subtitle={shots.value && summary(shots.value)}
+      onBack={backToFilms}
+      actions={canAddShot && shots.value && <NewShotButton filmId={film.id} shots={shots.value} />}
+    >
+      <PageSection>
+        <Tabs tabs={TABS} selected={tab} onSelect={setTab} />
+      </PageSection>
+      {tab === 'Shots' ? <ShotsTab film={film} shots={shots} /> : <TeamTab filmId={film.id} />}
+    </Page>
+  );
+}

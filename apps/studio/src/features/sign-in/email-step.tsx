@@ -1,0 +1,84 @@
+import { emailSchema, type SignInOptions } from '@pegbar/model';
+import { useMutation, useQuery, skipToken } from '@tanstack/react-query';
+import { useState } from 'react';
+import { ownServerAddress } from '@/platform/own-server';
+import { Button } from '@/ui/button';
+import { Info } from '@/ui/icons';
+import { Notice } from '@/ui/notice';
+import { TextField } from '@/ui/text-field';
+import { hideToast } from '@/ui/toast';
+import { ConsoleMailNote } from './console-mail-note';
+import type { Attempt } from './saved-sign-in';
+import { serverAddressSchema } from './server-address';
+import { SignInFrame } from './sign-in-frame';
+import { fetchSignInOptions, fieldError, offerRetry, requestCode } from './sign-in-requests';
+
+interface EmailStepProps {
+  initial: Attempt;
+  /** Why they are here again. */
+  notice: string | undefined;
+  onSent: (attempt: Attempt, options: SignInOptions) => void;
+}
+
+export function EmailStep({ initial, notice, onSent }: EmailStepProps) {
+  const [typedAddress, setTypedAddress] = useState(initial.address);
+  const [typedEmail, setTypedEmail] = useState(initial.email);
+  const [submitted, setSubmitted] = useState(false);
+  const address = serverAddressSchema.safeParse(typedAddress);
+  const email = emailSchema.safeParse(typedEmail);
+
+  const options = useQuery({
+    queryKey: ['sign-in options'],
+    queryFn: ownServerAddress === undefined ? skipToken : () => fetchSignInOptions(initial.address),
+  });
+  const sending = useMutation({ mutationFn: requestCode });
+
+  function send(attempt: Attempt) {
+    hideToast();
+    sending.mutate(attempt, {
+      onSuccess: (answer) => onSent(attempt, answer),
+      onError: (error) => offerRetry(error, () => send(attempt)),
+    });
+  }
+
+  function submit() {
+    setSubmitted(true);
+    const server = ownServerAddress ?? address.data;
+    if (server && email.success && !sending.isPending)
+      send({ ...initial, address: server, email: email.data });
+  }
+
+  return (
+    <SignInFrame title="Sign in to Pegbar" message="Frame-by-frame animation for teams. No password needed.">
+      {notice !== undefined && <Notice icon={Info} message={notice} />}
+      {ownServerAddress === undefined && (
+        <TextField
+          label="Server address"
+          placeholder="192.168.1.20:4024"
+          inputMode="url"
+          autoCapitalize="none"
+          autoCorrect={false}
+          value={typedAddress}
+          onChangeText={setTypedAddress}
+          onSubmit={submit}
+          error={submitted ? fieldError(address.error) : undefined}
+        />
+      )}
+      <TextField
+        label="Email"
+        placeholder="name@example.com"
+        inputMode="email"
+        autoComplete="email"
+        autoCapitalize="none"
+        autoCorrect={false}
+        autoFocus={ownServerAddress !== undefined}
+        value={typedEmail}
+        onChangeText={setTypedEmail}
+        onSubmit={submit}
+        error={submitted ? fieldError(email.error ?? sending.error) : undefined}
+      />
+      <Button label="Continue" kind="primary" busy={sending.isPending} onPress={submit} />
+      {options.data?.mail === 'console' && <ConsoleMailNote />}
+    </SignInFrame>
+  );
+}
