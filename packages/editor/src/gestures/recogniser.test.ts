@@ -35,7 +35,7 @@ const LETTERS: Record<Gesture['type'], string> = {
   hover: '',
 };
 
-test('whatever the input, gestures never overlap, each ends once, and the next one works', () => {
+test('whatever the input, gestures never overlap, each ends once, and the next one works', async () => {
   const seen = new Set<string>();
   const property = fc.property(fc.array(step, { maxLength: 80, size: 'max' }), (steps) => {
     const surface = gestureSurface();
@@ -67,6 +67,6 @@ test('whatever the input, gestures never overlap, each ends once, and the next o
     for (const { type } of surface.gestures) seen.add(type);
   });
 
-  fc.assert(property, { seed: 24, numRuns: 1500 });
+  await fc.assert(property, { seed: 24, numRuns: 1500 });
   expect([...seen].sort()).toEqual(Object.keys(LETTERS).sort());
 });
