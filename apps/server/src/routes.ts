@@ -3,6 +3,7 @@ import { guardRoutes } from './features/access/guard.ts';
 import { accountRoutes } from './features/account/routes.ts';
 import { authRoutes } from './features/auth/routes.ts';
 import { filmRoutes } from './features/films/routes.ts';
+import { frameRoutes } from './features/frames/routes.ts';
 import { mediaRoutes } from './features/media/routes.ts';
 import { shotRoutes } from './features/shots/routes.ts';
 import { shotSyncRoutes } from './features/shots/sync-routes.ts';
@@ -22,6 +23,7 @@ const FEATURES: readonly ((app: Routes, services: Services) => void)[] = [
   shotRoutes,
   shotSyncRoutes,
   mediaRoutes,
+  frameRoutes,
 ];
 
 export async function addRoutes(app: FastifyInstance, services: Services, webDir: string): Promise<void> {

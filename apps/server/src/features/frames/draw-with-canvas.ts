@@ -32,9 +32,9 @@ interface Sheet {
 
 const ONE_PIXEL: Size = { width: 1, height: 1 };
 
-function newSheet(rect: Rect): Sheet {
+function newSheet(rect: Rect, colorType: 'unorm8' | 'float16'): Sheet {
   const canvas = createCanvas(rect.width, rect.height);
-  const context = canvas.getContext('2d');
+  const context = canvas.getContext('2d', { colorType });
   context.translate(-rect.x, -rect.y);
   return { rect, canvas, context };
 }
@@ -66,7 +66,9 @@ export async function drawWithCanvas(
   size: Size,
   source: CanvasSource,
 ): Promise<Canvas> {
-  const frame = newSheet(rectOfSize(size));
+  // In 8 bits native Skia rounds coarsely, and through groups that adds up to a picture unlike the app's.
+  const isFlat = steps.every((step) => step.type === 'bitmap' && isWholePixelShift(step.transform));
+  const frame = newSheet(rectOfSize(size), isFlat ? 'unorm8' : 'float16');
   const open: { sheet: Sheet; mix: Mix }[] = [];
   const top = () => open.at(-1)?.sheet ?? frame;
 
@@ -80,7 +82,7 @@ export async function drawWithCanvas(
     const below = top();
     const shown = intersectionOf(below.rect, group.bounds);
     // A canvas cannot be empty, so a group that cannot show gets a pixel beside the sheet below.
-    const sheet = newSheet(shown ?? { ...ONE_PIXEL, x: below.rect.x - 1, y: below.rect.y - 1 });
+    const sheet = newSheet(shown ?? { ...ONE_PIXEL, x: below.rect.x - 1, y: below.rect.y - 1 }, 'float16');
     if (group.onSolidBackdrop) copySolid(below, sheet);
     open.push({ sheet, mix: group });
   }
@@ -112,5 +114,8 @@ export async function drawWithCanvas(
   };
   drawSteps(canvas, steps);
   for (const call of calls) await call();
-  return frame.canvas;
+  if (isFlat) return frame.canvas;
+  const result = newSheet(frame.rect, 'unorm8');
+  result.context.drawImage(frame.canvas, 0, 0);
+  return result.canvas;
 }

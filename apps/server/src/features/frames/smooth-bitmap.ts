@@ -1,5 +1,5 @@
 import { createCanvas, type Canvas, type Image, type SKRSContext2D } from '@napi-rs/canvas';
-import type { Transform } from '@pegbar/model';
+import { IDENTITY, type Transform } from '@pegbar/model';
 import { compose, invert, smoothedRect, type Size } from '@pegbar/render';
 
 // The app draws a resampled bitmap with Skia's decal edges and mipmaps. Here a pattern has such edges but no
@@ -49,7 +49,8 @@ export function drawSmoothly(context: SKRSContext2D, image: Image, transform: Tr
   }
 
   const level = mipmapLevel(image, transform);
-  let larger: Bitmap = image;
+  // A pattern of an `Image` is filtered in a way of its own once it is reduced; one of a canvas is not.
+  let larger = level > 0 ? redrawn(image, image, IDENTITY) : image;
   for (let i = 1; i <= level; i++) larger = halved(larger);
   add(larger, 1 - (level % 1));
   if (level % 1 > 0) add(halved(larger), level % 1);
