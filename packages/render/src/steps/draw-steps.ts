@@ -34,8 +34,9 @@ function drawMasked(canvas: StepCanvas, { steps, mask }: FlattenStep | FadeStep,
   inGroup(canvas, group, () => {
     for (const step of steps) drawStep(canvas, step, group.onSolidBackdrop);
     if (!mask) return;
-    // A group of its own, so that what lies beyond the mask's bitmap is cut away as well.
-    inGroup(canvas, { operator: 'destination-in', opacity: 1, bounds: group.bounds }, () =>
+    // A group of its own, to cut away what lies beyond the mask's bitmap too. It has no bounds,
+    // because a GPU may round the same turned edge twice in two ways, which would leave specks.
+    inGroup(canvas, { operator: 'destination-in', opacity: 1, bounds: EVERYWHERE }, () =>
       drawStep(canvas, mask),
     );
   });
@@ -54,12 +55,12 @@ function drawFade(canvas: StepCanvas, step: FadeStep, bounds: Rect, backdropIsSo
 }
 
 /** Recolours what the current group holds. Its alpha stays, so a soft edge is never thickened. */
-function drawClipped(canvas: StepCanvas, steps: readonly DrawStep[], bounds: Rect): void {
+function drawClipped(canvas: StepCanvas, steps: readonly DrawStep[]): void {
   if (steps.every(isPlainCover)) {
     for (const step of steps) drawStep(canvas, step, false, 'source-atop');
     return;
   }
-  inGroup(canvas, { operator: 'source-atop', opacity: 1, bounds, onSolidBackdrop: true }, () => {
+  inGroup(canvas, { operator: 'source-atop', opacity: 1, bounds: EVERYWHERE, onSolidBackdrop: true }, () => {
     for (const step of steps) drawStep(canvas, step, true);
   });
 }
@@ -79,7 +80,7 @@ function drawStep(canvas: StepCanvas, step: DrawStep, backdropIsSolid = false, o
     case 'clip':
       return inGroup(canvas, group, () => {
         drawSteps(canvas, step.base);
-        drawClipped(canvas, step.steps, bounds);
+        drawClipped(canvas, step.steps);
       });
   }
 }
