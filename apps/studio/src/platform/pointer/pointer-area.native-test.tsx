@@ -100,9 +100,9 @@ test('a pen that lands with no pressure marks lightly, and may press harder with
 });
 
 test.each([
-  ['fingerStroke', 'touch'],
-  ['mouseStroke', 'mouse'],
-] as const)('a %s paints at full pressure, even after a light pen', async (stroke, kind) => {
+  { stroke: 'fingerStroke', kind: 'touch' },
+  { stroke: 'mouseStroke', kind: 'mouse' },
+] as const)('a $kind paints at full pressure, even after a light pen', async ({ stroke, kind }) => {
   const area = mountArea();
   await area.penStroke(row(10, 0), { pressure: 0.2 });
   await area[stroke](row(50, 0, 100));
