@@ -1,0 +1,73 @@
+import type { LayerNode, ShotContent } from '../content.ts';
+
+// Written from the rules, and using none of the code that it checks.
+// Counts are left out, because rescued work may pass any limit.
+
+type Report = (problem: string) => void;
+
+function checkRising(siblings: readonly { id: string; order: string }[], report: Report): void {
+  siblings.forEach(({ id, order }, i) => {
+    if (i > 0 && !(siblings[i - 1]!.order < order)) report(`${id} does not sort after its neighbour`);
+  });
+}
+
+function checkName({ id, name }: { id: string; name: string }, report: Report): void {
+  if (!/^[^\p{Cc}\p{Cs}]{1,80}$/u.test(name) || name !== name.trim()) report(`${id} has a bad name`);
+}
+
+function checkNesting(layer: LayerNode, layers: readonly LayerNode[], report: Report): void {
+  let groups = layer.kind === 'group' ? 1 : 0;
+  for (let parentId = layer.parentGroupId; parentId !== null;) {
+    const parent = layers.find(({ id }) => id === parentId);
+    if (parent?.kind !== 'group') return report(`${layer.id} is not in a group of its drawing`);
+    if (++groups > 16) return report(`${layer.id} is nested too deeply, or inside itself`);
+    parentId = parent.parentGroupId;
+  }
+}
+
+function checkLayer(layer: LayerNode, layers: readonly LayerNode[], filmId: string, report: Report): void {
+  const { id, kind, bitmapKey, maskOf, opacity } = layer;
+  checkName(layer, report);
+  checkNesting(layer, layers, report);
+  if (!(opacity >= 0 && opacity <= 1)) report(`${id} has an opacity of ${opacity}`);
+  if (bitmapKey !== null && kind === 'group') report(`${id} is a group with pixels`);
+  if (bitmapKey !== null && !bitmapKey.startsWith(`films/${filmId}/`))
+    report(`${id} shows another film's file`);
+  if (maskOf === null) return;
+  const below = layers
+    .filter((each) => each.parentGroupId === layer.parentGroupId && each.order < layer.order)
+    .at(-1);
+  if (below?.id !== maskOf) report(`${id} is not directly above the layer that it masks`);
+  else if (below.maskOf !== null) report(`${id} masks a mask`);
+  if (kind === 'group') report(`${id} is a group and a mask`);
+}
+
+/** All that is wrong with a shot. No op, applied or merged, may make this other than empty. */
+export function brokenInvariants({ filmId, sequences }: ShotContent): string[] {
+  const problems: string[] = [];
+  const report: Report = (problem) => void problems.push(problem);
+  const drawings = sequences.flatMap((sequence) => sequence.drawings);
+
+  const ids = new Set<string>();
+  for (const { id } of [...sequences, ...drawings, ...drawings.flatMap(({ layers }) => layers)]) {
+    if (ids.has(id)) report(`${id} is used twice`);
+    ids.add(id);
+  }
+  checkRising(sequences, report);
+  for (const sequence of sequences) {
+    checkName(sequence, report);
+    checkRising(sequence.drawings, report);
+  }
+  for (const { id, holdFrames, layers } of drawings) {
+    if (!Number.isInteger(holdFrames) || holdFrames < 1 || holdFrames > 240)
+      report(`${id} holds for ${holdFrames}`);
+    for (const groupId of new Set(layers.map(({ parentGroupId }) => parentGroupId))) {
+      checkRising(
+        layers.filter(({ parentGroupId }) => parentGroupId === groupId),
+        report,
+      );
+    }
+    for (const layer of layers) checkLayer(layer, layers, filmId, report);
+  }
+  return problems;
+}

@@ -1,0 +1,203 @@
+import {
+  layersIn,
+  type DrawingNode,
+  type LayerNode,
+  type SequenceNode,
+  type ShotContent,
+} from '../content.ts';
+import { childrenOf, withDependents } from '../layer-tree.ts';
+import { applyOp } from '../ops/apply-op.ts';
+import { picturesSeenIn } from '../ops/checks.ts';
+import { together, type Op, type Step, type StepOf } from '../ops/op.ts';
+import { Refusal } from '../ops/refusal.ts';
+import { placeAfter, type Ordered, type Place } from '../order.ts';
+import { NO_PICTURE, pictureOf } from '../picture.ts';
+import { BLEND_MODES } from '../records/shot.ts';
+import {
+  randomDrawing,
+  randomHold,
+  randomLayer,
+  randomName,
+  randomPicture,
+  randomSequence,
+} from './random-records.ts';
+import type { Random } from './random.ts';
+
+/** An author, and what they have selected. */
+interface Author {
+  readonly random: Random;
+  /** Whether to get the next detail wrong. */
+  readonly slips: () => boolean;
+  readonly content: ShotContent;
+  readonly sequence: SequenceNode;
+  readonly drawing: DrawingNode;
+  readonly layer: LayerNode;
+}
+
+const idOf = ({ random, slips }: Author, { id }: Ordered) => (slips() ? random.id() : id);
+
+const layerAddress = (author: Author) => ({
+  drawingId: idOf(author, author.drawing),
+  layerId: idOf(author, author.layer),
+});
+
+const seenIn = ({ slips }: Author, layers: readonly LayerNode[]) => (slips() ? {} : picturesSeenIn(layers));
+
+function placeAmong({ random, slips }: Author, all: readonly Ordered[], moving?: Ordered): Place {
+  // A neighbour that is gone or is the record itself, with a key that may be taken.
+  if (slips())
+    return { after: random.pick([random.id(), moving?.id ?? null]), order: random.pick(all)?.order };
+  const siblings = all.filter((each) => each !== moving);
+  const after = random.pick([null, ...siblings.map(({ id }) => id)]);
+  return random.chance(0.5) ? placeAfter(siblings, after) : { after };
+}
+
+function someGroupId({ random, slips, drawing }: Author, moving?: LayerNode): string | null {
+  const parents = drawing.layers.filter((each) => (each.kind === 'group' && each !== moving) || slips());
+  return random.pick([null, ...parents.map(({ id }) => id)]);
+}
+
+function maskToggle({ random, slips, drawing, layer }: Author): string | null {
+  if (slips()) return random.pick(drawing.layers)!.id;
+  const siblings = childrenOf(drawing.layers, layer.parentGroupId);
+  return layer.maskOf ? null : (siblings[siblings.indexOf(layer) - 1]?.id ?? null);
+}
+
+function someOf<Settings extends object>({ random }: Author, settings: Settings): Partial<Settings> {
+  return Object.fromEntries(Object.entries(settings).filter(() => random.chance(0.5))) as Partial<Settings>;
+}
+
+const MAKERS: { [Type in Step['type']]: (author: Author) => Omit<StepOf<Type>, 'type'> } = {
+  addSequence: (a) => ({
+    place: placeAmong(a, a.content.sequences),
+    sequence: randomSequence(a.random, a.content.filmId),
+  }),
+  updateSequence: (a) => ({
+    sequenceId: idOf(a, a.sequence),
+    set: someOf(a, { name: randomName(a.random), hidden: !a.sequence.hidden, loop: !a.sequence.loop }),
+  }),
+  moveSequence: (a) => ({
+    sequenceId: idOf(a, a.sequence),
+    place: placeAmong(a, a.content.sequences, a.sequence),
+  }),
+  deleteSequence: (a) => ({ sequenceId: idOf(a, a.sequence), saw: seenIn(a, layersIn([a.sequence])) }),
+
+  addDrawing: (a) => ({
+    sequenceId: idOf(a, a.sequence),
+    place: placeAmong(a, a.sequence.drawings),
+    drawing: { ...randomDrawing(a.random, a.content.filmId), ...(a.slips() && { id: a.sequence.id }) },
+  }),
+  setHold: (a) => ({ drawingId: idOf(a, a.drawing), holdFrames: randomHold(a.random) }),
+  updateDrawing: (a) => ({ drawingId: idOf(a, a.drawing), set: { hidden: !a.drawing.hidden } }),
+  moveDrawing: (a) => {
+    const target = a.random.pick([a.sequence, ...a.content.sequences]);
+    const place = placeAmong(a, target.drawings, a.drawing);
+    return { drawingId: idOf(a, a.drawing), sequenceId: idOf(a, target), place };
+  },
+  deleteDrawing: (a) => ({ drawingId: idOf(a, a.drawing), saw: seenIn(a, a.drawing.layers) }),
+
+  addLayer: (a) => {
+    const layer = randomLayer(a.random, a.content.filmId, a.random.pick(['paint', 'group', 'image']));
+    const parentGroupId = someGroupId(a);
+    return {
+      drawingId: idOf(a, a.drawing),
+      place: placeAmong(a, childrenOf(a.drawing.layers, parentGroupId)),
+      layer: { ...layer, parentGroupId, ...(a.slips() && { id: a.drawing.id }) },
+    };
+  },
+  updateLayer: (a) => ({
+    ...layerAddress(a),
+    set: someOf(a, {
+      name: randomName(a.random),
+      opacity: a.random.fraction(),
+      blendMode: a.random.pick(BLEND_MODES),
+      passThrough: !a.layer.passThrough,
+      visible: !a.layer.visible,
+      clipped: !a.layer.clipped,
+      alphaLocked: !a.layer.alphaLocked,
+      maskOf: maskToggle(a),
+    }),
+  }),
+  moveLayer: (a) => {
+    const parentGroupId = someGroupId(a, a.layer);
+    const place = placeAmong(a, childrenOf(a.drawing.layers, parentGroupId), a.layer);
+    return { ...layerAddress(a), parentGroupId, place };
+  },
+  deleteLayer: (a) => ({ ...layerAddress(a), saw: seenIn(a, withDependents(a.drawing.layers, a.layer)) }),
+  setBitmap: (a) => {
+    const paint = () =>
+      randomPicture(a.random, a.slips() ? a.random.id() : a.content.filmId, a.layer.id, a.layer);
+    return {
+      ...layerAddress(a),
+      saw: a.slips() ? paint() : pictureOf(a.layer),
+      picture: a.random.chance(0.1) ? NO_PICTURE : paint(),
+    };
+  },
+};
+
+// Some appear more than once, so that a shot tends to grow and to be painted on.
+const NEED_SEQUENCE = [
+  'updateSequence',
+  'moveSequence',
+  'deleteSequence',
+  'addDrawing',
+  'addDrawing',
+] as const;
+const NEED_DRAWING = [
+  'setHold',
+  'updateDrawing',
+  'moveDrawing',
+  'deleteDrawing',
+  'addLayer',
+  'addLayer',
+] as const;
+const NEED_LAYER = [
+  'updateLayer',
+  'updateLayer',
+  'moveLayer',
+  'moveLayer',
+  'deleteLayer',
+  'deleteLayer',
+  'setBitmap',
+  'setBitmap',
+  'setBitmap',
+  'setBitmap',
+] as const;
+
+function randomStep(content: ShotContent, random: Random, slipChance: number): Step {
+  const sequence = random.pick(content.sequences);
+  const drawing = random.pick(sequence?.drawings ?? []);
+  const layer = random.pick(drawing?.layers ?? []);
+  const type = random.pick<Step['type']>([
+    'addSequence',
+    ...(sequence ? NEED_SEQUENCE : []),
+    ...(drawing ? NEED_DRAWING : []),
+    ...(layer ? NEED_LAYER : []),
+  ]);
+  // A maker is only picked if what it reads is there.
+  const author = {
+    random,
+    slips: () => random.chance(slipChance),
+    content,
+    sequence,
+    drawing,
+    layer,
+  } as Author;
+  return { type, ...MAKERS[type](author) } as Step;
+}
+
+/**
+ * Something that a person looking at `content` might do. It always fits `opSchema`, and usually applies.
+ * `slipChance` is that of each detail being stale or wrong. Even at 0, a layer op may ask for a tree that cannot be.
+ */
+export function randomOp(content: ShotContent, random: Random, slipChance = 0.05): Op {
+  if (random.chance(0.85)) return randomStep(content, random, slipChance);
+  let current = content;
+  const steps = random.list(2, 4, () => {
+    const step = randomStep(current, random, slipChance);
+    const outcome = applyOp(current, step);
+    if (!(outcome instanceof Refusal)) current = outcome.content;
+    return step;
+  });
+  return together(steps);
+}
