@@ -2,7 +2,7 @@
 import { join } from 'node:path';
 import { prepareCheckout, runPegbar } from './launcher/pegbar-command.mjs';
 import { ROOT } from './launcher/places.mjs';
-import { run } from './launcher/processes.mjs';
+import { run, stopWithParent } from './launcher/processes.mjs';
 import { exitWith } from './launcher/report.mjs';
 import { develop } from './tasks/dev.mjs';
 import { runTests } from './tasks/test.mjs';
@@ -19,4 +19,5 @@ const TASKS = {
 };
 
 const [name, ...args] = process.argv.slice(2);
+stopWithParent();
 await exitWith(() => TASKS[name](args));

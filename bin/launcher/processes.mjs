@@ -57,3 +57,13 @@ export async function runQuietly(command, failure, options) {
   process.stderr.write(Buffer.concat(output));
   throw new Failure(failure);
 }
+
+/** npm passes SIGTERM only to the shell between it and us, and Debian's dies without passing it on. */
+export function stopWithParent() {
+  const parent = process.ppid;
+  const watch = setInterval(() => {
+    if (process.ppid === parent) return;
+    clearInterval(watch);
+    process.kill(process.pid, 'SIGTERM');
+  }, 200).unref();
+}

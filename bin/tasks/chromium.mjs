@@ -17,6 +17,7 @@ function usualPlaces(env) {
   ];
 }
 
+/** @returns {string | undefined} */
 export function findChromium(env) {
   const chosen = env.PEGBAR_CHROMIUM;
   if (!chosen)
