@@ -13,9 +13,10 @@ async function filmsOf(db: Queries, userId: string, onlyId?: string): Promise<Me
     )
     .selectAll('films')
     .select(['members.role', 'first.id as shotId', 'first.revision'])
-    .select(({ selectFrom, fn }) =>
-      selectFrom('shots')
-        .select(fn.countAll().as('count'))
+    .select((outer) =>
+      outer
+        .selectFrom('shots')
+        .select(outer.fn.countAll().as('count'))
         .whereRef('shots.filmId', '=', 'films.id')
         .as('shotCount'),
     )

@@ -31,7 +31,7 @@ export async function writeChanges(db: Queries, shotId: string, changes: ShotCha
         .onConflict((conflict) =>
           conflict
             .column('id')
-            .doUpdateSet(({ ref }) => ({ record: ref('excluded.record') }))
+            .doUpdateSet((update) => ({ record: update.ref('excluded.record') }))
             .where(`${table}.shotId`, '=', shotId),
         )
         .execute();
