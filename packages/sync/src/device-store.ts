@@ -17,3 +17,27 @@ export interface DeviceStore {
   /** Resolves once the write would survive a crash; with false if `unless` stopped it. */
   write(write: StoreWrite): Promise<boolean>;
 }
+
+export type StorePut = NonNullable<StoreWrite['put']>[number];
+
+/** The device would not take a write, most likely because it is full. */
+export class StorageError extends Error {
+  constructor(cause: unknown) {
+    super('This device could not store your work. Its storage may be full: free some space.', { cause });
+  }
+}
+
+export function writeTo(store: DeviceStore, write: StoreWrite): Promise<boolean> {
+  return store.write(write).catch((error: unknown) => {
+    throw new StorageError(error);
+  });
+}
+
+/** Pads a number so that keys which end in it sort by it. */
+export function sortable(count: number): string {
+  return String(count).padStart(12, '0');
+}
+
+export function parseStored<Value>(stored: StoredValue): Value {
+  return JSON.parse(stored as string) as Value;
+}

@@ -73,14 +73,14 @@ export function createServerApi({ address, token, fetch }: ServerAccess): Server
   }
 
   return {
-    json: (method, path, body) =>
+    json: <Answer>(method: string, path: string, body?: unknown) =>
       send(
         path,
         body === undefined
           ? { method }
           : { method, headers: { 'content-type': 'application/json' }, body: JSON.stringify(body) },
         TIMEOUT_MS,
-        async (response) => (response.status === 204 ? undefined : response.json()),
+        async (response) => (response.status === 204 ? undefined : await response.json()) as Answer,
       ),
     download: (path) =>
       send(
@@ -94,7 +94,9 @@ export function createServerApi({ address, token, fetch }: ServerAccess): Server
         `/media/${key}`,
         { method: 'PUT', headers: { 'content-type': 'image/png' }, body: png as Uint8Array<ArrayBuffer> },
         TIMEOUT_MS + png.length * UPLOAD_MS_PER_BYTE,
-        async (response) => void (await response.text()),
+        async (response) => {
+          await response.text();
+        },
       ),
   };
 }

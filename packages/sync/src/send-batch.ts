@@ -1,0 +1,80 @@
+import {
+  bitmapKeysNeededBy,
+  NO_PICTURE,
+  nextBitmapKey,
+  parseBitmapKey,
+  type Op,
+  type OpBatchAnswer,
+} from '@pegbar/model';
+import type { BitmapFiles } from './bitmap-files.ts';
+import type { Outbox } from './outbox.ts';
+import { ProblemError, type ServerApi } from './server-api.ts';
+
+export interface Sending {
+  readonly shotId: string;
+  readonly outbox: Outbox;
+  readonly api: ServerApi;
+  readonly files: BitmapFiles;
+  readonly encode: (key: string) => Promise<Uint8Array>;
+  readonly random: () => number;
+  /** The outbox's ops were rewritten because of this file. */
+  readonly onRewrite: (key: string, cause: 'absent' | 'taken') => void;
+}
+
+const UPLOADS_AT_ONCE = 4;
+
+function withKeyReplaced(op: Op, key: string, newKey: string | null): Op {
+  return JSON.parse(JSON.stringify(op).replaceAll(JSON.stringify(key), JSON.stringify(newKey))) as Op;
+}
+
+/** The server has other pixels under this key: two devices drew the same random step. */
+async function pickAnotherKey({ outbox, files, random }: Sending, key: string): Promise<void> {
+  const { filmId, layerId } = parseBitmapKey(key)!;
+  const newKey = nextBitmapKey(filmId, layerId, { ...NO_PICTURE, bitmapKey: key }, random());
+  await outbox.rewrite((op) => withKeyReplaced(op, key, newKey), await files.renaming(key, newKey));
+}
+
+/** No one has the file, so the ops go without it, and leave the pixels that the layer had. */
+function giveUpFile({ outbox }: Sending, key: string): Promise<void> {
+  const withoutFile = (op: Op): Op => {
+    if (op.type === 'together') return { ...op, steps: op.steps.map(withoutFile) as typeof op.steps };
+    if (op.type === 'setBitmap') return op.picture.bitmapKey === key ? { ...op, picture: op.saw } : op;
+    return withKeyReplaced(op, key, null);
+  };
+  return outbox.rewrite(withoutFile);
+}
+
+/** False if the outbox had to be rewritten, so that its batch must be read again. */
+async function uploadAll(sending: Sending, keys: readonly string[]): Promise<boolean> {
+  const { files, encode } = sending;
+  for (let i = 0; i < keys.length; i += UPLOADS_AT_ONCE) {
+    const some = keys.slice(i, i + UPLOADS_AT_ONCE);
+    const results = await Promise.all(
+      some.map((key) => files.settle(key, encode).then(() => files.upload(key))),
+    );
+    for (const [at, result] of results.entries()) {
+      if (result === 'sent') continue;
+      await (result === 'taken' ? pickAnotherKey : giveUpFile)(sending, some[at]!);
+      sending.onRewrite(some[at]!, result);
+      return false;
+    }
+  }
+  return true;
+}
+
+/** Uploads the next batch's files, and then its ops. Undefined if nothing was sent. */
+export async function sendBatch(sending: Sending): Promise<OpBatchAnswer | undefined> {
+  const { shotId, outbox, api, files } = sending;
+  const batch = await outbox.nextBatch();
+  if (!batch) return undefined;
+  const post = () => api.json<OpBatchAnswer>('POST', `/shots/${shotId}/ops`, batch);
+
+  if (!(await uploadAll(sending, await files.unsentAmong(bitmapKeysNeededBy(batch.ops))))) return undefined;
+  try {
+    return await post();
+  } catch (error) {
+    const missing = error instanceof ProblemError ? error.problem.missingFiles : undefined;
+    if (!missing) throw error;
+    return (await uploadAll(sending, missing)) ? post() : undefined;
+  }
+}
