@@ -1,0 +1,152 @@
+import type { Picture } from '@pegbar/model';
+import type { Bitmap } from '@pegbar/paint';
+import type { Graphics } from '@pegbar/render';
+import { MissingFileError, type BitmapFiles, type Clock } from '@pegbar/sync';
+import type { SkImage } from '@shopify/react-native-skia';
+import { ImageCache } from './image-cache.ts';
+import { replayJournalEntry } from './journal.ts';
+
+const BUDGET_BYTES = 64 * 1024 * 1024;
+const LOADS_AT_ONCE = 6;
+const RETRY_AFTER_MS = 3_000;
+
+/** In the order in which they are served. Images wanted `ahead` are loaded once, and may be evicted. */
+const URGENCIES = ['edit', 'screen', 'ahead', 'thumbnail'] as const;
+type Urgency = (typeof URGENCIES)[number];
+
+/** A standing wish for some images. They are loaded, and stay in memory until the wish changes. */
+export interface ImageClaim {
+  want(keys: readonly string[]): void;
+  release(): void;
+}
+
+interface Wish {
+  readonly urgency: Urgency;
+  readonly onSettled: () => void;
+  keys: Set<string>;
+}
+
+/** The pixels behind bitmap keys, from memory, the journal, the device's files or the server. */
+export class BitmapImages {
+  readonly #graphics: Graphics;
+  readonly #files: BitmapFiles;
+  readonly #clock: Clock;
+  readonly #wishes = new Set<Wish>();
+  readonly #loading = new Set<string>();
+  readonly #failures = new Map<string, unknown>();
+  readonly #cache: ImageCache;
+  #retryTimer: unknown;
+
+  constructor(graphics: Graphics, files: BitmapFiles, clock: Clock, budgetBytes = BUDGET_BYTES) {
+    this.#graphics = graphics;
+    this.#files = files;
+    this.#clock = clock;
+    this.#cache = new ImageCache(budgetBytes, (key) => [...this.#wishes].some(({ keys }) => keys.has(key)));
+  }
+
+  /** Valid until the next `await`, or for as long as it is claimed. */
+  get(key: string): SkImage | undefined {
+    return this.#cache.get(key);
+  }
+
+  bitmapOf({ bitmapKey, transform }: Picture): Bitmap | undefined {
+    const image = bitmapKey === null ? undefined : this.get(bitmapKey);
+    return image && { image, transform };
+  }
+
+  /** Takes over a new bitmap's image. */
+  add(key: string, image: SkImage): void {
+    this.#cache.add(key, image);
+  }
+
+  forget(key: string): void {
+    this.#cache.delete(key);
+  }
+
+  statusOf(keys: readonly string[]): 'loaded' | 'loading' | 'failed' {
+    const absent = keys.filter((key) => !this.#cache.has(key));
+    if (absent.length === 0) return 'loaded';
+    return absent.every((key) => this.#failures.has(key)) ? 'failed' : 'loading';
+  }
+
+  /** `onSettled` is called whenever one of the wanted images arrives or fails. */
+  claim(urgency: Urgency, onSettled: () => void = () => undefined): ImageClaim {
+    const wish: Wish = { urgency, onSettled, keys: new Set() };
+    this.#wishes.add(wish);
+    return {
+      want: (keys) => {
+        wish.keys = new Set(keys);
+        this.#loadMore();
+      },
+      release: () => void this.#wishes.delete(wish),
+    };
+  }
+
+  async encodePng(key: string): Promise<Uint8Array> {
+    return this.#withImage(key, (image) => this.#graphics.encodePng(image));
+  }
+
+  dispose(): void {
+    this.#clock.clearTimeout(this.#retryTimer);
+    this.#wishes.clear();
+    this.#cache.clear();
+  }
+
+  #loadMore(): void {
+    for (const urgency of URGENCIES) {
+      for (const wish of this.#wishes) {
+        if (wish.urgency !== urgency) continue;
+        for (const key of wish.keys) {
+          const isDue = !this.#cache.has(key) && !this.#loading.has(key) && !this.#failures.has(key);
+          // An edit does not queue behind slow downloads that it has no need of.
+          if (isDue && urgency !== 'edit' && this.#loading.size >= LOADS_AT_ONCE) return;
+          if (urgency === 'ahead') wish.keys.delete(key);
+          if (isDue) void this.#load(key);
+        }
+      }
+    }
+  }
+
+  async #load(key: string): Promise<void> {
+    this.#loading.add(key);
+    try {
+      this.#cache.add(key, await this.#build(key));
+    } catch (error) {
+      if (this.#failures.size === 0)
+        this.#retryTimer = this.#clock.setTimeout(() => this.#retry(), RETRY_AFTER_MS);
+      this.#failures.set(key, error);
+    }
+    this.#loading.delete(key);
+    for (const wish of Array.from(this.#wishes)) if (wish.keys.has(key)) wish.onSettled();
+    this.#loadMore();
+  }
+
+  #retry(): void {
+    this.#failures.clear();
+    this.#loadMore();
+  }
+
+  /** The caller owns the result. */
+  async #build(key: string): Promise<SkImage> {
+    const file = await this.#files.read(key);
+    if ('png' in file) return this.#graphics.decodeImage(file.png);
+    const replay = (base?: SkImage) => replayJournalEntry(this.#graphics, file.journal, base);
+    if (!file.journal.base) return replay();
+    return this.#withImage(file.journal.base.key, replay).catch((error: unknown) => {
+      // With its base gone for good, the entry's own pixels are still worth having.
+      if (error instanceof MissingFileError) return replay();
+      throw error;
+    });
+  }
+
+  async #withImage<Result>(key: string, use: (image: SkImage) => Result | Promise<Result>): Promise<Result> {
+    const cached = this.#cache.get(key);
+    if (cached) return use(cached);
+    const image = await this.#build(key);
+    try {
+      return await use(image);
+    } finally {
+      image.dispose();
+    }
+  }
+}

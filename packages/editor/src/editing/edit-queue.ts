@@ -1,0 +1,65 @@
+import type { Clock } from '@pegbar/sync';
+import { createStore } from 'zustand/vanilla';
+import type { BitmapImages, ImageClaim } from '../bitmaps/bitmap-images.ts';
+
+/** Until an edit runs it is not in the journal, so it does not wait long for a download. */
+const LONGEST_WAIT_MS = 3_000;
+
+interface Task {
+  readonly needs: () => readonly string[];
+  readonly run: () => void;
+}
+
+/** Runs edits in the order in which they were made, each once the images that it works on are in memory. */
+export class EditQueue {
+  readonly state = createStore(() => ({ waiting: 0 }));
+
+  readonly #images: BitmapImages;
+  readonly #clock: Clock;
+  readonly #claim: ImageClaim;
+  readonly #tasks: Task[] = [];
+  #timer: unknown;
+  #running = false;
+
+  constructor(images: BitmapImages, clock: Clock) {
+    this.#images = images;
+    this.#clock = clock;
+    this.#claim = images.claim('edit', () => this.#advance());
+  }
+
+  /** Usually runs at once. It also runs if an image could not be had, so it must check. */
+  add(run: Task['run'], needs: Task['needs'] = () => []): void {
+    this.#tasks.push({ needs, run });
+    this.#advance();
+  }
+
+  /** Runs what is left without waiting any longer. */
+  close(): void {
+    while (this.#tasks.length > 0) this.#advance(true);
+    this.#claim.release();
+  }
+
+  #advance(overdue = false): void {
+    if (this.#running) return;
+    this.#running = true;
+    try {
+      for (let task = this.#tasks[0], late = overdue; task; task = this.#tasks[0], late = false) {
+        const keys = task.needs();
+        this.#claim.want(keys);
+        const status = this.#images.statusOf(keys);
+        if (status === 'loading' && !late) {
+          this.#timer ??= this.#clock.setTimeout(() => this.#advance(true), LONGEST_WAIT_MS);
+          return;
+        }
+        this.#clock.clearTimeout(this.#timer);
+        this.#timer = undefined;
+        this.#tasks.shift();
+        task.run();
+      }
+      this.#claim.want([]);
+    } finally {
+      this.#running = false;
+      this.state.setState({ waiting: this.#tasks.length });
+    }
+  }
+}

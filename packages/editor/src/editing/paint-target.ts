@@ -1,0 +1,122 @@
+import {
+  ancestorsOf,
+  applyOp,
+  blankDrawing,
+  blankSequence,
+  childrenOf,
+  copyOfDrawing,
+  emptyDrawingLike,
+  findDrawing,
+  findSequence,
+  LIMITS,
+  newLayer,
+  placeLast,
+  Refusal,
+  sequenceLength,
+  together,
+  type LayerNode,
+  type NewDrawing,
+  type Op,
+  type SequenceNode,
+  type ShotContent,
+  type Step,
+} from '@pegbar/model';
+import { layerToWorkOn, type CursorPlace } from '../timeline/cursor.ts';
+import type { Editing } from './editing.ts';
+import { unusedName } from './unused-name.ts';
+
+/** Where paint will land. */
+export interface PaintTarget {
+  readonly drawingId: string;
+  readonly layer: LayerNode;
+  /** Creates the drawing or layer, if it is not there yet. It joins the paint in one undo step. */
+  readonly setup: Op | undefined;
+  readonly at: CursorPlace;
+}
+
+/** Holds the last drawing up to `frame`, by copies of it if one hold cannot reach, and starts a new one there. */
+function stepsToReach(sequence: SequenceNode, frame: number, newId: () => string) {
+  const last = sequence.drawings.at(-1);
+  const steps: Step[] = [];
+  let after = last?.id ?? null;
+  const append = (drawing: NewDrawing) => {
+    steps.push({ type: 'addDrawing', sequenceId: sequence.id, place: { after }, drawing });
+    after = drawing.id;
+  };
+  let gap = frame - 1 - sequenceLength(sequence);
+  if (last && gap > 0) {
+    const holdFrames = Math.min(last.holdFrames + gap, LIMITS.holdFrames);
+    steps.push({ type: 'setHold', drawingId: last.id, holdFrames });
+    gap -= holdFrames - last.holdFrames;
+  }
+  for (; gap > 0; gap -= LIMITS.holdFrames) {
+    const filler = last ? copyOfDrawing(last, newId) : blankDrawing(newId);
+    append({ ...filler, holdFrames: Math.min(gap, LIMITS.holdFrames) });
+  }
+  const drawing = last ? emptyDrawingLike(last, newId) : blankDrawing(newId);
+  append(drawing);
+  return { steps, drawingId: drawing.id };
+}
+
+function contentAfter(content: ShotContent, steps: readonly Step[]): ShotContent {
+  const outcome = applyOp(content, together(steps));
+  if (outcome instanceof Refusal) throw outcome;
+  return outcome.content;
+}
+
+function reasonNotToPaint(layers: readonly LayerNode[], layer: LayerNode): string | undefined {
+  if (layer.kind === 'group') return 'A group holds no paint. Choose a layer inside it.';
+  const hidden = [layer, ...ancestorsOf(layers, layer)].find(({ visible }) => !visible);
+  return hidden && `“${hidden.name}” is hidden. Show it to paint on it.`;
+}
+
+function findTarget({
+  cursor,
+  previews,
+  newId,
+}: Pick<Editing, 'cursor' | 'previews' | 'newId'>): PaintTarget | string {
+  const { content } = previews;
+  const { frame } = cursor.current;
+  const steps: Step[] = [];
+
+  let { sequence } = cursor.current;
+  if (!sequence) {
+    const added = { ...blankSequence('Sequence 1', newId), drawings: [] };
+    steps.push({ type: 'addSequence', place: { after: null }, sequence: added });
+    sequence = findSequence(contentAfter(content, steps), added.id)!;
+  }
+  if (sequence.hidden) return `The sequence “${sequence.name}” is hidden. Show it to paint on it.`;
+
+  let { drawing } = cursor.current;
+  if (!drawing) {
+    const reach = stepsToReach(sequence, frame, newId);
+    steps.push(...reach.steps);
+    drawing = findDrawing(contentAfter(content, steps), reach.drawingId)!.drawing;
+  }
+  if (drawing.hidden) return 'This drawing is hidden. Show it to paint on it.';
+
+  let layer = layerToWorkOn(drawing, cursor.chosenLayer);
+  if (!layer) {
+    const place = placeLast(childrenOf(drawing.layers, null));
+    layer = { ...newLayer({ id: newId(), name: unusedName('Layer', drawing.layers) }), order: place.order! };
+    steps.push({ type: 'addLayer', drawingId: drawing.id, place, layer });
+  }
+  return (
+    reasonNotToPaint(drawing.layers, layer) ?? {
+      drawingId: drawing.id,
+      layer,
+      setup: steps.length > 0 ? together(steps) : undefined,
+      at: { frame, sequenceId: sequence.id, drawingId: drawing.id, layerId: layer.id },
+    }
+  );
+}
+
+/** The layer under the cursor, or the reason why it cannot be painted on. */
+export function paintTarget(editing: Pick<Editing, 'cursor' | 'previews' | 'newId'>): PaintTarget | string {
+  try {
+    return findTarget(editing);
+  } catch (error) {
+    if (error instanceof Refusal) return error.message;
+    throw error;
+  }
+}

@@ -1,0 +1,133 @@
+import {
+  descendantsOf,
+  exposureAt,
+  findDrawing,
+  findSequence,
+  shotLength,
+  startFrames,
+  type DrawingNode,
+  type LayerNode,
+  type SequenceNode,
+  type ShotContent,
+} from '@pegbar/model';
+import { createStore } from 'zustand/vanilla';
+import type { Previews } from '../editing/previews.ts';
+
+/** What the playhead and the selection point at. Past the end of a sequence there is no drawing. */
+export interface CursorState {
+  readonly frame: number;
+  readonly sequence: SequenceNode | undefined;
+  readonly drawing: DrawingNode | undefined;
+  readonly layer: LayerNode | undefined;
+}
+
+/** A place to come back to. The drawing counts for more than the frame, since timing may change. */
+export interface CursorPlace {
+  readonly frame: number;
+  readonly sequenceId?: string | undefined;
+  readonly drawingId?: string | undefined;
+  readonly layerId?: string | undefined;
+}
+
+/** How far past the end of the shot the playhead may go: one minute. */
+export const FRAMES_PAST_THE_END = 1_440;
+
+type ChosenLayer = Pick<LayerNode, 'id' | 'name'>;
+
+/** Stepping between drawings keeps the layer of the same name. */
+export function layerToWorkOn(drawing: DrawingNode, chosen: ChosenLayer | undefined): LayerNode | undefined {
+  const topFirst = descendantsOf(drawing.layers, null).reverse();
+  return (
+    topFirst.find(({ id }) => id === chosen?.id) ??
+    topFirst.find(({ name }) => name === chosen?.name) ??
+    topFirst.find(({ kind, visible, maskOf }) => kind !== 'group' && visible && maskOf === null) ??
+    topFirst[0]
+  );
+}
+
+export class Cursor {
+  readonly state;
+  readonly dispose: () => void;
+
+  readonly #previews: Previews;
+  #frame = 1;
+  #sequenceId: string | undefined;
+  #chosenLayer: ChosenLayer | undefined;
+
+  constructor(previews: Previews) {
+    this.#previews = previews;
+    this.state = createStore(() => this.#resolve(previews.content));
+    this.dispose = previews.state.subscribe(
+      ({ content }, before) => content !== before.content && this.#publish(),
+    );
+  }
+
+  get current(): CursorState {
+    return this.state.getState();
+  }
+
+  get chosenLayer(): ChosenLayer | undefined {
+    return this.#chosenLayer;
+  }
+
+  seek(frame: number, sequenceId = this.#sequenceId): void {
+    const last = shotLength(this.#previews.content) + FRAMES_PAST_THE_END;
+    const clamped = Math.max(1, Math.min(Math.round(frame), last));
+    if (clamped === this.#frame && sequenceId === this.#sequenceId) return;
+    this.#frame = clamped;
+    this.#sequenceId = sequenceId;
+    this.#publish();
+  }
+
+  /** Moves the playhead only if it is not on that drawing already. */
+  showDrawing(drawingId: string): boolean {
+    const { content } = this.#previews;
+    const found = findDrawing(content, drawingId);
+    if (!found) return false;
+    const { sequence, drawing } = found;
+    const isShown = exposureAt(sequence, this.#frame, shotLength(content))?.drawing === drawing;
+    this.seek(
+      isShown ? this.#frame : startFrames(sequence)[sequence.drawings.indexOf(drawing)]!,
+      sequence.id,
+    );
+    return true;
+  }
+
+  selectLayer(layerId: string): void {
+    const layer = this.current.drawing?.layers.find(({ id }) => id === layerId);
+    if (!layer) return;
+    this.#chosenLayer = { id: layer.id, name: layer.name };
+    this.#publish();
+  }
+
+  place(): CursorPlace {
+    const { frame, sequence, drawing, layer } = this.current;
+    return { frame, sequenceId: sequence?.id, drawingId: drawing?.id, layerId: layer?.id };
+  }
+
+  goTo({ frame, sequenceId, drawingId, layerId }: CursorPlace): void {
+    if (drawingId === undefined || !this.showDrawing(drawingId)) this.seek(frame, sequenceId);
+    if (layerId !== undefined) this.selectLayer(layerId);
+  }
+
+  #publish(): void {
+    this.state.setState(this.#resolve(this.#previews.content));
+  }
+
+  #resolve(content: ShotContent): CursorState {
+    const topFirst = [...content.sequences].reverse();
+    const sequence =
+      (this.#sequenceId === undefined ? undefined : findSequence(content, this.#sequenceId)) ??
+      topFirst.find(({ hidden }) => !hidden) ??
+      topFirst[0];
+    // Held, so that a sequence which someone else adds on top does not take the selection.
+    this.#sequenceId = sequence?.id;
+    const drawing = sequence && exposureAt(sequence, this.#frame, shotLength(content))?.drawing;
+    return {
+      frame: this.#frame,
+      sequence,
+      drawing,
+      layer: drawing && layerToWorkOn(drawing, this.#chosenLayer),
+    };
+  }
+}
