@@ -7,6 +7,7 @@ import { StatusBar } from 'expo-status-bar';
 import { useEffect, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { keepSavingWhileSignedIn } from '@/features/saving/workspace';
 import { queryClient, refreshResources } from '@/features/server-data/query-client';
 import { RequireSession } from '@/features/sign-in/require-session';
 import { restoreSession, useSignInState } from '@/features/sign-in/session';
@@ -36,6 +37,7 @@ export function AppFrame() {
   });
   const restored = useSignInState((state) => state.restored);
   useEffect(() => void restoreSession(), []);
+  useEffect(keepSavingWhileSignedIn, []);
   useEffect(() => onReconnect(() => void refreshResources()), []);
 
   if (!restored || !(fontsLoaded || fontError)) return null;

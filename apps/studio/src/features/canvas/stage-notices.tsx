@@ -1,0 +1,53 @@
+import { StyleSheet, View } from 'react-native';
+import { useStore } from 'zustand';
+import { useEditor } from '@/features/editor/editor-context';
+import { useCommand } from '@/features/editor/shortcuts';
+import { IconButton } from '@/ui/icon-button';
+import { Scan } from '@/ui/icons';
+import { Text } from '@/ui/text';
+import { colors, radius, space } from '@/ui/tokens';
+
+const MESSAGES = {
+  loading: 'Loading this frame',
+  failed: 'Some layers of this frame could not be loaded. Trying again.',
+};
+
+/** The way back from a moved view, and word of a frame that is not all there. */
+export function StageNotices() {
+  const { screen, view } = useEditor();
+  const images = useStore(screen.state, (state) => state.images);
+  const fitted = useStore(view.state, (state) => state.fitted);
+  const resetView = useCommand('Reset view');
+  return (
+    <View style={styles.corner}>
+      {!fitted && <IconButton {...resetView} icon={Scan} style={styles.button} />}
+      {images !== 'loaded' && (
+        <Text role="status" size="small" style={styles.message}>
+          {MESSAGES[images]}
+        </Text>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  corner: {
+    position: 'absolute',
+    left: space.sm,
+    bottom: space.sm,
+    maxWidth: '75%',
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.sm,
+    pointerEvents: 'box-none',
+  },
+  button: { backgroundColor: colors.panel },
+  message: {
+    flexShrink: 1,
+    paddingHorizontal: space.md,
+    paddingVertical: space.sm,
+    borderRadius: radius.control,
+    backgroundColor: colors.scrim,
+    pointerEvents: 'none',
+  },
+});

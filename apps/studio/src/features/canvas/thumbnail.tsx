@@ -1,0 +1,26 @@
+import type { LayerNode } from '@pegbar/model';
+import { layerSteps } from '@pegbar/render';
+import { useEffect, useMemo, useState } from 'react';
+import { Image, StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+import { useEditor } from '@/features/editor/editor-context';
+import { colors } from '@/ui/tokens';
+
+/** A small picture of some layers. The old picture stays until the new one is ready. */
+export function Thumbnail({ layers, style }: { layers: readonly LayerNode[]; style: StyleProp<ViewStyle> }) {
+  const { thumbnails } = useEditor();
+  const steps = useMemo(() => layerSteps(layers), [layers]);
+  const [uri, setUri] = useState(() => thumbnails.peek(steps));
+  useEffect(() => thumbnails.request(steps, setUri), [thumbnails, steps]);
+  return (
+    <View aria-hidden style={[styles.paper, style]}>
+      {uri !== undefined && (
+        <Image source={{ uri }} fadeDuration={0} resizeMode="cover" style={styles.picture} />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  paper: { borderRadius: 4, overflow: 'hidden', backgroundColor: colors.paper, pointerEvents: 'none' },
+  picture: { flex: 1 },
+});

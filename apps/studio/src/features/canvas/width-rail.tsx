@@ -1,0 +1,94 @@
+import { LIMITS } from '@pegbar/model';
+import { StyleSheet, View } from 'react-native';
+import { useStore } from 'zustand';
+import { useEditor } from '@/features/editor/editor-context';
+import { useCommand } from '@/features/editor/shortcuts';
+import { IconButton } from '@/ui/icon-button';
+import { Redo2, Undo2 } from '@/ui/icons';
+import { Slider } from '@/ui/slider';
+import { Text } from '@/ui/text';
+import { colors, radius, sizes, space } from '@/ui/tokens';
+
+/** The width that the rail takes from the stage, with its margins. */
+export const RAIL_ROOM = sizes.target + 2 + 2 * space.sm;
+
+/** Each doubling of the width takes the same length of the slider. */
+const LOGARITHMIC = {
+  toFraction: (width: number) => Math.log(width) / Math.log(LIMITS.brushWidthPx),
+  fromFraction: (fraction: number) => LIMITS.brushWidthPx ** fraction,
+};
+
+function WidthSlider() {
+  const { settings, toolMode, input } = useEditor();
+  const tool = useStore(toolMode.state, (state) => state.tool);
+  const width = useStore(settings.state, (state) => state[tool].width);
+  return (
+    <>
+      <Text size="small" tabular aria-hidden maxFontSizeMultiplier={1.2}>
+        {width}
+      </Text>
+      <Slider
+        vertical
+        label="Brush width"
+        min={1}
+        max={LIMITS.brushWidthPx}
+        step={1}
+        scale={LOGARITHMIC}
+        value={width}
+        onChange={(next) => settings.setWidth(tool, next)}
+        ignoreTouch={input.ignoresTouch}
+        style={styles.slider}
+      />
+    </>
+  );
+}
+
+function UndoButtons() {
+  const { history, input } = useEditor();
+  const canUndo = useStore(history.state, (state) => state.canUndo);
+  const canRedo = useStore(history.state, (state) => state.canRedo);
+  const [undo, redo] = [useCommand('Undo'), useCommand('Redo')];
+  // A palm rests here while the pen draws.
+  const unlessPalm = (press: () => void) => () => {
+    if (!input.ignoresTouch()) press();
+  };
+  return (
+    <>
+      <IconButton {...undo} onPress={unlessPalm(undo.onPress)} icon={Undo2} disabled={!canUndo} />
+      <IconButton {...redo} onPress={unlessPalm(redo.onPress)} icon={Redo2} disabled={!canRedo} />
+    </>
+  );
+}
+
+export function WidthRail() {
+  return (
+    <View style={styles.side}>
+      <View style={styles.rail}>
+        <WidthSlider />
+        <UndoButtons />
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  side: {
+    position: 'absolute',
+    top: space.sm,
+    bottom: space.sm,
+    right: space.sm,
+    justifyContent: 'center',
+    pointerEvents: 'box-none',
+  },
+  rail: {
+    height: 360,
+    maxHeight: '100%',
+    alignItems: 'center',
+    paddingTop: space.sm,
+    borderWidth: 1,
+    borderColor: colors.border,
+    borderRadius: radius.panel,
+    backgroundColor: colors.panel,
+  },
+  slider: { flex: 1 },
+});

@@ -1,0 +1,32 @@
+import { router } from 'expo-router';
+import { useState } from 'react';
+import { Button } from '@/ui/button';
+import { OverlayHost } from '@/ui/overlay/overlay';
+import { ErrorState, LoadingState } from '@/ui/states';
+import { EditorContext } from './editor-context';
+import { ShotEditor } from './shot-editor';
+import { useOpenEditor } from './use-open-editor';
+
+function OpenShot({ shotId, onRetry }: { shotId: string; onRetry: () => void }) {
+  const opening = useOpenEditor(shotId);
+  if (!opening) return <LoadingState label="Opening the shot" />;
+  if ('error' in opening) {
+    return (
+      <ErrorState error={opening.error} onRetry={onRetry}>
+        <Button label="Go to Films" onPress={() => router.dismissTo('/')} />
+      </ErrorState>
+    );
+  }
+  return (
+    <EditorContext value={opening.editor}>
+      <OverlayHost>
+        <ShotEditor />
+      </OverlayHost>
+    </EditorContext>
+  );
+}
+
+export function ShotScreen({ shotId }: { shotId: string }) {
+  const [attempt, setAttempt] = useState(0);
+  return <OpenShot key={attempt} shotId={shotId} onRetry={() => setAttempt(attempt + 1)} />;
+}

@@ -1,0 +1,35 @@
+import type { ToolName } from '@pegbar/editor';
+import { StyleSheet, View } from 'react-native';
+import { useStore } from 'zustand';
+import { IconButton } from '@/ui/icon-button';
+import { Brush, Eraser, type LucideIcon } from '@/ui/icons';
+import { useEditor } from './editor-context';
+import { useCommand, type Command } from './shortcuts';
+
+interface ToolLook {
+  readonly tool: ToolName;
+  readonly command: Command;
+  readonly icon: LucideIcon;
+}
+
+const TOOLS: readonly ToolLook[] = [
+  { tool: 'brush', command: 'Brush', icon: Brush },
+  { tool: 'eraser', command: 'Eraser', icon: Eraser },
+];
+
+function ToolButton({ tool, command, icon }: ToolLook) {
+  const selected = useStore(useEditor().toolMode.state, (state) => state.tool === tool);
+  return <IconButton {...useCommand(command)} icon={icon} selected={selected} />;
+}
+
+export function ToolButtons() {
+  return (
+    <View role="toolbar" aria-label="Tools" style={styles.tools}>
+      {TOOLS.map((look) => (
+        <ToolButton key={look.tool} {...look} />
+      ))}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({ tools: { flexDirection: 'row' } });

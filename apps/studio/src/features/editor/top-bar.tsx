@@ -1,0 +1,65 @@
+import type { MemberFilm } from '@pegbar/model';
+import { router } from 'expo-router';
+import { StyleSheet, View } from 'react-native';
+import { useStore } from 'zustand';
+import { ColorButton } from '@/features/color/color-button';
+import { CloudButton } from '@/features/saving/cloud-button';
+import { useResource } from '@/features/server-data/resource';
+import { IconButton } from '@/ui/icon-button';
+import { ChevronLeft } from '@/ui/icons';
+import { useLayoutClass } from '@/ui/layout-class';
+import { Text } from '@/ui/text';
+import { colors, space } from '@/ui/tokens';
+import { useEditor } from './editor-context';
+import { ToolButtons } from './tool-buttons';
+
+function Title() {
+  const { replica } = useEditor();
+  const name = useStore(replica.state, ({ shot }) => shot.name);
+  const filmId = useStore(replica.state, ({ shot }) => shot.filmId);
+  const film = useResource<MemberFilm>(`/films/${filmId}`).value;
+  return (
+    <View style={styles.side}>
+      <IconButton label="Back" icon={ChevronLeft} onPress={() => router.dismissTo(`/film/${filmId}`)} />
+      <View style={styles.names}>
+        <Text strong role="heading" numberOfLines={1}>
+          {name}
+        </Text>
+        <Text size="small" secondary numberOfLines={1}>
+          {film?.title ?? ' '}
+        </Text>
+      </View>
+    </View>
+  );
+}
+
+export function TopBar() {
+  const isPhone = useLayoutClass() === 'phone';
+  return (
+    <View style={styles.bar}>
+      <View style={styles.row}>
+        <Title />
+        {!isPhone && <ToolButtons />}
+        <View style={[styles.side, styles.end, isPhone && styles.snug]}>
+          <ColorButton />
+          <CloudButton />
+        </View>
+      </View>
+      {isPhone && (
+        <View style={[styles.row, styles.toolRow]}>
+          <ToolButtons />
+        </View>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  bar: { padding: space.xs + 1, gap: space.xs, borderBottomWidth: 1, borderBottomColor: colors.border },
+  row: { flexDirection: 'row', alignItems: 'center', gap: space.sm },
+  toolRow: { justifyContent: 'center' },
+  side: { flexGrow: 1, flexShrink: 1, flexBasis: 0, flexDirection: 'row', alignItems: 'center' },
+  end: { justifyContent: 'flex-end' },
+  snug: { flexGrow: 0, flexShrink: 0, flexBasis: 'auto' },
+  names: { flexShrink: 1 },
+});

@@ -1,0 +1,28 @@
+import { openEditor, type Editor } from '@pegbar/editor';
+import { useEffect, useEffectEvent, useState } from 'react';
+import { workspaceFor } from '@/features/saving/workspace';
+import { useSession } from '@/features/sign-in/session';
+
+type Opening = { readonly editor: Editor } | { readonly error: unknown } | undefined;
+
+/** Keeps a shot open while the component is mounted. Undefined while it opens. */
+export function useOpenEditor(shotId: string): Opening {
+  const session = useSession();
+  const [opening, setOpening] = useState<Opening>();
+  const open = useEffectEvent(async (id: string) => openEditor(await workspaceFor(session), id));
+
+  useEffect(() => {
+    let mounted = true;
+    const opened = open(shotId).then(
+      (editor) => ({ editor }),
+      (error: unknown) => ({ error }),
+    );
+    void opened.then((result) => mounted && setOpening(result));
+    return () => {
+      mounted = false;
+      void opened.then((result) => 'editor' in result && result.editor.close());
+    };
+  }, [shotId]);
+
+  return opening;
+}

@@ -1,0 +1,8 @@
+export interface KeyPress {
+  /** Such as `b`, `[`, `shift+enter`, `mod+z` or `arrowleft`. `mod` is Ctrl, or Command on a Mac. */
+  readonly combo: string;
+  readonly down: boolean;
+}
+
+/** The handler says whether it used the key. React Native reports no keys outside text fields. */
+export function useHardwareKeys(_onKey: (press: KeyPress) => boolean): void {}

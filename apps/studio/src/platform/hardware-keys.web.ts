@@ -1,0 +1,40 @@
+import { useEffect, useEffectEvent } from 'react';
+import type { KeyPress } from './hardware-keys';
+
+function comboOf({ key, ctrlKey, metaKey, shiftKey }: KeyboardEvent): string {
+  // A symbol already says whether Shift is held, and which symbols need it depends on the keyboard.
+  const shiftCounts = shiftKey && (key.length > 1 || key.toLowerCase() !== key.toUpperCase());
+  return `${ctrlKey || metaKey ? 'mod+' : ''}${shiftCounts ? 'shift+' : ''}${key === ' ' ? 'space' : key.toLowerCase()}`;
+}
+
+/** Typing belongs to its field, and Enter and Space to a control that was reached by the keyboard. */
+function belongsToFocus({ target, key }: KeyboardEvent, focusedByKeys: boolean): boolean {
+  if (target instanceof HTMLInputElement || target instanceof HTMLTextAreaElement) return true;
+  return focusedByKeys && target !== document.body && (key === 'Enter' || key === ' ');
+}
+
+export function useHardwareKeys(onKey: (press: KeyPress) => boolean): void {
+  const report = useEffectEvent(onKey);
+  useEffect(() => {
+    const mounted = new AbortController();
+    const { signal } = mounted;
+    let focusedByKeys = false;
+    const listener = (event: KeyboardEvent) => {
+      if (event.key === 'Tab') focusedByKeys = true;
+      if (event.defaultPrevented || belongsToFocus(event, focusedByKeys)) return;
+      if (report({ combo: comboOf(event), down: event.type === 'keydown' })) event.preventDefault();
+    };
+    // A button that was clicked gives up the focus, or it would take Enter and Space for itself.
+    const dropClickedFocus = () => {
+      focusedByKeys = false;
+      const focused = document.activeElement;
+      if (focused instanceof HTMLElement && focused.role === 'button') focused.blur();
+    };
+    window.addEventListener('keydown', listener, { signal });
+    window.addEventListener('keyup', listener, { signal });
+    // A key that is let go in another window is never reported.
+    window.addEventListener('blur', () => report({ combo: 'space', down: false }), { signal });
+    window.addEventListener('pointerup', dropClickedFocus, { signal, capture: true });
+    return () => mounted.abort();
+  }, []);
+}
