@@ -9,6 +9,8 @@ import { scratchFolder } from './testing/scratch.mjs';
 
 const PEGBAR = join(ROOT, 'bin/pegbar.mjs');
 const pegbar = (cwd, ...args) => spawnSync(process.execPath, [PEGBAR, ...args], { cwd, encoding: 'utf8' });
+/** As a terminal does: to the child's whole process group. */
+const signalAll = (child, signal) => process.kill(-child.pid, signal);
 
 test('from any folder, a path starts there, and standard output holds only the result', () => {
   const folder = scratchFolder();
@@ -22,7 +24,7 @@ test('a command that fails makes the launcher fail', () => {
 });
 
 test.skipIf(IS_WINDOWS).each([
-  ['Ctrl-C', (npm) => process.kill(-npm.pid, 'SIGINT')],
+  ['Ctrl-C', (npm) => signalAll(npm, 'SIGINT')],
   ['SIGTERM to npm alone', (npm) => npm.kill('SIGTERM')],
 ])('npm start reads paths from where it was typed, and %s stops the server', async (_, stop) => {
   const folder = scratchFolder({ 'web/index.html': 'The app' });
@@ -41,7 +43,7 @@ test.skipIf(IS_WINDOWS).each([
   npm.stdout.on('data', (text) => (output += text));
   const closed = once(npm, 'close').finally(() => (running = false));
   onTestFinished(() => {
-    if (running) process.kill(-npm.pid, 'SIGKILL');
+    if (running) signalAll(npm, 'SIGKILL');
   });
 
   await expect.poll(() => output, { timeout: 25_000 }).toContain('Ctrl+C');
