@@ -26,7 +26,7 @@ export function tipPreview(
   const { width, height } = options.size;
   const brush = {
     ...brushWith({ tipKey, width: 1 }),
-    width: Math.max(1, Math.min(width, height) - MARGIN_PX),
+    width: Math.max(1, Math.min(width, height) - 2 * MARGIN_PX),
   };
   const tap = { x: width / 2, y: height / 2, pressure: 1, tiltX: 0, tiltY: 0, timeMs: 0 };
   return strokeImage(graphics, engine, brush, [tap], options);

@@ -34,6 +34,6 @@ export const brushSchema = z.object({
   /** How much the paper's tooth shows through. */
   grain: fractionSchema.default(0),
   /** The size of that tooth, in canvas pixels. */
-  grainSize: z.number().min(1).max(8).default(1),
+  grainSize: z.number().min(1).max(4).default(1),
 });
 export type Brush = z.infer<typeof brushSchema>;

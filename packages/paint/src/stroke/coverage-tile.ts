@@ -8,6 +8,9 @@ export const TILE_PX = CELL_PX * CELLS_A_SIDE;
 /** A tile also holds this much of its neighbours, so that filtering across its edge leaves no seam. */
 export const APRON_PX = 4;
 
+/** Up to here a disc touches about the same cells as its box. */
+const SMALL_DAB_PX = 3 * CELL_PX;
+
 export class CoverageTile {
   /** The pixels that are its own, without the apron. */
   readonly rect: Rect;
@@ -23,15 +26,20 @@ export class CoverageTile {
     this.canvas.translate(APRON_PX - x, APRON_PX - y);
   }
 
-  /** Gives the canvas, in the coverage's coordinates, for drawing within a box. */
-  open(left: number, top: number, right: number, bottom: number): SkCanvas {
+  /** Gives the canvas, in the coverage's coordinates, for drawing within a box or the disc that fills it. */
+  open(left: number, top: number, right: number, bottom: number, isDisc: boolean): SkCanvas {
     if (this.snapshot) {
       this.snapshot.dispose();
       this.snapshot = undefined;
     }
     const { x, y } = this.rect;
-    const columns = (-1 << cellAt(left - x)) & (-1 >>> (31 - cellAt(right - 1 - x)));
+    const skipsCorners = isDisc && bottom - top > SMALL_DAB_PX;
+    let columns = columnsBetween(left - x, right - x);
     for (let row = cellAt(top - y), lastRow = cellAt(bottom - 1 - y); row <= lastRow; row++) {
+      if (skipsCorners) {
+        const inset = discInset(top, bottom, y + row * CELL_PX);
+        columns = columnsBetween(left + inset - x, right - inset - x);
+      }
       this.touchedCells[row]! |= columns;
     }
     return this.canvas;
@@ -68,6 +76,18 @@ export class CoverageTile {
     this.snapshot?.dispose();
     this.surface.dispose();
   }
+}
+
+/** How far a disc's sides stay from its box's within a row of cells, less a margin for rounding and fringe. */
+function discInset(top: number, bottom: number, rowTop: number): number {
+  const radius = (bottom - top) / 2;
+  const middle = top + radius;
+  const offCentre = Math.min(radius, Math.max(0, rowTop - middle - 1, middle - rowTop - CELL_PX - 1));
+  return Math.max(0, Math.floor(radius - Math.sqrt(radius * radius - offCentre * offCentre)) - 1);
+}
+
+function columnsBetween(leftPx: number, rightPx: number): number {
+  return (-1 << cellAt(leftPx)) & (-1 >>> (31 - cellAt(rightPx - 1)));
 }
 
 function cellAt(offsetPx: number): number {

@@ -59,8 +59,15 @@ export class Coverage {
     return x + reach > 0 && y + reach > 0 && x - reach < this.width && y - reach < this.height;
   }
 
-  /** Lets `mark` draw on each tile under a box of whole pixels. */
-  paint(left: number, top: number, right: number, bottom: number, mark: Mark): void {
+  /** Lets `draw` paint on each tile under a box of whole pixels, or only on the disc that fills the box. */
+  paint(
+    left: number,
+    top: number,
+    right: number,
+    bottom: number,
+    isDisc: boolean,
+    draw: (canvas: SkCanvas) => void,
+  ): void {
     left -= this.spread;
     top -= this.spread;
     right += this.spread;
@@ -70,13 +77,13 @@ export class Coverage {
     if (right > this.right) this.right = right;
     if (bottom > this.bottom) this.bottom = bottom;
 
-    const firstColumn = Math.floor(Math.max(0, left - APRON_PX) / TILE_PX);
+    const firstColumn = (Math.max(0, left - APRON_PX) / TILE_PX) | 0;
     const endX = Math.min(this.width, right + APRON_PX);
     const endY = Math.min(this.height, bottom + APRON_PX);
-    for (let row = Math.floor(Math.max(0, top - APRON_PX) / TILE_PX); row * TILE_PX < endY; row++) {
+    for (let row = (Math.max(0, top - APRON_PX) / TILE_PX) | 0; row * TILE_PX < endY; row++) {
       for (let column = firstColumn; column * TILE_PX < endX; column++) {
         const tile = this.grid[row * this.columns + column] ?? this.addTile(column, row);
-        mark.drawOn(tile.open(left, top, right, bottom));
+        draw(tile.open(left, top, right, bottom, isDisc));
       }
     }
   }
@@ -95,8 +102,4 @@ export class Coverage {
     this.tiles.push(tile);
     return tile;
   }
-}
-
-export interface Mark {
-  drawOn(canvas: SkCanvas): void;
 }

@@ -1,16 +1,27 @@
 import type { Brush } from '@pegbar/model';
+import type { Point } from '@pegbar/render';
 import { seededRandom } from '../seeded-random.ts';
 import { touchOf, type Touch } from './dynamics.ts';
 import type { PathPoint, PathStage } from './sample.ts';
 
 /** Fainter dabs are mostly lost to 8-bit rounding, so their ink is saved up for a later one. */
 const FAINTEST_LEVEL = 4;
+/** From here rounding does not show, and a steady level saves a Skia call for each dab. */
+const STRONG_LEVEL = 64;
 /** Up to this spacing a stroke reads as one line, which should end exactly where the pen did. */
 const CONTINUOUS_SPACING = 0.25;
 
+export interface Dab extends Point {
+  readonly sizePx: number;
+  /** In turns, on top of the brush's own rotation. */
+  readonly turn: number;
+  /** Alpha, up to 255. */
+  readonly level: number;
+  readonly isAlone: boolean;
+}
+
 export interface DabTarget {
-  /** `turn` is in turns, on top of the brush's own rotation; `level` is alpha from 1 to 255. */
-  stamp(x: number, y: number, sizePx: number, turn: number, level: number): void;
+  stamp(dab: Dab): void;
   clear(): void;
 }
 
@@ -100,17 +111,18 @@ export class DabPlacer implements PathStage {
     this.owedLevels += alpha * 255;
     const level = Math.min(255, Math.round(this.owedLevels));
     if (level < FAINTEST_LEVEL) return;
-    this.owedLevels -= level;
+    this.owedLevels = level < STRONG_LEVEL ? this.owedLevels - level : 0;
 
     const { scatter, sizeJitter, rotationJitter } = this.brush;
     const { sizePx } = this.touch;
-    this.target.stamp(
-      x + sizePx * this.wobble(scatter),
-      y + sizePx * this.wobble(scatter),
-      sizeJitter > 0 ? Math.max(1, sizePx * (1 - sizeJitter * this.random())) : sizePx,
-      this.heading + this.wobble(rotationJitter / 2),
+    this.target.stamp({
+      x: x + sizePx * this.wobble(scatter),
+      y: y + sizePx * this.wobble(scatter),
+      sizePx: sizeJitter > 0 ? Math.max(1, sizePx * (1 - sizeJitter * this.random())) : sizePx,
+      turn: this.heading + this.wobble(rotationJitter / 2),
       level,
-    );
+      isAlone: this.dot !== undefined,
+    });
   }
 
   private wobble(most: number): number {

@@ -8,7 +8,8 @@ import { Coverage } from './coverage.ts';
 import { Curve } from './curve.ts';
 import { DabCache } from './dab-cache.ts';
 import { DabPlacer } from './dab-placer.ts';
-import { grainOf, makePaper } from './grain.ts';
+import { grainOf } from './grain.ts';
+import { Paper } from './paper.ts';
 import { Pigment } from './pigment.ts';
 import type { StrokeSample } from './sample.ts';
 import { Smoother } from './smoother.ts';
@@ -41,7 +42,7 @@ export function createStrokeEngine(graphics: Graphics): StrokeEngine {
   const tips = new TipLibrary(graphics);
   const dabs = new DabCache();
   const alive = new Set<Stroke>();
-  let paper: SkImage | undefined;
+  const paper = new Paper(graphics);
 
   function begin(style: StrokeStyle, area: Rect): Stroke {
     const { brush, mode, seed } = style;
@@ -49,7 +50,7 @@ export function createStrokeEngine(graphics: Graphics): StrokeEngine {
     const coverage = new Coverage(graphics, pixelBoundsOf(cornersOf(area)), coverageScaleFor(brush, tip));
     const stamper = new Stamper(graphics, dabs, tip, brush, coverage);
     const path = new Smoother(brush.smoothing, area, new Curve(new DabPlacer(brush, seed, stamper)));
-    const grain = brush.grain > 0 ? grainOf(skia, (paper ??= makePaper(skia)), brush) : undefined;
+    const grain = brush.grain > 0 ? grainOf(skia, paper.sheetFor(brush), brush.grain) : undefined;
     const pigment = new Pigment(skia, coverage, style, grain);
     let isPenDown = true;
 
@@ -87,8 +88,7 @@ export function createStrokeEngine(graphics: Graphics): StrokeEngine {
       for (const stroke of alive) stroke.dispose();
       dabs.dispose();
       tips.dispose();
-      paper?.dispose();
-      paper = undefined;
+      paper.dispose();
     },
   };
 }

@@ -26,7 +26,8 @@ export const TIP_RECIPES: readonly TipRecipe[] = [
   {
     key: 'bristles',
     name: 'Bristles',
-    make: (skia, key) => speckledTip(skia, key, { seed: 5, count: 34, radii: [0.03, 0.1], alphas: [0.3, 1] }),
+    make: (skia, key) =>
+      speckledTip(skia, key, { seed: 5, count: 28, radii: [0.025, 0.09], alphas: [0.3, 1] }),
   },
   {
     key: 'spatter',

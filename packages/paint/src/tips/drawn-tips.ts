@@ -3,6 +3,8 @@ import type { SkCanvas, SkPaint } from '@shopify/react-native-skia';
 import { seededRandom } from '../seeded-random.ts';
 import type { DabShape, Tip } from './tip.ts';
 
+const SMALLEST_SPECK_PX = 0.7;
+
 /** A felt nib: a rectangle with worn corners. */
 export function chiselTip(skia: SkiaApi, key: string): Tip {
   return drawnTip(
@@ -34,7 +36,7 @@ export function speckledTip(skia: SkiaApi, key: string, { seed, count, radii, al
   const specks = Array.from({ length: count }, (_, n) => {
     const radius = between(radii, random() ** 2);
     // A sunflower spiral, shaken a little, leaves neither clumps nor holes.
-    const distance = (1 - radius) * Math.sqrt((n + random()) / count);
+    const distance = Math.sqrt((n + random()) / count);
     const angle = 2.4 * n + 0.8 * random();
     return {
       x: distance * Math.cos(angle),
@@ -44,10 +46,13 @@ export function speckledTip(skia: SkiaApi, key: string, { seed, count, radii, al
     };
   });
   return drawnTip(skia, { key, outline: 'oval', cachedUpToPx: 160 }, (canvas, dab, paint) => {
-    canvas.scale(dab.width / 2, dab.height / 2);
+    canvas.scale(1, dab.height / dab.width);
     for (const { x, y, radius, alpha } of specks) {
       paint.setAlphaf(alpha * dab.alpha);
-      canvas.drawCircle(x, y, radius, paint);
+      // Specks keep a visible size, or a narrow brush would leave no mark.
+      const radiusPx = Math.max(SMALLEST_SPECK_PX, radius * dab.width) / 2;
+      const roomPx = dab.width / 2 - radiusPx;
+      canvas.drawCircle(x * roomPx, y * roomPx, radiusPx, paint);
     }
   });
 }
@@ -61,6 +66,7 @@ function drawnTip(
   paint.setAntiAlias(true);
   return {
     ...traits,
+    fringePx: 0.5,
     detailPx: Infinity,
     sizesAnOctave: 32,
     draw: (canvas, dab) => draw(canvas, dab, paint),

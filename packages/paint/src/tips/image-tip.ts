@@ -16,6 +16,7 @@ export function imageTip(graphics: Graphics, key: string, picture: SkImage): Tip
   return {
     key,
     outline: 'box',
+    fringePx: 0.5,
     detailPx: Math.max(256, sidePx),
     cachedUpToPx: Infinity,
     sizesAnOctave: 64,

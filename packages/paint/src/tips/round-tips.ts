@@ -14,6 +14,7 @@ export function hardRoundTip(skia: SkiaApi, key: string): Tip {
   return {
     key,
     outline: 'circle',
+    fringePx: 0.5,
     detailPx: Infinity,
     cachedUpToPx: LARGEST_CACHED_DISC_PX,
     sizesAnOctave: 64,
@@ -50,7 +51,7 @@ export function hardRoundTip(skia: SkiaApi, key: string): Tip {
  * would pile up there into a staircase; so each lays down only its share, and together they make an even ramp.
  */
 function rimOf({ width, stepPx }: DabShape): (outwards: number) => number {
-  const dabsOnEdge = Math.max(1, (1.15 * Math.sqrt(width)) / stepPx);
+  const dabsOnEdge = Math.max(1, (0.9 * Math.sqrt(width)) / stepPx);
   return (outwards) => 1 - outwards ** (1 / dabsOnEdge);
 }
 
@@ -61,13 +62,13 @@ export function softRoundTip(skia: SkiaApi, key: string, profile: (outwards: num
   return {
     key,
     outline: 'circle',
+    fringePx: 0,
     detailPx: 32,
     cachedUpToPx: Infinity,
     sizesAnOctave: 32,
     draw(canvas, { width, height, alpha }) {
       paint.setAlphaf(alpha);
-      // Any narrower, and it could fall between the centres of pixels.
-      canvas.scale(Math.max(1, width / 2), Math.max(1, height / 2));
+      canvas.scale(width / 2, height / 2);
       canvas.drawPaint(paint);
     },
     dispose: () => paint.dispose(),

@@ -12,6 +12,8 @@ export interface Tip {
   readonly key: string;
   /** What it fits within. A `circle` also looks the same at every rotation. */
   readonly outline: 'circle' | 'oval' | 'box';
+  /** How far from its outline a pixel's centre may be and still be touched. */
+  readonly fringePx: number;
   /** The width past which it shows no more detail. */
   readonly detailPx: number;
   /** Past this width, drawing it costs less than keeping and copying it. */
