@@ -1,28 +1,15 @@
 import { createStrokeEngine } from '@pegbar/paint';
-import type { Graphics } from '@pegbar/render';
-import { BitmapFiles, OpenShots, type Clock, type DeviceStore, type ServerApi } from '@pegbar/sync';
+import { BitmapFiles, OpenShots } from '@pegbar/sync';
 import { BitmapImages } from './bitmaps/bitmap-images.ts';
+import type { Platform } from './platform.ts';
 import { ToolSettings } from './tools/tool-settings.ts';
-
-/** All that the editor takes from the platform that it runs on. */
-export interface Platform {
-  readonly graphics: Graphics;
-  readonly store: DeviceStore;
-  readonly api: ServerApi;
-  readonly clock: Clock;
-  readonly requestFrame: (run: () => void) => void;
-  readonly newId: () => string;
-  readonly random: () => number;
-  /** Shows the user a short message. */
-  readonly notify: (message: string) => void;
-}
 
 export type Workspace = Awaited<ReturnType<typeof openWorkspace>>;
 
 /** What a signed-in person's shots share, and what goes on when none is open. */
 export async function openWorkspace(platform: Platform) {
   const { graphics, store, api, clock } = platform;
-  const settings = await ToolSettings.load(store, clock);
+  const settings = await ToolSettings.load(platform);
   const files = new BitmapFiles(store, api);
   const images = new BitmapImages(graphics, files, clock);
   const strokes = createStrokeEngine(graphics);

@@ -21,7 +21,7 @@ export interface DeviceStore {
 export type StorePut = NonNullable<StoreWrite['put']>[number];
 
 /** The device would not take a write, most likely because it is full. */
-export class StorageError extends Error {
+class StorageError extends Error {
   constructor(cause: unknown) {
     super('This device could not store your work. Its storage may be full: free some space.', { cause });
   }

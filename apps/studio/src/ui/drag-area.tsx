@@ -24,11 +24,11 @@ interface DragHandlers {
 
 /** A drag outlives the renders that it causes, and each of those brings new handlers. */
 function createDrag() {
-  let size = { width: 0, height: 0 };
-  let dragging = false;
+  // An object, because the worklets compiler copies the variables that a gesture's callbacks use.
+  const state = { size: { width: 0, height: 0 }, dragging: false };
 
   function onLayout({ nativeEvent: { layout } }: LayoutChangeEvent) {
-    size = { width: layout.width, height: layout.height };
+    state.size = { width: layout.width, height: layout.height };
   }
 
   function gesture({ onDrag, onDrop, onCancel, ignoreTouch, disabled }: DragHandlers) {
@@ -40,18 +40,18 @@ function createDrag() {
       .maxPointers(1)
       .onBegin(({ x, y, pointerType }) => {
         // In a browser, Enter and the space bar arrive as a press in the middle.
-        dragging = pointerType !== PointerType.KEY && !isPalm(pointerType) && size.width > 0;
-        if (dragging) onDrag({ x, y, ...size, first: true });
+        state.dragging = pointerType !== PointerType.KEY && !isPalm(pointerType) && state.size.width > 0;
+        if (state.dragging) onDrag({ x, y, ...state.size, first: true });
       })
       .onUpdate(({ x, y, pointerType }) => {
-        if (!dragging) return;
-        dragging = !isPalm(pointerType);
-        if (dragging) onDrag({ x, y, ...size, first: false });
+        if (!state.dragging) return;
+        state.dragging = !isPalm(pointerType);
+        if (state.dragging) onDrag({ x, y, ...state.size, first: false });
         else onCancel();
       })
       .onFinalize(({ pointerType }) => {
-        if (!dragging) return;
-        dragging = false;
+        if (!state.dragging) return;
+        state.dragging = false;
         if (isPalm(pointerType)) onCancel();
         else onDrop();
       });

@@ -20,8 +20,6 @@ import type { Editing } from '../editing/editing.ts';
 import { unusedName } from '../editing/unused-name.ts';
 import type { Playback } from './playback.ts';
 
-export type TimelineCommands = ReturnType<typeof timelineCommands>;
-
 export function timelineCommands(editing: Editing, playback: Playback) {
   const { cursor, previews, queue, history, newId } = editing;
 

@@ -1,11 +1,9 @@
 import { brushSchema, fractionSchema, hexColorSchema, LIMITS } from '@pegbar/model';
 import { DEFAULT_BRUSH, DEFAULT_ERASER } from '@pegbar/paint';
-import type { Clock, DeviceStore } from '@pegbar/sync';
 import { z } from 'zod';
-import { createStore } from 'zustand/vanilla';
-
-const STORE_KEY = 'tool-settings';
-const SAVE_AFTER_MS = 300;
+import type { StoreApi } from 'zustand/vanilla';
+import type { Platform } from '../platform.ts';
+import { storedState } from '../stored-state.ts';
 
 const settingsSchema = z.object({
   brush: brushSchema.catch(DEFAULT_BRUSH),
@@ -18,23 +16,14 @@ export type StrokeToolName = 'brush' | 'eraser';
 
 /** The user's brush, eraser and colour, which outlast the shot and the app's run. */
 export class ToolSettings {
-  readonly state;
+  readonly state: StoreApi<ToolSettingsState>;
 
-  private constructor(initial: ToolSettingsState, store: DeviceStore, clock: Clock) {
-    this.state = createStore(() => initial);
-    let timer: unknown;
-    this.state.subscribe((settings) => {
-      clock.clearTimeout(timer);
-      // On a full device the settings last only until the app closes; saving is what reports a full device.
-      const save = () =>
-        void store.write({ put: [[STORE_KEY, JSON.stringify(settings)]] }).catch(() => undefined);
-      timer = clock.setTimeout(save, SAVE_AFTER_MS);
-    });
+  private constructor(state: StoreApi<ToolSettingsState>) {
+    this.state = state;
   }
 
-  static async load(store: DeviceStore, clock: Clock): Promise<ToolSettings> {
-    const stored = (await store.get(STORE_KEY)) as string | undefined;
-    return new ToolSettings(settingsSchema.parse(JSON.parse(stored ?? '{}')), store, clock);
+  static async load(platform: Platform): Promise<ToolSettings> {
+    return new ToolSettings(await storedState(platform, 'tool-settings', settingsSchema));
   }
 
   setWidth(tool: StrokeToolName, widthPx: number): void {

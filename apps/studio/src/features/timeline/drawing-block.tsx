@@ -1,13 +1,14 @@
 import type { DrawingNode } from '@pegbar/model';
-import { memo, useRef, useState } from 'react';
+import { memo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 import { Thumbnail } from '@/features/canvas/thumbnail';
 import { useEditor } from '@/features/editor/editor-context';
-import { contextPress } from '@/ui/context-press';
+import { useContextPress } from '@/ui/context-press';
 import { Copy, Eye, EyeOff, Timer, Trash2 } from '@/ui/icons';
 import { Menu } from '@/ui/menu';
 import type { Anchor } from '@/ui/overlay/anchored';
+import { pressX } from '@/ui/press-x';
 import { Text } from '@/ui/text';
 import { colors, space } from '@/ui/tokens';
 import { Touchable } from '@/ui/touchable';
@@ -35,8 +36,8 @@ export const DrawingBlock = memo(function DrawingBlock({
   const { id, holdFrames, hidden, layers } = drawing;
   const isCurrent = useStore(cursor.state, (state) => state.drawing?.id === id);
   const [menuAt, setMenuAt] = useState<Anchor>();
+  const menuPress = useContextPress(setMenuAt);
   const [settingHold, setSettingHold] = useState(false);
-  const pressedAt = useRef(0);
   const label = `Drawing ${number}, hold ${holdFrames}${hidden ? ', hidden' : ''}`;
 
   const items = [
@@ -55,15 +56,13 @@ export const DrawingBlock = memo(function DrawingBlock({
       <Touchable
         aria-label={label}
         aria-current={isCurrent}
-        // A key press has no place, so it goes to the first frame.
-        onPressIn={({ nativeEvent }) => (pressedAt.current = nativeEvent.locationX || 0)}
-        onPress={() =>
+        onPress={(event) =>
           timeline.seek(
-            firstFrame + Math.min(holdFrames - 1, Math.floor(pressedAt.current / FRAME_WIDTH)),
+            firstFrame + Math.min(holdFrames - 1, Math.floor(pressX(event) / FRAME_WIDTH)),
             sequenceId,
           )
         }
-        {...contextPress(setMenuAt)}
+        {...menuPress}
         style={[styles.place, { left: leftOfFrame(firstFrame), width: holdFrames * FRAME_WIDTH }]}
       >
         <View style={[styles.block, isCurrent && styles.current]}>

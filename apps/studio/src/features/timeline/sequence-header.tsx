@@ -3,7 +3,7 @@ import { memo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 import { useEditor } from '@/features/editor/editor-context';
-import { contextPress } from '@/ui/context-press';
+import { useContextPress } from '@/ui/context-press';
 import { Icon } from '@/ui/icon';
 import { IconButton } from '@/ui/icon-button';
 import { Eye, EyeOff, Repeat } from '@/ui/icons';
@@ -21,6 +21,7 @@ export const SequenceHeader = memo(function SequenceHeader({ sequence }: { seque
   const isCurrent = useStore(cursor.state, (state) => state.sequence?.id === id);
   const isPhone = useLayoutClass() === 'phone';
   const [menuAt, setMenuAt] = useState<Anchor>();
+  const menuPress = useContextPress(setMenuAt);
   const toggleLoop = () => timeline.updateSequence(id, { loop: !loop });
   const toggleHidden = () => timeline.updateSequence(id, { hidden: !hidden });
   const items = [
@@ -34,7 +35,7 @@ export const SequenceHeader = memo(function SequenceHeader({ sequence }: { seque
         aria-label={name}
         aria-current={isCurrent}
         onPress={() => timeline.seek(cursor.current.frame, id)}
-        {...contextPress(setMenuAt)}
+        {...menuPress}
         style={styles.name}
       >
         <Text strong={isCurrent} secondary={!isCurrent} size={isPhone ? 'small' : 'body'} numberOfLines={1}>

@@ -1,11 +1,12 @@
 import { drawingIndexAt, sequenceLength, shotLength, startFrames, type SequenceNode } from '@pegbar/model';
-import { memo, useRef } from 'react';
+import { memo } from 'react';
 import { Pressable, StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 import { useEditor } from '@/features/editor/editor-context';
 import { Icon } from '@/ui/icon';
 import { IconButton } from '@/ui/icon-button';
 import { Plus, Repeat } from '@/ui/icons';
+import { pressX } from '@/ui/press-x';
 import { Text } from '@/ui/text';
 import { colors, sizes, space } from '@/ui/tokens';
 import { DrawingBlock } from './drawing-block';
@@ -20,7 +21,6 @@ export const SequenceTrack = memo(function SequenceTrack({ sequence }: { sequenc
     sequence.loop && length > 0 ? shotLength(content) - length : 0,
   );
   const { first, last } = useFramesInSight();
-  const pressedAt = useRef(0);
   const starts = startFrames(sequence);
   const from = drawingIndexAt(sequence, first);
   const end = leftOfFrame(length + 1);
@@ -30,8 +30,7 @@ export const SequenceTrack = memo(function SequenceTrack({ sequence }: { sequenc
       <Pressable
         accessible={false}
         tabIndex={-1}
-        onPressIn={({ nativeEvent }) => (pressedAt.current = nativeEvent.locationX)}
-        onPress={() => timeline.seek(frameAt(pressedAt.current), sequence.id)}
+        onPress={(event) => timeline.seek(frameAt(pressX(event)), sequence.id)}
         style={StyleSheet.absoluteFill}
       />
       <View style={[styles.blocks, sequence.hidden && styles.hidden]}>

@@ -1,0 +1,15 @@
+import type { Graphics } from '@pegbar/render';
+import type { Clock, DeviceStore, ServerApi } from '@pegbar/sync';
+
+/** All that the editor takes from the platform that it runs on. */
+export interface Platform {
+  readonly graphics: Graphics;
+  readonly store: DeviceStore;
+  readonly api: ServerApi;
+  readonly clock: Clock;
+  readonly requestFrame: (run: () => void) => void;
+  readonly newId: () => string;
+  readonly random: () => number;
+  /** Shows the user a short message. */
+  readonly notify: (message: string) => void;
+}

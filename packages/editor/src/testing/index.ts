@@ -1,0 +1,2 @@
+export * from './shot-driver.ts';
+export * from './test-device.ts';

@@ -1,0 +1,64 @@
+import { graphics } from '@pegbar/render/testing';
+import type { TestServer } from '@pegbar/server/testing';
+import { createServerApi, type DeviceStore } from '@pegbar/sync';
+import { manualClock, memoryStore } from '@pegbar/sync/testing';
+import { randomUUID } from 'node:crypto';
+import { onTestFinished } from 'vitest';
+import { openWorkspace } from '../workspace.ts';
+
+/** Stands between a device and the server. Throwing is a lost request, or after `send()` a lost answer. */
+export type Interceptor = (request: string, send: () => Promise<Response>) => Promise<Response>;
+
+export const OFFLINE: Interceptor = () => Promise.reject(new TypeError('fetch failed'));
+
+export interface DeviceOptions {
+  /** Give another device's store to be a second tab, or the same app after a crash. */
+  readonly store?: DeviceStore;
+  readonly network?: Interceptor;
+  readonly random?: () => number;
+}
+
+let devices = 0;
+
+function seeded(seed: number): () => number {
+  let state = seed;
+  return () => (state = (Math.imul(state, 1_664_525) + 1_013_904_223) >>> 0) / 2 ** 32;
+}
+
+/** The app without its screens: real pixels and a real server, with time moved by hand. */
+export async function testDevice(server: TestServer, token: string, options: DeviceOptions = {}) {
+  const { store = memoryStore(), random = seeded(++devices * 7_919_993) } = options;
+  const clock = manualClock();
+  const messages: string[] = [];
+  const requests: string[] = [];
+  const frames: (() => void)[] = [];
+  const network: { intercept?: Interceptor | undefined } = { intercept: options.network };
+  const api = createServerApi({
+    address: server.address,
+    token,
+    fetch(url, init) {
+      const request = `${init?.method} ${(url as string).slice(server.address.length)}`;
+      requests.push(request);
+      const send = () => fetch(url, init);
+      return network.intercept ? network.intercept(request, send) : send();
+    },
+  });
+  const workspace = await openWorkspace({
+    graphics,
+    store,
+    api,
+    clock,
+    random,
+    newId: randomUUID,
+    requestFrame: (run) => frames.push(run),
+    notify: (message) => messages.push(message),
+  });
+  onTestFinished(() => workspace.close());
+
+  /** Lets the display show one frame. */
+  const drawFrame = () => frames.splice(0).forEach((run) => run());
+
+  return { workspace, store, api, clock, network, messages, requests, drawFrame };
+}
+
+export type TestDevice = Awaited<ReturnType<typeof testDevice>>;
