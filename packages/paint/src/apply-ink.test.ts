@@ -132,7 +132,7 @@ test('any ink can be applied, and loose bounds are tightened', () => {
   expect([rectOf(bitmap!), changed]).toEqual([box, box]);
 });
 
-test('the result is what the screen showed, and differs from the base only where it says', () => {
+test('the result is what the screen showed, and differs from the base only where it says', async () => {
   const engine = newEngine();
   const point = fc.tuple(fc.nat(120), fc.nat(90));
   const strokes = fc.record({
@@ -144,7 +144,7 @@ test('the result is what the screen showed, and differs from the base only where
     hex: fc.constantFrom('#3A7BD5', '#FFCC00'),
   });
   const area = { x: 0, y: 0, width: 120, height: 90 };
-  fc.assert(
+  await fc.assert(
     fc.property(fc.array(strokes, { minLength: 3, maxLength: 6 }), (steps) => {
       let base: Bitmap | undefined;
       for (const { from, to, width, tipKey, mode, hex } of steps) {

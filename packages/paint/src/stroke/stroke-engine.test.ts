@@ -31,9 +31,9 @@ const anySamples = fc
     ),
   );
 
-test('the pixels are the same however samples are batched and whatever is cached', () => {
+test('the pixels are the same however samples are batched and whatever is cached', async () => {
   const engine = newEngine();
-  fc.assert(
+  await fc.assert(
     fc.property(anyBrush, anySamples, fc.array(fc.nat(3), { maxLength: 5 }), (brush, samples, batchSizes) => {
       const stroke = begin(brush, { engine });
       const unsent = [...samples];
@@ -49,9 +49,9 @@ test('the pixels are the same however samples are batched and whatever is cached
   );
 });
 
-test('drawing sparsely, or only within the bounds, loses no pixel', () => {
+test('drawing sparsely, or only within the bounds, loses no pixel', async () => {
   const engine = newEngine();
-  fc.assert(
+  await fc.assert(
     fc.property(anyBrush, anySamples, (brush, samples) => {
       const stroke = strokeOf(brush, samples, { engine });
       const sparse = new Sheet((canvas) => {

@@ -20,8 +20,7 @@ export const TIP_RECIPES: readonly TipRecipe[] = [
   {
     key: 'crumbs',
     name: 'Crumbs',
-    make: (skia, key) =>
-      speckledTip(skia, key, { seed: 3, count: 22, radii: [0.14, 0.42], alphas: [0.5, 1] }),
+    make: (skia, key) => speckledTip(skia, key, { seed: 3, count: 34, radii: [0.08, 0.3], alphas: [0.5, 1] }),
   },
   {
     key: 'bristles',
