@@ -1,5 +1,6 @@
 import { useRef, useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useContextPress } from './context-press';
 import { IconButton } from './icon-button';
 import { EllipsisVertical } from './icons';
 import { Menu, type MenuItem } from './menu';
@@ -21,19 +22,14 @@ interface CardProps {
 export function Card({ title, detail, picture, badge, onOpen, menu }: CardProps) {
   const menuButton = useRef<View>(null);
   const [menuAt, setMenuAt] = useState<Anchor>();
-  const rightClick = {
-    onContextMenu(event: Pick<MouseEvent, 'clientX' | 'clientY' | 'preventDefault'>) {
-      event.preventDefault();
-      setMenuAt({ x: event.clientX, y: event.clientY });
-    },
-  };
+  const contextPress = useContextPress(setMenuAt);
   return (
     <View>
       <Touchable
         aria-label={title}
         accessibilityHint={`${badge}, ${detail}`}
         onPress={onOpen}
-        {...(menu && rightClick)}
+        {...(menu && contextPress)}
         style={styles.card}
       >
         <View style={styles.picture}>

@@ -56,7 +56,6 @@ const styles = StyleSheet.create({
     borderRadius: radius.control,
     borderWidth: 1,
     borderColor: colors.border,
-    outlineWidth: 0,
     backgroundColor: colors.bar,
     color: colors.text,
     fontFamily: fonts.regular,

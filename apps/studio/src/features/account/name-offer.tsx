@@ -15,7 +15,7 @@ export function NameOffer() {
   if (!offered) return null;
   return (
     <PageSection>
-      <Notice icon={UserRound} message={`Your team sees you as “${user.displayName}”.`}>
+      <Notice icon={UserRound} message={`You appear as “${user.displayName}”.`}>
         <Button label="Change name" kind="quiet" onPress={() => setChanging(true)} />
         <IconButton label="Dismiss" icon={X} onPress={dismissNameOffer} />
       </Notice>

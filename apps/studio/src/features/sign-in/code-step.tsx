@@ -35,7 +35,7 @@ export function CodeStep({ attempt, options, onChangeAddress }: CodeStepProps) {
     resending.mutate(undefined, {
       onSuccess: () => {
         setTyped('');
-        showToast('There is a new code for you.');
+        showToast('A new code is on its way.');
       },
       onError: (error) => offerRetry(error, resend),
     });

@@ -49,7 +49,7 @@ export function EmailStep({ initial, notice, onSent }: EmailStepProps) {
   }
 
   return (
-    <SignInFrame title="Sign in to Pegbar" message="Frame-by-frame animation for teams. No password needed.">
+    <SignInFrame title="Sign in to Pegbar" message="Frame-by-frame animation, drawn together.">
       {notice !== undefined && <Notice icon={Info} message={notice} />}
       {ownServerAddress === undefined && (
         <TextField

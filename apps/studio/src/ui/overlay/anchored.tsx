@@ -45,5 +45,5 @@ export function Anchored({ anchor, gap = space.xs, style, ...rest }: AnchoredPro
 
 const styles = StyleSheet.create({
   anchored: { position: 'absolute' },
-  unplaced: { left: 0, top: 0, opacity: 0, pointerEvents: 'none' },
+  unplaced: { left: 0, top: 0, opacity: 0 },
 });

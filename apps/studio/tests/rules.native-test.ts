@@ -1,0 +1,50 @@
+import { expect, test } from '@jest/globals';
+import { idSchema } from '@pegbar/model';
+import { nextShotName } from '@/features/shots/next-shot-name';
+import { serverAddressSchema } from '@/features/sign-in/server-address';
+import { newId } from '@/platform/new-id';
+import { placeBeside } from '@/ui/overlay/placement';
+import { timeAgo } from '@/ui/wording';
+
+test.each([
+  [' 192.168.1.20:4024/ ', 'http://192.168.1.20:4024'],
+  ['Studio.local', 'http://studio.local'],
+  ['[fd00::1]:4024', 'http://[fd00::1]:4024'],
+  ['pegbar.example.com', 'https://pegbar.example.com'],
+  ['HTTP://pegbar.example.com/sign-in?token=abc', 'http://pegbar.example.com'],
+  ['', undefined],
+  ['ftp://example.com', undefined],
+  ['ada@example.com', undefined],
+])('the server address "%s" means %s', (typed, address) => {
+  expect(serverAddressSchema.safeParse(typed).data).toBe(address);
+});
+
+test.each([
+  [[], 'Shot 010'],
+  [['Ball', 'Bird'], 'Shot 030'],
+  [['Shot 010', '045 Storm'], 'Shot 050'],
+])('after the shots %j comes %s', (names, next) => {
+  expect(nextShotName(names)).toBe(next);
+});
+
+test.each([
+  ['2027-01-20T12:00:30Z', 'just now'],
+  ['2027-01-20T11:59:00Z', '1 minute ago'],
+  ['2027-01-20T09:00:00Z', '3 hours ago'],
+  ['2027-01-14T11:00:00Z', '6 days ago'],
+])('at noon on 20 January, %s was %s', (timestamp, words) => {
+  expect(timeAgo(timestamp, Date.parse('2027-01-20T12:00:00Z'))).toBe(words);
+});
+
+test('a popover goes below its button, or above it at the foot of the window, and stays on screen', () => {
+  const bounds = { x: 0, y: 0, width: 1000, height: 800 };
+  const place = (x: number, y: number) =>
+    placeBeside({ x, y, width: 40, height: 40 }, { width: 300, height: 200 }, bounds, 10);
+  expect(place(480, 0)).toEqual({ left: 350, top: 50, maxHeight: 750 });
+  expect(place(960, 750)).toEqual({ left: 700, top: 540, maxHeight: 740 });
+});
+
+test('new ids differ, and are ids that the server takes', () => {
+  const ids = Array.from({ length: 100 }, () => idSchema.parse(newId()));
+  expect(new Set(ids).size).toBe(100);
+});

@@ -1,0 +1,2 @@
+/** What expo-secure-store holds. */
+export const keychain = new Map<string, string>();

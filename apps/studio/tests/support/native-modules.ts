@@ -1,0 +1,34 @@
+import { jest } from '@jest/globals';
+
+// Each stand-in replaces only a module's Swift and Kotlin half, so the library's JavaScript still runs.
+
+jest.mock('../../../../node_modules/expo-sqlite/build/ExpoSQLite', () => ({ ...require('./native-sqlite') }));
+
+jest.mock('../../../../node_modules/expo-secure-store/build/ExpoSecureStore', () => {
+  const { keychain } = require('./keychain');
+  return {
+    getValueWithKeyAsync: async (key: string) => keychain.get(key) ?? null,
+    setValueWithKeyAsync: async (value: string, key: string) => void keychain.set(key, value),
+    deleteValueWithKeyAsync: async (key: string) => void keychain.delete(key),
+  };
+});
+
+jest.mock('../../../../node_modules/expo-crypto/build/ExpoCrypto', () => ({
+  getRandomValues: (array: Uint8Array) => require('node:crypto').randomFillSync(array),
+}));
+
+// The network is always up.
+jest.mock('../../../../node_modules/expo-network/build/ExpoNetwork', () => ({
+  addListener: () => ({ remove() {} }),
+}));
+
+// There is no dev server to show the databases on.
+jest.mock('../../../../node_modules/expo-sqlite/build/SQLiteDevToolsClient', () => ({
+  registerDatabaseForDevToolsAsync: async () => {},
+}));
+
+// The library's own stand-in: every worklet runs on this one thread.
+jest.mock('react-native-worklets', () => require('react-native-worklets/src/mock'));
+
+// Expo's fetch is native too. Node's keeps to the same standard.
+globalThis.fetch = Reflect.get(globalThis, 'nodeFetch');
