@@ -6,3 +6,6 @@ export type { StrokeSample } from './stroke/sample.ts';
 export * from './stroke/stroke-engine.ts';
 export * from './stroke/stroke-style.ts';
 export { BUILT_IN_TIPS } from './tips/built-in-tips.ts';
+export { fitShape } from './shapes/fit-shape.ts';
+export { shapeSamples } from './shapes/shape-samples.ts';
+export { shapeBounds, transformShape, type Shape } from './shapes/shape.ts';
