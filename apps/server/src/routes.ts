@@ -2,9 +2,12 @@ import type { FastifyInstance } from 'fastify';
 import { guardRoutes } from './features/access/guard.ts';
 import { accountRoutes } from './features/account/routes.ts';
 import { authRoutes } from './features/auth/routes.ts';
+import { brushRoutes } from './features/brushes/routes.ts';
+import { tipRoutes } from './features/brushes/tip-routes.ts';
 import { filmRoutes } from './features/films/routes.ts';
 import { frameRoutes } from './features/frames/routes.ts';
 import { mediaRoutes } from './features/media/routes.ts';
+import { paletteRoutes } from './features/palettes/routes.ts';
 import { shotRoutes } from './features/shots/routes.ts';
 import { shotSyncRoutes } from './features/shots/sync-routes.ts';
 import { describeRoutes } from './features/status/openapi.ts';
@@ -24,6 +27,9 @@ const FEATURES: readonly ((app: Routes, services: Services) => void)[] = [
   shotSyncRoutes,
   mediaRoutes,
   frameRoutes,
+  paletteRoutes,
+  brushRoutes,
+  tipRoutes,
 ];
 
 export async function addRoutes(app: FastifyInstance, services: Services, webDir: string): Promise<void> {

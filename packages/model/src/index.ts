@@ -20,7 +20,9 @@ export * from './records/people.ts';
 export * from './records/personal.ts';
 export * from './records/shot.ts';
 
+export * from './wire/brushes.ts';
 export * from './wire/films.ts';
+export * from './wire/palettes.ts';
 export * from './wire/problem.ts';
 export * from './wire/shot-sync.ts';
 export * from './wire/sign-in.ts';

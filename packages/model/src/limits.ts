@@ -11,6 +11,13 @@ export const LIMITS = {
   bitmapSidePx: 8_192,
   bitmapBytes: 64 * 1024 * 1024,
   brushWidthPx: 1_024,
+  tipSidePx: 1_024,
+  tipBytes: 8 * 1024 * 1024,
+  tipsOfUser: 200,
+  presetsOfUser: 500,
+  colorsInPalette: 1_000,
+  importedImageMegapixels: 200,
+  importedImageBytes: 256 * 1024 * 1024,
   onionSkinsASide: 6,
   opsInBatch: 500,
   /** Counts each step of a `together` op. */

@@ -9,6 +9,7 @@ export interface FileStore {
   /** Resolves once the key durably holds these bytes, or with `conflict` if it already holds others. */
   putOnce(key: string, bytes: Uint8Array): Promise<'stored' | 'conflict'>;
   read(key: string): Promise<Buffer | undefined>;
+  remove(key: string): Promise<void>;
 }
 
 /** At least one folder deep, and with no dot but the extension's, so a key can name nothing but a stored file. */
@@ -86,5 +87,7 @@ export async function openDiskStore(root: string): Promise<FileStore> {
         throw error;
       }
     },
+
+    remove: (key) => rm(pathOf(key), { force: true }),
   };
 }

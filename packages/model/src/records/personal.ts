@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { fractionSchema, hexColorSchema, idSchema, positionSchema } from '../fields.ts';
+import { fractionSchema, hexColorSchema, idSchema, nameSchema, positionSchema } from '../fields.ts';
 import { LIMITS } from '../limits.ts';
 import { brushSchema } from './brush.ts';
 
@@ -12,10 +12,18 @@ export const paletteColorSchema = z.object({
 });
 export type PaletteColor = z.infer<typeof paletteColorSchema>;
 
+/** A colour of a film's own palette, which its whole team shares. */
+export const filmColorSchema = paletteColorSchema
+  .omit({ userId: true })
+  .extend({ filmId: idSchema, name: nameSchema });
+export type FilmColor = z.infer<typeof filmColorSchema>;
+
 export const brushPresetSchema = brushSchema.extend({
   id: idSchema,
   userId: z.string(),
   tool: z.enum(['brush', 'eraser']),
+  name: nameSchema,
+  position: positionSchema,
 });
 export type BrushPreset = z.infer<typeof brushPresetSchema>;
 

@@ -1,11 +1,25 @@
 import type { Queries } from '../../platform/database/database.ts';
+import type { ListTableName } from '../../platform/database/tables.ts';
+
+type OwnerLookUp = (db: Queries, id: string) => Promise<string | undefined>;
+
+const ownerInList = (table: ListTableName) => async (db: Queries, id: string) =>
+  (await db.selectFrom(table).select('ownerId').where('id', '=', id).executeTakeFirst())?.ownerId;
 
 /** For each kind of record that an address can name: the film that it belongs to. */
 export const FILM_OF = {
   film: (_db: Queries, id: string) => Promise.resolve(id),
   shot: async (db: Queries, id: string) =>
     (await db.selectFrom('shots').select('filmId').where('id', '=', id).executeTakeFirst())?.filmId,
-} satisfies Record<string, (db: Queries, id: string) => Promise<string | undefined>>;
+  colour: ownerInList('filmColors'),
+} satisfies Record<string, OwnerLookUp>;
+
+/** The same for what is one person's alone: the user that it belongs to. */
+export const USER_OF = {
+  user: (_db: Queries, id: string) => Promise.resolve(id),
+  colour: ownerInList('paletteColors'),
+  brush: ownerInList('brushPresets'),
+} satisfies Record<string, OwnerLookUp>;
 
 export interface FilmAccess {
   readonly role: 'member' | 'admin';
@@ -14,8 +28,14 @@ export interface FilmAccess {
   readonly param: string;
 }
 
+export interface OwnerAccess {
+  readonly role: 'owner';
+  readonly of: keyof typeof USER_OF;
+  readonly param: string;
+}
+
 /** Who may call a route. Every route states it as `config.access`, or the server does not start. */
-export type Access = 'public' | 'signed-in' | FilmAccess;
+export type Access = 'public' | 'signed-in' | FilmAccess | OwnerAccess;
 
 declare module 'fastify' {
   interface FastifyContextConfig {
@@ -29,4 +49,8 @@ export function membersOf(of: FilmAccess['of'], param = 'id'): FilmAccess {
 
 export function adminsOf(of: FilmAccess['of'], param = 'id'): FilmAccess {
   return { role: 'admin', of, param };
+}
+
+export function ownerOf(of: OwnerAccess['of'], param = 'id'): OwnerAccess {
+  return { role: 'owner', of, param };
 }

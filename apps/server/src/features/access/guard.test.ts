@@ -13,6 +13,11 @@ const anyone = (status = 200): Statuses => [status, status, status, status];
 const users = (status = 200): Statuses => [401, status, status, status];
 const members = (status = 200): Statuses => [401, 404, status, status];
 const admins = (status = 200): Statuses => [401, 404, 403, status];
+/** For what the artist has made for their own use. */
+const owner = (status = 200): Statuses => [401, 404, status, 404];
+
+const brush = { tipKey: 'round', width: 8, spacing: 0.1, rotation: 0, squash: 1, opacity: 1 };
+const color = { hex: '#3A7BD5', alpha: 1 };
 
 /** Every route of the API, with what each kind of caller gets for a well-formed request. */
 const ROUTES: Record<string, readonly [Statuses, body?: unknown]> = {
@@ -37,19 +42,39 @@ const ROUTES: Record<string, readonly [Statuses, body?: unknown]> = {
   'GET /shots/{id}/frames/{n}.png': [members()],
   'PUT /media/films/{filmId}/layers/{layerId}/{revision}.png': [members(), makePng()],
   'GET /media/films/{filmId}/layers/{layerId}/{revision}.png': [members()],
+  'GET /palette-colors': [users()],
+  'POST /palette-colors': [users(201), color],
+  'GET /palette-colors/{id}': [owner()],
+  'PATCH /palette-colors/{id}': [owner(), { alpha: 0.5 }],
+  'DELETE /palette-colors/{id}': [owner(204)],
+  'GET /films/{id}/colors': [members()],
+  'POST /films/{id}/colors': [members(201), { ...color, name: 'Sky' }],
+  'GET /film-colors/{id}': [members()],
+  'PATCH /film-colors/{id}': [members(), { name: 'Sea' }],
+  'DELETE /film-colors/{id}': [members(204)],
+  'GET /brush-presets': [users()],
+  'POST /brush-presets': [users(201), { ...brush, tool: 'brush' }],
+  'GET /brush-presets/{id}': [owner()],
+  'PATCH /brush-presets/{id}': [owner(), { width: 9 }],
+  'DELETE /brush-presets/{id}': [owner(204)],
+  'GET /me/tool-settings': [users()],
+  'PUT /me/tool-settings': [users(), { brush, eraser: brush, color, changedAt: '2027-01-01T00:00:00Z' }],
+  'GET /brush-tips': [users()],
+  'PUT /media/users/{userId}/tips/{tipId}.png': [owner(), makePng()],
+  'GET /media/users/{userId}/tips/{tipId}.png': [owner()],
+  'DELETE /media/users/{userId}/tips/{tipId}.png': [owner(204)],
 };
 
 let server: TestServer;
 let outsider: Person;
+let artist: Person;
 let callers: Client[];
 let shot: Awaited<ReturnType<typeof newShot>>;
 
 beforeAll(async () => {
   server = await startTestServer();
-  const [admin, artist] = [
-    await signedIn(server, 'admin@example.com'),
-    await signedIn(server, 'artist@example.com'),
-  ];
+  const admin = await signedIn(server, 'admin@example.com');
+  artist = await signedIn(server, 'artist@example.com');
   outsider = await signedIn(server, 'outsider@example.com');
   callers = [clientOf(server), outsider, artist, admin];
   shot = await newShot(admin);
@@ -60,11 +85,27 @@ beforeAll(async () => {
 });
 afterAll(() => server.close());
 
-function requestFor(route: string, { filmId, id }: { filmId: string; id: string }) {
+async function artistMakes(route: string): Promise<string> {
+  const path = route.replace('{id}', shot.filmId);
+  return (await artist.json<{ id: string }>('POST', path, ROUTES[`POST ${route}`]![1])).id;
+}
+
+/** By the word before it in an address: the id of a real record. Those that a route deletes are made anew. */
+const REAL_IDS: Record<string, () => string | Promise<string>> = {
+  films: () => shot.filmId,
+  shots: () => shot.id,
+  users: () => artist.user.id,
+  'palette-colors': () => artistMakes('/palette-colors'),
+  'film-colors': () => artistMakes('/films/{id}/colors'),
+  'brush-presets': () => artistMakes('/brush-presets'),
+};
+
+async function requestFor(route: string, otherId?: string) {
+  const [guarded = '', kind = ''] = /([a-z-]+)\/\{\w+\}/.exec(route) ?? [];
+  const id = otherId ?? (await REAL_IDS[kind]?.());
   return route
-    .replace(/films\/\{(id|filmId)\}/, `films/${filmId}`)
-    .replace('shots/{id}', `shots/${id}`)
-    .replace('{layerId}', shot.layerId)
+    .replace(guarded, guarded && `${kind}/${id}`)
+    .replace(/\{(layerId|tipId)\}/, shot.layerId)
     .replace(/\{(revision|n)\}/, '1')
     .split(' ') as [method: string, path: string];
 }
@@ -79,16 +120,16 @@ test('the table holds every route in the OpenAPI document', async () => {
 
 test.each(Object.entries(ROUTES))('%s lets in only those whom it should', async (route, [expected, body]) => {
   const statuses = [];
-  for (const caller of callers) statuses.push((await caller.send(...requestFor(route, shot), body)).status);
+  for (const caller of callers) statuses.push((await caller.send(...(await requestFor(route)), body)).status);
   expect(statuses).toEqual(expected);
 });
 
-test('an outsider cannot tell a film or shot that exists from one that does not', async () => {
+test('an outsider cannot tell a record that exists from one that does not', async () => {
   for (const [route, [[, status], body]] of Object.entries(ROUTES)) {
     if (status !== 404) continue;
-    const answer = await outsider.problem(...requestFor(route, shot), body);
+    const answer = await outsider.problem(...(await requestFor(route)), body);
     for (const id of [crypto.randomUUID(), 'not-an-id']) {
-      expect(await outsider.problem(...requestFor(route, { filmId: id, id }), body)).toEqual(answer);
+      expect(await outsider.problem(...(await requestFor(route, id)), body)).toEqual(answer);
     }
   }
 });

@@ -5,7 +5,7 @@ import { HttpProblem, notFound } from '../../platform/http/problem.ts';
 import { findUser } from '../account/users.ts';
 import type { SessionTokens } from '../auth/session-tokens.ts';
 import { roleIn } from '../team/members.ts';
-import { FILM_OF, type FilmAccess } from './access.ts';
+import { FILM_OF, USER_OF, type FilmAccess, type OwnerAccess } from './access.ts';
 
 const callers = new WeakMap<FastifyRequest, User>();
 
@@ -21,12 +21,21 @@ function requireDeclaredAccess({ method, url, config }: RouteOptions): void {
   const access = config?.access;
   if (!access) throw new Error(`${route} must say who may call it, in config.access.`);
   if (typeof access === 'object' && !new RegExp(`:${access.param}\\b`).test(url)) {
-    throw new Error(`${route} has no parameter "${access.param}" to find its film by.`);
+    throw new Error(`${route} has no parameter "${access.param}" to find its record by.`);
   }
 }
 
-async function requireRole(db: Queries, user: User, access: FilmAccess, params: unknown): Promise<void> {
+async function requireRole(
+  db: Queries,
+  user: User,
+  access: FilmAccess | OwnerAccess,
+  params: unknown,
+): Promise<void> {
   const id = idSchema.safeParse((params as Record<string, unknown>)[access.param]).data;
+  if (access.role === 'owner') {
+    if (!id || (await USER_OF[access.of](db, id)) !== user.id) throw notFound(access.of);
+    return;
+  }
   const filmId = id && (await FILM_OF[access.of](db, id));
   const role = filmId && (await roleIn(db, filmId, user.id));
   if (!role) throw notFound(access.of);

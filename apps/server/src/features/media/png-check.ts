@@ -85,16 +85,21 @@ async function unpacksToRows(packed: Buffer, rows: readonly number[]): Promise<b
   return row === rows.length && next === 0;
 }
 
-/** Says why a file cannot be a layer's bitmap. A key is written once, so a broken file could never be mended. */
-export async function pngFlaw(png: Buffer): Promise<string | undefined> {
+const LAYER_BITMAP = { name: "A layer's bitmap", sidePx: LIMITS.bitmapSidePx };
+
+/** Says why a file cannot be stored. A key is written once, so a broken file could never be mended. */
+export async function pngFlaw(
+  png: Buffer,
+  { name, sidePx }: { name: string; sidePx: number } = LAYER_BITMAP,
+): Promise<string | undefined> {
   const damaged = 'That PNG is damaged or cut short.';
   if (!png.subarray(0, SIGNATURE.length).equals(SIGNATURE)) return 'That file is not a PNG.';
   const [header, ...chunks] = chunksOf(png) ?? [];
   if (header?.type !== 'IHDR' || header.data.length !== 13) return damaged;
 
   const [width, height] = [header.data.readUInt32BE(0), header.data.readUInt32BE(4)];
-  if (Math.min(width, height) < 1 || Math.max(width, height) > LIMITS.bitmapSidePx) {
-    return `A layer's bitmap is 1 to ${LIMITS.bitmapSidePx} px a side.`;
+  if (Math.min(width, height) < 1 || Math.max(width, height) > sidePx) {
+    return `${name} is 1 to ${sidePx} px a side.`;
   }
   const rows = rowLengths(header.data, width, height);
   const lacksPalette = header.data[9] === PALETTED && !chunks.some(({ type }) => type === 'PLTE');

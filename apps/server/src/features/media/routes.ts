@@ -2,15 +2,16 @@ import { formatBitmapKey, idSchema, LIMITS } from '@pegbar/model';
 import { z } from 'zod';
 import { timestamp } from '../../platform/clock.ts';
 import type { Routes } from '../../platform/http/create-http-app.ts';
-import { fieldProblem, HttpProblem, notFound } from '../../platform/http/problem.ts';
+import { fieldProblem, notFound } from '../../platform/http/problem.ts';
+import { bytesSchema, takeBytes } from '../../platform/http/byte-bodies.ts';
 import { pngAnswer } from '../../platform/http/schemas.ts';
 import type { Services } from '../../services.ts';
 import { membersOf } from '../access/access.ts';
 import { recordFile } from './file-rows.ts';
 import { pngFlaw } from './png-check.ts';
+import { PNG_TYPES, storedFileSchema, storeOnce } from './store-once.ts';
 
 const BITMAP_PATH = '/media/films/:filmId/layers/:layerId/:revision.png';
-const UPLOAD_TYPES = ['image/png', 'application/octet-stream'];
 
 // A key is rebuilt from these checked parts, and never taken from the address.
 const keyPartsSchema = z.object({
@@ -22,17 +23,10 @@ const keyPartsSchema = z.object({
     .transform(Number),
 });
 
-const storedFileSchema = z.object({ key: z.string(), sizeBytes: z.int(), sha256: z.string() });
-
-async function sha256Of(bytes: Buffer<ArrayBuffer>): Promise<string> {
-  return Buffer.from(await crypto.subtle.digest('SHA-256', bytes)).toString('hex');
-}
-
 type Needs = Pick<Services, 'database' | 'files' | 'clock'>;
 
 export function mediaRoutes(app: Routes, { database, files, clock }: Needs): void {
-  app.removeAllContentTypeParsers();
-  app.addContentTypeParser(UPLOAD_TYPES, { parseAs: 'buffer' }, (_request, body, done) => done(null, body));
+  takeBytes(app, PNG_TYPES);
 
   app.put(
     BITMAP_PATH,
@@ -41,22 +35,16 @@ export function mediaRoutes(app: Routes, { database, files, clock }: Needs): voi
       config: { access: membersOf('film', 'filmId') },
       schema: {
         summary: "Upload a layer's bitmap. A key is written once",
-        consumes: UPLOAD_TYPES,
+        consumes: PNG_TYPES,
         params: keyPartsSchema,
-        body: z
-          .custom<Buffer<ArrayBuffer>>((body) => Buffer.isBuffer(body), 'Send a PNG.')
-          .meta({ type: 'string', format: 'binary' }),
+        body: bytesSchema('Send a PNG.'),
         response: { 200: storedFileSchema },
       },
     },
     async ({ params, body }) => {
       const flaw = await pngFlaw(body);
       if (flaw) throw fieldProblem(400, 'body', flaw);
-      const key = formatBitmapKey(params);
-      if ((await files.putOnce(key, body)) === 'conflict') {
-        throw new HttpProblem(409, 'That key holds another picture. Choose a new revision.');
-      }
-      const file = { key, sizeBytes: body.length, sha256: await sha256Of(body) };
+      const file = await storeOnce(files, formatBitmapKey(params), body, 'Choose a new revision.');
       await database.write((db) =>
         recordFile(db, { ...file, filmId: params.filmId, uploadedAt: timestamp(clock()) }),
       );

@@ -47,10 +47,10 @@ describe('migrations', () => {
     up: (db: Kysely<unknown>) => db.schema.createTable('notes').addColumn('id', 'text').execute(),
   };
 
-  test('the first creates the tables, and running it again keeps their rows', async () => {
+  test('they create the tables, and running them again keeps their rows', async () => {
     const { database, path } = await newDatabase();
     expect((await tableNames(database)).join(' ')).toBe(
-      'drawings files films installation layers members outboxes sequences shots signInMails users wrongCodes',
+      'brushPresets brushTips drawings files filmColors films installation layers members outboxes paletteColors sequences shots signInMails toolSettings users wrongCodes',
     );
     await database.write((db) => note(db, 'kept'));
     await migrate(database);

@@ -3,9 +3,13 @@ import { DEFAULT_MIGRATION_TABLE, Migrator, type Migration } from 'kysely/migrat
 import { OperatorError } from '../errors.ts';
 import type { Database, Queries } from './database.ts';
 import * as first from './migrations/0001-films-and-shots.ts';
+import * as second from './migrations/0002-palettes-and-brushes.ts';
 
 /** They run in the order of their names. A released migration never changes: add another. */
-export const MIGRATIONS: Readonly<Record<string, Migration>> = { '0001-films-and-shots': first };
+export const MIGRATIONS: Readonly<Record<string, Migration>> = {
+  '0001-films-and-shots': first,
+  '0002-palettes-and-brushes': second,
+};
 
 async function namesAlreadyRun(db: Queries): Promise<string[]> {
   const tables = await db.introspection.getTables({ withInternalKyselyTables: true });

@@ -7,6 +7,17 @@ interface ContentTable {
   record: string;
 }
 
+/** An entry of a list that a user or a film owns. Positions count from 0, without gaps. */
+interface ListTable {
+  id: string;
+  ownerId: string;
+  position: number;
+  /** The record's other fields, as the model's JSON. */
+  fields: string;
+}
+
+export type ListTableName = 'paletteColors' | 'filmColors' | 'brushPresets';
+
 /** The schema as the last migration leaves it. Times are ISO timestamps. */
 export interface Tables {
   /** One row. */
@@ -30,4 +41,9 @@ export interface Tables {
   layers: ContentTable;
   outboxes: { shotId: string; userId: string; outboxId: string; lastNumber: number };
   files: { key: string; filmId: string; sizeBytes: number; sha256: string; uploadedAt: string };
+  paletteColors: ListTable;
+  filmColors: ListTable;
+  brushPresets: ListTable;
+  brushTips: { key: string; userId: string; sizeBytes: number; sha256: string; uploadedAt: string };
+  toolSettings: { userId: string; record: string };
 }

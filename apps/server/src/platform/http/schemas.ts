@@ -15,6 +15,9 @@ export const pngAnswer = {
   content: { 'image/png': { schema: z.custom<Buffer>().meta({ type: 'string', format: 'binary' }) } },
 };
 
+/** The `response` of a route that answers with no body. */
+export const NO_CONTENT = { 204: z.undefined().meta({ description: 'Done.' }) };
+
 /** Spread into a route whose answers are too large to check against their schema each time. */
 export const UNCHECKED_ANSWERS = { serializerCompiler: () => (answer: unknown) => JSON.stringify(answer) };
 

@@ -1,0 +1,103 @@
+import { brushTipSchema, formatTipKey, idSchema, LIMITS } from '@pegbar/model';
+import { z } from 'zod';
+import { timestamp } from '../../platform/clock.ts';
+import type { Queries } from '../../platform/database/database.ts';
+import { bytesSchema, takeBytes } from '../../platform/http/byte-bodies.ts';
+import type { Routes } from '../../platform/http/create-http-app.ts';
+import { fieldProblem, HttpProblem, notFound } from '../../platform/http/problem.ts';
+import { NO_CONTENT, pngAnswer } from '../../platform/http/schemas.ts';
+import type { Services } from '../../services.ts';
+import { ownerOf } from '../access/access.ts';
+import { callerOf } from '../access/guard.ts';
+import { pngFlaw } from '../media/png-check.ts';
+import { PNG_TYPES, storedFileSchema, storeOnce } from '../media/store-once.ts';
+
+const TIP_PATH = '/media/users/:userId/tips/:tipId.png';
+const keyPartsSchema = z.object({ userId: idSchema, tipId: idSchema });
+const config = { access: ownerOf('user', 'userId') };
+
+function listTips(db: Queries, userId: string) {
+  return db
+    .selectFrom('brushTips')
+    .select('key')
+    .where('userId', '=', userId)
+    .orderBy('uploadedAt')
+    .orderBy('key')
+    .execute();
+}
+
+export function tipRoutes(
+  app: Routes,
+  { database, files, clock }: Pick<Services, 'database' | 'files' | 'clock'>,
+): void {
+  takeBytes(app, PNG_TYPES);
+
+  app.get(
+    '/brush-tips',
+    {
+      config: { access: 'signed-in' },
+      schema: { summary: 'Your own brush tips, the oldest first', response: { 200: brushTipSchema.array() } },
+    },
+    (request) => database.read((db) => listTips(db, callerOf(request).id)),
+  );
+
+  app.put(
+    TIP_PATH,
+    {
+      bodyLimit: LIMITS.tipBytes,
+      config,
+      schema: {
+        summary: 'Upload a brush tip. A key is written once',
+        consumes: PNG_TYPES,
+        params: keyPartsSchema,
+        body: bytesSchema('Send a PNG.'),
+        response: { 200: storedFileSchema },
+      },
+    },
+    async ({ params, body }) => {
+      const flaw = await pngFlaw(body, { name: 'A brush tip', sidePx: LIMITS.tipSidePx });
+      if (flaw) throw fieldProblem(400, 'body', flaw);
+      const file = await storeOnce(files, formatTipKey(params), body, 'Choose a new id.');
+      const isListed = await database.write(async (db) => {
+        const tips = await listTips(db, params.userId);
+        if (tips.some(({ key }) => key === file.key)) return true;
+        if (tips.length >= LIMITS.tipsOfUser) return false;
+        const row = { ...file, userId: params.userId, uploadedAt: timestamp(clock()) };
+        await db.insertInto('brushTips').values(row).execute();
+        return true;
+      });
+      if (isListed) return file;
+      await files.remove(file.key);
+      throw new HttpProblem(422, `You can keep at most ${LIMITS.tipsOfUser} brush tips.`);
+    },
+  );
+
+  app.get(
+    TIP_PATH,
+    {
+      config,
+      schema: { summary: 'Download a brush tip', params: keyPartsSchema, response: { 200: pngAnswer } },
+    },
+    async ({ params }, reply) => {
+      const png = await files.read(formatTipKey(params));
+      if (!png) throw notFound('file');
+      reply.type('image/png');
+      return png;
+    },
+  );
+
+  app.delete(
+    TIP_PATH,
+    {
+      config,
+      schema: { summary: 'Delete a brush tip, if it is there', params: keyPartsSchema, response: NO_CONTENT },
+    },
+    async ({ params }, reply) => {
+      const key = formatTipKey(params);
+      // The row goes first, so that the list never names a file that is gone.
+      await database.write((db) => db.deleteFrom('brushTips').where('key', '=', key).execute());
+      await files.remove(key);
+      reply.code(204);
+    },
+  );
+}
