@@ -29,7 +29,6 @@ test('shots are numbered in tens, show a picture, and are renamed with the keybo
   await expect(page.getByRole('menuitem', { name: 'Rename' })).toBeFocused();
   await page.keyboard.press('Enter');
   await expect(page.getByRole('textbox', { name: 'Name' })).toBeFocused();
-  await page.keyboard.press('ControlOrMeta+a');
   await page.keyboard.type('020 <b>Nest</b>\n');
   await expect(button(page, '020 <b>Nest</b>')).toBeVisible();
 });

@@ -10,7 +10,10 @@ interface TextFieldProps extends TextInputProps {
   onSubmit?: () => void;
 }
 
-export function TextField({ label, error, onSubmit, style, onFocus, onBlur, ...rest }: TextFieldProps) {
+const isBrowser = Platform.OS === 'web';
+
+export function TextField(props: TextFieldProps) {
+  const { label, error, onSubmit, style, selectTextOnFocus, onFocus, onBlur, ...rest } = props;
   const [focused, setFocused] = useState(false);
   const errorId = useId();
   return (
@@ -26,10 +29,13 @@ export function TextField({ label, error, onSubmit, style, onFocus, onBlur, ...r
         enterKeyHint="done"
         // The focus stays, so that a refused entry can be corrected.
         // oxlint-disable-next-line typescript/no-deprecated -- React Native Web knows only the older prop.
-        {...(Platform.OS === 'web' ? { blurOnSubmit: false } : { submitBehavior: 'submit' })}
+        {...(isBrowser ? { blurOnSubmit: false } : { submitBehavior: 'submit', selectTextOnFocus })}
         onSubmitEditing={() => onSubmit?.()}
         {...rest}
         onFocus={(event) => {
+          // React Native Web selects on a timer, which can fire after the first letters and lose them.
+          if (isBrowser && selectTextOnFocus && event.target instanceof HTMLInputElement)
+            event.target.select();
           setFocused(true);
           onFocus?.(event);
         }}
