@@ -9,3 +9,6 @@ export { BUILT_IN_TIPS } from './tips/built-in-tips.ts';
 export { fitShape } from './shapes/fit-shape.ts';
 export { shapeSamples } from './shapes/shape-samples.ts';
 export { shapeBounds, transformShape, type Shape } from './shapes/shape.ts';
+export { FillInk } from './fill/fill-ink.ts';
+export { Fill, type FillPictures, type FillStyle } from './fill/fill.ts';
+export { RegionFinder, type FillRules } from './fill/region-finder.ts';

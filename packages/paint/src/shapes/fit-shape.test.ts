@@ -57,8 +57,9 @@ describe('a closed stroke', () => {
       expect(distanceBetween(shape.centre, CENTRE)).toBeLessThan(0.1 * radiusPx);
       expect(Math.abs(shape.radiusX / radiusPx - 1)).toBeLessThan(0.08);
       expect(Math.abs(shape.radiusY / radiusPx - aspect)).toBeLessThan(0.08);
-      if (kind === 'circle') expect(shape.radiusY).toBe(shape.radiusX);
-      else expect(Math.abs(Math.sin(shape.angle - angle))).toBeLessThan(0.25);
+      expect(shape.radiusY === shape.radiusX).toBe(kind === 'circle');
+      const tiltError = kind === 'circle' ? shape.angle : Math.sin(shape.angle - angle);
+      expect(Math.abs(tiltError)).toBeLessThan(0.25);
     }
   });
 
