@@ -14,6 +14,7 @@ function project(platform) {
     // As Metro does, transform every package: many are published only as ES modules.
     transformIgnorePatterns: [...neverTransformed, '/node_modules/(@babel|canvaskit-wasm|jest-[^e]|@jest/)'],
     setupFiles: [
+      '<rootDir>/tests/support/load-canvaskit.js',
       ...preset.setupFiles,
       'react-native-gesture-handler/jestSetup.js',
       '@shopify/react-native-skia/jestSetup.js',

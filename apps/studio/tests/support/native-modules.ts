@@ -32,3 +32,19 @@ jest.mock('react-native-worklets', () => require('react-native-worklets/src/mock
 
 // Expo's fetch is native too. Node's keeps to the same standard.
 globalThis.fetch = Reflect.get(globalThis, 'nodeFetch');
+
+// Skia's own stand-in draws with CanvasKit, but its picture view is a plain view that takes no pictures.
+jest.mock('@shopify/react-native-skia', () => {
+  const { Component } = require('react');
+  const skia = require('@shopify/react-native-skia/lib/module/mock').Mock(
+    Reflect.get(globalThis, 'CanvasKit'),
+  );
+  Reflect.set(globalThis, 'SkiaViewApi', require('./native-display').skiaViewApi);
+  class SkiaPictureView extends Component {
+    nativeId = 1;
+    render() {
+      return null;
+    }
+  }
+  return { ...skia, SkiaPictureView };
+});

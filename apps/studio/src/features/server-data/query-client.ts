@@ -10,7 +10,7 @@ export const queryClient = new QueryClient({
 
 export const RESOURCE_KEY = 'resource';
 
-/** Fetches the lists that are on screen again. Call it after anything that changes them. */
+/** Fetches the lists again, also those off screen, whose copies the device shows when offline. Call it after a change. */
 export function refreshResources(): Promise<void> {
-  return queryClient.invalidateQueries({ queryKey: [RESOURCE_KEY] });
+  return queryClient.invalidateQueries({ queryKey: [RESOURCE_KEY], refetchType: 'all' });
 }

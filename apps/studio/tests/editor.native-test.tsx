@@ -1,0 +1,67 @@
+import { afterEach, beforeEach, expect, test } from '@jest/globals';
+import { Skia } from '@shopify/react-native-skia';
+import { act, screen, waitFor } from '@testing-library/react-native';
+import { pointerDriver } from '@/platform/pointer/testing/pointer-driver';
+import { at, openNewShot, showEditor, shownColor } from './support/editor';
+import { startServer, type ServerProcess } from './support/server';
+import { press, relaunchApp } from './support/studio';
+
+const INK = [30, 27, 32, 255];
+const PAPER = [255, 255, 255, 255];
+
+let server: ServerProcess;
+beforeEach(async () => {
+  server = await startServer();
+});
+afterEach(() => server.dispose());
+
+const expectShown = (x: number, y: number, color: number[]) =>
+  waitFor(() => expect(shownColor(x, y)).toEqual(color));
+
+/** A pixel of a frame as the server renders it. */
+async function savedColor(frame: number, x: number, y: number): Promise<number[]> {
+  const headers = { authorization: `Bearer ${await server.token('ada@example.com')}` };
+  const get = (path: string) => fetch(server.url + path, { headers });
+  const [film] = await (await get('/films')).json();
+  const [shot] = await (await get(`/films/${film.id}/shots`)).json();
+  const png = new Uint8Array(await (await get(`/shots/${shot.id}/frames/${frame}.png`)).arrayBuffer());
+  const image = Skia.Image.MakeImageFromEncoded(Skia.Data.fromBytes(png))!;
+  return [...image.readPixels(x, y, { ...image.getImageInfo(), width: 1, height: 1 })!];
+}
+
+test('a person signs in, draws with a pen and a finger, undoes by tap, and the server has the drawings', async () => {
+  await openNewShot(server);
+  const hands = pointerDriver();
+  await hands.penStroke([at(100, 100), at(500, 100)]);
+  await hands.penStroke([at(100, 200), at(500, 200)]);
+  await expectShown(300, 200, INK);
+  await hands.tap(2);
+  await expectShown(300, 200, PAPER);
+
+  await press('Add drawing');
+  await screen.findByText('frame 3 · 0s');
+  await hands.fingerStroke([at(100, 300), at(500, 300)]);
+  await expectShown(300, 300, INK);
+  await screen.findByRole('button', { name: 'Saved' });
+
+  await act(async () => {
+    expect([await savedColor(1, 300, 100), await savedColor(1, 300, 200)]).toEqual([INK, PAPER]);
+    expect([await savedColor(3, 300, 300), await savedColor(3, 300, 100)]).toEqual([INK, PAPER]);
+  });
+});
+
+test('a stroke drawn while the server is down is there after a relaunch, and is saved once it is back', async () => {
+  await openNewShot(server);
+  await act(() => server.stop());
+  await pointerDriver().penStroke([at(100, 100), at(500, 100)]);
+  await screen.findByRole('button', { name: 'Save failed' });
+
+  relaunchApp();
+  await press('Pilot');
+  await press('Ball');
+  await showEditor();
+  await expectShown(300, 100, INK);
+  await act(() => server.start());
+  await screen.findByRole('button', { name: 'Saved' });
+  await act(async () => expect(await savedColor(1, 300, 100)).toEqual(INK));
+});
