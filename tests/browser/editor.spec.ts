@@ -65,7 +65,7 @@ test('acceptance check 7: holds of 12 and 24 make 36 frames, and frame 30 reads 
   await fingers.stroke(line({ x: ruler.x + 10, y }, { x: second.x + (17.5 / 24) * second.width, y }));
   await expect(page.getByText('frame 30 · 1s')).toBeVisible();
 
-  await page.touchscreen.tap(second.x + (2.5 / 24) * second.width, second.y + 20);
+  await fingers.tap(1, { x: second.x + (2.5 / 24) * second.width, y: second.y + 20 });
   await expect(page.getByText('frame 15 · 0s')).toBeVisible();
 });
 

@@ -44,6 +44,8 @@ test('draw a bouncing ball, save it, and find it in another browser after a rest
   }
   await button(page, 'Pause').tap();
   await expectSaved(page);
+  // The offer of Pen only lies over the paper until it goes by itself.
+  await expect(button(page, 'Pen only')).toBeHidden();
 
   async function everyFrame(on: typeof page, shown: ShotCanvas): Promise<Buffer[]> {
     const pictures = [];

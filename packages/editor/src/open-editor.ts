@@ -1,15 +1,25 @@
+import type { Point } from '@pegbar/render';
 import { EditQueue } from './editing/edit-queue.ts';
 import type { Editing } from './editing/editing.ts';
 import { History } from './editing/history.ts';
 import { Previews } from './editing/previews.ts';
+import { fillTool } from './fill/index.ts';
 import { createGestureRecogniser } from './gestures/index.ts';
+import { imageImport } from './images/index.ts';
+import { layerCommands } from './layers/index.ts';
+import { moveTool } from './move/move-tool.ts';
+import { Mover } from './move/mover.ts';
 import { Screen } from './screen/screen.ts';
 import { Thumbnails } from './screen/thumbnails.ts';
 import { View } from './screen/view.ts';
+import { clipboardCommands } from './selection/clipboard.ts';
+import { lassoTool } from './selection/lasso-tool.ts';
+import { createSelection } from './selection/selection.ts';
 import { Cursor } from './timeline/cursor.ts';
 import { Playback } from './timeline/playback.ts';
 import { timelineCommands } from './timeline/timeline-commands.ts';
 import { BrushOutline } from './tools/brush-outline.ts';
+import { eyedropperTool } from './tools/eyedropper-tool.ts';
 import { routeGestures } from './tools/route-gestures.ts';
 import { strokeTool } from './tools/stroke-tool.ts';
 import { ToolMode } from './tools/tool-mode.ts';
@@ -19,7 +29,8 @@ import type { Workspace } from './workspace.ts';
 export type Editor = Awaited<ReturnType<typeof openEditor>>;
 
 /** Only wiring: each part is given the few others that it uses. */
-export async function openEditor({ platform, settings, images, strokes, shots }: Workspace, shotId: string) {
+export async function openEditor(workspace: Workspace, shotId: string) {
+  const { platform, settings, brushes, fillSettings, preferences, images, strokes, shots } = workspace;
   const { graphics, clock, requestFrame, newId, random, notify } = platform;
   const held = await shots.hold(shotId);
   const { replica } = held;
@@ -28,7 +39,8 @@ export async function openEditor({ platform, settings, images, strokes, shots }:
 
   const previews = new Previews(replica);
   const cursor = new Cursor(previews);
-  const queue = new EditQueue(images, clock);
+  const queue = new EditQueue(images, clock, notify);
+  const selection = createSelection();
   const playback = new Playback({ cursor, previews, clock, fps });
   const history = new History({ replica, cursor, queue, playback, notify });
   const releaseUndoFiles = replica.keepFilesOf(() => history.ops);
@@ -38,6 +50,7 @@ export async function openEditor({ platform, settings, images, strokes, shots }:
     images,
     previews,
     cursor,
+    selection,
     queue,
     history,
     newId,
@@ -47,17 +60,36 @@ export async function openEditor({ platform, settings, images, strokes, shots }:
 
   const view = new View(canvasSize);
   const screen = new Screen({ ...editing, view, playback, clock, requestFrame });
-  const isBusy = () => playback.direction !== undefined || previews.state.getState().inks.length > 0;
+  const isBusy = () => playback.direction !== undefined || previews.isShowing;
   const thumbnails = new Thumbnails({ ...editing, clock, isBusy });
 
   const toolMode = new ToolMode();
+  const mover = new Mover(editing, toolMode, screen.redraw);
+  const clipboard = clipboardCommands(editing, workspace.clipboard, mover, toolMode);
   const outline = new BrushOutline({ skia: graphics.skia, screen, view, toolMode, settings });
+  const strokeParts = { editing, strokes, settings, mover, view, clock };
   const tools = {
-    brush: strokeTool('brush', editing, strokes, settings),
-    eraser: strokeTool('eraser', editing, strokes, settings),
+    brush: strokeTool('brush', strokeParts),
+    eraser: strokeTool('eraser', strokeParts),
+    shape: strokeTool('shape', strokeParts),
+    fill: fillTool(editing, settings, fillSettings),
+    lasso: lassoTool({ ...editing, screen, view }),
+    move: moveTool({ ...editing, mover, screen, view, playback }),
+    eyedropper: eyedropperTool({ ...editing, screen, view, toolMode, settings }),
   };
-  const emit = routeGestures({ tools, toolMode, view, history, playback, outline });
-  const input = createGestureRecogniser({ clock, emit, penOnly: () => false });
+  const openClipboardMenu = (at: Point) => clipboard.menu.setState({ at });
+  const emit = routeGestures({
+    tools,
+    toolMode,
+    mover,
+    view,
+    history,
+    playback,
+    outline,
+    preferences,
+    openClipboardMenu,
+  });
+  const input = createGestureRecogniser({ clock, emit, penOnly: () => preferences.getState().penOnly });
 
   return {
     replica,
@@ -67,18 +99,26 @@ export async function openEditor({ platform, settings, images, strokes, shots }:
     history,
     playback,
     timeline: timelineCommands(editing, playback),
+    layers: layerCommands(editing),
+    importImage: imageImport(editing, platform.api),
+    brushes,
+    fillSettings,
     view,
     screen,
     thumbnails,
     toolMode,
+    selection,
+    mover,
+    clipboard,
     settings,
+    preferences,
     input,
     /** A stroke that is under way is kept, and saving goes on. */
     close(): void {
       input.reset();
       queue.close();
       playback.pause();
-      for (const part of [outline, thumbnails, screen, cursor, previews]) part.dispose();
+      for (const part of [mover, outline, thumbnails, screen, cursor, previews]) part.dispose();
       releaseUndoFiles();
       held.release();
     },

@@ -1,7 +1,11 @@
 import { createStrokeEngine } from '@pegbar/paint';
 import { BitmapFiles, OpenShots } from '@pegbar/sync';
 import { BitmapImages } from './bitmaps/bitmap-images.ts';
+import { openBrushLibrary } from './brushes/index.ts';
+import { loadFillSettings } from './fill/index.ts';
 import type { Platform } from './platform.ts';
+import { loadPreferences } from './preferences.ts';
+import { createClipboard } from './selection/clipboard.ts';
 import { ToolSettings } from './tools/tool-settings.ts';
 
 export type Workspace = Awaited<ReturnType<typeof openWorkspace>>;
@@ -13,6 +17,9 @@ export async function openWorkspace(platform: Platform) {
   const files = new BitmapFiles(store, api);
   const images = new BitmapImages(graphics, files, clock);
   const strokes = createStrokeEngine(graphics);
+  const brushes = openBrushLibrary(platform, strokes, settings);
+  const fillSettings = await loadFillSettings(platform);
+  const preferences = await loadPreferences(platform);
   const shots = new OpenShots({
     ...platform,
     files,
@@ -22,11 +29,16 @@ export async function openWorkspace(platform: Platform) {
   return {
     platform,
     settings,
+    brushes,
+    fillSettings,
+    preferences,
+    clipboard: createClipboard(),
     images,
     strokes,
     shots,
     async close(): Promise<void> {
       await shots.close();
+      brushes.dispose();
       images.dispose();
       strokes.dispose();
     },

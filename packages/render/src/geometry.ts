@@ -49,6 +49,16 @@ export function compose(outer: Transform, inner: Transform): Transform {
   return [a * g + c * h, b * g + d * h, a * i + c * j, b * i + d * j, a * k + c * l + e, b * k + d * l + f];
 }
 
+export function rotation(radians: number): Transform {
+  const [cos, sin] = [Math.cos(radians), Math.sin(radians)];
+  return [cos, sin, -sin, cos, 0, 0];
+}
+
+/** The same turn, scale or flip, with `pivot` staying where it is. */
+export function about({ x, y }: Point, transform: Transform): Transform {
+  return compose(translation(x, y), compose(transform, translation(-x, -y)));
+}
+
 export function invert([a, b, c, d, e, f]: Transform): Transform {
   const det = a * d - b * c;
   return [d / det, -b / det, -c / det, a / det, (c * f - d * e) / det, (b * e - a * f) / det];

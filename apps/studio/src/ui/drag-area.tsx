@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { View, type LayoutChangeEvent, type ViewProps } from 'react-native';
 import { Gesture, GestureDetector, PointerType } from 'react-native-gesture-handler';
+import { claimTouches } from '@/platform/claim-touches';
 
 /** Relative to the area, and not limited to it. */
 interface DragPoint {
@@ -72,7 +73,7 @@ export function DragArea({
   const [drag] = useState(createDrag);
   return (
     <GestureDetector gesture={drag.gesture({ onDrag, onDrop, onCancel, ignoreTouch, disabled })}>
-      <View {...view} collapsable={false} onLayout={drag.onLayout} />
+      <View {...view} ref={claimTouches} collapsable={false} onLayout={drag.onLayout} />
     </GestureDetector>
   );
 }

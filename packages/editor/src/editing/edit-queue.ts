@@ -18,10 +18,12 @@ export class EditQueue {
   readonly #clock: Clock;
   readonly #claim: ImageClaim;
   readonly #tasks: Task[] = [];
+  readonly #notify: (message: string) => void;
   #timer: unknown;
   #running = false;
 
-  constructor(images: BitmapImages, clock: Clock) {
+  constructor(images: BitmapImages, clock: Clock, notify: (message: string) => void) {
+    this.#notify = notify;
     this.#images = images;
     this.#clock = clock;
     this.#claim = images.claim('edit', () => this.#advance());
@@ -39,6 +41,15 @@ export class EditQueue {
     this.#claim.release();
   }
 
+  #run(task: Task): void {
+    try {
+      task.run();
+    } catch (error) {
+      // Such as a layer that would be too large. The edits behind it still run.
+      this.#notify(error instanceof Error ? error.message : String(error));
+    }
+  }
+
   #advance(overdue = false): void {
     if (this.#running) return;
     this.#running = true;
@@ -54,7 +65,7 @@ export class EditQueue {
         this.#clock.clearTimeout(this.#timer);
         this.#timer = undefined;
         this.#tasks.shift();
-        task.run();
+        this.#run(task);
       }
       this.#claim.want([]);
     } finally {

@@ -1,5 +1,6 @@
 import type { Graphics, Size } from '@pegbar/render';
 import type { BitmapImages } from '../bitmaps/bitmap-images.ts';
+import type { Selection } from '../selection/selection.ts';
 import type { Cursor } from '../timeline/cursor.ts';
 import type { EditQueue } from './edit-queue.ts';
 import type { History } from './history.ts';
@@ -12,6 +13,7 @@ export interface Editing {
   readonly images: BitmapImages;
   readonly previews: Previews;
   readonly cursor: Cursor;
+  readonly selection: Selection;
   readonly queue: EditQueue;
   readonly history: History;
   readonly newId: () => string;

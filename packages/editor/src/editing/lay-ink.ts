@@ -1,16 +1,37 @@
-import { childrenOf, findDrawing, findLayer, newLayer, placeAfter, together, type Op } from '@pegbar/model';
-import { applyInk, type Ink } from '@pegbar/paint';
+import {
+  childrenOf,
+  findDrawing,
+  findLayer,
+  newLayer,
+  pictureOf,
+  placeAfter,
+  together,
+  type Op,
+  type Picture,
+} from '@pegbar/model';
+import { applyInk, BitmapTooLargeError, type Ink } from '@pegbar/paint';
+import { inkInside } from '../selection/selection.ts';
 import type { Editing } from './editing.ts';
 import { paintTarget, type PaintTarget } from './paint-target.ts';
 import { pixelEdit } from './pixel-edit.ts';
 import { unusedName } from './unused-name.ts';
 
+/** Where ink became part of a layer. */
+export interface Landing {
+  readonly drawingId: string;
+  readonly layerId: string;
+  /** What the layer showed before. */
+  readonly under: Picture;
+}
+
 /** Ink that is shown on its layer until it is either made part of it or dropped. */
 export interface WetInk {
   /** Call when the ink has changed. */
   redraw(): void;
-  /** `onDone` is called once the ink is no longer needed. */
-  commit(onDone: () => void): void;
+  /** Shows other ink in its place. `commit` still lays the first. */
+  showInstead(ink: Ink | undefined): void;
+  /** `onDone` is called once the ink is no longer needed; with nothing if it changed no pixel. */
+  commit(onDone: (landed: Landing | undefined) => void): void;
   discard(): void;
 }
 
@@ -21,65 +42,79 @@ function latest({ previews }: Editing, target: PaintTarget): PaintTarget | undef
   return layer && { ...target, layer };
 }
 
-/** A new layer above the target, for ink whose own layer's pixels cannot be had. */
-function layerAbove({ previews, newId }: Editing, { drawingId, layer: below, at }: PaintTarget): PaintTarget {
-  const { layers } = findDrawing(previews.content, drawingId)!.drawing;
-  const place = placeAfter(childrenOf(layers, below.parentGroupId), below.id);
-  const fields = newLayer({
-    id: newId(),
-    name: unusedName('Layer', layers),
-    parentGroupId: below.parentGroupId,
-  });
-  const layer = { ...fields, order: place.order! };
-  const setup: Op = { type: 'addLayer', drawingId, place, layer };
-  return { drawingId, layer, setup, at: { ...at, layerId: layer.id } };
-}
-
-function dry(editing: Editing, { drawingId, layer, setup, at }: PaintTarget, ink: Ink): void {
+function dry(editing: Editing, { drawingId, layer, setup, at }: PaintTarget, ink: Ink): Landing | undefined {
   const { graphics, images, history } = editing;
   const painted = applyInk(graphics, images.bitmapOf(layer), ink);
-  if (!painted) return;
+  if (!painted) return undefined;
   const { journal, repaint } = pixelEdit(editing);
   const step = repaint(drawingId, layer, painted.bitmap, painted.changed);
-  history.commit(setup ? together([setup, step]) : step, { journal, at });
+  const isDone = history.commit(setup ? together([setup, step]) : step, { journal, at });
+  return isDone ? { drawingId, layerId: layer.id, under: pictureOf(layer) } : undefined;
 }
 
-function dryWhereItCan(editing: Editing, target: PaintTarget | undefined, ink: Ink): void {
-  const { images, cursor, notify } = editing;
+/** For ink that its own layer cannot take: paint goes on a new layer above, so that it is not lost. */
+function dryAbove(editing: Editing, { drawingId, layer: below, at }: PaintTarget, ink: Ink, trouble: string) {
+  const { previews, cursor, newId, notify } = editing;
+  if (ink.mode !== 'paint') {
+    notify(`“${below.name}” ${trouble}, so it cannot be changed.`);
+    return undefined;
+  }
+  const { layers } = findDrawing(previews.content, drawingId)!.drawing;
+  const { parentGroupId } = below;
+  const place = placeAfter(childrenOf(layers, parentGroupId), below.id);
+  const layer = {
+    ...newLayer({ id: newId(), name: unusedName('Layer', layers), parentGroupId }),
+    order: place.order!,
+  };
+  const setup: Op = { type: 'addLayer', drawingId, place, layer };
+  const landed = dry(editing, { drawingId, layer, setup, at: { ...at, layerId: layer.id } }, ink);
+  if (!landed) return undefined;
+  cursor.selectLayer(layer.id);
+  notify(`“${below.name}” ${trouble}, so this went on a new layer above it.`);
+  return landed;
+}
+
+function dryWhereItCan(editing: Editing, target: PaintTarget | undefined, ink: Ink): Landing | undefined {
   // Someone else deleted the layer under the pen: the ink goes to what is there now.
   const found = target ?? paintTarget(editing);
-  if (typeof found === 'string') return notify(found);
-  if (found.layer.bitmapKey === null || images.bitmapOf(found.layer)) {
-    return dry(editing, found, ink);
+  if (typeof found === 'string') {
+    editing.notify(found);
+    return undefined;
   }
-  if (ink.mode !== 'paint')
-    return notify(`“${found.layer.name}” has not loaded yet, so it cannot be changed.`);
-  const above = layerAbove(editing, found);
-  dry(editing, above, ink);
-  cursor.selectLayer(above.layer.id);
-  notify(`“${found.layer.name}” has not loaded yet, so this went on a new layer above it.`);
+  const isEmpty = found.layer.bitmapKey === null;
+  if (!isEmpty && !editing.images.bitmapOf(found.layer))
+    return dryAbove(editing, found, ink, 'has not loaded yet');
+  try {
+    return dry(editing, found, ink);
+  } catch (error) {
+    if (isEmpty || !(error instanceof BitmapTooLargeError)) throw error;
+    return dryAbove(editing, found, ink, 'reaches too far beyond the canvas');
+  }
 }
 
-export function layInk(editing: Editing, target: PaintTarget, ink: Ink): WetInk {
-  const { previews, queue, notify } = editing;
+/** With a lasso selection, only the part inside it counts. */
+export function layInk(editing: Editing, target: PaintTarget, wholeInk: Ink): WetInk {
+  const { graphics, previews, queue, selection } = editing;
+  const { outline } = selection.getState();
+  const ink = inkInside(graphics.skia, outline, wholeInk);
   const preview = previews.show({
     op: target.setup,
     ink: { drawingId: target.drawingId, layerId: target.layer.id, ink },
   });
   return {
     redraw: () => preview.update(),
+    showInstead: (other) => preview.swapInk(other ? inkInside(graphics.skia, outline, other) : ink),
     discard: () => preview.remove(),
     commit(onDone) {
       const needs = () => [latest(editing, target)?.layer.bitmapKey ?? []].flat();
       queue.add(() => {
         const current = latest(editing, target);
         preview.remove();
+        let landed: Landing | undefined;
         try {
-          dryWhereItCan(editing, current, ink);
-        } catch (error) {
-          notify(error instanceof Error ? error.message : String(error));
+          landed = dryWhereItCan(editing, current, ink);
         } finally {
-          onDone();
+          onDone(landed);
         }
       }, needs);
     },

@@ -14,6 +14,7 @@ import {
   Refusal,
   sequenceLength,
   together,
+  type DrawingNode,
   type LayerNode,
   type NewDrawing,
   type Op,
@@ -64,10 +65,16 @@ function contentAfter(content: ShotContent, steps: readonly Step[]): ShotContent
   return outcome.content;
 }
 
-function reasonNotToPaint(layers: readonly LayerNode[], layer: LayerNode): string | undefined {
-  if (layer.kind === 'group') return 'A group holds no paint. Choose a layer inside it.';
-  const hidden = [layer, ...ancestorsOf(layers, layer)].find(({ visible }) => !visible);
-  return hidden && `“${hidden.name}” is hidden. Show it to paint on it.`;
+/** Says which of them keeps a layer from being seen, if any does. */
+export function reasonHidden(
+  sequence: SequenceNode,
+  drawing: DrawingNode,
+  layer: LayerNode,
+): string | undefined {
+  if (sequence.hidden) return `The sequence “${sequence.name}” is hidden.`;
+  if (drawing.hidden) return 'This drawing is hidden.';
+  const hidden = [layer, ...ancestorsOf(drawing.layers, layer)].find(({ visible }) => !visible);
+  return hidden && `“${hidden.name}” is hidden.`;
 }
 
 function findTarget({
@@ -85,7 +92,6 @@ function findTarget({
     steps.push({ type: 'addSequence', place: { after: null }, sequence: added });
     sequence = findSequence(contentAfter(content, steps), added.id)!;
   }
-  if (sequence.hidden) return `The sequence “${sequence.name}” is hidden. Show it to paint on it.`;
 
   let { drawing } = cursor.current;
   if (!drawing) {
@@ -93,7 +99,6 @@ function findTarget({
     steps.push(...reach.steps);
     drawing = findDrawing(contentAfter(content, steps), reach.drawingId)!.drawing;
   }
-  if (drawing.hidden) return 'This drawing is hidden. Show it to paint on it.';
 
   let layer = layerToWorkOn(drawing, cursor.chosenLayer);
   if (!layer) {
@@ -101,14 +106,15 @@ function findTarget({
     layer = { ...newLayer({ id: newId(), name: unusedName('Layer', drawing.layers) }), order: place.order! };
     steps.push({ type: 'addLayer', drawingId: drawing.id, place, layer });
   }
-  return (
-    reasonNotToPaint(drawing.layers, layer) ?? {
-      drawingId: drawing.id,
-      layer,
-      setup: steps.length > 0 ? together(steps) : undefined,
-      at: { frame, sequenceId: sequence.id, drawingId: drawing.id, layerId: layer.id },
-    }
-  );
+  const hidden = reasonHidden(sequence, drawing, layer);
+  if (hidden) return `${hidden} Show it to paint on it.`;
+  if (layer.kind === 'group') return 'A group holds no paint. Choose a layer inside it.';
+  return {
+    drawingId: drawing.id,
+    layer,
+    setup: steps.length > 0 ? together(steps) : undefined,
+    at: { frame, sequenceId: sequence.id, drawingId: drawing.id, layerId: layer.id },
+  };
 }
 
 /** The layer under the cursor, or the reason why it cannot be painted on. */

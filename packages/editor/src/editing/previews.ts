@@ -12,6 +12,8 @@ export interface Preview {
 export interface PreviewHandle {
   /** Shows another preview, or the same one again after its ink has grown. */
   update(preview?: Preview): void;
+  /** Cheaper than `update`, since the shot's content stays the same. */
+  swapInk(ink: Ink): void;
   remove(): void;
 }
 
@@ -38,6 +40,10 @@ export class Previews {
     return this.state.getState().content;
   }
 
+  get isShowing(): boolean {
+    return this.#previews.size > 0;
+  }
+
   show(first: Preview): PreviewHandle {
     const id = Symbol();
     const update = (preview?: Preview) => {
@@ -49,16 +55,25 @@ export class Previews {
     const remove = () => {
       if (this.#previews.delete(id)) this.#rebuild();
     };
-    return { update, remove };
+    const swapInk = (ink: Ink) => {
+      const preview = this.#previews.get(id);
+      if (!preview?.ink) return;
+      this.#previews.set(id, { ...preview, ink: { ...preview.ink, ink } });
+      this.state.setState({ inks: this.#inks() });
+    };
+    return { update, swapInk, remove };
   }
 
   #rebuild(): void {
-    const previews = [...this.#previews.values()];
     let { content } = this.#replica.state.getState();
-    for (const { op } of previews) {
+    for (const { op } of this.#previews.values()) {
       const outcome = op && applyOp(content, op);
       if (outcome && !(outcome instanceof Refusal)) content = outcome.content;
     }
-    this.state.setState({ content, inks: previews.flatMap(({ ink }) => ink ?? []) });
+    this.state.setState({ content, inks: this.#inks() });
+  }
+
+  #inks() {
+    return [...this.#previews.values()].flatMap(({ ink }) => ink ?? []);
   }
 }

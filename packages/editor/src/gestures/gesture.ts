@@ -15,7 +15,7 @@ export type TransformSource = 'twoFingers' | 'threeFingers' | 'mouse';
 export type Gesture =
   | { type: 'dragStart'; purpose: DragPurpose; kind: PointerKind; sample: PointerSample; shift: boolean }
   | { type: 'dragMove'; samples: readonly PointerSample[] }
-  | { type: 'dragEnd' }
+  | { type: 'dragEnd'; timeMs: number }
   | { type: 'dragCancel' }
   | { type: 'transformStart'; source: TransformSource }
   /** `change` is a similarity in the area's points, since the last one. */

@@ -12,7 +12,7 @@ test('every sample of a pen reaches the drag, in order', () => {
     { type: 'dragMove', samples: [sample(2)] },
     { type: 'dragMove', samples: [3, 4].map(sample) },
     { type: 'dragMove', samples: [sample(5)] },
-    { type: 'dragEnd' },
+    { type: 'dragEnd', timeMs: 5 },
   ]);
 });
 

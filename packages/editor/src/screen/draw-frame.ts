@@ -3,6 +3,7 @@ import type { Ink } from '@pegbar/paint';
 import { ClipOp, drawPaperWithSkia, drawWithSkia, rectOfSize, type DrawStep } from '@pegbar/render';
 import type { SkCanvas } from '@shopify/react-native-skia';
 import type { Editing } from '../editing/editing.ts';
+import { stepsOfPicture } from '../editing/flatten.ts';
 
 /** A layer with wet ink on it. */
 export interface LiveLayer {
@@ -26,10 +27,7 @@ export function drawFrame(canvas: SkCanvas, frame: Frame): void {
 
   function drawLive(layerId: string, target: SkCanvas): void {
     const { layer, inks = [] } = live?.get(layerId) ?? {};
-    if (layer?.bitmapKey) {
-      const { bitmapKey: key, transform } = layer;
-      drawWithSkia(skia, target, [{ type: 'bitmap', key, transform, blend: 'normal', opacity: 1 }], source);
-    }
+    if (layer) drawWithSkia(skia, target, stepsOfPicture(layer), source);
     for (const ink of inks) ink.draw(target, sampling);
   }
 

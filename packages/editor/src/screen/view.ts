@@ -1,25 +1,30 @@
 import { IDENTITY, type Transform } from '@pegbar/model';
+import type { StrokeSample } from '@pegbar/paint';
 import {
   compose,
   invert,
   scaleOf,
   transformPoint,
-  translation,
+  about,
+  rotation,
   type Point,
   type Rect,
   type Size,
 } from '@pegbar/render';
 import { createStore } from 'zustand/vanilla';
+import type { PointerSample } from '../gestures/index.ts';
 
 const SMALLEST_SCALE = 0.04;
 const LARGEST_SCALE = 64;
+const MIRROR: Transform = [-1, 0, 0, 1, 0, 0];
 
 /** Where the canvas lies in the drawing area. */
 export class View {
   /** `transform` takes canvas pixels to the area's points. While `fitted`, it follows the area's size. */
-  readonly state = createStore<{ transform: Transform; fitted: boolean }>(() => ({
+  readonly state = createStore<{ transform: Transform; fitted: boolean; mirrored: boolean }>(() => ({
     transform: IDENTITY,
     fitted: true,
+    mirrored: false,
   }));
 
   readonly #canvasSize: Size;
@@ -45,7 +50,9 @@ export class View {
     const scale = Math.max(SMALLEST_SCALE, Math.min(this.#room.width / width, this.#room.height / height));
     const { x, y } = this.#centre();
     const corner = [Math.round(x - (width * scale) / 2), Math.round(y - (height * scale) / 2)] as const;
-    this.state.setState({ transform: [scale, 0, 0, scale, ...corner], fitted: true });
+    const fit = [scale, 0, 0, scale, ...corner] as const;
+    const transform = this.state.getState().mirrored ? compose(about({ x, y }, MIRROR), fit) : fit;
+    this.state.setState({ transform, fitted: true });
   }
 
   /** Applies a change that is given in the area's points. */
@@ -58,12 +65,36 @@ export class View {
   }
 
   zoomBy(factor: number): void {
-    const { x, y } = this.#centre();
-    this.change(compose([factor, 0, 0, factor, x, y], translation(-x, -y)));
+    this.change(about(this.#centre(), [factor, 0, 0, factor, 0, 0]));
   }
 
-  toCanvas(point: Point): Point {
-    return transformPoint(invert(this.transform), point);
+  rotateBy(radians: number): void {
+    this.change(about(this.#centre(), rotation(radians)));
+  }
+
+  /** One canvas pixel to a point. */
+  showActualSize(): void {
+    this.zoomBy(1 / scaleOf(this.transform));
+  }
+
+  /** Seeing a drawing reversed shows its faults. The artwork itself is not changed. */
+  toggleMirror(): void {
+    const transform = compose(about(this.#centre(), MIRROR), this.transform);
+    this.state.setState(({ mirrored }) => ({ transform, mirrored: !mirrored }));
+  }
+
+  toArea(point: Point): Point {
+    return transformPoint(this.transform, point);
+  }
+
+  /** The pen's lean turns with the view too. */
+  sampleOnCanvas(sample: PointerSample): StrokeSample {
+    const toCanvas = invert(this.transform);
+    const [a, b, c, d] = toCanvas;
+    const scale = scaleOf(toCanvas);
+    const { tiltX, tiltY } = sample;
+    const tilt = { tiltX: (a * tiltX + c * tiltY) / scale, tiltY: (b * tiltX + d * tiltY) / scale };
+    return { ...sample, ...transformPoint(toCanvas, sample), ...tilt };
   }
 
   #centre(): Point {

@@ -19,6 +19,8 @@ export interface CursorState {
   readonly sequence: SequenceNode | undefined;
   readonly drawing: DrawingNode | undefined;
   readonly layer: LayerNode | undefined;
+  /** `layer` and those selected along with it, bottom first: what move, copy, group and merge act on. */
+  readonly selectedLayers: readonly LayerNode[];
 }
 
 /** A place to come back to. The drawing counts for more than the frame, since timing may change. */
@@ -53,6 +55,7 @@ export class Cursor {
   #frame = 1;
   #sequenceId: string | undefined;
   #chosenLayer: ChosenLayer | undefined;
+  #alsoSelected: readonly string[] = [];
 
   constructor(previews: Previews) {
     this.#previews = previews;
@@ -93,11 +96,22 @@ export class Cursor {
     return true;
   }
 
-  selectLayer(layerId: string): void {
+  /** `alongside` holds for this drawing only. */
+  selectLayer(layerId: string, alongside: readonly string[] = []): void {
     const layer = this.current.drawing?.layers.find(({ id }) => id === layerId);
     if (!layer) return;
     this.#chosenLayer = { id: layer.id, name: layer.name };
+    this.#alsoSelected = alongside;
     this.#publish();
+  }
+
+  /** Adds a layer to the selection or takes it out. The last one stays. */
+  toggleLayer(layerId: string): void {
+    const { layer, selectedLayers } = this.current;
+    const others = selectedLayers.map(({ id }) => id).filter((id) => id !== layerId);
+    if (others.length === selectedLayers.length) this.selectLayer(layerId, others);
+    else if (layer && others.length > 0)
+      this.selectLayer(layer.id === layerId ? others.at(-1)! : layer.id, others);
   }
 
   place(): CursorPlace {
@@ -123,11 +137,10 @@ export class Cursor {
     // Held, so that a sequence which someone else adds on top does not take the selection.
     this.#sequenceId = sequence?.id;
     const drawing = sequence && exposureAt(sequence, this.#frame, shotLength(content))?.drawing;
-    return {
-      frame: this.#frame,
-      sequence,
-      drawing,
-      layer: drawing && layerToWorkOn(drawing, this.#chosenLayer),
-    };
+    const layer = drawing && layerToWorkOn(drawing, this.#chosenLayer);
+    const selectedLayers = descendantsOf(drawing?.layers ?? [], null).filter(
+      (each) => each === layer || this.#alsoSelected.includes(each.id),
+    );
+    return { frame: this.#frame, sequence, drawing, layer, selectedLayers };
   }
 }

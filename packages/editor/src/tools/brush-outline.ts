@@ -1,8 +1,9 @@
-import { PaintStyle, scaleOf, type Point, type SkiaApi } from '@pegbar/render';
+import { scaleOf, type Point, type SkiaApi } from '@pegbar/render';
 import type { SkCanvas } from '@shopify/react-native-skia';
+import { drawGuide } from '../screen/guides.ts';
 import type { Screen } from '../screen/screen.ts';
 import type { View } from '../screen/view.ts';
-import type { ToolMode } from './tool-mode.ts';
+import { strokeToolOf, type ToolMode } from './tool-mode.ts';
 import type { ToolSettings } from './tool-settings.ts';
 
 /** Smaller than this, the ring would only smudge the pointer. */
@@ -38,19 +39,11 @@ export class BrushOutline {
 
   #draw(canvas: SkCanvas): void {
     const { skia, view, toolMode, settings } = this.#parts;
-    const radius = (settings.state.getState()[toolMode.tool].width * scaleOf(view.transform)) / 2;
-    if (!this.#at || radius < SMALLEST_RADIUS) return;
-    const paint = skia.Paint();
-    paint.setStyle(PaintStyle.Stroke);
-    // Light under dark, so that it shows on any colour.
-    for (const [color, width] of [
-      ['#FFFFFFB0', 3],
-      ['#000000B0', 1],
-    ] as const) {
-      paint.setColor(skia.Color(color));
-      paint.setStrokeWidth(width);
-      canvas.drawCircle(this.#at.x, this.#at.y, radius, paint);
-    }
-    paint.dispose();
+    const radius =
+      (settings.state.getState()[strokeToolOf(toolMode.tool)].width * scaleOf(view.transform)) / 2;
+    const makesStrokes = ['brush', 'eraser', 'shape'].includes(toolMode.tool);
+    if (!this.#at || !makesStrokes || radius < SMALLEST_RADIUS) return;
+    const { x, y } = this.#at;
+    drawGuide(skia, (paint) => canvas.drawCircle(x, y, radius, paint));
   }
 }

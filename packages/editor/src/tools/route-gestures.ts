@@ -1,57 +1,92 @@
-import type { StrokeSample } from '@pegbar/paint';
+import type { Point } from '@pegbar/render';
 import type { History } from '../editing/history.ts';
-import type { EmitGesture, PointerSample } from '../gestures/index.ts';
+import type { EmitGesture, Gesture } from '../gestures/index.ts';
+import type { MoveTool, Pinch } from '../move/move-tool.ts';
+import type { Mover } from '../move/mover.ts';
+import type { Preferences } from '../preferences.ts';
 import type { View } from '../screen/view.ts';
-import type { Direction, Playback } from '../timeline/playback.ts';
+import type { Playback } from '../timeline/playback.ts';
 import type { BrushOutline } from './brush-outline.ts';
 import type { ToolMode, ToolName } from './tool-mode.ts';
 import type { Drag, Tool } from './tool.ts';
 
 interface GestureTargets {
-  readonly tools: Record<ToolName, Tool>;
+  readonly tools: Record<ToolName, Tool> & { readonly move: MoveTool };
   readonly toolMode: ToolMode;
+  readonly mover: Mover;
   readonly view: View;
   readonly history: History;
   readonly playback: Playback;
   readonly outline: BrushOutline;
+  readonly preferences: Preferences;
+  readonly openClipboardMenu: (at: Point) => void;
 }
 
+const TOOL_FOR_PURPOSE = { tool: undefined, erase: 'eraser', sample: 'eyedropper' } as const;
+
 /** Hands each gesture to the part of the editor that it is meant for. */
-export function routeGestures({
-  tools,
-  toolMode,
-  view,
-  history,
-  playback,
-  outline,
-}: GestureTargets): EmitGesture {
+export function routeGestures(targets: GestureTargets): EmitGesture {
+  const { tools, toolMode, mover, view, history, playback, outline, preferences } = targets;
   let drag: Drag | undefined;
-  let interrupted: Direction | undefined;
-  const onCanvas = (sample: PointerSample): StrokeSample => ({ ...sample, ...view.toCanvas(sample) });
+  let pinch: Pinch | undefined;
+
+  function beginDrag({ purpose, kind, shift, sample }: Extract<Gesture, { type: 'dragStart' }>): Drag {
+    const interrupted = playback.direction;
+    playback.pause();
+    outline.moveTo(undefined);
+    const first = { ...view.sampleOnCanvas(sample), kind, shift };
+    // A finger that may not paint may still move things.
+    const isMoving = toolMode.tool === 'move' && kind === 'touch';
+    const tool = (isMoving ? undefined : TOOL_FOR_PURPOSE[purpose]) ?? toolMode.tool;
+    const onHandle = interrupted ? undefined : tools.move.beginOnHandle(first);
+    const isNextAction = !onHandle && tool !== 'move';
+    // A finger may yet turn out to be the first of a pinch.
+    if (isNextAction && kind !== 'touch') mover.settle();
+    const started = onHandle ?? tools[tool].begin(first);
+    return {
+      move: (samples) => started.move(samples.map((each) => view.sampleOnCanvas(each))),
+      end(timeMs) {
+        if (isNextAction) mover.settle();
+        started.end(timeMs);
+        if (kind === 'pen' && !preferences.getState().hasUsedPen) preferences.setState({ hasUsedPen: true });
+      },
+      cancel() {
+        started.cancel();
+        // A pinch does not stop the film.
+        if (interrupted) playback.play(interrupted);
+      },
+    };
+  }
+
+  const pinchMovesArtwork = () =>
+    !playback.direction &&
+    (toolMode.tool === 'move' || (toolMode.tool === 'shape' && mover.box !== undefined));
 
   return (gesture) => {
     switch (gesture.type) {
       case 'dragStart':
-        interrupted = playback.direction;
-        playback.pause();
-        outline.moveTo(undefined);
-        drag = tools[gesture.purpose === 'erase' ? 'eraser' : toolMode.tool].begin(onCanvas(gesture.sample));
+        drag = beginDrag(gesture);
         break;
       case 'dragMove':
-        drag?.move(gesture.samples.map(onCanvas));
+        drag?.move(gesture.samples);
         break;
       case 'dragEnd':
-        drag?.end();
+        drag?.end(gesture.timeMs);
         drag = undefined;
         break;
       case 'dragCancel':
         drag?.cancel();
         drag = undefined;
-        // It was the first finger of a pinch, which does not stop the film.
-        if (interrupted) playback.play(interrupted);
+        break;
+      case 'transformStart':
+        pinch = gesture.source === 'twoFingers' && pinchMovesArtwork() ? tools.move.beginPinch() : undefined;
         break;
       case 'transformChange':
-        view.change(gesture.change);
+        (pinch ?? view).change(gesture.change);
+        break;
+      case 'transformEnd':
+        pinch?.end();
+        pinch = undefined;
         break;
       case 'resetView':
         view.reset();
@@ -60,12 +95,11 @@ export function routeGestures({
       case 'redo':
         history[gesture.type]();
         break;
+      case 'clipboardMenu':
+        targets.openClipboardMenu(gesture.at);
+        break;
       case 'hover':
         outline.moveTo(gesture.at);
-        break;
-      case 'transformStart':
-      case 'transformEnd':
-      case 'clipboardMenu':
     }
   };
 }

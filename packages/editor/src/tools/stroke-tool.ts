@@ -1,43 +1,96 @@
-import type { StrokeEngine } from '@pegbar/paint';
-import { rectOfSize } from '@pegbar/render';
+import { findDrawing, findLayer } from '@pegbar/model';
+import type { StrokeEngine, StrokeStyle } from '@pegbar/paint';
+import { rectOfSize, scaleOf } from '@pegbar/render';
+import type { Clock } from '@pegbar/sync';
 import type { Editing } from '../editing/editing.ts';
-import { layInk } from '../editing/lay-ink.ts';
-import { paintTarget } from '../editing/paint-target.ts';
+import { inkedPicture } from '../editing/flatten.ts';
+import { layInk, type Landing } from '../editing/lay-ink.ts';
+import { paintTarget, type PaintTarget } from '../editing/paint-target.ts';
+import { pixelEdit } from '../editing/pixel-edit.ts';
+import type { Mover } from '../move/mover.ts';
+import { shapePiece, type Piece } from '../move/pieces.ts';
+import type { View } from '../screen/view.ts';
+import { inkInside } from '../selection/selection.ts';
+import { withCatchUp } from './catch-up.ts';
+import { shapeSnap, type Snapped } from './shape-snap.ts';
+import type { ToolSettings } from './tool-settings.ts';
 import { refusedDrag, type Tool } from './tool.ts';
-import type { StrokeToolName, ToolSettings } from './tool-settings.ts';
 
-/** The brush and the eraser. */
-export function strokeTool(
-  name: StrokeToolName,
-  editing: Editing,
-  strokes: StrokeEngine,
-  settings: ToolSettings,
-): Tool {
+interface StrokeParts {
+  readonly editing: Editing;
+  readonly strokes: StrokeEngine;
+  readonly settings: ToolSettings;
+  readonly mover: Mover;
+  readonly view: View;
+  readonly clock: Clock;
+}
+
+/** The brush snaps to a shape when it is held at its end, the shape tool always, and the eraser never. */
+export function strokeTool(name: 'brush' | 'eraser' | 'shape', parts: StrokeParts): Tool {
+  const { editing, strokes, settings, mover, view, clock } = parts;
+  const area = rectOfSize(editing.canvasSize);
+
+  function styleFor({ layer }: PaintTarget): StrokeStyle {
+    const { brush, eraser, color } = settings.state.getState();
+    const seed = Math.floor(editing.random() * 2 ** 32);
+    if (name === 'eraser') return { brush: eraser, mode: 'erase', color: { hex: '#000000', alpha: 1 }, seed };
+    return { brush, mode: layer.alphaLocked ? 'alphaLocked' : 'paint', color, seed };
+  }
+
+  /** A step of its own, so that one undo gives back the freehand stroke. */
+  function replaceWithShape(landed: Landing, piece: Piece, { at }: PaintTarget): void {
+    const { graphics, previews, history, selection } = editing;
+    const layer = findLayer(findDrawing(previews.content, landed.drawingId)!.drawing, landed.layerId)!;
+    const ink = inkInside(graphics.skia, selection.getState().outline, piece.inkAt());
+    const { journal, repaint } = pixelEdit(editing);
+    history.commit(repaint(landed.drawingId, layer, inkedPicture(editing, landed.under, ink)), {
+      journal,
+      at,
+    });
+    mover.float(landed, piece);
+  }
+
   return {
     begin(first) {
       const target = paintTarget(editing);
       if (typeof target === 'string') return refusedDrag(() => editing.notify(target));
-      const { color, [name]: brush } = settings.state.getState();
-      const style =
-        name === 'eraser'
-          ? ({ mode: 'erase', color: { hex: '#000000', alpha: 1 } } as const)
-          : ({ mode: target.layer.alphaLocked ? 'alphaLocked' : 'paint', color } as const);
-      const seed = Math.floor(editing.random() * 2 ** 32);
-      const stroke = strokes.begin({ ...style, brush, seed }, rectOfSize(editing.canvasSize));
-      stroke.add([first]);
+      const style = styleFor(target);
+      const stroke = strokes.begin(style, area);
       const wet = layInk(editing, target, stroke);
+      const freehand = withCatchUp(clock, (samples) => {
+        stroke.add(samples);
+        wet.redraw();
+      });
+      freehand.add([first]);
+
+      let piece: Piece | undefined;
+      function show(snapped: Snapped | undefined): void {
+        const beginExact = () => strokes.begin({ ...style, brush: { ...style.brush, smoothing: 0 } }, area);
+        piece?.dispose();
+        piece = snapped && shapePiece(snapped.shape, snapped.pressure, beginExact);
+        wet.showInstead(piece?.inkAt());
+      }
+      const snap = name === 'eraser' ? undefined : shapeSnap(clock, first, scaleOf(view.transform), show);
+
       return {
-        move(samples) {
-          stroke.add(samples);
-          wet.redraw();
-        },
-        end() {
+        move: (samples) => freehand.add(snap?.follow(samples) ?? samples),
+        end(timeMs) {
+          freehand.stop();
           stroke.end();
-          wet.commit(() => stroke.dispose());
+          const snapped = snap?.end(timeMs, name === 'shape');
+          if (snapped && !piece) show(snapped);
+          wet.commit((landed) => {
+            stroke.dispose();
+            if (landed && piece) replaceWithShape(landed, piece, target);
+            else piece?.dispose();
+          });
         },
         cancel() {
+          freehand.stop();
+          snap?.cancel();
           wet.discard();
           stroke.dispose();
+          piece?.dispose();
         },
       };
     },

@@ -3,7 +3,7 @@ import { useStore } from 'zustand';
 import { useEditor } from '@/features/editor/editor-context';
 import { useCommand } from '@/features/editor/shortcuts';
 import { IconButton } from '@/ui/icon-button';
-import { Scan } from '@/ui/icons';
+import { FlipHorizontal2, Scan } from '@/ui/icons';
 import { Text } from '@/ui/text';
 import { colors, radius, space } from '@/ui/tokens';
 
@@ -12,15 +12,17 @@ const MESSAGES = {
   failed: 'Some layers of this frame could not be loaded. Trying again.',
 };
 
-/** The way back from a moved view, and word of a frame that is not all there. */
-export function StageNotices() {
+/** The way back from a moved or mirrored view, and word of a frame that is not all there. */
+export function StageNotices({ side }: { side: 'left' | 'right' }) {
   const { screen, view } = useEditor();
   const images = useStore(screen.state, (state) => state.images);
   const fitted = useStore(view.state, (state) => state.fitted);
-  const resetView = useCommand('Reset view');
+  const mirrored = useStore(view.state, (state) => state.mirrored);
+  const [resetView, mirrorView] = [useCommand('Reset view'), useCommand('Mirror view')];
   return (
-    <View style={styles.corner}>
+    <View style={[styles.corner, { [side]: space.sm }]}>
       {!fitted && <IconButton {...resetView} icon={Scan} style={styles.button} />}
+      {mirrored && <IconButton {...mirrorView} icon={FlipHorizontal2} selected />}
       {images !== 'loaded' && (
         <Text role="status" size="small" style={styles.message}>
           {MESSAGES[images]}
@@ -33,7 +35,6 @@ export function StageNotices() {
 const styles = StyleSheet.create({
   corner: {
     position: 'absolute',
-    left: space.sm,
     bottom: space.sm,
     maxWidth: '75%',
     flexDirection: 'row',

@@ -1,45 +1,66 @@
 import type { Display } from '@pegbar/editor';
-import { useCallback } from 'react';
-import { StyleSheet, View, type LayoutChangeEvent } from 'react-native';
+import { useCallback, useEffect, useState } from 'react';
+import { StyleSheet, View, type LayoutRectangle } from 'react-native';
+import { useStore } from 'zustand';
 import { useEditor } from '@/features/editor/editor-context';
 import { DisplayView } from '@/platform/display/display-view';
 import { PointerArea } from '@/platform/pointer/pointer-area';
 import { useLayoutClass } from '@/ui/layout-class';
+import { showToast } from '@/ui/toast';
 import { colors, space } from '@/ui/tokens';
+import { ClipboardMenu } from './clipboard-menu';
 import { StageNotices } from './stage-notices';
+import { ToolOptions } from './tool-options';
 import { RAIL_ROOM, WidthRail } from './width-rail';
+
+/** Offered once, after the first pen stroke. */
+function usePenOnlyOffer(): void {
+  const { preferences } = useEditor();
+  useEffect(
+    () =>
+      preferences.subscribe(({ hasUsedPen, penOnly }, before) => {
+        if (!hasUsedPen || before.hasUsedPen || penOnly) return;
+        const action = { label: 'Pen only', onPress: () => preferences.setState({ penOnly: true }) };
+        showToast('Keep your fingers for gestures?', { action });
+      }),
+    [preferences],
+  );
+}
 
 /** The canvas, and the controls that float over it. */
 export function Stage() {
-  const { input, screen, view } = useEditor();
+  const { input, screen, view, toolMode, preferences } = useEditor();
   const isPhone = useLayoutClass() === 'phone';
+  const isMoving = useStore(toolMode.state, ({ tool }) => tool === 'move');
+  const railSide = useStore(preferences, (state) => state.railSide);
+  const [size, setSize] = useState<LayoutRectangle>();
   const showOn = useCallback((display: Display | undefined) => screen.showOn(display), [screen]);
+  usePenOnlyOffer();
 
-  function fitCanvas({ nativeEvent: { layout } }: LayoutChangeEvent): void {
+  useEffect(() => {
+    if (!size) return;
     const margin = isPhone ? space.sm : space.xl;
     // A phone has no width to spare for keeping the canvas in the middle.
-    const left = isPhone ? margin : RAIL_ROOM;
-    view.setRoom({
-      x: left,
-      y: margin,
-      width: layout.width - left - RAIL_ROOM,
-      height: layout.height - 2 * margin,
-    });
-  }
+    const opposite = isPhone ? margin : RAIL_ROOM;
+    const [width, height] = [size.width - opposite - RAIL_ROOM, size.height - 2 * margin];
+    view.setRoom({ x: railSide === 'left' ? RAIL_ROOM : opposite, y: margin, width, height });
+  }, [view, size, isPhone, railSide]);
 
   return (
-    <View style={styles.stage} onLayout={fitCanvas}>
+    <View testID="stage" style={styles.stage} onLayout={({ nativeEvent }) => setSize(nativeEvent.layout)}>
       <PointerArea
         label="Canvas"
-        cursor="crosshair"
+        cursor={isMoving ? 'move' : 'crosshair'}
         onPointer={input.pointer}
         onWheel={input.wheel}
         style={styles.area}
       >
-        <DisplayView onDisplay={showOn} />
+        {size && <DisplayView onDisplay={showOn} />}
       </PointerArea>
-      <StageNotices />
-      <WidthRail />
+      <ToolOptions />
+      <StageNotices side={railSide === 'left' ? 'right' : 'left'} />
+      <WidthRail side={railSide} />
+      <ClipboardMenu />
     </View>
   );
 }

@@ -1,3 +1,4 @@
+import { strokeToolOf } from '@pegbar/editor';
 import { LIMITS } from '@pegbar/model';
 import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
@@ -20,7 +21,7 @@ const LOGARITHMIC = {
 
 function WidthSlider() {
   const { settings, toolMode, input } = useEditor();
-  const tool = useStore(toolMode.state, (state) => state.tool);
+  const tool = useStore(toolMode.state, (state) => strokeToolOf(state.tool));
   const width = useStore(settings.state, (state) => state[tool].width);
   return (
     <>
@@ -60,9 +61,9 @@ function UndoButtons() {
   );
 }
 
-export function WidthRail() {
+export function WidthRail({ side }: { side: 'left' | 'right' }) {
   return (
-    <View style={styles.side}>
+    <View style={[styles.side, { [side]: space.sm }]}>
       <View style={styles.rail}>
         <WidthSlider />
         <UndoButtons />
@@ -76,7 +77,6 @@ const styles = StyleSheet.create({
     position: 'absolute',
     top: space.sm,
     bottom: space.sm,
-    right: space.sm,
     justifyContent: 'center',
     pointerEvents: 'box-none',
   },

@@ -1,31 +1,53 @@
-import type { Editor } from '@pegbar/editor';
+import { strokeToolOf, type Editor } from '@pegbar/editor';
 import { useHardwareKeys } from '@/platform/hardware-keys';
 import { useEditor } from './editor-context';
 
 const ZOOM_STEP = Math.SQRT2;
+const TURN_STEP = Math.PI / 12;
 const WIDTH_STEP = 1.2;
 
 function scaleWidth({ settings, toolMode }: Editor, factor: number): void {
-  const { width } = settings.state.getState()[toolMode.tool];
-  settings.setWidth(toolMode.tool, factor > 1 ? Math.ceil(width * factor) : Math.floor(width * factor));
+  const tool = strokeToolOf(toolMode.tool);
+  const { width } = settings.state.getState()[tool];
+  settings.setWidth(tool, factor > 1 ? Math.ceil(width * factor) : Math.floor(width * factor));
 }
 
 interface Shortcut {
   /** The first is the one that people are shown. */
   readonly combos: readonly [string, ...string[]];
+  readonly applies?: (editor: Editor) => boolean;
   readonly run: (editor: Editor) => void;
 }
 
 const SHORTCUTS = {
   Brush: { combos: ['b'], run: ({ toolMode }) => toolMode.choose('brush') },
   Eraser: { combos: ['e'], run: ({ toolMode }) => toolMode.choose('eraser') },
+  Fill: { combos: ['g'], run: ({ toolMode }) => toolMode.choose('fill') },
+  Lasso: { combos: ['l'], run: ({ toolMode }) => toolMode.choose('lasso') },
+  Move: { combos: ['v'], run: ({ toolMode }) => toolMode.choose('move') },
+  Shape: { combos: ['u'], run: ({ toolMode }) => toolMode.choose('shape') },
+  Eyedropper: { combos: ['i'], run: ({ toolMode }) => toolMode.choose('eyedropper') },
   'Thinner brush': { combos: ['['], run: (editor) => scaleWidth(editor, 1 / WIDTH_STEP) },
   'Wider brush': { combos: [']'], run: (editor) => scaleWidth(editor, WIDTH_STEP) },
   Undo: { combos: ['mod+z'], run: ({ history }) => history.undo() },
   Redo: { combos: ['mod+shift+z', 'mod+y'], run: ({ history }) => history.redo() },
+  Copy: { combos: ['mod+c'], run: ({ clipboard }) => clipboard.copy() },
+  Cut: { combos: ['mod+x'], run: ({ clipboard }) => clipboard.cut() },
+  Paste: {
+    combos: ['mod+v'],
+    // Otherwise the browser pastes, which imports an image from another program.
+    applies: ({ clipboard }) => clipboard.state.getState().copied !== undefined,
+    run: ({ clipboard }) => clipboard.paste(),
+  },
+  Clear: { combos: ['delete', 'backspace'], run: ({ clipboard }) => clipboard.clear() },
+  Deselect: { combos: ['mod+d', 'escape'], run: ({ clipboard }) => clipboard.deselect() },
   'Zoom in': { combos: ['+', '='], run: ({ view }) => view.zoomBy(ZOOM_STEP) },
   'Zoom out': { combos: ['-'], run: ({ view }) => view.zoomBy(1 / ZOOM_STEP) },
   'Reset view': { combos: ['0'], run: ({ view }) => view.reset() },
+  'Actual size': { combos: ['1'], run: ({ view }) => view.showActualSize() },
+  'Turn view left': { combos: ['4'], run: ({ view }) => view.rotateBy(-TURN_STEP) },
+  'Turn view right': { combos: ['6'], run: ({ view }) => view.rotateBy(TURN_STEP) },
+  'Mirror view': { combos: ['m'], run: ({ view }) => view.toggleMirror() },
   'Play forward': { combos: ['enter'], run: ({ playback }) => playback.toggle('forward') },
   'Play backward': { combos: ['shift+enter'], run: ({ playback }) => playback.toggle('backward') },
   'Previous drawing': { combos: [','], run: ({ timeline }) => timeline.previousDrawing() },
@@ -43,9 +65,11 @@ const SHORTCUTS = {
 
 export type Command = keyof typeof SHORTCUTS;
 
+export const COMMANDS = Object.keys(SHORTCUTS) as Command[];
+
 const KEY_NAMES: Record<string, string> = { mod: 'Ctrl', arrowleft: '←', arrowright: '→' };
 
-function keysFor(command: Command): string {
+export function keysFor(command: Command): string {
   const keys = SHORTCUTS[command].combos[0].split(/\+(?!$)/);
   return keys.map((key) => KEY_NAMES[key] ?? key.charAt(0).toUpperCase() + key.slice(1)).join('+');
 }
@@ -63,7 +87,9 @@ export function useShortcuts(): void {
       editor.input.setPanKeyHeld(down);
       return true;
     }
-    const shortcut = Object.values<Shortcut>(SHORTCUTS).find(({ combos }) => combos.includes(combo));
+    const shortcut = Object.values<Shortcut>(SHORTCUTS).find(
+      ({ combos, applies }) => combos.includes(combo) && applies?.(editor) !== false,
+    );
     if (down) shortcut?.run(editor);
     return shortcut !== undefined;
   });

@@ -1,16 +1,21 @@
 import { StyleSheet } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 import { Stage } from '@/features/canvas/stage';
+import { useImageDrop } from '@/features/image-import/use-image-drop';
 import { Timeline } from '@/features/timeline/timeline';
 import { colors } from '@/ui/tokens';
+import { OnePanelAtATime } from './panel-button';
 import { useShortcuts } from './shortcuts';
 import { TopBar } from './top-bar';
 
 export function ShotEditor() {
   useShortcuts();
+  useImageDrop();
   return (
     <SafeAreaView style={styles.editor}>
-      <TopBar />
+      <OnePanelAtATime>
+        <TopBar />
+      </OnePanelAtATime>
       <Stage />
       <Timeline />
     </SafeAreaView>

@@ -2,7 +2,7 @@ import type { ToolName } from '@pegbar/editor';
 import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 import { IconButton } from '@/ui/icon-button';
-import { Brush, Eraser, type LucideIcon } from '@/ui/icons';
+import { Brush, Eraser, Lasso, Move, PaintBucket, Pipette, Shapes, type LucideIcon } from '@/ui/icons';
 import { useEditor } from './editor-context';
 import { useCommand, type Command } from './shortcuts';
 
@@ -15,6 +15,11 @@ interface ToolLook {
 const TOOLS: readonly ToolLook[] = [
   { tool: 'brush', command: 'Brush', icon: Brush },
   { tool: 'eraser', command: 'Eraser', icon: Eraser },
+  { tool: 'fill', command: 'Fill', icon: PaintBucket },
+  { tool: 'lasso', command: 'Lasso', icon: Lasso },
+  { tool: 'move', command: 'Move', icon: Move },
+  { tool: 'shape', command: 'Shape', icon: Shapes },
+  { tool: 'eyedropper', command: 'Eyedropper', icon: Pipette },
 ];
 
 function ToolButton({ tool, command, icon }: ToolLook) {
@@ -32,4 +37,4 @@ export function ToolButtons() {
   );
 }
 
-const styles = StyleSheet.create({ tools: { flexDirection: 'row' } });
+const styles = StyleSheet.create({ tools: { flexDirection: 'row', justifyContent: 'space-between' } });

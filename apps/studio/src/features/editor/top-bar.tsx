@@ -2,7 +2,9 @@ import type { MemberFilm } from '@pegbar/model';
 import { router } from 'expo-router';
 import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
+import { BrushButton } from '@/features/brushes/brush-button';
 import { ColorButton } from '@/features/color/color-button';
+import { LayersButton } from '@/features/layers/layers-button';
 import { CloudButton } from '@/features/saving/cloud-button';
 import { useResource } from '@/features/server-data/resource';
 import { IconButton } from '@/ui/icon-button';
@@ -11,9 +13,10 @@ import { useLayoutClass } from '@/ui/layout-class';
 import { Text } from '@/ui/text';
 import { colors, space } from '@/ui/tokens';
 import { useEditor } from './editor-context';
+import { MoreButton } from './more-button';
 import { ToolButtons } from './tool-buttons';
 
-function Title() {
+function Title({ isPhone }: { isPhone: boolean }) {
   const { replica } = useEditor();
   const name = useStore(replica.state, ({ shot }) => shot.name);
   const filmId = useStore(replica.state, ({ shot }) => shot.filmId);
@@ -29,6 +32,7 @@ function Title() {
           {film?.title ?? ' '}
         </Text>
       </View>
+      {!isPhone && <MoreButton />}
     </View>
   );
 }
@@ -38,18 +42,17 @@ export function TopBar() {
   return (
     <View style={styles.bar}>
       <View style={styles.row}>
-        <Title />
+        <Title isPhone={isPhone} />
         {!isPhone && <ToolButtons />}
         <View style={[styles.side, styles.end, isPhone && styles.snug]}>
           <ColorButton />
+          <BrushButton />
+          <LayersButton />
+          {isPhone && <MoreButton />}
           <CloudButton />
         </View>
       </View>
-      {isPhone && (
-        <View style={[styles.row, styles.toolRow]}>
-          <ToolButtons />
-        </View>
-      )}
+      {isPhone && <ToolButtons />}
     </View>
   );
 }
@@ -57,7 +60,6 @@ export function TopBar() {
 const styles = StyleSheet.create({
   bar: { padding: space.xs + 1, gap: space.xs, borderBottomWidth: 1, borderBottomColor: colors.border },
   row: { flexDirection: 'row', alignItems: 'center', gap: space.sm },
-  toolRow: { justifyContent: 'center' },
   side: { flexGrow: 1, flexShrink: 1, flexBasis: 0, flexDirection: 'row', alignItems: 'center' },
   end: { justifyContent: 'flex-end' },
   snug: { flexGrow: 0, flexShrink: 0, flexBasis: 'auto' },

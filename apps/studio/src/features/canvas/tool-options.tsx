@@ -1,0 +1,97 @@
+import { StyleSheet, View } from 'react-native';
+import { useStore } from 'zustand';
+import { useEditor } from '@/features/editor/editor-context';
+import { useCommand } from '@/features/editor/shortcuts';
+import { FillOptions } from '@/features/fill/fill-options';
+import { IconButton } from '@/ui/icon-button';
+import { FlipHorizontal2, FlipVertical2, RotateCwSquare, SquareDashed } from '@/ui/icons';
+import { Text } from '@/ui/text';
+import { colors, floatingSurface, space } from '@/ui/tokens';
+import { useClipboardItems } from './clipboard-menu';
+
+function MoveOptions() {
+  const { mover } = useEditor();
+  return (
+    <>
+      <IconButton
+        label="Flip horizontally"
+        icon={FlipHorizontal2}
+        onPress={() => mover.transformInPlace([-1, 0, 0, 1, 0, 0])}
+      />
+      <IconButton
+        label="Flip vertically"
+        icon={FlipVertical2}
+        onPress={() => mover.transformInPlace([1, 0, 0, -1, 0, 0])}
+      />
+      <IconButton
+        label="Turn a quarter"
+        icon={RotateCwSquare}
+        onPress={() => mover.transformInPlace([0, 1, -1, 0, 0, 0])}
+      />
+    </>
+  );
+}
+
+function SelectionOptions({ withClipboard }: { withClipboard: boolean }) {
+  const items = useClipboardItems();
+  const deselect = useCommand('Deselect');
+  return (
+    <>
+      {withClipboard && items.map((item) => <IconButton key={item.label} {...item} />)}
+      <IconButton {...deselect} icon={SquareDashed} />
+    </>
+  );
+}
+
+const HINTS: Record<string, string> = {
+  lasso: 'Draw around what you want to select',
+  shape: 'Draw a line, an ellipse or a polygon',
+};
+
+/** The current tool's own controls, in a bar over the top of the canvas. */
+export function ToolOptions() {
+  const { toolMode, selection } = useEditor();
+  const tool = useStore(toolMode.state, (state) => state.tool);
+  const hasSelection = useStore(selection, ({ outline }) => outline !== undefined);
+  const hint = hasSelection ? undefined : HINTS[tool];
+  if (hint) {
+    return (
+      <View style={[styles.top, styles.passive]}>
+        <Text size="small" secondary style={styles.hint}>
+          {hint}
+        </Text>
+      </View>
+    );
+  }
+  if (tool !== 'fill' && tool !== 'move' && !hasSelection) return null;
+  return (
+    <View style={styles.top}>
+      <View role="toolbar" aria-label="Tool options" style={styles.bar}>
+        {tool === 'fill' && <FillOptions />}
+        {tool === 'move' && <MoveOptions />}
+        {hasSelection && <SelectionOptions withClipboard={tool === 'lasso' || tool === 'move'} />}
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  top: {
+    position: 'absolute',
+    top: space.sm,
+    left: space.sm,
+    right: space.sm,
+    alignItems: 'center',
+    pointerEvents: 'box-none',
+  },
+  passive: { top: space.xs, pointerEvents: 'none' },
+  hint: { paddingHorizontal: space.sm, borderRadius: space.sm, backgroundColor: colors.backdrop },
+  bar: {
+    ...floatingSurface,
+    maxWidth: '100%',
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
+});

@@ -1,0 +1,41 @@
+import { createContext, use, useRef, useState, type ComponentProps, type ReactNode } from 'react';
+import type { View } from 'react-native';
+import { IconButton } from '@/ui/icon-button';
+import type { Anchor } from '@/ui/overlay/anchored';
+
+const OpenPanel = createContext<readonly [string | undefined, (label: string | undefined) => void]>([
+  undefined,
+  () => undefined,
+]);
+
+export function OnePanelAtATime({ children }: { children: ReactNode }) {
+  return <OpenPanel value={useState<string>()}>{children}</OpenPanel>;
+}
+
+export interface OpenPanelProps {
+  readonly anchor: Anchor;
+  readonly onClose: () => void;
+}
+
+interface PanelButtonProps extends Pick<ComponentProps<typeof IconButton>, 'label' | 'icon' | 'children'> {
+  /** Rendered only while it is open. */
+  panel: (props: OpenPanelProps) => ReactNode;
+}
+
+/** A button of the top bar that opens its panel, and closes any other. */
+export function PanelButton({ panel: PanelContent, ...button }: PanelButtonProps) {
+  const [openLabel, setOpenLabel] = use(OpenPanel);
+  const anchor = useRef<View>(null);
+  const open = openLabel === button.label;
+  return (
+    <>
+      <IconButton
+        {...button}
+        ref={anchor}
+        open={open}
+        onPress={() => setOpenLabel(open ? undefined : button.label)}
+      />
+      {open && <PanelContent anchor={anchor} onClose={() => setOpenLabel(undefined)} />}
+    </>
+  );
+}

@@ -1,0 +1,21 @@
+import { PaintStyle, type SkiaApi } from '@pegbar/render';
+import type { SkPaint } from '@shopify/react-native-skia';
+
+const DASHES = [5, 5];
+
+/** Draws a thin line twice, dark on light, so that it shows on any artwork. */
+export function drawGuide(skia: SkiaApi, draw: (paint: SkPaint) => void, { dashed = false } = {}): void {
+  const paint = skia.Paint();
+  paint.setStyle(PaintStyle.Stroke);
+  paint.setColor(skia.Color(dashed ? '#FFFFFFFF' : '#FFFFFFB0'));
+  paint.setStrokeWidth(dashed ? 1.5 : 3);
+  draw(paint);
+
+  const dashes = dashed ? skia.PathEffect.MakeDash(DASHES, 0) : null;
+  paint.setPathEffect(dashes);
+  paint.setColor(skia.Color('#000000C0'));
+  paint.setStrokeWidth(dashed ? 1.5 : 1);
+  draw(paint);
+  dashes?.dispose();
+  paint.dispose();
+}
