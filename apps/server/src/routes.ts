@@ -6,6 +6,7 @@ import { brushRoutes } from './features/brushes/routes.ts';
 import { tipRoutes } from './features/brushes/tip-routes.ts';
 import { filmRoutes } from './features/films/routes.ts';
 import { frameRoutes } from './features/frames/routes.ts';
+import { imageRoutes } from './features/images/routes.ts';
 import { mediaRoutes } from './features/media/routes.ts';
 import { paletteRoutes } from './features/palettes/routes.ts';
 import { shotRoutes } from './features/shots/routes.ts';
@@ -30,6 +31,7 @@ const FEATURES: readonly ((app: Routes, services: Services) => void)[] = [
   paletteRoutes,
   brushRoutes,
   tipRoutes,
+  imageRoutes,
 ];
 
 export async function addRoutes(app: FastifyInstance, services: Services, webDir: string): Promise<void> {

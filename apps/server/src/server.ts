@@ -6,6 +6,7 @@ import { createContentStore } from './features/shots/content-store.ts';
 import type { Clock } from './platform/clock.ts';
 import { codeOf, OperatorError } from './platform/errors.ts';
 import { createHttpApp } from './platform/http/create-http-app.ts';
+import { createJobs } from './platform/jobs.ts';
 import { lanAddress } from './platform/lan-address.ts';
 import type { Mailer } from './platform/mail.ts';
 import type { Settings } from './platform/settings.ts';
@@ -63,6 +64,8 @@ export async function startServer(
 ): Promise<RunningServer> {
   const app = await createHttpApp(settings, log);
   const storage = await openStorage(settings.dataDir);
+  const jobs = createJobs();
+  app.addHook('onClose', () => jobs.close());
   const stop = () => closeGracefully(app).finally(() => storage.database.close());
 
   // Kept once known: a server that is closing no longer has an address.
@@ -74,6 +77,7 @@ export async function startServer(
       ...storage,
       contents: createContentStore(),
       tokens: await createSessionTokens(storage.installation.secret, clock),
+      jobs,
       mailer,
       clock,
       publicUrl: () => sharedUrl() ?? `http://localhost:${port}`,

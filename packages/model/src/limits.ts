@@ -17,7 +17,7 @@ export const LIMITS = {
   presetsOfUser: 500,
   colorsInPalette: 1_000,
   importedImageMegapixels: 200,
-  importedImageBytes: 256 * 1024 * 1024,
+  importedImageBytes: 128 * 1024 * 1024,
   onionSkinsASide: 6,
   opsInBatch: 500,
   /** Counts each step of a `together` op. */

@@ -1,4 +1,7 @@
 export * from './geometry.ts';
+export { pngChunks, type FilePart } from './images/file-parts.ts';
+export * from './images/image-file.ts';
+export * from './images/srgb.ts';
 export * from './skia/canvaskit-graphics.ts';
 export * from './skia/codec.ts';
 export * from './skia/enums.ts';

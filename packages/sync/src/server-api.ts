@@ -40,6 +40,12 @@ export interface ServerApi {
   ): Promise<Answer>;
   download(path: string): Promise<Uint8Array>;
   uploadPng(key: string, png: Uint8Array): Promise<void>;
+  /** Has the server turn an image file into an upright sRGB PNG that fits within a size. */
+  convertImage(
+    file: Uint8Array,
+    within: { width: number; height: number },
+    signal?: AbortSignal,
+  ): Promise<Uint8Array>;
 }
 
 /** A proxy in front of the server may answer with a page of its own. */
@@ -54,12 +60,20 @@ async function problemIn(response: Response): Promise<Problem> {
 export function createServerApi({ address, token, fetch }: ServerAccess): ServerApi {
   async function send<Answer>(
     path: string,
-    init: { method: string; headers?: Record<string, string>; body?: BodyInit },
+    init: {
+      method: string;
+      headers?: Record<string, string>;
+      body?: BodyInit;
+      signal?: AbortSignal | undefined;
+    },
     timeoutMs: number,
     read: (response: Response) => Promise<Answer>,
   ): Promise<Answer> {
     const abort = new AbortController();
-    const timer = setTimeout(() => abort.abort(), timeoutMs);
+    const stop = () => abort.abort();
+    const timer = setTimeout(stop, timeoutMs);
+    if (init.signal?.aborted) stop();
+    init.signal?.addEventListener('abort', stop);
     const headers = { ...init.headers, ...(token && { authorization: `Bearer ${token}` }) };
     try {
       const response = await fetch(address + path, { ...init, headers, signal: abort.signal });
@@ -69,6 +83,7 @@ export function createServerApi({ address, token, fetch }: ServerAccess): Server
       throw error instanceof ProblemError ? error : new UnreachableError(abort.signal.aborted, error);
     } finally {
       clearTimeout(timer);
+      init.signal?.removeEventListener('abort', stop);
     }
   }
 
@@ -97,6 +112,18 @@ export function createServerApi({ address, token, fetch }: ServerAccess): Server
         async (response) => {
           await response.text();
         },
+      ),
+    convertImage: (file, { width, height }, signal) =>
+      send(
+        `/images/convert?width=${width}&height=${height}`,
+        {
+          method: 'POST',
+          headers: { 'content-type': 'application/octet-stream' },
+          body: file as Uint8Array<ArrayBuffer>,
+          signal,
+        },
+        DOWNLOAD_TIMEOUT_MS + file.length * UPLOAD_MS_PER_BYTE,
+        async (response) => new Uint8Array(await response.arrayBuffer()),
       ),
   };
 }

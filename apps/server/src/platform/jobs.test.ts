@@ -35,6 +35,14 @@ test('a waiting job prepares nothing, and one too many is refused', async () => 
   expect(await Promise.all([running, waiting])).toMatchObject([{ doubled: 2 }, { doubled: 4 }]);
 });
 
+test('a job that runs past its limit is stopped, and the next one gets a new thread', async () => {
+  const endless = pathToFileURL(join(folder, 'endless.mjs'));
+  await writeFile(endless, 'export default () => { for (;;); };');
+  const jobs = oneThread();
+  await expect(jobs.run(endless, async () => 0, 100)).rejects.toMatchObject({ name: 'AbortError' });
+  expect(await jobs.run(DOUBLE, async () => 4)).toMatchObject({ doubled: 8 });
+});
+
 test('a thread that dies fails only its own job', async () => {
   const jobs = oneThread();
   await expect(jobs.run(DOUBLE, async () => -1)).rejects.toThrow('exited');

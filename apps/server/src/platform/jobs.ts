@@ -11,8 +11,9 @@ export interface Jobs {
   /**
    * Runs a module's default export. `prepare` gives its input, and is called only once a thread is free,
    * so a waiting job holds no files in memory. Refuses with 503 while the queue is full.
+   * A job that is still running after `limitMs` is stopped, along with its thread, and throws an `AbortError`.
    */
-  run<Input, Output>(module: URL, prepare: () => Promise<Input>): Promise<Output>;
+  run<Input, Output>(module: URL, prepare: () => Promise<Input>, limitMs?: number): Promise<Output>;
   /** Lets running jobs finish, and refuses the rest. */
   close(): Promise<void>;
 }
@@ -31,7 +32,7 @@ export function createJobs({
   }
 
   return {
-    async run<Input, Output>(module: URL, prepare: () => Promise<Input>) {
+    async run<Input, Output>(module: URL, prepare: () => Promise<Input>, limitMs?: number) {
       if (turns.activeCount + turns.pendingCount >= threads + mostWaiting) {
         throw new HttpProblem(503, 'The server is busy. Try again in a moment.');
       }
@@ -46,7 +47,8 @@ export function createJobs({
           idleTimeout: IDLE_MS,
           atomics: 'disabled',
         });
-        return (await pool.run(input, { filename: module.href })) as Output;
+        const signal = limitMs === undefined ? null : AbortSignal.timeout(limitMs);
+        return (await pool.run(input, { filename: module.href, signal })) as Output;
       });
     },
 

@@ -1,1 +1,2 @@
+export * from './image-files.ts';
 export * from './test-server.ts';

@@ -1,11 +1,5 @@
-import { crc32, deflateSync } from 'node:zlib';
-
-function chunk(type: string, data: Buffer): Buffer {
-  const bytes = Buffer.concat([Buffer.alloc(4), Buffer.from(type), data, Buffer.alloc(4)]);
-  bytes.writeUInt32BE(data.length);
-  bytes.writeUInt32BE(crc32(bytes.subarray(4, -4)), bytes.length - 4);
-  return bytes;
-}
+import { deflateSync } from 'node:zlib';
+import { pngChunk } from '../features/images/png-tags.ts';
 
 interface PngParts {
   width?: number;
@@ -35,8 +29,8 @@ export function makePng({
   const row = Buffer.alloc(1 + width * 4, shade).fill(0, 0, 1);
   return Buffer.concat([
     Buffer.from('89504e470d0a1a0a', 'hex'),
-    chunk('IHDR', header),
-    chunk('IDAT', deflateSync(rows ?? Buffer.alloc(row.length * height, row))),
-    chunk('IEND', Buffer.alloc(0)),
+    pngChunk('IHDR', header),
+    pngChunk('IDAT', deflateSync(rows ?? Buffer.alloc(row.length * height, row))),
+    pngChunk('IEND', Buffer.alloc(0)),
   ]);
 }

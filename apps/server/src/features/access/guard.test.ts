@@ -59,6 +59,7 @@ const ROUTES: Record<string, readonly [Statuses, body?: unknown]> = {
   'DELETE /brush-presets/{id}': [owner(204)],
   'GET /me/tool-settings': [users()],
   'PUT /me/tool-settings': [users(), { brush, eraser: brush, color, changedAt: '2027-01-01T00:00:00Z' }],
+  'POST /images/convert': [users(), makePng()],
   'GET /brush-tips': [users()],
   'PUT /media/users/{userId}/tips/{tipId}.png': [owner(), makePng()],
   'GET /media/users/{userId}/tips/{tipId}.png': [owner()],

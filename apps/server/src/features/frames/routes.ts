@@ -4,7 +4,6 @@ import { z } from 'zod';
 import type { Routes } from '../../platform/http/create-http-app.ts';
 import { HttpProblem } from '../../platform/http/problem.ts';
 import { idParamsSchema, pngAnswer } from '../../platform/http/schemas.ts';
-import { createJobs } from '../../platform/jobs.ts';
 import type { Services } from '../../services.ts';
 import { membersOf } from '../access/access.ts';
 import { requireShot } from '../shots/shot-rows.ts';
@@ -31,11 +30,9 @@ const frameQuerySchema = z.object({
     .describe('Leaves out the white paper.'),
 });
 
-type Needs = Pick<Services, 'database' | 'contents' | 'files'>;
+type Needs = Pick<Services, 'database' | 'contents' | 'files' | 'jobs'>;
 
-export function frameRoutes(app: Routes, { database, contents, files }: Needs): void {
-  const jobs = createJobs();
-  app.addHook('onClose', () => jobs.close());
+export function frameRoutes(app: Routes, { database, contents, files, jobs }: Needs): void {
   const render = createFrameRenderer(files, jobs);
 
   app.get(

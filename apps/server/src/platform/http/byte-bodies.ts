@@ -2,9 +2,11 @@ import { z } from 'zod';
 import type { Routes } from './create-http-app.ts';
 
 /** Makes a feature's routes take bodies of these types, as they are, and no others. */
-export function takeBytes(app: Routes, types: string[]): void {
+export function takeBytes(app: Routes, types: readonly (string | RegExp)[]): void {
   app.removeAllContentTypeParsers();
-  app.addContentTypeParser(types, { parseAs: 'buffer' }, (_request, body, done) => done(null, body));
+  for (const type of types) {
+    app.addContentTypeParser(type, { parseAs: 'buffer' }, (_request, body, done) => done(null, body));
+  }
 }
 
 export function bytesSchema(messageIfMissing: string) {

@@ -1,0 +1,6 @@
+import type { ImageSource } from './image-source';
+
+/** Files are dropped and pasted only in a browser. */
+export function onFilesDropped(_receive: (files: ImageSource[]) => void): () => void {
+  return () => undefined;
+}

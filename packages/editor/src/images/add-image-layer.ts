@@ -1,0 +1,88 @@
+import {
+  applyOp,
+  childrenOf,
+  findDrawing,
+  newLayer,
+  NO_PICTURE,
+  placeAfter,
+  Refusal,
+  together,
+  type DrawingNode,
+  type LayerNode,
+  type Op,
+  type Transform,
+} from '@pegbar/model';
+import { scaleToFit, type Size } from '@pegbar/render';
+import type { SkImage } from '@shopify/react-native-skia';
+import type { Editing } from '../editing/editing.ts';
+import { paintTarget } from '../editing/paint-target.ts';
+import { pixelEdit } from '../editing/pixel-edit.ts';
+import { Cursor, layerToWorkOn, type CursorPlace } from '../timeline/cursor.ts';
+
+/** A small image keeps its own pixels and is enlarged by its layer, so scaling it back loses nothing. */
+function centredToFit(image: SkImage, canvas: Size): Transform {
+  const size = { width: image.width(), height: image.height() };
+  const scale = scaleToFit(size, canvas);
+  const margin = (side: keyof Size) => Math.max(0, Math.floor((canvas[side] - size[side] * scale) / 2));
+  return [scale, 0, 0, scale, margin('width'), margin('height')];
+}
+
+/** The drawing at a place, which the playhead may have left. Past the end, `setup` starts one, as painting does. */
+function drawingAt(editing: Editing, place: CursorPlace) {
+  const { previews } = editing;
+  const cursor = new Cursor(previews);
+  cursor.dispose();
+  // With no layer chosen, a hidden one or a group cannot stand in the way of a new drawing.
+  cursor.goTo({ ...place, layerId: undefined });
+  if (cursor.current.drawing)
+    return { drawing: cursor.current.drawing, setup: [] as Op[], at: cursor.place() };
+
+  const target = paintTarget({ ...editing, cursor });
+  if (typeof target === 'string') return target;
+  const outcome = applyOp(previews.content, target.setup!);
+  if (outcome instanceof Refusal) return outcome.message;
+  return {
+    drawing: findDrawing(outcome.content, target.drawingId)!.drawing,
+    setup: [target.setup!],
+    at: target.at,
+  };
+}
+
+/** Above a layer, and above its mask and what is clipped to it, which a layer in between would take over. */
+function placeAbove({ layers }: DrawingNode, layer: LayerNode | undefined) {
+  const parentGroupId = layer?.parentGroupId ?? null;
+  const siblings = childrenOf(layers, parentGroupId);
+  let below = layer;
+  for (const above of siblings.slice(siblings.indexOf(layer!) + 1)) {
+    if (above.maskOf === null && !above.clipped) break;
+    below = above;
+  }
+  return { parentGroupId, place: placeAfter(siblings, below?.id ?? null) };
+}
+
+/** Adds an image, which it takes over, as one undo step. Gives the new layer's place, unless it was refused. */
+export function addImageLayer(editing: Editing, name: string, image: SkImage, asked: CursorPlace) {
+  const { cursor, history, canvasSize, newId, notify } = editing;
+  const target = drawingAt(editing, asked);
+  if (typeof target === 'string') {
+    image.dispose();
+    notify(target);
+    return undefined;
+  }
+  const { drawing, setup, at } = target;
+  const chosen = drawing.layers.find(({ id }) => id === asked.layerId) ?? cursor.chosenLayer;
+  const { parentGroupId, place } = placeAbove(drawing, layerToWorkOn(drawing, chosen));
+
+  const id = newId();
+  const { journal, pictureFor } = pixelEdit(editing);
+  const picture = pictureFor({ id, ...NO_PICTURE }, { image, transform: centredToFit(image, canvasSize) });
+  const layer = newLayer({ id, kind: 'image', name, parentGroupId, ...picture });
+  const op = together([...setup, { type: 'addLayer', drawingId: drawing.id, place, layer }]);
+  const landed: CursorPlace = { ...at, layerId: id };
+  // Someone who has moved on to another drawing is left there: this selects only within the one on show.
+  const select = () => cursor.selectLayer(id);
+  const isOnShow = cursor.current.drawing
+    ? cursor.current.drawing.id === drawing.id
+    : cursor.current.frame === at.frame;
+  return history.commit(op, { journal, select, ...(!isOnShow && { at: landed }) }) ? landed : undefined;
+}

@@ -1,0 +1,67 @@
+import { LIMITS } from '@pegbar/model';
+import { imageSize } from 'image-size';
+import type { Size } from '../geometry.ts';
+
+export type ImageFormat = 'jpeg' | 'png' | 'webp' | 'gif' | 'bmp' | 'tiff' | 'avif' | 'heic';
+
+const FORMATS: Partial<Record<string, ImageFormat>> = {
+  jpg: 'jpeg',
+  png: 'png',
+  webp: 'webp',
+  gif: 'gif',
+  bmp: 'bmp',
+  tiff: 'tiff',
+  avif: 'avif',
+  // The brands of a HEIF file.
+  heic: 'heic',
+  heix: 'heic',
+  hevc: 'heic',
+  hevx: 'heic',
+  mif1: 'heic',
+  msf1: 'heic',
+};
+
+export const DAMAGED_IMAGE = 'That image is damaged, or of a kind that Pegbar cannot read.';
+
+export interface ImageHeader {
+  readonly format: ImageFormat;
+  readonly megapixels: number;
+}
+
+function headerOf(bytes: Uint8Array): ImageHeader | undefined {
+  try {
+    const { type = '', width, height } = imageSize(bytes);
+    const format = FORMATS[type];
+    return format && { format, megapixels: (width * height) / 1e6 };
+  } catch {
+    return undefined;
+  }
+}
+
+export function imageBytesFlaw(sizeBytes: number): string | undefined {
+  const mostMb = LIMITS.importedImageBytes / 2 ** 20;
+  return sizeBytes > LIMITS.importedImageBytes ? `An imported image is at most ${mostMb} MB.` : undefined;
+}
+
+/** What a file is, by its first bytes and not its name, or the reason why it cannot be imported. */
+export function readImageHeader(bytes: Uint8Array): ImageHeader | string {
+  const header = headerOf(bytes);
+  if (!header)
+    return 'That file is not an image. Choose a PNG, JPEG, HEIC, WebP, AVIF, GIF, TIFF or BMP file.';
+  const most = LIMITS.importedImageMegapixels;
+  if (header.megapixels > most) {
+    return `An imported image is at most ${most} megapixels, and that one is ${Math.ceil(header.megapixels)}.`;
+  }
+  return imageBytesFlaw(bytes.length) ?? header;
+}
+
+export function scaleToFit(size: Size, within: Size): number {
+  return Math.min(within.width / size.width, within.height / size.height);
+}
+
+/** Never larger than it was, since enlarging would add bytes and no detail. */
+export function shrunkToFit(size: Size, within: Size): Size {
+  const scale = Math.min(1, scaleToFit(size, within));
+  const side = (px: number) => Math.max(1, Math.round(px * scale));
+  return { width: side(size.width), height: side(size.height) };
+}
