@@ -17,6 +17,12 @@ interface PanelProps {
   children: ReactNode;
   /** Icon buttons beside the title. */
   actions?: ReactNode;
+  /** Shown in place of the title, which still names the panel. */
+  heading?: ReactNode;
+  /** Stays in view above the children, which scroll. */
+  pinned?: ReactNode;
+  /** The children reach its edges, and do their own scrolling. */
+  bare?: boolean;
   width?: number;
 }
 
@@ -24,22 +30,41 @@ interface PanelProps {
  * A popover on a tablet and a sheet on a phone, open for as long as it is rendered.
  * Whatever it does not cover still takes input.
  */
-export function Panel({ title, anchor, onClose, children, actions, width = 300 }: PanelProps) {
+export function Panel({
+  title,
+  anchor,
+  onClose,
+  children,
+  actions,
+  heading,
+  pinned,
+  bare,
+  width = 300,
+}: PanelProps) {
   const isSheet = useLayoutClass() === 'phone';
   const insets = useSafeAreaInsets();
   useDismissKey(onClose);
   const content = (
     <>
       <View style={styles.header}>
-        <Text strong role="heading" numberOfLines={1} style={styles.title}>
-          {title}
-        </Text>
+        <View style={styles.title}>
+          {heading ?? (
+            <Text strong role="heading" numberOfLines={1}>
+              {title}
+            </Text>
+          )}
+        </View>
         {actions}
         <IconButton label="Close" icon={X} onPress={onClose} />
       </View>
-      <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.body}>
-        {children}
-      </ScrollView>
+      {pinned}
+      {bare ? (
+        children
+      ) : (
+        <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.body}>
+          {children}
+        </ScrollView>
+      )}
     </>
   );
   return (

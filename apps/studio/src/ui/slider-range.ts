@@ -12,6 +12,15 @@ export interface SliderRange {
   readonly scale?: SliderScale | undefined;
 }
 
+/** Each doubling of the value takes the same length of the slider. */
+export function logarithmicRange(min: number, max: number, step: number): SliderRange {
+  const scale = {
+    toFraction: (value: number) => Math.log(value / min) / Math.log(max / min),
+    fromFraction: (fraction: number) => min * (max / min) ** fraction,
+  };
+  return { min, max, step, scale };
+}
+
 /** One key press moves this much of the travel, or one step if that is more. */
 const KEY_FRACTION = 0.01;
 

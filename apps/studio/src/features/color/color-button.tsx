@@ -1,55 +1,28 @@
-import { useRef, useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { useStore } from 'zustand';
 import { useEditor } from '@/features/editor/editor-context';
-import { IconButton } from '@/ui/icon-button';
-import { Panel } from '@/ui/panel';
-import { colors, radius } from '@/ui/tokens';
+import { PanelButton } from '@/features/editor/panel-button';
+import { colors } from '@/ui/tokens';
+import { ColorPanel } from './color-panel';
+import { useFilmPalette, usePersonalPalette } from './palettes';
+import { Swatch } from './swatch';
 
-const STARTER_COLORS = {
-  Black: '#1E1B20',
-  Grey: '#8A8D93',
-  White: '#FFFFFF',
-  Red: '#D93A3A',
-  Orange: '#F2784B',
-  Yellow: '#F9C846',
-  Green: '#4FA96B',
-  Blue: '#3A7BD5',
-  Purple: '#8B5FC9',
-  Brown: '#8A5A3C',
-};
+function CurrentColor() {
+  const color = useStore(useEditor().settings.state, (state) => state.color);
+  return <Swatch color={color} style={styles.swatch} />;
+}
 
 export function ColorButton() {
-  const { settings } = useEditor();
-  const hex = useStore(settings.state, ({ color }) => color.hex);
-  const anchor = useRef<View>(null);
-  const [open, setOpen] = useState(false);
+  // Fetched with the shot, so that they are on the device if the connection goes before the panel opens.
+  usePersonalPalette();
+  useFilmPalette();
   return (
-    <>
-      <IconButton ref={anchor} label="Colour" open={open} onPress={() => setOpen(!open)}>
-        <View style={[styles.swatch, { backgroundColor: hex }]} />
-      </IconButton>
-      {open && (
-        <Panel title="Colour" anchor={anchor} width={254} onClose={() => setOpen(false)}>
-          <View style={styles.grid}>
-            {Object.entries(STARTER_COLORS).map(([name, color]) => (
-              <IconButton
-                key={name}
-                label={name}
-                selected={color === hex}
-                onPress={() => settings.setColor({ hex: color })}
-              >
-                <View style={[styles.swatch, { backgroundColor: color }]} />
-              </IconButton>
-            ))}
-          </View>
-        </Panel>
-      )}
-    </>
+    <PanelButton label="Colour" panel={ColorPanel}>
+      <CurrentColor />
+    </PanelButton>
   );
 }
 
 const styles = StyleSheet.create({
-  swatch: { width: 28, height: 28, borderRadius: radius.round, borderWidth: 2, borderColor: colors.text },
-  grid: { flexDirection: 'row', flexWrap: 'wrap' },
+  swatch: { width: 26, height: 26, boxShadow: `0 0 0 2px ${colors.text}` },
 });
