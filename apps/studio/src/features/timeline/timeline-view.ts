@@ -32,3 +32,9 @@ export function useFramesInSight(): { first: number; last: number } {
   );
   return { first, last };
 }
+
+/** Points a frame. It follows the zoom. */
+export const useFrameWidth = (): number => FRAME_WIDTH;
+
+/** From a frame to the x of its left edge inside the tracks' container. */
+export const useLeftOfFrame = (): ((frame: number) => number) => leftOfFrame;
