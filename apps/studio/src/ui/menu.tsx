@@ -1,6 +1,6 @@
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { Icon } from './icon';
-import type { LucideIcon } from './icons';
+import { Check, type LucideIcon } from './icons';
 import { Anchored, type Anchor } from './overlay/anchored';
 import { ModalLayer } from './overlay/modal-layer';
 import { Overlay } from './overlay/overlay';
@@ -10,7 +10,9 @@ import { Touchable } from './touchable';
 
 export interface MenuItem {
   readonly label: string;
-  readonly icon: LucideIcon;
+  readonly icon?: LucideIcon;
+  /** Makes it one of a set of choices, of which the chosen one has a tick. */
+  readonly checked?: boolean;
   readonly onPress: () => void;
   readonly disabled?: boolean;
   readonly danger?: boolean;
@@ -43,6 +45,8 @@ export function Menu({ label, anchor, items, onClose, caption }: MenuProps) {
                 <Touchable
                   key={item.label}
                   role="menuitem"
+                  aria-current={item.checked}
+                  accessibilityState={{ selected: item.checked }}
                   disabled={item.disabled}
                   onPress={() => {
                     onClose();
@@ -50,12 +54,17 @@ export function Menu({ label, anchor, items, onClose, caption }: MenuProps) {
                   }}
                   style={styles.item}
                 >
-                  <Icon
-                    icon={item.icon}
-                    size={sizes.smallIcon}
-                    color={item.danger ? colors.danger : colors.icon}
-                  />
-                  <Text color={item.danger ? colors.danger : colors.text}>{item.label}</Text>
+                  {item.icon && (
+                    <Icon
+                      icon={item.icon}
+                      size={sizes.smallIcon}
+                      color={item.danger ? colors.danger : colors.icon}
+                    />
+                  )}
+                  <Text color={item.danger ? colors.danger : colors.text} style={styles.label}>
+                    {item.label}
+                  </Text>
+                  {item.checked && <Icon icon={Check} size={sizes.smallIcon} color={colors.accent} />}
                 </Touchable>
               ))}
             </View>
@@ -69,5 +78,6 @@ export function Menu({ label, anchor, items, onClose, caption }: MenuProps) {
 const styles = StyleSheet.create({
   menu: { ...floatingSurface, width: 232, padding: space.xs },
   caption: { paddingHorizontal: space.md, paddingVertical: space.sm },
+  label: { flex: 1 },
   item: { flexDirection: 'row', alignItems: 'center', gap: space.md, paddingHorizontal: space.md },
 });

@@ -8,7 +8,10 @@ import { useLayoutClass } from './layout-class';
 import { Anchored, type Anchor } from './overlay/anchored';
 import { Overlay } from './overlay/overlay';
 import { Text } from './text';
-import { floatingSurface, space } from './tokens';
+import { floatingSurface, sizes, space } from './tokens';
+
+/** Leaves the width slider and Undo within reach, at either side. */
+const SIDE_MARGIN = sizes.target + space.xl;
 
 interface PanelProps {
   title: string;
@@ -79,6 +82,7 @@ export function Panel({
         <Anchored
           anchor={anchor}
           gap={space.lg}
+          sideMargin={SIDE_MARGIN}
           role="dialog"
           aria-label={title}
           style={[styles.popover, { width }]}

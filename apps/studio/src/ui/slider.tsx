@@ -119,7 +119,7 @@ const styles = StyleSheet.create({
   area: { borderRadius: radius.control, cursor: 'pointer' },
   disabled: { opacity: DISABLED_OPACITY },
   travel: { flex: 1, pointerEvents: 'none' },
-  track: { borderRadius: radius.round, overflow: 'hidden', backgroundColor: colors.border },
+  track: { borderRadius: radius.round, overflow: 'hidden', backgroundColor: colors.track },
   fill: { backgroundColor: colors.accent },
   thumb: {
     position: 'absolute',

@@ -16,6 +16,8 @@ export const colors = {
   paper: '#FFFFFF',
   /** Behind a dialog, and behind text that lies on artwork. */
   scrim: '#0A0B0CB8',
+  /** Translucent, so that a slider shows on a selected row too. */
+  track: '#FFFFFF1C',
   hovered: '#FFFFFF14',
   pressed: '#FFFFFF29',
 } as const;

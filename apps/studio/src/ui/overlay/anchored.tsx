@@ -12,10 +12,12 @@ const MARGIN = space.sm;
 interface AnchoredProps extends ViewProps {
   anchor: Anchor;
   gap?: number;
+  /** The room that it leaves at the window's left and right. */
+  sideMargin?: number;
 }
 
 /** Lies beside its anchor, inside the safe area. It is unseen until both have been measured. */
-export function Anchored({ anchor, gap = space.xs, style, ...rest }: AnchoredProps) {
+export function Anchored({ anchor, gap = space.xs, sideMargin = MARGIN, style, ...rest }: AnchoredProps) {
   const { width, height } = useWindowDimensions();
   const insets = useSafeAreaInsets();
   const [controlBox, setControlBox] = useState<Box>();
@@ -28,9 +30,9 @@ export function Anchored({ anchor, gap = space.xs, style, ...rest }: AnchoredPro
 
   const anchorBox = 'current' in anchor ? controlBox : { ...anchor, width: 0, height: 0 };
   const bounds = {
-    x: insets.left + MARGIN,
+    x: insets.left + sideMargin,
     y: insets.top + MARGIN,
-    width: width - insets.left - insets.right - 2 * MARGIN,
+    width: width - insets.left - insets.right - 2 * sideMargin,
     height: height - insets.top - insets.bottom - 2 * MARGIN,
   };
   const place = anchorBox && size ? placeBeside(anchorBox, size, bounds, gap) : styles.unplaced;

@@ -1,0 +1,32 @@
+import { StyleSheet } from 'react-native';
+import { Text } from './text';
+import { colors, space } from './tokens';
+import { Touchable } from './touchable';
+
+interface ToggleButtonProps {
+  label: string;
+  on: boolean;
+  onChange: (on: boolean) => void;
+}
+
+/** A setting that is named by a word, and has the accent fill while it is on. */
+export function ToggleButton({ label, on, onChange }: ToggleButtonProps) {
+  return (
+    <Touchable
+      aria-label={label}
+      {...{ 'aria-pressed': on }}
+      accessibilityState={{ selected: on }}
+      onPress={() => onChange(!on)}
+      style={[styles.button, on && styles.on]}
+    >
+      <Text numberOfLines={1} color={on ? colors.onAccent : colors.text}>
+        {label}
+      </Text>
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  button: { justifyContent: 'center', paddingHorizontal: space.md, backgroundColor: colors.control },
+  on: { backgroundColor: colors.accent },
+});
