@@ -1,10 +1,12 @@
 export * from './gestures/index.ts';
 export * from './open-editor.ts';
 export type { Display } from './screen/screen.ts';
-export { FRAMES_PAST_THE_END } from './timeline/cursor.ts';
 export { strokeToolOf, type ToolName } from './tools/tool-mode.ts';
 export * from './workspace.ts';
 export * from './brushes/index.ts';
 export * from './fill/index.ts';
 export * from './images/index.ts';
 export * from './layers/index.ts';
+export * from './light-table/index.ts';
+export * from './sound/index.ts';
+export * from './timeline/index.ts';

@@ -7,6 +7,7 @@ import { fillTool } from './fill/index.ts';
 import { createGestureRecogniser } from './gestures/index.ts';
 import { imageImport } from './images/index.ts';
 import { layerCommands } from './layers/index.ts';
+import { openLightTable } from './light-table/index.ts';
 import { moveTool } from './move/move-tool.ts';
 import { Mover } from './move/mover.ts';
 import { Screen } from './screen/screen.ts';
@@ -15,6 +16,7 @@ import { View } from './screen/view.ts';
 import { clipboardCommands } from './selection/clipboard.ts';
 import { lassoTool } from './selection/lasso-tool.ts';
 import { createSelection } from './selection/selection.ts';
+import { openSound } from './sound/index.ts';
 import { Cursor } from './timeline/cursor.ts';
 import { Playback } from './timeline/playback.ts';
 import { timelineCommands } from './timeline/timeline-commands.ts';
@@ -63,6 +65,9 @@ export async function openEditor(workspace: Workspace, shotId: string) {
   const isBusy = () => playback.direction !== undefined || previews.isShowing;
   const thumbnails = new Thumbnails({ ...editing, clock, isBusy });
 
+  const lightTable = openLightTable({ shotId, editing, screen, view, playback, platform });
+  const sound = openSound({ editing, playback, replica, workspace });
+
   const toolMode = new ToolMode();
   const mover = new Mover(editing, toolMode, screen.redraw);
   const clipboard = clipboardCommands(editing, workspace.clipboard, mover, toolMode);
@@ -87,6 +92,7 @@ export async function openEditor(workspace: Workspace, shotId: string) {
     playback,
     outline,
     preferences,
+    lightTable,
     openClipboardMenu,
   });
   const input = createGestureRecogniser({ clock, emit, penOnly: () => preferences.getState().penOnly });
@@ -98,11 +104,13 @@ export async function openEditor(workspace: Workspace, shotId: string) {
     queue,
     history,
     playback,
-    timeline: timelineCommands(editing, playback),
+    timeline: timelineCommands(editing, playback, { replica, workspace }),
     layers: layerCommands(editing),
     importImage: imageImport(editing, platform.api),
     brushes,
     fillSettings,
+    lightTable,
+    sound,
     view,
     screen,
     thumbnails,
@@ -118,7 +126,8 @@ export async function openEditor(workspace: Workspace, shotId: string) {
       input.reset();
       queue.close();
       playback.pause();
-      for (const part of [mover, outline, thumbnails, screen, cursor, previews]) part.dispose();
+      for (const part of [sound, lightTable, mover, outline, thumbnails, screen, cursor, previews])
+        part.dispose();
       releaseUndoFiles();
       held.release();
     },

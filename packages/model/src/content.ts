@@ -29,6 +29,8 @@ export interface SequenceNode extends Readonly<SequenceFields> {
 
 export interface ShotContent {
   readonly filmId: string;
+  /** The shot's own, here because timing needs it. No op changes it. */
+  readonly cutFrames?: number | null;
   /** Bottom first. */
   readonly sequences: readonly SequenceNode[];
 }

@@ -40,4 +40,7 @@ export const hexColorSchema = z.string().regex(/^#[0-9A-Fa-f]{6}$/, 'Use the for
 
 export const fractionSchema = z.number().min(0).max(1);
 
+const SIDE_RANGE = `Use 1 to ${LIMITS.shotSidePx} pixels.`;
+export const sideSchema = z.int(SIDE_RANGE).min(1, SIDE_RANGE).max(LIMITS.shotSidePx, SIDE_RANGE);
+
 export const positionSchema = z.int().min(0);

@@ -7,6 +7,8 @@ export const LIMITS = {
   layersInDrawing: 256,
   groupNesting: 16,
   holdFrames: 240,
+  /** An hour. */
+  cutFrames: 86_400,
   shotSidePx: 4_096,
   bitmapSidePx: 8_192,
   bitmapBytes: 64 * 1024 * 1024,

@@ -20,7 +20,8 @@ export function sequenceLength(sequence: SequenceNode): number {
   return startFrames(sequence)[sequence.drawings.length]! - 1;
 }
 
-export function shotLength({ sequences }: Pick<ShotContent, 'sequences'>): number {
+export function shotLength({ sequences, cutFrames }: Pick<ShotContent, 'sequences' | 'cutFrames'>): number {
+  if (cutFrames) return cutFrames;
   return sequences.reduce((most, each) => (each.recovered ? most : Math.max(most, sequenceLength(each))), 0);
 }
 

@@ -49,7 +49,10 @@ export function copyFromSnapshot(previous: ConfirmedCopy | undefined, snapshot: 
   const { shot, epoch, sequences } = snapshot;
   if (previous?.epoch === epoch && previous.shot.revision === shot.revision)
     return { copy: previous, write: {} };
-  return asSnapshot({ shot, epoch, content: { filmId: shot.filmId, sequences }, updates: 0 }, previous);
+  return asSnapshot(
+    { shot, epoch, content: { filmId: shot.filmId, cutFrames: shot.cutFrames, sequences }, updates: 0 },
+    previous,
+  );
 }
 
 /** Undefined if the answer does not lead on from the copy, which must then be fetched again. */

@@ -1,6 +1,8 @@
 import { useEffect, useEffectEvent } from 'react';
 import type { KeyPress } from './hardware-keys';
 
+const PRESSED_BY_KEYS = ['button', 'tab', 'radio', 'switch', 'checkbox'];
+
 function comboOf({ key, ctrlKey, metaKey, shiftKey }: KeyboardEvent): string {
   // A symbol already says whether Shift is held, and which symbols need it depends on the keyboard.
   const shiftCounts = shiftKey && (key.length > 1 || key.toLowerCase() !== key.toUpperCase());
@@ -24,11 +26,11 @@ export function useHardwareKeys(onKey: (press: KeyPress) => boolean): void {
       if (event.defaultPrevented || belongsToFocus(event, focusedByKeys)) return;
       if (report({ combo: comboOf(event), down: event.type === 'keydown' })) event.preventDefault();
     };
-    // A button that was clicked gives up the focus, or it would take Enter and Space for itself.
+    // A control that was clicked gives up the focus, or it would take Enter and Space for itself.
     const dropClickedFocus = () => {
       focusedByKeys = false;
       const focused = document.activeElement;
-      if (focused instanceof HTMLElement && focused.role === 'button') focused.blur();
+      if (focused instanceof HTMLElement && PRESSED_BY_KEYS.includes(focused.role ?? '')) focused.blur();
     };
     window.addEventListener('keydown', listener, { signal });
     window.addEventListener('keyup', listener, { signal });

@@ -1,5 +1,5 @@
 import { useMutation } from '@tanstack/react-query';
-import { useState } from 'react';
+import { useState, type ReactNode } from 'react';
 import type { TextInputProps } from 'react-native';
 import type { ZodType } from 'zod';
 import { Button } from './button';
@@ -17,10 +17,12 @@ interface PromptDialogProps<Value> extends Pick<TextInputProps, 'inputMode' | 'p
   /** If it throws, the dialog stays open with the text and the reason. */
   onSubmit: (value: Value) => unknown;
   onClose: () => void;
+  /** Other choices, below the field. */
+  children?: ReactNode;
 }
 
 export function PromptDialog<Value>(props: PromptDialogProps<Value>) {
-  const { title, submitLabel, initialText = '', schema, onSubmit, onClose, ...field } = props;
+  const { title, submitLabel, initialText = '', schema, onSubmit, onClose, children, ...field } = props;
   const [text, setText] = useState(initialText);
   const saving = useMutation({ mutationFn: async () => await onSubmit(schema.parse(text)) });
   const submit = () => {
@@ -50,6 +52,7 @@ export function PromptDialog<Value>(props: PromptDialogProps<Value>) {
         onSubmit={submit}
         error={saving.error ? errorMessage(saving.error) : undefined}
       />
+      {children}
     </Dialog>
   );
 }

@@ -4,6 +4,7 @@ import { createStore } from 'zustand/vanilla';
 import type { Cursor, CursorPlace } from '../timeline/cursor.ts';
 import type { Playback } from '../timeline/playback.ts';
 import type { EditQueue } from './edit-queue.ts';
+import { lockedAgainst } from './sequence-lock.ts';
 
 const MOST_STEPS = 50;
 
@@ -51,7 +52,8 @@ export class History {
   ): boolean {
     const { replica, cursor, notify } = this.#parts;
     const before = options.at ?? cursor.place();
-    const outcome = replica.submit(op, options.journal);
+    const outcome =
+      lockedAgainst(replica.state.getState().content, op) ?? replica.submit(op, options.journal);
     if (outcome instanceof Refusal) {
       notify(outcome.message);
       return false;

@@ -24,6 +24,7 @@ import {
 } from '@pegbar/model';
 import { layerToWorkOn, type CursorPlace } from '../timeline/cursor.ts';
 import type { Editing } from './editing.ts';
+import { reasonLocked } from './sequence-lock.ts';
 import { unusedName } from './unused-name.ts';
 
 /** Where paint will land. */
@@ -106,6 +107,7 @@ function findTarget({
     layer = { ...newLayer({ id: newId(), name: unusedName('Layer', drawing.layers) }), order: place.order! };
     steps.push({ type: 'addLayer', drawingId: drawing.id, place, layer });
   }
+  if (sequence.locked) return reasonLocked(sequence);
   const hidden = reasonHidden(sequence, drawing, layer);
   if (hidden) return `${hidden} Show it to paint on it.`;
   if (layer.kind === 'group') return 'A group holds no paint. Choose a layer inside it.';

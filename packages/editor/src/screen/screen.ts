@@ -1,4 +1,4 @@
-import { findDrawing, findLayer, type ShotContent } from '@pegbar/model';
+import { findDrawing, findLayer, shotLength, type ShotContent } from '@pegbar/model';
 import { bitmapKeysIn, frameSteps, scaleOf, stepsFingerprint, type DrawStep } from '@pegbar/render';
 import type { Clock } from '@pegbar/sync';
 import type { SkCanvas } from '@shopify/react-native-skia';
@@ -138,7 +138,10 @@ export class Screen {
     const position = [content, cursor.current.frame, playback.direction];
     if (position.every((part, i) => part === this.#readAheadFor[i])) return;
     this.#readAheadFor = position;
-    this.#ahead.want(keysAhead(content, cursor.current.frame, playback.direction));
+    const loop = playback.direction
+      ? playback.loop
+      : { first: 1, last: Math.max(cursor.current.frame, shotLength(content)) };
+    this.#ahead.want(keysAhead(content, cursor.current.frame, playback.direction, loop));
   }
 
   #liveLayers(): Map<string, LiveLayer> {

@@ -21,6 +21,8 @@ export interface CursorState {
   readonly layer: LayerNode | undefined;
   /** `layer` and those selected along with it, bottom first: what move, copy, group and merge act on. */
   readonly selectedLayers: readonly LayerNode[];
+  /** Drawings of `sequence` that were chosen together, in their order. Usually none. */
+  readonly selectedDrawings: readonly DrawingNode[];
 }
 
 /** A place to come back to. The drawing counts for more than the frame, since timing may change. */
@@ -33,6 +35,8 @@ export interface CursorPlace {
 
 /** How far past the end of the shot the playhead may go: one minute. */
 export const FRAMES_PAST_THE_END = 1_440;
+
+const NONE: readonly DrawingNode[] = [];
 
 type ChosenLayer = Pick<LayerNode, 'id' | 'name'>;
 
@@ -55,6 +59,7 @@ export class Cursor {
   #frame = 1;
   #sequenceId: string | undefined;
   #chosenLayer: ChosenLayer | undefined;
+  #drawingIds: ReadonlySet<string> = new Set();
   #alsoSelected: readonly string[] = [];
 
   constructor(previews: Previews) {
@@ -114,6 +119,11 @@ export class Cursor {
       this.selectLayer(layer.id === layerId ? others.at(-1)! : layer.id, others);
   }
 
+  selectDrawings(drawingIds: readonly string[]): void {
+    this.#drawingIds = new Set(drawingIds);
+    this.#publish();
+  }
+
   place(): CursorPlace {
     const { frame, sequence, drawing, layer } = this.current;
     return { frame, sequenceId: sequence?.id, drawingId: drawing?.id, layerId: layer?.id };
@@ -141,6 +151,10 @@ export class Cursor {
     const selectedLayers = descendantsOf(drawing?.layers ?? [], null).filter(
       (each) => each === layer || this.#alsoSelected.includes(each.id),
     );
-    return { frame: this.#frame, sequence, drawing, layer, selectedLayers };
+    const selectedDrawings =
+      sequence && this.#drawingIds.size > 0
+        ? sequence.drawings.filter(({ id }) => this.#drawingIds.has(id))
+        : NONE;
+    return { frame: this.#frame, sequence, drawing, layer, selectedLayers, selectedDrawings };
   }
 }

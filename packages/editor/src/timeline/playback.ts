@@ -6,11 +6,22 @@ import type { Cursor } from './cursor.ts';
 
 export type Direction = 'forward' | 'backward';
 
-/** The frame that lies `count` frames on from `frame`, looping within the shot. */
-export function frameAfter(frame: number, count: number, direction: Direction, shotFrames: number): number {
-  const length = Math.max(1, shotFrames);
-  const index = frame - 1 + (direction === 'forward' ? count : -count);
-  return (((index % length) + length) % length) + 1;
+/** Both ends are included. */
+export interface FrameRange {
+  readonly first: number;
+  readonly last: number;
+}
+
+/** The frame that lies `count` frames on from `frame`, looping within a range. */
+export function frameAfter(
+  frame: number,
+  count: number,
+  direction: Direction,
+  { first, last }: FrameRange,
+): number {
+  const length = last - first + 1;
+  const index = frame - first + (direction === 'forward' ? count : -count);
+  return (((index % length) + length) % length) + first;
 }
 
 interface PlaybackParts {
@@ -22,7 +33,11 @@ interface PlaybackParts {
 
 /** Follows the clock: a slow device drops frames, and never slows the film. */
 export class Playback {
-  readonly state = createStore<{ direction: Direction | undefined }>(() => ({ direction: undefined }));
+  /** Without a `range`, the whole shot plays. */
+  readonly state = createStore<{ direction: Direction | undefined; range: FrameRange | undefined }>(() => ({
+    direction: undefined,
+    range: undefined,
+  }));
 
   readonly #parts: PlaybackParts;
   #start = { frame: 1, atMs: 0 };
@@ -35,10 +50,25 @@ export class Playback {
     return this.state.getState().direction;
   }
 
+  /** The frames that loop, which never run past the shot's end. */
+  get loop(): FrameRange {
+    const { range } = this.state.getState();
+    const length = Math.max(1, shotLength(this.#parts.previews.content));
+    return range && range.first <= length
+      ? { first: range.first, last: Math.min(range.last, length) }
+      : { first: 1, last: length };
+  }
+
+  setRange(range: FrameRange | undefined): void {
+    this.state.setState({ range });
+    if (this.direction) this.play(this.direction);
+  }
+
   play(direction: Direction): void {
-    const { cursor, previews, clock } = this.#parts;
-    const length = shotLength(previews.content);
-    if (cursor.current.frame > length) cursor.seek(direction === 'forward' ? 1 : length);
+    const { cursor, clock } = this.#parts;
+    const { first, last } = this.loop;
+    const { frame } = cursor.current;
+    if (frame < first || frame > last) cursor.seek(direction === 'forward' ? first : last);
     this.#start = { frame: cursor.current.frame, atMs: clock.now() };
     this.state.setState({ direction });
   }
@@ -54,9 +84,9 @@ export class Playback {
 
   /** The screen calls this before each of its frames. */
   advance(): void {
-    const { cursor, previews, clock, fps } = this.#parts;
+    const { cursor, clock, fps } = this.#parts;
     if (!this.direction) return;
     const played = Math.floor(((clock.now() - this.#start.atMs) * fps) / 1000);
-    cursor.seek(frameAfter(this.#start.frame, played, this.direction, shotLength(previews.content)));
+    cursor.seek(frameAfter(this.#start.frame, played, this.direction, this.loop));
   }
 }

@@ -18,9 +18,15 @@ import {
 } from '@pegbar/model';
 import type { Editing } from '../editing/editing.ts';
 import { unusedName } from '../editing/unused-name.ts';
+import type { ShotReplica } from '@pegbar/sync';
+import type { Workspace } from '../workspace.ts';
 import type { Playback } from './playback.ts';
 
-export function timelineCommands(editing: Editing, playback: Playback) {
+export function timelineCommands(
+  editing: Editing,
+  playback: Playback,
+  _shot: { replica: ShotReplica; workspace: Workspace },
+) {
   const { cursor, previews, queue, history, newId } = editing;
 
   function edit(run: () => void): void {

@@ -8,7 +8,7 @@ import type { View } from '../screen/view.ts';
 import type { Playback } from '../timeline/playback.ts';
 import type { BrushOutline } from './brush-outline.ts';
 import type { ToolMode, ToolName } from './tool-mode.ts';
-import type { Drag, Tool } from './tool.ts';
+import type { Drag, DragStart, Tool } from './tool.ts';
 
 interface GestureTargets {
   readonly tools: Record<ToolName, Tool> & { readonly move: MoveTool };
@@ -19,6 +19,7 @@ interface GestureTargets {
   readonly playback: Playback;
   readonly outline: BrushOutline;
   readonly preferences: Preferences;
+  readonly lightTable: { beginDrag(first: DragStart): Drag | undefined; beginPinch(): Pinch | undefined };
   readonly openClipboardMenu: (at: Point) => void;
 }
 
@@ -26,7 +27,7 @@ const TOOL_FOR_PURPOSE = { tool: undefined, erase: 'eraser', sample: 'eyedropper
 
 /** Hands each gesture to the part of the editor that it is meant for. */
 export function routeGestures(targets: GestureTargets): EmitGesture {
-  const { tools, toolMode, mover, view, history, playback, outline, preferences } = targets;
+  const { tools, toolMode, mover, view, history, playback, outline, preferences, lightTable } = targets;
   let drag: Drag | undefined;
   let pinch: Pinch | undefined;
 
@@ -38,7 +39,9 @@ export function routeGestures(targets: GestureTargets): EmitGesture {
     // A finger that may not paint may still move things.
     const isMoving = toolMode.tool === 'move' && kind === 'touch';
     const tool = (isMoving ? undefined : TOOL_FOR_PURPOSE[purpose]) ?? toolMode.tool;
-    const onHandle = interrupted ? undefined : tools.move.beginOnHandle(first);
+    const onHandle = interrupted
+      ? undefined
+      : (lightTable.beginDrag(first) ?? tools.move.beginOnHandle(first));
     const isNextAction = !onHandle && tool !== 'move';
     // A finger may yet turn out to be the first of a pinch.
     if (isNextAction && kind !== 'touch') mover.settle();
@@ -62,6 +65,9 @@ export function routeGestures(targets: GestureTargets): EmitGesture {
     !playback.direction &&
     (toolMode.tool === 'move' || (toolMode.tool === 'shape' && mover.box !== undefined));
 
+  const beginPinch = () =>
+    lightTable.beginPinch() ?? (pinchMovesArtwork() ? tools.move.beginPinch() : undefined);
+
   return (gesture) => {
     switch (gesture.type) {
       case 'dragStart':
@@ -79,7 +85,7 @@ export function routeGestures(targets: GestureTargets): EmitGesture {
         drag = undefined;
         break;
       case 'transformStart':
-        pinch = gesture.source === 'twoFingers' && pinchMovesArtwork() ? tools.move.beginPinch() : undefined;
+        pinch = gesture.source === 'twoFingers' ? beginPinch() : undefined;
         break;
       case 'transformChange':
         (pinch ?? view).change(gesture.change);

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { idSchema, nameSchema, timestampSchema } from '../fields.ts';
+import { idSchema, nameSchema, sideSchema, timestampSchema } from '../fields.ts';
 
 export const roleSchema = z.enum(['admin', 'artist']);
 export type Role = z.infer<typeof roleSchema>;
@@ -16,6 +16,9 @@ export const filmSchema = z.object({
   id: idSchema,
   title: nameSchema,
   ownerId: z.string(),
+  /** The size of its shots. */
+  width: sideSchema,
+  height: sideSchema,
   createdAt: timestampSchema,
   updatedAt: timestampSchema,
 });

@@ -1,9 +1,17 @@
 import { z } from 'zod';
-import { fractionSchema, idSchema, nameSchema, positionSchema, timestampSchema } from '../fields.ts';
+import {
+  fractionSchema,
+  idSchema,
+  nameSchema,
+  positionSchema,
+  sideSchema,
+  timestampSchema,
+} from '../fields.ts';
 import { LIMITS, SHOT_DEFAULTS } from '../limits.ts';
 import { bitmapKeySchema, IDENTITY, transformSchema } from '../picture.ts';
 
-const sideSchema = z.int().min(1).max(LIMITS.shotSidePx);
+const CUT_RANGE = `Use 1 to ${LIMITS.cutFrames} frames.`;
+export const cutFramesSchema = z.int(CUT_RANGE).min(1, CUT_RANGE).max(LIMITS.cutFrames, CUT_RANGE);
 
 export const shotSchema = z.object({
   id: idSchema,
@@ -14,6 +22,8 @@ export const shotSchema = z.object({
   width: sideSchema.default(SHOT_DEFAULTS.width),
   height: sideSchema.default(SHOT_DEFAULTS.height),
   frameCount: z.int().min(0),
+  /** A length that an admin has fixed. Without one, the shot is as long as its longest sequence. */
+  cutFrames: cutFramesSchema.nullable(),
   revision: z.int().min(0),
   updatedAt: timestampSchema,
   updatedBy: z.string(),
@@ -31,9 +41,21 @@ export const holdFramesSchema = z.int(HOLD_RANGE).min(1, HOLD_RANGE).max(LIMITS.
 
 // "Settings" are the fields that an update op may set. They carry no defaults, so that a partial update stays partial.
 
-export const sequenceSettingsSchema = z.object({ name: nameSchema, hidden: z.boolean(), loop: z.boolean() });
+export const sequenceSettingsSchema = z.object({
+  name: nameSchema,
+  hidden: z.boolean(),
+  loop: z.boolean(),
+  opacity: fractionSchema,
+  /** The app leaves its drawings and their timing alone. */
+  locked: z.boolean(),
+  /** It is shown while working, and left out of what is delivered. */
+  guide: z.boolean(),
+});
 
-export const drawingSettingsSchema = z.object({ hidden: z.boolean() });
+export const drawingSettingsSchema = z.object({
+  hidden: z.boolean(),
+  mark: z.enum(['key', 'breakdown']).nullable(),
+});
 
 export const layerSettingsSchema = z.object({
   name: nameSchema,
@@ -55,6 +77,9 @@ export const sequenceFieldsSchema = z.object({
   name: sequence.name,
   hidden: sequence.hidden.default(false),
   loop: sequence.loop.default(false),
+  opacity: sequence.opacity.default(1),
+  locked: sequence.locked.default(false),
+  guide: sequence.guide.default(false),
   /** Holds late work whose place was deleted. It does not count towards the shot's length. */
   recovered: z.boolean().default(false),
 });
@@ -64,6 +89,7 @@ export const drawingFieldsSchema = z.object({
   id: idSchema,
   holdFrames: holdFramesSchema.default(1),
   hidden: drawingSettingsSchema.shape.hidden.default(false),
+  mark: drawingSettingsSchema.shape.mark.default(null),
 });
 export type DrawingFields = z.infer<typeof drawingFieldsSchema>;
 

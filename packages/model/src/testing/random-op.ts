@@ -74,7 +74,14 @@ const MAKERS: { [Type in Step['type']]: (author: Author) => Omit<StepOf<Type>, '
   }),
   updateSequence: (a) => ({
     sequenceId: idOf(a, a.sequence),
-    set: someOf(a, { name: randomName(a.random), hidden: !a.sequence.hidden, loop: !a.sequence.loop }),
+    set: someOf(a, {
+      name: randomName(a.random),
+      hidden: !a.sequence.hidden,
+      loop: !a.sequence.loop,
+      opacity: 1 - a.sequence.opacity / 2,
+      locked: !a.sequence.locked,
+      guide: !a.sequence.guide,
+    }),
   }),
   moveSequence: (a) => ({
     sequenceId: idOf(a, a.sequence),
@@ -88,7 +95,10 @@ const MAKERS: { [Type in Step['type']]: (author: Author) => Omit<StepOf<Type>, '
     drawing: { ...randomDrawing(a.random, a.content.filmId), ...(a.slips() && { id: a.sequence.id }) },
   }),
   setHold: (a) => ({ drawingId: idOf(a, a.drawing), holdFrames: randomHold(a.random) }),
-  updateDrawing: (a) => ({ drawingId: idOf(a, a.drawing), set: { hidden: !a.drawing.hidden } }),
+  updateDrawing: (a) => ({
+    drawingId: idOf(a, a.drawing),
+    set: { hidden: !a.drawing.hidden, mark: a.drawing.mark ? null : 'key' },
+  }),
   moveDrawing: (a) => {
     const target = a.random.pick([a.sequence, ...a.content.sequences]);
     const place = placeAmong(a, target.drawings, a.drawing);

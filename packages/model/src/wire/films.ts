@@ -1,6 +1,8 @@
 import { z } from 'zod';
-import { idSchema, nameSchema } from '../fields.ts';
+import { idSchema, nameSchema, sideSchema } from '../fields.ts';
+import { SHOT_DEFAULTS } from '../limits.ts';
 import { filmSchema, memberSchema, roleSchema } from '../records/people.ts';
+import { cutFramesSchema } from '../records/shot.ts';
 
 /** A film as one of its members sees it. */
 export const memberFilmSchema = filmSchema.extend({
@@ -14,11 +16,20 @@ export type MemberFilm = z.infer<typeof memberFilmSchema>;
 export const teamMemberSchema = memberSchema.extend({ displayName: z.string(), email: z.string() });
 export type TeamMember = z.infer<typeof teamMemberSchema>;
 
-/** `POST /films` and `PATCH /films/{id}` */
-export const filmInputSchema = z.object({ title: nameSchema });
+/** `PATCH /films/{id}` */
+export const filmPatchSchema = z.object({ title: nameSchema });
+
+/** `POST /films` */
+export const filmInputSchema = filmPatchSchema.extend({
+  width: sideSchema.default(SHOT_DEFAULTS.width),
+  height: sideSchema.default(SHOT_DEFAULTS.height),
+});
+export type FilmInput = z.infer<typeof filmInputSchema>;
 
 /** `POST /films/{id}/shots` */
 export const shotInputSchema = z.object({ name: nameSchema });
 
 /** `PATCH /shots/{id}`. With a `revision`, it is refused if the shot has changed since. */
-export const shotPatchSchema = shotInputSchema.extend({ revision: z.int().min(0).optional() });
+export const shotPatchSchema = shotInputSchema
+  .extend({ cutFrames: cutFramesSchema.nullable(), revision: z.int().min(0) })
+  .partial();

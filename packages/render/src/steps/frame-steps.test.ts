@@ -3,7 +3,7 @@ import { expect, test } from 'vitest';
 import { translation } from '../geometry.ts';
 import { filled, renderWithSkia, sceneOf, type LayerSpec } from '../testing/index.ts';
 import { bitmapKeysIn, stepsFingerprint } from './draw-step.ts';
-import { frameSteps } from './frame-steps.ts';
+import { frameSteps, withoutGuides } from './frame-steps.ts';
 import { layerSteps } from './layer-steps.ts';
 
 const ink = (bitmapKey: string, settings?: LayerSpec) => ({
@@ -23,6 +23,7 @@ function shot(...sequences: Partial<SequenceNode>[]): ShotContent {
     order: 'a0',
     hidden: false,
     loop: false,
+    opacity: 1,
     recovered: false,
   };
   return { filmId: 'film', sequences: sequences.map((each) => ({ ...blank, drawings: [], ...each })) };
@@ -49,6 +50,18 @@ test('a blend mode sees lower sequences', () => {
   ]);
   const { data } = renderWithSkia(frameSteps(content, 1), bitmaps, { size: { width: 1, height: 1 } });
   expect([...data]).toEqual([0, 255, 0, 255]);
+});
+
+test("a sequence's opacity fades its layers as one picture, and a guide is left out of delivery", () => {
+  const layers = sceneOf([ink('red'), ink('blue')]).layers;
+  const content = shot({ opacity: 0.5, guide: true, drawings: [{ ...drawing(ink('red')), layers }] });
+  const bitmaps = new Map([
+    ['red', filled([255, 0, 0, 1])],
+    ['blue', filled([0, 0, 255, 1])],
+  ]);
+  const { data } = renderWithSkia(frameSteps(content, 1), bitmaps, { size: { width: 1, height: 1 } });
+  expect([data[0], Math.round(data[3]! / 2.55)]).toEqual([0, 50]);
+  expect(frameSteps(withoutGuides(content), 1)).toEqual([]);
 });
 
 test('a fingerprint follows the picture, not the layers that make it', () => {

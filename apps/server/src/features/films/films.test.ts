@@ -93,3 +93,22 @@ test('racing requests fill a film to its limit and no further, with a position e
   const shots = await admin.json<Shot[]>('GET', path);
   expect(shots.map(({ position }) => position)).toEqual([...Array(LIMITS.shotsInFilm).keys()]);
 });
+
+test("a film's shots take the size that it was created with", async () => {
+  const film = await admin.json<MemberFilm>('POST', '/films', { title: 'Tall', width: 1080, height: 1920 });
+  expect((await (await newShot(admin, film.id)).snapshot()).shot).toMatchObject({
+    width: 1080,
+    height: 1920,
+  });
+  const refused = await admin.problem('POST', '/films', { title: 'Wide', width: LIMITS.shotSidePx + 1 });
+  expect(refused.errors).toEqual([{ field: 'width', message: 'Use 1 to 4096 pixels.' }]);
+});
+
+test('a cut length fixes the length of a shot until it is taken away', async () => {
+  const shot = await newShot(admin);
+  const cut = (cutFrames: number | null) => admin.json<Shot>('PATCH', `/shots/${shot.id}`, { cutFrames });
+  expect(await cut(48)).toMatchObject({ name: 'Opening', frameCount: 48 });
+  expect((await shot.send({ ops: [shot.hold(100)] })).shot.frameCount).toBe(48);
+  expect((await admin.problem('GET', `/shots/${shot.id}/frames/49.png`)).status).toBe(404);
+  expect(await cut(null)).toMatchObject({ cutFrames: null, frameCount: 100 });
+});

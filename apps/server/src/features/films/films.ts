@@ -1,4 +1,4 @@
-import type { Film, MemberFilm } from '@pegbar/model';
+import type { Film, FilmInput, MemberFilm } from '@pegbar/model';
 import { randomUUID } from 'node:crypto';
 import type { Queries } from '../../platform/database/database.ts';
 import { notFound } from '../../platform/http/problem.ts';
@@ -46,11 +46,14 @@ export async function requireFilm(db: Queries, userId: string, filmId: string): 
 export async function createFilm(
   db: Queries,
   ownerId: string,
-  title: string,
+  input: FilmInput,
   now: string,
 ): Promise<MemberFilm> {
   const id = randomUUID();
-  await db.insertInto('films').values({ id, title, ownerId, createdAt: now, updatedAt: now }).execute();
+  await db
+    .insertInto('films')
+    .values({ ...input, id, ownerId, createdAt: now, updatedAt: now })
+    .execute();
   await addMember(db, { filmId: id, userId: ownerId, role: 'admin', joinedAt: now });
   return requireFilm(db, ownerId, id);
 }

@@ -1,4 +1,4 @@
-import { filmInputSchema, memberFilmSchema } from '@pegbar/model';
+import { filmInputSchema, filmPatchSchema, memberFilmSchema } from '@pegbar/model';
 import { timestamp } from '../../platform/clock.ts';
 import type { Routes } from '../../platform/http/create-http-app.ts';
 import { idParamsSchema } from '../../platform/http/schemas.ts';
@@ -29,9 +29,7 @@ export function filmRoutes(app: Routes, { database, clock }: Pick<Services, 'dat
     },
     (request, reply) => {
       reply.code(201);
-      return database.write((db) =>
-        createFilm(db, callerOf(request).id, request.body.title, timestamp(clock())),
-      );
+      return database.write((db) => createFilm(db, callerOf(request).id, request.body, timestamp(clock())));
     },
   );
 
@@ -51,7 +49,7 @@ export function filmRoutes(app: Routes, { database, clock }: Pick<Services, 'dat
       schema: {
         summary: 'Rename a film',
         params: idParamsSchema,
-        body: filmInputSchema,
+        body: filmPatchSchema,
         response: { 200: memberFilmSchema },
       },
     },

@@ -1,5 +1,5 @@
 import { LIMITS, shotLength } from '@pegbar/model';
-import { frameSteps } from '@pegbar/render';
+import { frameSteps, withoutGuides } from '@pegbar/render';
 import { z } from 'zod';
 import type { Routes } from '../../platform/http/create-http-app.ts';
 import { HttpProblem } from '../../platform/http/problem.ts';
@@ -16,6 +16,10 @@ const frameParamsSchema = idParamsSchema.extend({
   n: z.coerce.number(FRAME_RANGE).int(FRAME_RANGE).min(1, FRAME_RANGE),
 });
 
+const switchSchema = z
+  .stringbool({ truthy: ['true', '1', ''], falsy: ['false', '0'], error: 'Use true or false.' })
+  .optional();
+
 const frameQuerySchema = z.object({
   width: z.coerce
     .number(WIDTH_RANGE)
@@ -24,10 +28,8 @@ const frameQuerySchema = z.object({
     .max(LIMITS.shotSidePx, WIDTH_RANGE)
     .optional()
     .describe('Scales the frame down to this many pixels wide. It is never enlarged.'),
-  transparent: z
-    .stringbool({ truthy: ['true', '1', ''], falsy: ['false', '0'], error: 'Use true or false.' })
-    .optional()
-    .describe('Leaves out the white paper.'),
+  transparent: switchSchema.describe('Leaves out the white paper.'),
+  guides: switchSchema.describe('Includes guide sequences.'),
 });
 
 type Needs = Pick<Services, 'database' | 'contents' | 'files' | 'jobs'>;
@@ -57,7 +59,7 @@ export function frameRoutes(app: Routes, { database, contents, files, jobs }: Ne
         throw new HttpProblem(404, `There is no frame ${params.n}: the shot ends at frame ${lastFrame}.`);
       }
       const png = await render({
-        steps: frameSteps(content, params.n),
+        steps: frameSteps(query.guides ? content : withoutGuides(content), params.n),
         size: { width, height },
         widthPx: Math.min(width, query.width ?? width),
         transparent: query.transparent ?? false,

@@ -40,10 +40,9 @@ export function createContentStore(): ContentStore {
   return {
     async load(db, row) {
       const cached = cache.get(row.id);
-      if (cached?.stamp === row.contentStamp) return cached.content;
-      const content = await readContent(db, row);
-      cache.set(row.id, { stamp: row.contentStamp, content });
-      return content;
+      const content = cached?.stamp === row.contentStamp ? cached.content : await readContent(db, row);
+      if (content !== cached?.content) cache.set(row.id, { stamp: row.contentStamp, content });
+      return { ...content, cutFrames: row.cutFrames };
     },
 
     async save(db, row, { content, changes }, edit) {

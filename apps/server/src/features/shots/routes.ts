@@ -1,4 +1,11 @@
-import { blankSequence, shotInputSchema, shotPatchSchema, shotSchema, type Op } from '@pegbar/model';
+import {
+  blankSequence,
+  shotInputSchema,
+  shotLength,
+  shotPatchSchema,
+  shotSchema,
+  type Op,
+} from '@pegbar/model';
 import { randomUUID } from 'node:crypto';
 import { timestamp } from '../../platform/clock.ts';
 import type { Routes } from '../../platform/http/create-http-app.ts';
@@ -62,7 +69,7 @@ export function shotRoutes(app: Routes, { database, contents, clock }: Needs): v
     {
       config: { access: adminsOf('shot') },
       schema: {
-        summary: 'Rename a shot',
+        summary: 'Rename a shot, or fix its length',
         params: idParamsSchema,
         body: shotPatchSchema,
         response: { 200: shotSchema },
@@ -70,11 +77,13 @@ export function shotRoutes(app: Routes, { database, contents, clock }: Needs): v
     },
     (request) =>
       database.write(async (db) => {
-        const { name, revision } = request.body;
         const row = await requireShot(db, request.params.id);
+        const { name = row.name, cutFrames = row.cutFrames, revision } = request.body;
         requireRevision(row, revision);
         const edit = { userId: callerOf(request).id, at: timestamp(clock()) };
-        return shotOf(name === row.name ? row : await reviseShot(db, row, { name }, edit));
+        if (name === row.name && cutFrames === row.cutFrames) return shotOf(row);
+        const frameCount = shotLength(await contents.load(db, { ...row, cutFrames }));
+        return shotOf(await reviseShot(db, row, { name, cutFrames, frameCount }, edit));
       }),
   );
 }

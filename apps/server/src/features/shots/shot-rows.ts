@@ -57,10 +57,17 @@ export async function appendEmptyShot(
   if (position >= LIMITS.shotsInFilm) {
     throw new HttpProblem(422, `A film holds at most ${LIMITS.shotsInFilm} shots.`);
   }
+  const size = await db
+    .selectFrom('films')
+    .select(['width', 'height'])
+    .where('id', '=', filmId)
+    .executeTakeFirstOrThrow();
   return db
     .insertInto('shots')
     .values({
-      ...SHOT_DEFAULTS,
+      fps: SHOT_DEFAULTS.fps,
+      ...size,
+      cutFrames: null,
       id: randomUUID(),
       filmId,
       name,
@@ -79,7 +86,7 @@ export async function appendEmptyShot(
 export async function reviseShot(
   db: Queries,
   row: ShotRow,
-  fields: Partial<Pick<ShotRow, 'name' | 'frameCount' | 'contentStamp'>>,
+  fields: Partial<Pick<ShotRow, 'name' | 'cutFrames' | 'frameCount' | 'contentStamp'>>,
   edit: Edit,
 ): Promise<ShotRow> {
   const revised = { ...fields, revision: row.revision + 1, updatedAt: edit.at, updatedBy: edit.userId };

@@ -3,6 +3,7 @@ import { useCallback, useEffect, useState } from 'react';
 import { StyleSheet, View, type LayoutRectangle } from 'react-native';
 import { useStore } from 'zustand';
 import { useEditor } from '@/features/editor/editor-context';
+import { LightTableControls } from '@/features/light-table/light-table-controls';
 import { DisplayView } from '@/platform/display/display-view';
 import { PointerArea } from '@/platform/pointer/pointer-area';
 import { useLayoutClass } from '@/ui/layout-class';
@@ -58,6 +59,7 @@ export function Stage() {
         {size && <DisplayView onDisplay={showOn} />}
       </PointerArea>
       <ToolOptions />
+      <LightTableControls side={railSide === 'left' ? 'right' : 'left'} />
       <StageNotices side={railSide === 'left' ? 'right' : 'left'} />
       <WidthRail side={railSide} />
       <ClipboardMenu />

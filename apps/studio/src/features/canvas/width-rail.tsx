@@ -7,17 +7,14 @@ import { useCommand } from '@/features/editor/shortcuts';
 import { IconButton } from '@/ui/icon-button';
 import { Redo2, Undo2 } from '@/ui/icons';
 import { Slider } from '@/ui/slider';
+import { logarithmicRange } from '@/ui/slider-range';
 import { Text } from '@/ui/text';
 import { colors, radius, sizes, space } from '@/ui/tokens';
 
 /** The width that the rail takes from the stage, with its margins. */
 export const RAIL_ROOM = sizes.target + 2 + 2 * space.sm;
 
-/** Each doubling of the width takes the same length of the slider. */
-const LOGARITHMIC = {
-  toFraction: (width: number) => Math.log(width) / Math.log(LIMITS.brushWidthPx),
-  fromFraction: (fraction: number) => LIMITS.brushWidthPx ** fraction,
-};
+const WIDTHS = logarithmicRange(1, LIMITS.brushWidthPx, 1);
 
 function WidthSlider() {
   const { settings, toolMode, input } = useEditor();
@@ -31,10 +28,7 @@ function WidthSlider() {
       <Slider
         vertical
         label="Brush width"
-        min={1}
-        max={LIMITS.brushWidthPx}
-        step={1}
-        scale={LOGARITHMIC}
+        {...WIDTHS}
         value={width}
         onChange={(next) => settings.setWidth(tool, next)}
         ignoreTouch={input.ignoresTouch}

@@ -1,6 +1,9 @@
 import { strokeToolOf, type Editor } from '@pegbar/editor';
+import { LIGHT_TABLE_SHORTCUTS } from '@/features/light-table/light-table-shortcuts';
+import { TIMELINE_SHORTCUTS } from '@/features/timeline/timeline-shortcuts';
 import { useHardwareKeys } from '@/platform/hardware-keys';
 import { useEditor } from './editor-context';
+import type { Shortcut } from './shortcut';
 
 const ZOOM_STEP = Math.SQRT2;
 const TURN_STEP = Math.PI / 12;
@@ -10,13 +13,6 @@ function scaleWidth({ settings, toolMode }: Editor, factor: number): void {
   const tool = strokeToolOf(toolMode.tool);
   const { width } = settings.state.getState()[tool];
   settings.setWidth(tool, factor > 1 ? Math.ceil(width * factor) : Math.floor(width * factor));
-}
-
-interface Shortcut {
-  /** The first is the one that people are shown. */
-  readonly combos: readonly [string, ...string[]];
-  readonly applies?: (editor: Editor) => boolean;
-  readonly run: (editor: Editor) => void;
 }
 
 const SHORTCUTS = {
@@ -48,19 +44,8 @@ const SHORTCUTS = {
   'Turn view left': { combos: ['4'], run: ({ view }) => view.rotateBy(-TURN_STEP) },
   'Turn view right': { combos: ['6'], run: ({ view }) => view.rotateBy(TURN_STEP) },
   'Mirror view': { combos: ['m'], run: ({ view }) => view.toggleMirror() },
-  'Play forward': { combos: ['enter'], run: ({ playback }) => playback.toggle('forward') },
-  'Play backward': { combos: ['shift+enter'], run: ({ playback }) => playback.toggle('backward') },
-  'Previous drawing': { combos: [','], run: ({ timeline }) => timeline.previousDrawing() },
-  'Next drawing': { combos: ['.'], run: ({ timeline }) => timeline.nextDrawing() },
-  'Previous frame': {
-    combos: ['arrowleft'],
-    run: ({ timeline, cursor }) => timeline.seek(cursor.current.frame - 1),
-  },
-  'Next frame': {
-    combos: ['arrowright'],
-    run: ({ timeline, cursor }) => timeline.seek(cursor.current.frame + 1),
-  },
-  'Add drawing': { combos: ['n'], run: ({ timeline }) => timeline.addDrawing() },
+  ...TIMELINE_SHORTCUTS,
+  ...LIGHT_TABLE_SHORTCUTS,
 } satisfies Record<string, Shortcut>;
 
 export type Command = keyof typeof SHORTCUTS;
@@ -90,7 +75,7 @@ export function useShortcuts(): void {
     const shortcut = Object.values<Shortcut>(SHORTCUTS).find(
       ({ combos, applies }) => combos.includes(combo) && applies?.(editor) !== false,
     );
-    if (down) shortcut?.run(editor);
+    (down ? shortcut?.run : shortcut?.release)?.(editor);
     return shortcut !== undefined;
   });
 }

@@ -1,4 +1,5 @@
 import type { ToolName } from '@pegbar/editor';
+import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 import { IconButton } from '@/ui/icon-button';
@@ -27,12 +28,13 @@ function ToolButton({ tool, command, icon }: ToolLook) {
   return <IconButton {...useCommand(command)} icon={icon} selected={selected} />;
 }
 
-export function ToolButtons() {
+export function ToolButtons({ children }: { children?: ReactNode }) {
   return (
     <View role="toolbar" aria-label="Tools" style={styles.tools}>
       {TOOLS.map((look) => (
         <ToolButton key={look.tool} {...look} />
       ))}
+      {children}
     </View>
   );
 }

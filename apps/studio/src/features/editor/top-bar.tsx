@@ -5,6 +5,7 @@ import { useStore } from 'zustand';
 import { BrushButton } from '@/features/brushes/brush-button';
 import { ColorButton } from '@/features/color/color-button';
 import { LayersButton } from '@/features/layers/layers-button';
+import { OnionButton } from '@/features/light-table/onion-button';
 import { CloudButton } from '@/features/saving/cloud-button';
 import { useResource } from '@/features/server-data/resource';
 import { IconButton } from '@/ui/icon-button';
@@ -46,13 +47,18 @@ export function TopBar() {
         {!isPhone && <ToolButtons />}
         <View style={[styles.side, styles.end, isPhone && styles.snug]}>
           <ColorButton />
-          <BrushButton />
+          {!isPhone && <BrushButton />}
           <LayersButton />
+          <OnionButton />
           {isPhone && <MoreButton />}
           <CloudButton />
         </View>
       </View>
-      {isPhone && <ToolButtons />}
+      {isPhone && (
+        <ToolButtons>
+          <BrushButton />
+        </ToolButtons>
+      )}
     </View>
   );
 }

@@ -1,4 +1,4 @@
-import { nameSchema, type MemberFilm } from '@pegbar/model';
+import type { FilmInput, MemberFilm } from '@pegbar/model';
 import { router } from 'expo-router';
 import { useState } from 'react';
 import { AccountButton } from '@/features/account/account-button';
@@ -13,9 +13,9 @@ import { Card } from '@/ui/card';
 import { CardGrid } from '@/ui/card-grid';
 import { Film, Plus } from '@/ui/icons';
 import { Page } from '@/ui/page';
-import { PromptDialog } from '@/ui/prompt-dialog';
 import { EmptyState } from '@/ui/states';
 import { counted, timeAgo } from '@/ui/wording';
+import { NewFilmDialog } from './new-film-dialog';
 
 const openFilm = (filmId: string) => router.navigate(`/film/${filmId}`);
 
@@ -38,8 +38,8 @@ export function FilmsScreen() {
   const count = films.value?.length ?? 0;
   const newFilm = <Button label="New film" kind="primary" icon={Plus} onPress={() => setNaming(true)} />;
 
-  async function create(title: string) {
-    const film = await api.json<MemberFilm>('POST', '/films', { title });
+  async function create(input: FilmInput) {
+    const film = await api.json<MemberFilm>('POST', '/films', input);
     openFilm(film.id);
   }
 
@@ -70,16 +70,7 @@ export function FilmsScreen() {
           )
         }
       </ResourceView>
-      {naming && (
-        <PromptDialog
-          title="New film"
-          label="Title"
-          submitLabel="Create"
-          schema={nameSchema}
-          onSubmit={create}
-          onClose={() => setNaming(false)}
-        />
-      )}
+      {naming && <NewFilmDialog onCreate={create} onClose={() => setNaming(false)} />}
     </Page>
   );
 }

@@ -20,7 +20,8 @@ export function ShotPicture({ shotId, revision }: { shotId: string; revision: nu
   const { api } = useSession();
   const { data: uri } = useQuery({
     queryKey: ['shot picture', shotId, revision],
-    queryFn: async () => dataUri(await api.download(`/shots/${shotId}/frames/1.png?width=${WIDTH_PX}`)),
+    queryFn: async () =>
+      dataUri(await api.download(`/shots/${shotId}/frames/1.png?width=${WIDTH_PX}&guides`)),
     staleTime: Infinity,
     gcTime: KEPT_OUT_OF_VIEW_MS,
     retry: 3,
