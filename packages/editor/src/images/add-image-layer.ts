@@ -2,6 +2,7 @@ import {
   applyOp,
   childrenOf,
   findDrawing,
+  findLayer,
   newLayer,
   NO_PICTURE,
   placeAfter,
@@ -12,19 +13,15 @@ import {
   type Op,
   type Transform,
 } from '@pegbar/model';
-import { scaleToFit, type Size } from '@pegbar/render';
+import { translation, type Size } from '@pegbar/render';
 import type { SkImage } from '@shopify/react-native-skia';
 import type { Editing } from '../editing/editing.ts';
-import { paintTarget } from '../editing/paint-target.ts';
+import { paintTarget, reasonHidden } from '../editing/paint-target.ts';
 import { pixelEdit } from '../editing/pixel-edit.ts';
 import { Cursor, layerToWorkOn, type CursorPlace } from '../timeline/cursor.ts';
 
-/** A small image keeps its own pixels and is enlarged by its layer, so scaling it back loses nothing. */
-function centredToFit(image: SkImage, canvas: Size): Transform {
-  const size = { width: image.width(), height: image.height() };
-  const scale = scaleToFit(size, canvas);
-  const margin = (side: keyof Size) => Math.max(0, Math.floor((canvas[side] - size[side] * scale) / 2));
-  return [scale, 0, 0, scale, margin('width'), margin('height')];
+function centred(image: SkImage, { width, height }: Size): Transform {
+  return translation(Math.floor((width - image.width()) / 2), Math.floor((height - image.height()) / 2));
 }
 
 /** The drawing at a place, which the playhead may have left. Past the end, `setup` starts one, as painting does. */
@@ -75,7 +72,7 @@ export function addImageLayer(editing: Editing, name: string, image: SkImage, as
 
   const id = newId();
   const { journal, pictureFor } = pixelEdit(editing);
-  const picture = pictureFor({ id, ...NO_PICTURE }, { image, transform: centredToFit(image, canvasSize) });
+  const picture = pictureFor({ id, ...NO_PICTURE }, { image, transform: centred(image, canvasSize) });
   const layer = newLayer({ id, kind: 'image', name, parentGroupId, ...picture });
   const op = together([...setup, { type: 'addLayer', drawingId: drawing.id, place, layer }]);
   const landed: CursorPlace = { ...at, layerId: id };
@@ -84,5 +81,10 @@ export function addImageLayer(editing: Editing, name: string, image: SkImage, as
   const isOnShow = cursor.current.drawing
     ? cursor.current.drawing.id === drawing.id
     : cursor.current.frame === at.frame;
-  return history.commit(op, { journal, select, ...(!isOnShow && { at: landed }) }) ? landed : undefined;
+  if (!history.commit(op, { journal, select, ...(!isOnShow && { at: landed }) })) return undefined;
+
+  const added = findDrawing(editing.previews.content, drawing.id)!;
+  const hidden = reasonHidden(added.sequence, added.drawing, findLayer(added.drawing, id)!);
+  if (hidden) notify(`${hidden} Show it to see the image.`);
+  return landed;
 }

@@ -10,7 +10,7 @@ import {
 } from '@pegbar/render';
 import { UnreachableError, type ServerApi } from '@pegbar/sync';
 import type { SkImage } from '@shopify/react-native-skia';
-import { shrinkToFit } from './shrink.ts';
+import { shrinkToFit } from './resize.ts';
 
 const DEVICE_FORMATS: readonly ImageFormat[] = ['jpeg', 'png', 'webp', 'gif', 'bmp'];
 /** A device decodes the whole image before it shrinks it, which for this size takes 100 MB. */

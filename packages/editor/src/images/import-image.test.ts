@@ -30,10 +30,12 @@ test('a 4032x3024 photo with EXIF orientation 6 arrives upright, 540x720, at x =
   expect(shot.requests.filter((request) => request.includes('/images/'))).toEqual([]);
 });
 
-test('a small image is enlarged to fit by its layer, is saved, and is one undo step', async () => {
+test('a small image is enlarged to fit with crisp edges, is saved, and is one undo step', async () => {
   const shot = await openShot();
   await shot.editor.importImage(sticker);
-  expect(shot.editor.cursor.current.layer?.transform).toEqual([32, 0, 0, 32, 0, 40]);
+  expect(await shot.pixel(0, 39)).toEqual(TRANSPARENT);
+  expect(await shot.pixel(0, 40)).toEqual(RED);
+  expect(await shot.pixel(1279, 679)).toEqual(YELLOW);
   expect(await shot.save()).toBe('saved');
   expect(await (await shot.openElsewhere()).pixel(1000, 600)).toEqual(YELLOW);
 
@@ -83,6 +85,21 @@ test('it lands on the drawing that it was asked for, and leaves the playhead whe
 
   expect(shot.drawings().map(({ layers }) => names(layers))).toEqual([['Layer 1', 'arrow'], ['Layer 1']]);
   expect(shot.editor.cursor.current.drawing?.id).toBe(second);
+});
+
+test('an image that lands in a hidden group says why it cannot be seen', async () => {
+  const shot = await openShot();
+  const drawingId = shot.editor.cursor.current.drawing!.id;
+  const group = newLayer({ id: crypto.randomUUID(), name: 'Roughs', kind: 'group', visible: false });
+  const inner = newLayer({ id: crypto.randomUUID(), name: 'Rough', parentGroupId: group.id });
+  shot.editor.history.commit(
+    together([group, inner].map((layer) => ({ type: 'addLayer', drawingId, place: { after: null }, layer }))),
+  );
+  shot.editor.cursor.selectLayer(inner.id);
+
+  await shot.editor.importImage(sticker);
+  expect(shot.editor.cursor.current.layer).toMatchObject({ name: 'sticker', parentGroupId: group.id });
+  expect(shot.messages).toEqual(['“Roughs” is hidden. Show it to see the image.']);
 });
 
 test('cancelling stops the request, and changes nothing', async () => {

@@ -4,6 +4,7 @@ import type { CursorPlace } from '../timeline/cursor.ts';
 import { addImageLayer } from './add-image-layer.ts';
 import { decodeImportedImage } from './decode-imported-image.ts';
 import { layerNameFor } from './layer-name.ts';
+import { enlargeToFit } from './resize.ts';
 
 export { decodeImportedImage };
 
@@ -26,11 +27,11 @@ export function imageImport(editing: Editing, api: ServerApi) {
     { name, bytes }: ImageFile,
     { at = cursor.place(), signal }: ImportOptions = {},
   ): Promise<CursorPlace | undefined> {
-    const image = await decodeImportedImage({ graphics, api }, bytes, canvasSize, signal).catch(
-      (error: unknown) => {
+    const image = await decodeImportedImage({ graphics, api }, bytes, canvasSize, signal)
+      .then((decoded) => enlargeToFit(graphics, decoded, canvasSize))
+      .catch((error: unknown) => {
         if (!signal?.aborted) throw error;
-      },
-    );
+      });
     if (!image) return undefined;
     return new Promise((resolve) => {
       queue.add(() => {

@@ -21,8 +21,6 @@ const FORMATS: Partial<Record<string, ImageFormat>> = {
   msf1: 'heic',
 };
 
-export const DAMAGED_IMAGE = 'That image is damaged, or of a kind that Pegbar cannot read.';
-
 export interface ImageHeader {
   readonly format: ImageFormat;
   readonly megapixels: number;
@@ -55,13 +53,15 @@ export function readImageHeader(bytes: Uint8Array): ImageHeader | string {
   return imageBytesFlaw(bytes.length) ?? header;
 }
 
-export function scaleToFit(size: Size, within: Size): number {
-  return Math.min(within.width / size.width, within.height / size.height);
-}
-
-/** Never larger than it was, since enlarging would add bytes and no detail. */
-export function shrunkToFit(size: Size, within: Size): Size {
-  const scale = Math.min(1, scaleToFit(size, within));
+/** The largest size of the same shape that fits. */
+export function sizeToFit(size: Size, within: Size): Size {
+  const scale = Math.min(within.width / size.width, within.height / size.height);
   const side = (px: number) => Math.max(1, Math.round(px * scale));
   return { width: side(size.width), height: side(size.height) };
+}
+
+export function shrunkToFit({ width, height }: Size, within: Size): Size {
+  return width <= within.width && height <= within.height
+    ? { width, height }
+    : sizeToFit({ width, height }, within);
 }

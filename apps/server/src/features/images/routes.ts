@@ -1,5 +1,5 @@
 import { LIMITS } from '@pegbar/model';
-import { DAMAGED_IMAGE, readImageHeader } from '@pegbar/render';
+import { readImageHeader } from '@pegbar/render';
 import pLimit from 'p-limit';
 import { z } from 'zod';
 import { bytesSchema, takeBytes } from '../../platform/http/byte-bodies.ts';
@@ -9,6 +9,7 @@ import { pngAnswer } from '../../platform/http/schemas.ts';
 import type { Services } from '../../services.ts';
 
 const FILE_TYPE = 'application/octet-stream';
+const DAMAGED_IMAGE = 'That image is damaged, or of a kind that Pegbar cannot read.';
 /** Each holds its file in memory while it waits. */
 const MOST_AT_ONCE = 8;
 
