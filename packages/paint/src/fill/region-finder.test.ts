@@ -27,3 +27,24 @@ test('with no gap closing or growth, a region is what a pixel-by-pixel flood fin
     expect({ seed, extra, missing: [...meant] }).toEqual({ seed, extra: [], missing: [] });
   }
 });
+
+test('a long, winding region on a large picture is followed to its end, and no further', () => {
+  const [width, height] = [2000, 1500];
+  const pixels = new Int32Array(width * height).fill(-1);
+  const legs = [
+    { x: 900, y: 700, width: 400, height: 20 },
+    { x: 1280, y: 300, width: 20, height: 400 },
+    { x: 700, y: 280, width: 600, height: 20 },
+  ];
+  for (const leg of legs) {
+    for (const y of range(leg.y, leg.y + leg.height))
+      pixels.fill(0, y * width + leg.x, y * width + leg.x + leg.width);
+  }
+  const start = { x: 910, y: 710 };
+  const picture = { width, height, data: new Uint8Array(pixels.buffer) };
+  const { runs, rim } = new RegionFinder(picture, start, { tolerance: 0, gapPx: 8, growthPx: 0 }).regionAt(
+    start,
+  )!;
+  const inRuns = runs.reduce((sum, at, n) => sum + (n % 2 === 0 ? -at : at), 0);
+  expect(inRuns + rim.length).toBe(20 * (400 + 400 + 600));
+});

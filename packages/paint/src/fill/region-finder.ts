@@ -2,6 +2,7 @@ import { intersectionOf, rectOfSize, type Pixels, type Point, type Rect } from '
 import { BitGrid, lowestBit, without, type Mask } from './bit-grid.ts';
 import { contoursOf, hillBelow, hilltopOf } from './close-gaps.ts';
 import { Likeness } from './likeness.ts';
+import { widened, windowAround, windowToFit } from './search-window.ts';
 import { flood, race } from './spread.ts';
 
 export interface FillRules {
@@ -24,20 +25,11 @@ export interface Region {
   readonly growth: readonly number[];
 }
 
-/** A search starts this far around its pixel, and looks further only if the region does not fit. */
-const FIRST_REACH_PX = 128;
-const REACH_GAIN = 3;
-/** Past this share of the picture, searching all of it costs less than risking another try. */
-const LARGEST_PART = 0.3;
 /** Open ground this high is another region. Anything narrower that is shut in is grain within the line. */
 const NEIGHBOUR_HEIGHT = 2;
 
 export function toleranceLevelsOf({ tolerance }: FillRules): number {
   return Math.round(255 * tolerance);
-}
-
-function widened({ x, y, width, height }: Rect, byPx: number): Rect {
-  return { x: x - byPx, y: y - byPx, width: width + 2 * byPx, height: height + 2 * byPx };
 }
 
 /** Finds the regions of a picture that have the colour of the pixel `like`. It uses no Skia. */
@@ -55,33 +47,26 @@ export class RegionFinder {
   /** Undefined where the pixel has another colour, as on a line. */
   regionAt(pixel: Point): Region | undefined {
     if (!this.likeness.has(pixel)) return undefined;
-    let known: Rect = { ...pixel, width: 1, height: 1 };
-    for (let reachPx = FIRST_REACH_PX; ; reachPx *= REACH_GAIN) {
-      const found = this.searchOn(new BitGrid(this.windowAround(known, reachPx)), pixel);
+    let window = windowAround(pixel, this.whole);
+    for (;;) {
+      const found = this.searchOn(new BitGrid(window), pixel);
       if ('runs' in found) return found;
-      known = found;
+      window = found;
     }
   }
 
-  private windowAround(rect: Rect, reachPx: number): Rect {
-    const { whole } = this;
-    const { x, y, width, height } = widened(rect, reachPx);
-    const [left, right] = [32 * Math.floor(x / 32), 32 * Math.ceil((x + width) / 32)];
-    const window = intersectionOf(whole, { x: left, y, width: right - left, height })!;
-    return window.width * window.height > LARGEST_PART * whole.width * whole.height ? whole : window;
-  }
-
-  /** The region, or if it may go on beyond the grid, the bounds of what was found. */
+  /** The region, or if it may go on beyond the grid, the window to try next. */
   private searchOn(grid: BitGrid, pixel: Point): Region | Rect {
     const gapHeight = Math.ceil(this.rules.gapPx / 2);
     const open = this.likeness.maskOn(grid);
     const contours = contoursOf(grid, open, Math.max(gapHeight + 1, NEIGHBOUR_HEIGHT) + 1);
     const top = hilltopOf(grid, contours, pixel, gapHeight);
-    const topBounds = grid.boundsOf(top.mask);
-    if (!this.showsAllAround(grid, topBounds)) return topBounds;
+    const toFitTop = this.widerWindow(grid, grid.boundsOf(top.mask));
+    if (toFitTop) return toFitTop;
     const ours = hillBelow(grid, contours, top);
     const bounds = grid.boundsOf(ours);
-    if (!this.showsAllAround(grid, bounds)) return bounds;
+    const toFitHill = this.widerWindow(grid, bounds);
+    if (toFitHill) return toFitHill;
 
     const rim = without(ours, contours[1]!);
     const parts = {
@@ -102,13 +87,10 @@ export class RegionFinder {
     return { ...parts, bounds: intersectionOf(this.whole, widened(bounds, this.rules.growthPx))! };
   }
 
-  /** Whether the grid also shows what lies beyond a region's gaps and lines. */
-  private showsAllAround(grid: BitGrid, bounds: Rect): boolean {
-    const margin = this.rules.gapPx + 2 * this.rules.growthPx + 2 * NEIGHBOUR_HEIGHT + 2;
-    const around = widened(bounds, margin);
-    const needed = intersectionOf(this.whole, around)!;
-    const seen = intersectionOf(grid.rect, around)!;
-    return seen.width === needed.width && seen.height === needed.height;
+  /** Undefined if the grid shows enough of what lies beyond a region's gaps and lines. */
+  private widerWindow(grid: BitGrid, bounds: Rect): Rect | undefined {
+    const marginPx = this.rules.gapPx + 2 * this.rules.growthPx + 2 * NEIGHBOUR_HEIGHT + 2;
+    return windowToFit(widened(bounds, marginPx), grid.rect, this.whole);
   }
 
   private runsOf(grid: BitGrid, mask: Mask): number[] {
