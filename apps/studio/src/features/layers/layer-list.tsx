@@ -1,8 +1,10 @@
 import { nameSchema, type LayerNode } from '@pegbar/model';
 import { useState } from 'react';
-import { Pressable, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 import { useEditor } from '@/features/editor/editor-context';
+import { Button } from '@/ui/button';
+import { Pause } from '@/ui/icons';
 import { useLayoutClass } from '@/ui/layout-class';
 import type { Anchor } from '@/ui/overlay/anchored';
 import { PromptDialog } from '@/ui/prompt-dialog';
@@ -41,9 +43,9 @@ export function LayerList({ askTo }: { askTo: AskTo }) {
         onMenu={(layer, anchor) => setMenu({ layer, anchor })}
       />
       {isPlaying && (
-        <Pressable role="button" onPress={() => editor.playback.pause()} style={styles.playing}>
-          <Text>Pause to edit layers</Text>
-        </Pressable>
+        <View style={styles.playing}>
+          <Button label="Pause to edit layers" icon={Pause} onPress={() => editor.playback.pause()} />
+        </View>
       )}
       {menu && (
         <LayerMenu
@@ -70,7 +72,8 @@ export function LayerList({ askTo }: { askTo: AskTo }) {
 }
 
 const styles = StyleSheet.create({
-  list: { flexShrink: 1 },
+  // Ends above a tablet's timeline. The half row shows that there is more.
+  list: { flexShrink: 1, maxHeight: 8.5 * ROW_HEIGHT + DETAILS_HEIGHT },
   // A sheet that grew with its rows would move its buttons from under the finger.
   inSheet: { height: 3.5 * ROW_HEIGHT + DETAILS_HEIGHT },
   empty: { padding: space.lg, paddingTop: space.xs },
