@@ -10,3 +10,4 @@ export * from './layers/index.ts';
 export * from './light-table/index.ts';
 export * from './sound/index.ts';
 export * from './timeline/index.ts';
+export * from './across/index.ts';

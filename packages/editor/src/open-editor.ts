@@ -1,4 +1,5 @@
 import type { Point } from '@pegbar/render';
+import { acrossDrawings } from './across/across.ts';
 import { EditQueue } from './editing/edit-queue.ts';
 import type { Editing } from './editing/editing.ts';
 import { History } from './editing/history.ts';
@@ -71,8 +72,9 @@ export async function openEditor(workspace: Workspace, shotId: string) {
   const toolMode = new ToolMode();
   const mover = new Mover(editing, toolMode, screen.redraw);
   const clipboard = clipboardCommands(editing, workspace.clipboard, mover, toolMode);
+  const across = acrossDrawings({ editing, mover, toolMode, settings, fillSettings });
   const outline = new BrushOutline({ skia: graphics.skia, screen, view, toolMode, settings });
-  const strokeParts = { editing, strokes, settings, mover, view, clock };
+  const strokeParts = { editing, strokes, settings, mover, view, platform };
   const tools = {
     brush: strokeTool('brush', strokeParts),
     eraser: strokeTool('eraser', strokeParts),
@@ -93,6 +95,7 @@ export async function openEditor(workspace: Workspace, shotId: string) {
     outline,
     preferences,
     lightTable,
+    across,
     openClipboardMenu,
   });
   const input = createGestureRecogniser({ clock, emit, penOnly: () => preferences.getState().penOnly });
@@ -109,6 +112,7 @@ export async function openEditor(workspace: Workspace, shotId: string) {
     importImage: imageImport(editing, platform.api),
     brushes,
     fillSettings,
+    across,
     lightTable,
     sound,
     view,
@@ -126,7 +130,7 @@ export async function openEditor(workspace: Workspace, shotId: string) {
       input.reset();
       queue.close();
       playback.pause();
-      for (const part of [sound, lightTable, mover, outline, thumbnails, screen, cursor, previews])
+      for (const part of [across, sound, lightTable, mover, outline, thumbnails, screen, cursor, previews])
         part.dispose();
       releaseUndoFiles();
       held.release();

@@ -12,3 +12,5 @@ export { shapeBounds, transformShape, type Shape } from './shapes/shape.ts';
 export { FillInk } from './fill/fill-ink.ts';
 export { Fill, type FillPictures, type FillStyle } from './fill/fill.ts';
 export { RegionFinder, type FillRules } from './fill/region-finder.ts';
+export { recolor } from './fill/recolor.ts';
+export { rgbaOfHex, solidColorOf } from './fill/rgba.ts';

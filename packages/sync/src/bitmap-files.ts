@@ -66,6 +66,16 @@ export class BitmapFiles {
     return { png: (await this.#png(key)) ?? (await this.#download(key)) };
   }
 
+  /** Keeps a file that was made on this device, to be uploaded with the op that names it. */
+  async addUnsent(key: string, png: Uint8Array): Promise<void> {
+    await writeTo(this.#store, {
+      put: [
+        [pngKey(key), png],
+        [unsentKey(key), ''],
+      ],
+    });
+  }
+
   /** Swaps a journal entry for its PNG. */
   async settle(key: string, encode: (key: string) => Promise<Uint8Array>): Promise<void> {
     if (!(await this.#header(key))) return;

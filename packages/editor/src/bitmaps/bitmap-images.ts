@@ -59,6 +59,19 @@ export class BitmapImages {
     this.#cache.add(key, image);
   }
 
+  /** For one of many new bitmaps: it goes straight to the device's store, and not through the journal. */
+  async addAsFile(key: string, image: SkImage): Promise<void> {
+    const encoding = this.#graphics.encodePng(image);
+    this.add(key, image);
+    await this.#files.addUnsent(key, await encoding);
+  }
+
+  /** Takes back files that no op came to name. */
+  async discardFiles(keys: readonly string[]): Promise<void> {
+    for (const key of keys) this.forget(key);
+    await this.#files.sweep(keys, []);
+  }
+
   forget(key: string): void {
     this.#cache.delete(key);
   }

@@ -1,5 +1,13 @@
 import { IDENTITY, type Transform } from '@pegbar/model';
-import { about, compose, cornersOf, distanceBetween, pixelBoundsOf, transformPoint } from '@pegbar/render';
+import {
+  about,
+  compose,
+  cornersOf,
+  distanceBetween,
+  pixelBoundsOf,
+  rectOfSize,
+  transformPoint,
+} from '@pegbar/render';
 import type { Editing } from '../editing/editing.ts';
 import type { Landing } from '../editing/lay-ink.ts';
 import { loadedLayers } from '../selection/selected-layers.ts';
@@ -28,6 +36,7 @@ export class Mover {
   readonly #onChange: () => void;
   #floating: Floating | undefined;
   #dragged: Box | undefined;
+  #movesWholeDrawings = false;
 
   constructor(editing: Editing, toolMode: ToolMode, onChange: () => void) {
     this.#editing = editing;
@@ -43,12 +52,19 @@ export class Mover {
   get box(): Box | undefined {
     const box = this.#dragged ?? this.#floating?.box;
     if (box || this.#toolMode.tool !== 'move') return box;
+    if (this.#movesWholeDrawings) return this.#boxOfDrawing();
     const layers = loadedLayers(this.#editing);
     const { outline } = this.#editing.selection.getState();
     if (typeof layers === 'string') return undefined;
     return outline
       ? { rect: pixelBoundsOf(outline), transform: IDENTITY }
-      : boxOfLayers(this.#editing, layers);
+      : boxOfLayers(this.#editing, layers.painted);
+  }
+
+  /** While this is on, a move takes every layer of the drawings that are selected in the timeline. */
+  moveWholeDrawings(on: boolean): void {
+    this.#movesWholeDrawings = on;
+    this.settle();
   }
 
   /** Keeps a piece that has just landed movable, and takes it over. */
@@ -104,6 +120,13 @@ export class Mover {
   }
 
   #movable(): Movable | string {
+    if (this.#movesWholeDrawings) {
+      return movableLayers(
+        this.#editing,
+        this.#editing.cursor.current.selectedDrawings,
+        this.#boxOfDrawing(),
+      );
+    }
     if (this.#floating) return this.#floating;
     const layers = loadedLayers(this.#editing);
     if (typeof layers === 'string') return layers;
@@ -112,8 +135,20 @@ export class Mover {
       this.#floating = liftSelection(this.#editing, layers, outline);
       return this.#floating ?? 'This layer has nothing inside the selection.';
     }
-    const box = boxOfLayers(this.#editing, layers);
-    return box ? movableLayers(this.#editing, layers, box) : 'This layer has nothing on it to move.';
+    const box = boxOfLayers(this.#editing, layers.painted);
+    return box
+      ? movableLayers(this.#editing, [{ id: layers.drawing.id, layers: layers.painted }], box)
+      : 'This layer has nothing on it to move.';
+  }
+
+  #boxOfDrawing(): Box {
+    const { cursor, canvasSize } = this.#editing;
+    return (
+      boxOfLayers(this.#editing, cursor.current.drawing?.layers ?? []) ?? {
+        rect: rectOfSize(canvasSize),
+        transform: IDENTITY,
+      }
+    );
   }
 
   #check(): void {

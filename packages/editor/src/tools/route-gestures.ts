@@ -20,6 +20,7 @@ interface GestureTargets {
   readonly outline: BrushOutline;
   readonly preferences: Preferences;
   readonly lightTable: { beginDrag(first: DragStart): Drag | undefined; beginPinch(): Pinch | undefined };
+  readonly across: { beginDrag(first: DragStart): Drag | undefined };
   readonly openClipboardMenu: (at: Point) => void;
 }
 
@@ -27,7 +28,8 @@ const TOOL_FOR_PURPOSE = { tool: undefined, erase: 'eraser', sample: 'eyedropper
 
 /** Hands each gesture to the part of the editor that it is meant for. */
 export function routeGestures(targets: GestureTargets): EmitGesture {
-  const { tools, toolMode, mover, view, history, playback, outline, preferences, lightTable } = targets;
+  const { tools, toolMode, mover, view, history, playback, outline, preferences, lightTable, across } =
+    targets;
   let drag: Drag | undefined;
   let pinch: Pinch | undefined;
 
@@ -41,7 +43,9 @@ export function routeGestures(targets: GestureTargets): EmitGesture {
     const tool = (isMoving ? undefined : TOOL_FOR_PURPOSE[purpose]) ?? toolMode.tool;
     const onHandle = interrupted
       ? undefined
-      : (lightTable.beginDrag(first) ?? tools.move.beginOnHandle(first));
+      : (lightTable.beginDrag(first) ??
+        (purpose === 'sample' && kind !== 'touch' ? undefined : across.beginDrag(first)) ??
+        tools.move.beginOnHandle(first));
     const isNextAction = !onHandle && tool !== 'move';
     // A finger may yet turn out to be the first of a pinch.
     if (isNextAction && kind !== 'touch') mover.settle();

@@ -2,7 +2,7 @@ import { unionOf, type Pixels, type Point, type Rect } from '@pegbar/render';
 import type { InkColor } from '../stroke/stroke-style.ts';
 import { Ground, LEAST_SHARE } from './ground.ts';
 import { RegionFinder, toleranceLevelsOf, type FillRules, type Region } from './region-finder.ts';
-import { rgbaOf, shifted, type Rgba } from './rgba.ts';
+import { rgbaOf, rgbaOfHex, shifted, type Rgba } from './rgba.ts';
 
 /** All of one size. */
 export interface FillPictures {
@@ -41,10 +41,9 @@ export class Fill {
   private finder: RegionFinder | undefined;
 
   constructor(pictures: FillPictures, style: FillStyle) {
-    const channel = (at: number) => parseInt(style.color.hex.slice(at, at + 2), 16);
     this.pictures = pictures;
     this.style = style;
-    this.paint = channel(1) | (channel(3) << 8) | (channel(5) << 16) | (255 << 24);
+    this.paint = rgbaOfHex(style.color.hex);
     this.before = rgbaOf(pictures.layer);
     this.after = this.before.slice();
     this.filled = new Uint8Array(this.before.length);

@@ -47,3 +47,16 @@ export function progressOf(pixel: Rgba, from: Rgba, to: Rgba): number {
   }
   return along / whole;
 }
+
+/** The colour at full cover, from a premultiplied pixel. */
+export function solidColorOf(pixel: Rgba): Rgba {
+  const alpha = pixel >>> 24;
+  const channel = (shift: number) =>
+    Math.min(255, Math.round((((pixel >> shift) & 255) * 255) / alpha)) << shift;
+  return channel(0) | channel(8) | channel(16) | (255 << 24);
+}
+
+export function rgbaOfHex(hex: string): Rgba {
+  const channel = (at: number) => parseInt(hex.slice(at, at + 2), 16);
+  return channel(1) | (channel(3) << 8) | (channel(5) << 16) | (255 << 24);
+}

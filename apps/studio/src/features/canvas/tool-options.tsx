@@ -1,5 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
+import { AcrossTask } from '@/features/across/across-task';
 import { useEditor } from '@/features/editor/editor-context';
 import { useCommand } from '@/features/editor/shortcuts';
 import { FillOptions } from '@/features/fill/fill-options';
@@ -50,10 +51,11 @@ const HINTS: Record<string, string> = {
 
 /** The current tool's own controls, in a bar over the top of the canvas. */
 export function ToolOptions() {
-  const { toolMode, selection } = useEditor();
+  const { toolMode, selection, across } = useEditor();
   const tool = useStore(toolMode.state, (state) => state.tool);
   const hasSelection = useStore(selection, ({ outline }) => outline !== undefined);
-  const hint = hasSelection ? undefined : HINTS[tool];
+  const task = useStore(across.state, (state) => state.task);
+  const hint = hasSelection || task ? undefined : HINTS[tool];
   if (hint) {
     return (
       <View style={[styles.top, styles.passive]}>
@@ -63,12 +65,13 @@ export function ToolOptions() {
       </View>
     );
   }
-  if (tool !== 'fill' && tool !== 'move' && !hasSelection) return null;
+  if (tool !== 'fill' && tool !== 'move' && !hasSelection && !task) return null;
   return (
     <View style={styles.top}>
       <View role="toolbar" aria-label="Tool options" style={styles.bar}>
-        {tool === 'fill' && <FillOptions />}
+        {(task ?? tool) === 'fill' && <FillOptions />}
         {tool === 'move' && <MoveOptions />}
+        <AcrossTask />
         {hasSelection && <SelectionOptions withClipboard={tool === 'lasso' || tool === 'move'} />}
       </View>
     </View>
