@@ -146,3 +146,35 @@ test('work drawn while the server is down survives a reload, and is saved when i
   await signIn(second, server, 'artist@example.com', page.url());
   await (await ShotCanvas.on(second)).expectColor(400, 200, INK);
 });
+
+test('acceptance check 11: two layers are copied by a three-finger hold, and pasted on a third', async ({
+  page,
+  server,
+  fingers,
+}) => {
+  const canvas = await openNewShot(page, server);
+  await button(page, 'Layers').tap();
+  await fingers.stroke(line(canvas.at(100, 200), canvas.at(500, 200)));
+  await button(page, 'Add layer').tap();
+  await fingers.stroke(line(canvas.at(300, 100), canvas.at(300, 400)));
+  await button(page, 'Add layer').tap();
+  await button(page, 'Layer 1').tap();
+  await page.getByRole('checkbox', { name: 'Select Layer 2' }).tap();
+
+  async function fromClipboardMenu(name: string) {
+    const item = page.getByRole('menuitem', { name });
+    await fingers.hold(3, canvas.at(400, 560), () => expect(item).toBeVisible());
+    await item.tap();
+  }
+  await fromClipboardMenu('Copy');
+  await button(page, 'Hide Layer 1').tap();
+  await button(page, 'Hide Layer 2').tap();
+  await canvas.expectColor(300, 350, PAPER);
+
+  await button(page, 'Layer 3').tap();
+  await fromClipboardMenu('Paste');
+  await canvas.expectColor(300, 350, INK);
+  expect(await canvas.color(150, 200)).toEqual(INK);
+  await button(page, 'Hide Layer 3').tap();
+  await canvas.expectColor(150, 200, PAPER);
+});

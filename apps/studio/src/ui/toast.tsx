@@ -3,6 +3,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfig, type ToastConfigParams } from 'react-native-toast-message';
 import { Button } from './button';
 import { CircleAlert, Info } from './icons';
+import { useLayoutClass } from './layout-class';
 import { Notice } from './notice';
 import { colors, floatingSurface, space } from './tokens';
 
@@ -13,8 +14,8 @@ interface ToastOptions {
 
 const VISIBLE_MS = 4_000;
 const VISIBLE_WITH_ACTION_MS = 10_000;
-/** Clears the editor's top bar. */
-const TOP_OFFSET = 68;
+/** Clears the editor's top bar, and the bar of tool options under it. */
+const TOP_OFFSET = { tablet: 116, phone: 164 };
 
 /** Replaces the toast that is showing, if any. */
 export function showToast(message: string, options: ToastOptions = {}): void {
@@ -53,7 +54,8 @@ const config: ToastConfig = {
 };
 
 export function ToastHost() {
-  return <Toast config={config} type="notice" topOffset={useSafeAreaInsets().top + TOP_OFFSET} />;
+  const topOffset = useSafeAreaInsets().top + TOP_OFFSET[useLayoutClass()];
+  return <Toast config={config} type="notice" topOffset={topOffset} />;
 }
 
 const styles = StyleSheet.create({

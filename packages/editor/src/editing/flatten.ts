@@ -2,7 +2,10 @@ import { ancestorsOf, withDependents, type LayerNode, type Picture } from '@pegb
 import { applyInk, type Bitmap, type Ink } from '@pegbar/paint';
 import {
   drawWithSkia,
+  isWholePixelShift,
   layerSteps,
+  rectOfSize,
+  smoothedRect,
   transformedBounds,
   unionOf,
   type DrawStep,
@@ -36,19 +39,18 @@ export function stepsOfPicture({ bitmapKey: key, transform }: Picture): DrawStep
 }
 
 /** The whole pixels that some steps may cover. Their images must be loaded. */
-export function boundsOfSteps(
-  { images }: Pick<Parts, 'images'>,
-  steps: readonly DrawStep[],
-): Rect | undefined {
+export function boundsOfSteps({ images }: Pick<Parts, 'images'>, steps: readonly DrawStep[]): Rect | undefined {
   let bounds: Rect | undefined;
   for (const step of steps) {
     if (step.type === 'live') continue;
     let own: Rect | undefined;
     if (step.type === 'bitmap') {
       const image = images.get(step.key);
-      own =
-        image &&
-        transformedBounds(step.transform, { x: 0, y: 0, width: image.width(), height: image.height() });
+      const size = image && { width: image.width(), height: image.height() };
+      // A scaled or turned layer is drawn with a soft edge, which reaches past its rectangle.
+      const rect =
+        size && (isWholePixelShift(step.transform) ? rectOfSize(size) : smoothedRect(size, step.transform));
+      own = rect && transformedBounds(step.transform, rect);
     } else {
       own = boundsOfSteps({ images }, step.type === 'clip' ? step.base : step.steps);
     }

@@ -104,6 +104,25 @@ test('smoothed ink catches up with a pen that rests', async () => {
   shot.pen.down([100, 100]);
   shot.pen.moveTo([300, 300], [500, 100]);
   expect(shot.onScreen(497, 103)).not.toEqual(INK);
-  shot.wait(450);
+  for (let ms = 0; ms < 560; ms += 16) {
+    shot.wait(16);
+    shot.drawFrame();
+  }
   expect(shot.onScreen(497, 103)).toEqual(INK);
+});
+
+test('a device that shows ten frames a second draws the same curve as a quick one', async () => {
+  const pictures = [];
+  for (const frameMs of [0, 100]) {
+    const shot = await openShot();
+    shot.pen.down(LUMPY[0]);
+    for (const spot of LUMPY.slice(1, 40)) {
+      shot.clock.advance(frameMs);
+      shot.pen.moveTo(spot);
+      shot.drawFrame();
+    }
+    shot.pen.up();
+    pictures.push(Buffer.from(shot.workspace.images.get(shot.layers()[0].bitmapKey).readPixels()));
+  }
+  expect(pictures[0].equals(pictures[1])).toBe(true);
 });

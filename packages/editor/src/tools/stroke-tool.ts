@@ -1,7 +1,6 @@
 import { findDrawing, findLayer } from '@pegbar/model';
 import type { StrokeEngine, StrokeStyle } from '@pegbar/paint';
 import { rectOfSize, scaleOf } from '@pegbar/render';
-import type { Clock } from '@pegbar/sync';
 import type { Editing } from '../editing/editing.ts';
 import { inkedPicture } from '../editing/flatten.ts';
 import { layInk, type Landing } from '../editing/lay-ink.ts';
@@ -9,6 +8,7 @@ import { paintTarget, type PaintTarget } from '../editing/paint-target.ts';
 import { pixelEdit } from '../editing/pixel-edit.ts';
 import type { Mover } from '../move/mover.ts';
 import { shapePiece, type Piece } from '../move/pieces.ts';
+import type { Platform } from '../platform.ts';
 import type { View } from '../screen/view.ts';
 import { inkInside } from '../selection/selection.ts';
 import { withCatchUp } from './catch-up.ts';
@@ -22,12 +22,12 @@ interface StrokeParts {
   readonly settings: ToolSettings;
   readonly mover: Mover;
   readonly view: View;
-  readonly clock: Clock;
+  readonly platform: Pick<Platform, 'clock' | 'requestFrame'>;
 }
 
 /** The brush snaps to a shape when it is held at its end, the shape tool always, and the eraser never. */
 export function strokeTool(name: 'brush' | 'eraser' | 'shape', parts: StrokeParts): Tool {
-  const { editing, strokes, settings, mover, view, clock } = parts;
+  const { editing, strokes, settings, mover, view, platform } = parts;
   const area = rectOfSize(editing.canvasSize);
 
   function styleFor({ layer }: PaintTarget): StrokeStyle {
@@ -57,7 +57,7 @@ export function strokeTool(name: 'brush' | 'eraser' | 'shape', parts: StrokePart
       const style = styleFor(target);
       const stroke = strokes.begin(style, area);
       const wet = layInk(editing, target, stroke);
-      const freehand = withCatchUp(clock, (samples) => {
+      const freehand = withCatchUp(platform, (samples) => {
         stroke.add(samples);
         wet.redraw();
       });
@@ -70,7 +70,8 @@ export function strokeTool(name: 'brush' | 'eraser' | 'shape', parts: StrokePart
         piece = snapped && shapePiece(snapped.shape, snapped.pressure, beginExact);
         wet.showInstead(piece?.inkAt());
       }
-      const snap = name === 'eraser' ? undefined : shapeSnap(clock, first, scaleOf(view.transform), show);
+      const snap =
+        name === 'eraser' ? undefined : shapeSnap(platform.clock, first, scaleOf(view.transform), show);
 
       return {
         move: (samples) => freehand.add(snap?.follow(samples) ?? samples),

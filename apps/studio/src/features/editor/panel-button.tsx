@@ -1,9 +1,19 @@
-import { createContext, use, useRef, useState, type ComponentProps, type ReactNode } from 'react';
+import {
+  createContext,
+  use,
+  useEffect,
+  useRef,
+  useState,
+  type ComponentProps,
+  type Dispatch,
+  type ReactNode,
+  type SetStateAction,
+} from 'react';
 import type { View } from 'react-native';
 import { IconButton } from '@/ui/icon-button';
 import type { Anchor } from '@/ui/overlay/anchored';
 
-const OpenPanel = createContext<readonly [string | undefined, (label: string | undefined) => void]>([
+const OpenPanel = createContext<readonly [string | undefined, Dispatch<SetStateAction<string | undefined>>]>([
   undefined,
   () => undefined,
 ]);
@@ -22,11 +32,17 @@ interface PanelButtonProps extends Pick<ComponentProps<typeof IconButton>, 'labe
   panel: (props: OpenPanelProps) => ReactNode;
 }
 
-/** A button of the top bar that opens its panel, and closes any other. */
+/** A button that opens its panel, and closes any other. */
 export function PanelButton({ panel: PanelContent, ...button }: PanelButtonProps) {
   const [openLabel, setOpenLabel] = use(OpenPanel);
   const anchor = useRef<View>(null);
-  const open = openLabel === button.label;
+  const { label } = button;
+  const open = openLabel === label;
+  // A button that goes away, with its tool say, does not come back open.
+  useEffect(
+    () => () => setOpenLabel((current) => (current === label ? undefined : current)),
+    [setOpenLabel, label],
+  );
   return (
     <>
       <IconButton

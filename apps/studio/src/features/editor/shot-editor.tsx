@@ -15,9 +15,9 @@ export function ShotEditor() {
     <SafeAreaView style={styles.editor}>
       <OnePanelAtATime>
         <TopBar />
+        <Stage />
+        <Timeline />
       </OnePanelAtATime>
-      <Stage />
-      <Timeline />
     </SafeAreaView>
   );
 }

@@ -1,10 +1,8 @@
 import { FILL_LIMITS } from '@pegbar/editor';
-import { useRef, useState } from 'react';
 import { View } from 'react-native';
 import { useStore } from 'zustand';
 import { useEditor } from '@/features/editor/editor-context';
-import type { OpenPanelProps } from '@/features/editor/panel-button';
-import { IconButton } from '@/ui/icon-button';
+import { PanelButton, type OpenPanelProps } from '@/features/editor/panel-button';
 import { SlidersHorizontal } from '@/ui/icons';
 import { Panel } from '@/ui/panel';
 import { SliderRow } from '@/ui/slider-row';
@@ -47,19 +45,10 @@ function FillPanel(panel: OpenPanelProps) {
 }
 
 export function FillOptions() {
-  const anchor = useRef<View>(null);
-  const [open, setOpen] = useState(false);
   return (
     <>
       <SourceButton />
-      <IconButton
-        ref={anchor}
-        label="Fill settings"
-        icon={SlidersHorizontal}
-        open={open}
-        onPress={() => setOpen(!open)}
-      />
-      {open && <FillPanel anchor={anchor} onClose={() => setOpen(false)} />}
+      <PanelButton label="Fill settings" icon={SlidersHorizontal} panel={FillPanel} />
     </>
   );
 }
