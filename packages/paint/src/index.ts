@@ -14,3 +14,4 @@ export { Fill, type FillPictures, type FillStyle } from './fill/fill.ts';
 export { RegionFinder, type FillRules } from './fill/region-finder.ts';
 export { recolor } from './fill/recolor.ts';
 export { rgbaOfHex, solidColorOf } from './fill/rgba.ts';
+export { areAllZero, pixelWords, trim } from './trim.ts';

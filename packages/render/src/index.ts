@@ -7,6 +7,7 @@ export * from './skia/codec.ts';
 export * from './skia/enums.ts';
 export * from './skia/graphics.ts';
 export * from './skia/draw-with-skia.ts';
+export * from './skia/draw-tinted.ts';
 export * from './smoothing.ts';
 export { bitmapKeysIn, stepsFingerprint, type BitmapStep, type DrawStep } from './steps/draw-step.ts';
 export * from './steps/draw-steps.ts';

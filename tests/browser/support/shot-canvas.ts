@@ -31,13 +31,16 @@ async function findPaper(page: Page): Promise<Box | undefined> {
   const area = (await page.getByRole('img', { name: 'Canvas' }).boundingBox())!;
   const image = await screenshotOf(page, area);
   const isPaper = (x: number, y: number) => String(pixelAt(image, x, y).slice(0, 3)) !== String(BACKDROP);
-  const range = (length: number) => Array.from({ length }, (_, i) => i);
-  const rows = range(image.height()).filter((y) => isPaper(image.width() >> 1, y));
-  const left = range(image.width() >> 1).find((x) => isPaper(x, image.height() >> 1));
+  // Outwards from the middle, since controls float on the backdrop around it.
+  const [x, y] = [image.width() >> 1, image.height() >> 1];
+  let [left, top, bottom] = [x, y, y];
+  while (left > 0 && isPaper(left - 1, y)) left--;
+  while (top > 0 && isPaper(x, top - 1)) top--;
+  while (bottom < image.height() - 1 && isPaper(x, bottom + 1)) bottom++;
   image.dispose();
-  if (left === undefined) return undefined;
-  const height = rows.at(-1)! - rows[0]! + 1;
-  return { x: area.x + left, y: area.y + rows[0]!, width: (height * SHOT.width) / SHOT.height, height };
+  if (left === x) return undefined;
+  const height = bottom - top + 1;
+  return { x: area.x + left, y: area.y + top, width: (height * SHOT.width) / SHOT.height, height };
 }
 
 /** The artwork on the screen, addressed in the shot's own pixels, for as long as the view stays fitted. */

@@ -1,6 +1,13 @@
 import type { Picture, Transform } from '@pegbar/model';
 import type { Ink } from '@pegbar/paint';
-import { ClipOp, drawPaperWithSkia, drawWithSkia, rectOfSize, type DrawStep } from '@pegbar/render';
+import {
+  ClipOp,
+  drawPaperWithSkia,
+  drawWithSkia,
+  rectOfSize,
+  type DrawStep,
+  type Tint,
+} from '@pegbar/render';
 import type { SkCanvas } from '@shopify/react-native-skia';
 import type { Editing } from '../editing/editing.ts';
 import { stepsOfPicture } from '../editing/flatten.ts';
@@ -11,17 +18,23 @@ export interface LiveLayer {
   readonly inks: readonly Ink[];
 }
 
+/** Draws onion skins, in canvas pixels. */
+export type DrawSkins = (canvas: SkCanvas, how: Pick<Tint, 'operator' | 'isReduced'>) => void;
+
 interface Frame extends Pick<Editing, 'graphics' | 'images' | 'canvasSize'> {
   readonly steps: readonly DrawStep[];
   /** From canvas pixels to the target's units. */
   readonly transform: Transform;
   readonly sampling?: 'smooth' | 'pixels';
   readonly live?: ReadonlyMap<string, LiveLayer>;
+  /** They lie above the first `stepsBelow` steps, and under the rest. */
+  readonly skins?:
+    { readonly draw: DrawSkins; readonly stepsBelow: number; readonly isReduced: boolean } | undefined;
 }
 
 /** Draws a frame on its paper. The canvas must be transparent there. */
 export function drawFrame(canvas: SkCanvas, frame: Frame): void {
-  const { graphics, images, canvasSize, steps, sampling, live } = frame;
+  const { graphics, images, canvasSize, steps, sampling, live, skins } = frame;
   const { skia } = graphics;
   const source = { imageOf: (key: string) => images.get(key), sampling };
 
@@ -36,7 +49,16 @@ export function drawFrame(canvas: SkCanvas, frame: Frame): void {
   canvas.concat([a, c, e, b, d, f, 0, 0, 1]);
   // Only a turned canvas has slanted edges to smooth, and a plain clip is much cheaper.
   canvas.clipRect(rectOfSize(canvasSize), ClipOp.Intersect, b !== 0);
-  drawWithSkia(skia, canvas, steps, { ...source, drawLive });
+  const drawSteps = (some: readonly DrawStep[]) => drawWithSkia(skia, canvas, some, { ...source, drawLive });
+  if (skins?.stepsBelow) {
+    drawSteps(steps.slice(0, skins.stepsBelow));
+    skins.draw(canvas, { operator: 'normal', isReduced: skins.isReduced });
+    drawSteps(steps.slice(skins.stepsBelow));
+  } else {
+    drawSteps(steps);
+    // With nothing to lie above, they slide in under the drawing as the paper does, where no blend mode sees them.
+    skins?.draw(canvas, { operator: 'destination-over', isReduced: skins.isReduced });
+  }
   drawPaperWithSkia(skia, canvas, canvasSize);
   canvas.restore();
 }

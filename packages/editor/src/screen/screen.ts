@@ -1,12 +1,12 @@
 import { findDrawing, findLayer, shotLength, type ShotContent } from '@pegbar/model';
-import { bitmapKeysIn, frameSteps, scaleOf, stepsFingerprint, type DrawStep } from '@pegbar/render';
+import { bitmapKeysIn, scaleOf, sequenceSteps, stepsFingerprint, type DrawStep } from '@pegbar/render';
 import type { Clock } from '@pegbar/sync';
 import type { SkCanvas } from '@shopify/react-native-skia';
 import { createStore } from 'zustand/vanilla';
 import type { ImageClaim } from '../bitmaps/bitmap-images.ts';
 import type { Editing } from '../editing/editing.ts';
 import type { Playback } from '../timeline/playback.ts';
-import { drawFrame, type LiveLayer } from './draw-frame.ts';
+import { drawFrame, type DrawSkins, type LiveLayer } from './draw-frame.ts';
 import { keysAhead } from './read-ahead.ts';
 import type { View } from './view.ts';
 
@@ -21,10 +21,25 @@ export interface Display {
 /** Draws above the artwork, in the area's points. */
 export type Overlay = (canvas: SkCanvas) => void;
 
+/** What the light table does to the current sequence. */
+interface Lighting {
+  readonly drawSkins?: DrawSkins | undefined;
+  /** A frame for it to show in place of the playhead's. */
+  readonly flippedFrame?: () => number | undefined;
+}
+
+interface Scene extends Pick<Lighting, 'drawSkins'> {
+  readonly steps: readonly DrawStep[];
+  /** How many of the steps belong to the sequences below the current one. */
+  readonly stepsBelow: number;
+}
+
 /** While a frame's images load, the frame before it stays this long. A blank would flash. */
 const LINGER_MS = 250;
 /** From this many device pixels to a canvas pixel, they are shown as squares. */
 const SQUARE_PIXELS_FROM = 3;
+/** Below this many, a skin's thin lines would break up unless they were averaged. */
+const REDUCED_BELOW = 0.5;
 
 interface ScreenParts extends Pick<Editing, 'canvasSize' | 'graphics' | 'images' | 'previews' | 'cursor'> {
   readonly view: View;
@@ -43,7 +58,8 @@ export class Screen {
   readonly #overlays = new Set<Overlay>();
   readonly #unsubscribe: (() => void)[];
   #display: Display | undefined;
-  #shown: readonly DrawStep[] = [];
+  #lighting: Lighting = {};
+  #shown: Scene = { steps: [], stepsBelow: 0 };
   #incompleteSinceMs: number | undefined;
   #readAheadFor: unknown[] = [];
   #isRequested = false;
@@ -72,6 +88,11 @@ export class Screen {
     this.#overlays.add(overlay);
   }
 
+  setLighting(lighting: Lighting): void {
+    this.#lighting = lighting;
+    this.#request();
+  }
+
   readonly redraw = (): void => {
     this.#isStale = true;
     this.#request();
@@ -97,27 +118,48 @@ export class Screen {
   };
 
   #update(display: Display): void {
-    const { graphics, images, canvasSize, previews, cursor, view } = this.#parts;
-    const { content } = previews;
+    const { graphics, images, canvasSize, previews, view } = this.#parts;
     const live = this.#liveLayers();
-    const wanted = frameSteps(content, cursor.current.frame, { liveLayerIds: new Set(live.keys()) });
+    const flippedFrame = this.#lighting.flippedFrame?.();
+    const wanted = this.#scene(new Set(live.keys()), flippedFrame);
     const keys = [
-      ...bitmapKeysIn(wanted),
+      ...bitmapKeysIn(wanted.steps),
       ...[...live.values()].flatMap(({ layer }) => layer.bitmapKey ?? []),
     ];
-    const steps = this.#lingers(keys, live.size > 0) ? this.#shown : wanted;
+    const scene = this.#lingers(keys, live.size > 0 && flippedFrame === undefined) ? this.#shown : wanted;
+    const { steps, stepsBelow, drawSkins } = scene;
     this.#claim.want([...keys, ...bitmapKeysIn(steps)]);
-    this.#readAhead(content);
+    this.#readAhead(previews.content);
 
-    if (!this.#isStale && stepsFingerprint(steps) === stepsFingerprint(this.#shown)) return;
+    const isShown = () =>
+      drawSkins === this.#shown.drawSkins && stepsFingerprint(steps) === stepsFingerprint(this.#shown.steps);
+    if (!this.#isStale && isShown()) return;
     this.#isStale = false;
-    this.#shown = steps;
+    this.#shown = scene;
     const { transform } = view;
-    const sampling = scaleOf(transform) * display.pixelRatio >= SQUARE_PIXELS_FROM ? 'pixels' : 'smooth';
+    const magnification = scaleOf(transform) * display.pixelRatio;
+    const sampling = magnification >= SQUARE_PIXELS_FROM ? 'pixels' : 'smooth';
+    const skins = drawSkins && { draw: drawSkins, stepsBelow, isReduced: magnification < REDUCED_BELOW };
     display.draw((canvas) => {
-      drawFrame(canvas, { graphics, images, canvasSize, transform, sampling, steps, live });
+      drawFrame(canvas, { graphics, images, canvasSize, transform, sampling, steps, live, skins });
       for (const overlay of this.#overlays) overlay(canvas);
     });
+  }
+
+  #scene(liveLayerIds: ReadonlySet<string>, flippedFrame: number | undefined): Scene {
+    const { content } = this.#parts.previews;
+    const { frame, sequence: current } = this.#parts.cursor.current;
+    const shotFrames = shotLength(content);
+    const steps: DrawStep[] = [];
+    let stepsBelow = 0;
+    for (const sequence of content.sequences) {
+      const isCurrent = sequence.id === current?.id;
+      if (isCurrent) stepsBelow = steps.length;
+      steps.push(
+        ...sequenceSteps(sequence, isCurrent ? (flippedFrame ?? frame) : frame, shotFrames, { liveLayerIds }),
+      );
+    }
+    return { steps, stepsBelow, drawSkins: this.#lighting.drawSkins };
   }
 
   /** Whether to go on showing the last frame, because this one's images are still on their way. */
