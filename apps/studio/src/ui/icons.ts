@@ -95,7 +95,6 @@ export { default as SkipForward } from 'lucide-react-native/icons/skip-forward';
 export { default as SlidersHorizontal } from 'lucide-react-native/icons/sliders-horizontal';
 export { default as Square } from 'lucide-react-native/icons/square';
 export { default as SquareCheck } from 'lucide-react-native/icons/square-check';
-export { default as SquareDashed } from 'lucide-react-native/icons/square-dashed';
 export { default as SwatchBook } from 'lucide-react-native/icons/swatch-book';
 export { default as Terminal } from 'lucide-react-native/icons/terminal';
 export { default as Timer } from 'lucide-react-native/icons/timer';

@@ -3,6 +3,7 @@ import {
   exposureAt,
   findDrawing,
   findSequence,
+  sequenceLength,
   shotLength,
   startFrames,
   type DrawingNode,
@@ -36,6 +37,11 @@ export interface CursorPlace {
 /** How far past the end of the shot the playhead may go: one minute. */
 export const FRAMES_PAST_THE_END = 1_440;
 
+/** The last frame that anything reaches: the cut, or drawings that lie beyond it. */
+export function lastFrameInUse({ sequences, cutFrames }: ShotContent): number {
+  return sequences.reduce((most, each) => Math.max(most, sequenceLength(each)), cutFrames ?? 0);
+}
+
 const NONE: readonly DrawingNode[] = [];
 
 type ChosenLayer = Pick<LayerNode, 'id' | 'name'>;
@@ -60,6 +66,7 @@ export class Cursor {
   #sequenceId: string | undefined;
   #chosenLayer: ChosenLayer | undefined;
   #drawingIds: ReadonlySet<string> = new Set();
+  #selected = { among: NONE, ids: this.#drawingIds, drawings: NONE };
   #alsoSelected: readonly string[] = [];
 
   constructor(previews: Previews) {
@@ -79,9 +86,10 @@ export class Cursor {
   }
 
   seek(frame: number, sequenceId = this.#sequenceId): void {
-    const last = shotLength(this.#previews.content) + FRAMES_PAST_THE_END;
+    const last = lastFrameInUse(this.#previews.content) + FRAMES_PAST_THE_END;
     const clamped = Math.max(1, Math.min(Math.round(frame), last));
     if (clamped === this.#frame && sequenceId === this.#sequenceId) return;
+    if (sequenceId !== this.#sequenceId) this.#drawingIds = new Set();
     this.#frame = clamped;
     this.#sequenceId = sequenceId;
     this.#publish();
@@ -138,6 +146,16 @@ export class Cursor {
     this.state.setState(this.#resolve(this.#previews.content));
   }
 
+  /** Remembered, so that moving the playhead neither walks the sequence nor makes a new list. */
+  #selectedAmong(among: readonly DrawingNode[]): readonly DrawingNode[] {
+    const ids = this.#drawingIds;
+    if (ids.size === 0) return NONE;
+    if (among !== this.#selected.among || ids !== this.#selected.ids) {
+      this.#selected = { among, ids, drawings: among.filter(({ id }) => ids.has(id)) };
+    }
+    return this.#selected.drawings;
+  }
+
   #resolve(content: ShotContent): CursorState {
     const topFirst = [...content.sequences].reverse();
     const sequence =
@@ -151,10 +169,7 @@ export class Cursor {
     const selectedLayers = descendantsOf(drawing?.layers ?? [], null).filter(
       (each) => each === layer || this.#alsoSelected.includes(each.id),
     );
-    const selectedDrawings =
-      sequence && this.#drawingIds.size > 0
-        ? sequence.drawings.filter(({ id }) => this.#drawingIds.has(id))
-        : NONE;
+    const selectedDrawings = this.#selectedAmong(sequence?.drawings ?? NONE);
     return { frame: this.#frame, sequence, drawing, layer, selectedLayers, selectedDrawings };
   }
 }

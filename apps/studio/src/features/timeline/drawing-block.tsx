@@ -1,82 +1,65 @@
 import type { DrawingNode } from '@pegbar/model';
-import { memo, useState } from 'react';
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useStore } from 'zustand';
 import { Thumbnail } from '@/features/canvas/thumbnail';
 import { useEditor } from '@/features/editor/editor-context';
-import { useContextPress } from '@/ui/context-press';
-import { Copy, Eye, EyeOff, Timer, Trash2 } from '@/ui/icons';
-import { Menu } from '@/ui/menu';
-import type { Anchor } from '@/ui/overlay/anchored';
-import { pressX } from '@/ui/press-x';
+import { Icon } from '@/ui/icon';
+import { EyeOff } from '@/ui/icons';
 import { Text } from '@/ui/text';
-import { colors, space } from '@/ui/tokens';
-import { Touchable } from '@/ui/touchable';
-import { HoldDialog } from './hold-dialog';
-import { FRAME_WIDTH, leftOfFrame, ROW_HEIGHT } from './timeline-view';
+import { colors, radius, space } from '@/ui/tokens';
+import { SurfaceButton } from './surface-button';
+import { BLOCK_INSET, BLOCK_RADIUS, MARK_COLORS, SELECTED_BLOCK } from './timeline-styles';
+import { ROW_HEIGHT } from './timeline-view';
 
+/** A narrower drawing has no block of its own, and no picture. */
+export const NARROWEST_BLOCK = 20;
 const THUMBNAIL_WIDTH = 44;
-const HOLD_SHOWN_FROM = 4;
+const HOLD_SHOWN_FROM_WIDTH = 76;
 
 interface DrawingBlockProps {
   drawing: DrawingNode;
   /** From 1, within its sequence. */
   number: number;
-  firstFrame: number;
-  sequenceId: string;
+  left: number;
+  width: number;
+  selected: boolean;
+  carried: boolean;
 }
 
-export const DrawingBlock = memo(function DrawingBlock({
-  drawing,
-  number,
-  firstFrame,
-  sequenceId,
-}: DrawingBlockProps) {
-  const { timeline, cursor } = useEditor();
-  const { id, holdFrames, hidden, layers } = drawing;
-  const isCurrent = useStore(cursor.state, (state) => state.drawing?.id === id);
-  const [menuAt, setMenuAt] = useState<Anchor>();
-  const menuPress = useContextPress(setMenuAt);
-  const [settingHold, setSettingHold] = useState(false);
-  const label = `Drawing ${number}, hold ${holdFrames}${hidden ? ', hidden' : ''}`;
+export const DrawingBlock = memo(function DrawingBlock(props: DrawingBlockProps) {
+  const { drawing, number, left, width, selected, carried } = props;
+  const { timeline, cursor, playback } = useEditor();
+  const { id, holdFrames, hidden, mark, layers } = drawing;
 
-  const items = [
-    { label: 'Set hold', icon: Timer, onPress: () => setSettingHold(true) },
-    { label: 'Duplicate', icon: Copy, onPress: () => timeline.duplicateDrawing(id) },
-    {
-      label: hidden ? 'Show' : 'Hide',
-      icon: hidden ? Eye : EyeOff,
-      onPress: () => timeline.setDrawingHidden(id, !hidden),
-    },
-    { label: 'Delete', icon: Trash2, danger: true, onPress: () => timeline.deleteDrawing(id) },
-  ];
+  function activate(): void {
+    playback.pause();
+    if (cursor.current.selectedDrawings.length > 0) timeline.selection.pick(id);
+    else cursor.showDrawing(id);
+  }
 
   return (
-    <>
-      <Touchable
-        aria-label={label}
-        aria-current={isCurrent}
-        onPress={(event) =>
-          timeline.seek(
-            firstFrame + Math.min(holdFrames - 1, Math.floor(pressX(event) / FRAME_WIDTH)),
-            sequenceId,
-          )
-        }
-        {...menuPress}
-        style={[styles.place, { left: leftOfFrame(firstFrame), width: holdFrames * FRAME_WIDTH }]}
-      >
-        <View style={[styles.block, isCurrent && styles.current]}>
-          <Thumbnail layers={layers} style={[styles.thumbnail, hidden && styles.hidden]} />
-          {holdFrames >= HOLD_SHOWN_FROM && (
-            <Text size="small" secondary tabular>
-              {holdFrames}
-            </Text>
-          )}
+    <SurfaceButton
+      label={[`Drawing ${number}`, `hold ${holdFrames}`, mark, hidden && 'hidden'].filter(Boolean).join(', ')}
+      isCurrent={(state) => state.drawing?.id === id}
+      selected={selected}
+      onActivate={activate}
+      menu={{ of: 'drawing', drawingId: id }}
+      style={[styles.place, carried && styles.carried, { left, width }]}
+    >
+      <View style={[styles.block, selected && styles.selected]}>
+        <View style={styles.picture}>
+          <Thumbnail layers={layers} style={[StyleSheet.absoluteFill, hidden && styles.hidden]} />
+          {selected && <View style={styles.tint} />}
+          {hidden && <Icon icon={EyeOff} size={14} />}
         </View>
-      </Touchable>
-      {menuAt && <Menu label={label} anchor={menuAt} items={items} onClose={() => setMenuAt(undefined)} />}
-      {settingHold && <HoldDialog drawing={drawing} onClose={() => setSettingHold(false)} />}
-    </>
+        {width >= HOLD_SHOWN_FROM_WIDTH && (
+          <Text size="small" secondary={!selected} tabular maxFontSizeMultiplier={1}>
+            {holdFrames}
+          </Text>
+        )}
+        {mark && <View style={[styles.mark, styles[mark], { backgroundColor: MARK_COLORS[mark] }]} />}
+      </View>
+    </SurfaceButton>
   );
 });
 
@@ -85,23 +68,40 @@ const styles = StyleSheet.create({
     position: 'absolute',
     top: 0,
     height: ROW_HEIGHT,
-    minWidth: 0,
-    paddingVertical: 3,
+    paddingVertical: BLOCK_INSET,
     paddingHorizontal: 1,
   },
+  carried: { opacity: 0.3 },
   block: {
     flex: 1,
     flexDirection: 'row',
     alignItems: 'center',
     gap: space.xs + 2,
-    padding: 1,
-    borderWidth: 2,
-    borderColor: 'transparent',
-    borderRadius: 7,
+    paddingHorizontal: 3,
+    borderRadius: BLOCK_RADIUS,
     backgroundColor: colors.control,
     pointerEvents: 'none',
   },
-  current: { borderColor: colors.accent },
-  thumbnail: { width: THUMBNAIL_WIDTH, height: 32, flexShrink: 1 },
-  hidden: { opacity: 0.25 },
+  selected: { backgroundColor: SELECTED_BLOCK },
+  picture: {
+    width: THUMBNAIL_WIDTH,
+    height: 32,
+    flexShrink: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
+  hidden: { opacity: 0.15 },
+  tint: { position: 'absolute', inset: 0, borderRadius: 4, backgroundColor: `${colors.accent}59` },
+  // They differ in shape as well as in colour.
+  mark: {
+    position: 'absolute',
+    top: 2,
+    left: 3,
+    width: 11,
+    height: 11,
+    borderWidth: 1.5,
+    borderColor: colors.bar,
+  },
+  key: { borderRadius: 2, transform: [{ rotate: '45deg' }] },
+  breakdown: { borderRadius: radius.round },
 });

@@ -1,98 +1,112 @@
+import { RULER_HEIGHT } from '@pegbar/editor';
+import { shotLength } from '@pegbar/model';
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
+import Svg, { Path } from 'react-native-svg';
 import { useStore } from 'zustand';
 import { useEditor } from '@/features/editor/editor-context';
-import { DragArea } from '@/ui/drag-area';
 import { Text } from '@/ui/text';
 import { colors } from '@/ui/tokens';
-import { FRAME_WIDTH, frameAt, leftOfFrame, useFramesInSight, useTimelineView } from './timeline-view';
+import { rulerMarks } from './ruler-marks';
+import { ScrolledFrames } from './scrolled';
+import { CLIPPED, FAINT_LINE } from './timeline-styles';
+import { useFramesInSight, useFrameWidth, useLeftOfFrame } from './timeline-view';
 
-const HEIGHT = 28;
-const FLAG_WIDTH = 48;
-
-const Ticks = memo(function Ticks({ fps }: { fps: number }) {
+function Ticks() {
+  const fps = useStore(useEditor().replica.state, ({ shot }) => shot.fps);
   const { first, last } = useFramesInSight();
-  return Array.from({ length: last - first + 1 }, (_, i) => {
-    const frame = first + i;
-    const elapsed = frame - 1;
-    const isSecond = elapsed % fps === 0;
-    const height = isSecond ? 18 : elapsed % (fps / 2) === 0 ? 9 : 4;
-    return (
-      <View
-        key={frame}
-        style={[styles.tick, isSecond && styles.second, { left: leftOfFrame(frame), height }]}
-      >
-        {isSecond && (
-          <Text size="small" secondary tabular numberOfLines={1} style={styles.secondLabel}>
-            {elapsed / fps}s
-          </Text>
-        )}
-      </View>
-    );
-  });
-});
-
-/** A drag on it scrubs. */
-export function Ruler({ left }: { left: number }) {
-  const { timeline, replica, input } = useEditor();
-  const fps = useStore(replica.state, ({ shot }) => shot.fps);
-  const scrollX = useTimelineView((view) => view.scrollX);
-  return (
-    <DragArea
-      role="group"
-      aria-label="Ruler"
-      ignoreTouch={input.ignoresTouch}
-      onDrag={({ x, width }) => timeline.seek(frameAt(scrollX + Math.max(-FRAME_WIDTH, Math.min(x, width))))}
-      onDrop={() => undefined}
-      onCancel={() => undefined}
-      style={[styles.ruler, { marginLeft: left }]}
-    >
-      <View aria-hidden style={[styles.ticks, { transform: [{ translateX: -scrollX }] }]}>
-        <Ticks fps={fps} />
-      </View>
-    </DragArea>
+  const leftOf = useLeftOfFrame();
+  const { ticks, labels } = rulerMarks(first, last, useFrameWidth(), fps);
+  const left = Math.floor(leftOf(first));
+  const lines = ticks.map(
+    ({ frame, height }) => `M${Math.round(leftOf(frame)) - left + 0.5} ${RULER_HEIGHT}v-${height}`,
   );
-}
-
-export function Playhead({ left }: { left: number }) {
-  const frame = useStore(useEditor().cursor.state, (state) => state.frame);
-  const x = useTimelineView(({ scrollX }) => leftOfFrame(frame) + FRAME_WIDTH / 2 - scrollX);
-  if (x < 0) return null;
   return (
-    <View aria-hidden style={styles.playheadArea}>
-      <View style={[styles.playhead, { transform: [{ translateX: left + x - FLAG_WIDTH / 2 }] }]}>
-        <Text
-          size="small"
-          strong
-          tabular
-          color={colors.onAccent}
-          maxFontSizeMultiplier={1}
-          style={styles.flag}
-        >
-          {frame}
-        </Text>
-        <View style={styles.line} />
-      </View>
+    <View aria-hidden style={styles.ticks}>
+      <Svg
+        width={Math.ceil(leftOf(last + 1)) - left}
+        height={RULER_HEIGHT}
+        style={{ position: 'absolute', left }}
+      >
+        <Path d={lines.join('')} stroke={FAINT_LINE} />
+      </Svg>
+      {labels.map(({ frame, text }) => (
+        <View key={frame} style={[styles.second, { left: Math.round(leftOf(frame)) }]}>
+          <Text
+            size="small"
+            secondary
+            tabular
+            numberOfLines={1}
+            maxFontSizeMultiplier={1}
+            style={styles.label}
+          >
+            {text}
+          </Text>
+        </View>
+      ))}
     </View>
   );
 }
 
+function PlaybackRange() {
+  const { playback, previews } = useEditor();
+  const hasRange = useStore(playback.state, ({ range }) => range) !== undefined;
+  // The shot's end may cut the range short.
+  useStore(previews.state, ({ content }) => shotLength(content));
+  const sight = useFramesInSight();
+  const leftOf = useLeftOfFrame();
+  const { first, last } = playback.loop;
+  if (!hasRange || last < sight.first || first > sight.last) return null;
+  const left = leftOf(Math.max(first, sight.first));
+  return (
+    <View
+      accessible
+      role="img"
+      aria-label={`Playback range, frames ${first} to ${last}`}
+      style={[styles.range, { left, width: leftOf(Math.min(last, sight.last) + 1) - left }]}
+    >
+      {first >= sight.first && <View style={[styles.handle, { left: 0 }]} />}
+      {last <= sight.last && <View style={[styles.handle, { right: 0 }]} />}
+    </View>
+  );
+}
+
+export const Ruler = memo(function Ruler({ left }: { left: number }) {
+  return (
+    <View role="group" aria-label="Ruler" style={[styles.ruler, CLIPPED, { marginLeft: left }]}>
+      <ScrolledFrames>
+        <PlaybackRange />
+        <Ticks />
+      </ScrolledFrames>
+    </View>
+  );
+});
+
 const styles = StyleSheet.create({
-  ruler: { height: HEIGHT, overflow: 'hidden', cursor: 'pointer' },
+  ruler: { height: RULER_HEIGHT },
   ticks: { flex: 1, pointerEvents: 'none' },
-  tick: { position: 'absolute', bottom: 0, width: 1, backgroundColor: '#565A62' },
-  second: { backgroundColor: colors.textSecondary },
-  secondLabel: { position: 'absolute', left: 5, top: -3, width: 60, maxWidth: 60 },
-  playheadArea: { position: 'absolute', inset: 0, overflow: 'hidden', pointerEvents: 'none' },
-  playhead: { flex: 1, width: FLAG_WIDTH, alignItems: 'center', marginTop: 4 },
-  flag: {
-    minWidth: 28,
-    paddingHorizontal: 5,
-    paddingVertical: 2,
-    borderRadius: 6,
-    overflow: 'hidden',
-    textAlign: 'center',
-    backgroundColor: colors.accent,
+  second: {
+    position: 'absolute',
+    bottom: 0,
+    width: 56,
+    height: 18,
+    borderLeftWidth: 1,
+    borderColor: colors.textSecondary,
   },
-  line: { flex: 1, width: 2, backgroundColor: colors.accent },
+  label: { marginLeft: 5, marginTop: -3 },
+  range: {
+    position: 'absolute',
+    top: 4,
+    bottom: 0,
+    borderRadius: 3,
+    backgroundColor: `${colors.information}2E`,
+  },
+  handle: {
+    position: 'absolute',
+    top: 0,
+    bottom: 0,
+    width: 6,
+    borderRadius: 3,
+    backgroundColor: colors.information,
+  },
 });

@@ -1,98 +1,110 @@
+import { repeatedFrames } from '@pegbar/editor';
 import { drawingIndexAt, sequenceLength, shotLength, startFrames, type SequenceNode } from '@pegbar/model';
-import { memo } from 'react';
-import { Pressable, StyleSheet, View } from 'react-native';
+import { memo, useMemo } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 import { useEditor } from '@/features/editor/editor-context';
 import { Icon } from '@/ui/icon';
-import { IconButton } from '@/ui/icon-button';
-import { Plus, Repeat } from '@/ui/icons';
-import { pressX } from '@/ui/press-x';
-import { Text } from '@/ui/text';
-import { colors, sizes, space } from '@/ui/tokens';
-import { DrawingBlock } from './drawing-block';
-import { FRAME_WIDTH, frameAt, leftOfFrame, ROW_HEIGHT, useFramesInSight } from './timeline-view';
+import { Plus } from '@/ui/icons';
+import { sizes } from '@/ui/tokens';
+import { DrawingBlock, NARROWEST_BLOCK } from './drawing-block';
+import { NarrowBlocks, type PlacedDrawing } from './narrow-blocks';
+import { Repeats } from './repeats';
+import { SurfaceButton } from './surface-button';
+import { useSurface } from './surface-context';
+import { BLOCK_RADIUS, FAINT_LINE } from './timeline-styles';
+import { ROW_HEIGHT, useFramesInSight, useFrameWidth, useLeftOfFrame } from './timeline-view';
+
+function useDrawingsInSight(sequence: SequenceNode): PlacedDrawing[] {
+  const selected = useStore(useEditor().cursor.state, (state) =>
+    state.sequence?.id === sequence.id ? state.selectedDrawings : undefined,
+  );
+  const selectedIds = useMemo(() => new Set(selected?.map(({ id }) => id)), [selected]);
+  const { first, last } = useFramesInSight();
+  const [leftOf, frameWidth] = [useLeftOfFrame(), useFrameWidth()];
+  if (first > sequenceLength(sequence)) return [];
+  const [starts, from] = [startFrames(sequence), drawingIndexAt(sequence, first)];
+  return sequence.drawings.slice(from, drawingIndexAt(sequence, last) + 1).map((drawing, i) => ({
+    drawing,
+    number: from + i + 1,
+    left: leftOf(starts[from + i]!),
+    width: drawing.holdFrames * frameWidth,
+    selected: selectedIds.has(drawing.id),
+  }));
+}
+
+function AppendButton({ sequence }: { sequence: SequenceNode }) {
+  const { timeline } = useEditor();
+  const { first, last } = useFramesInSight();
+  const leftOf = useLeftOfFrame();
+  const left = leftOf(sequenceLength(sequence) + 1);
+  if (left + ROW_HEIGHT < leftOf(first) || left > leftOf(last + 1)) return null;
+  return (
+    <SurfaceButton
+      label={`New drawing at the end of ${sequence.name}`}
+      isCurrent={() => false}
+      onActivate={() => timeline.addDrawing(sequence.id)}
+      style={[styles.append, { left: left + 4 }]}
+    >
+      <Icon icon={Plus} size={sizes.smallIcon} />
+    </SurfaceButton>
+  );
+}
 
 /** One sequence's drawings. Only those in sight are rendered. */
-export const SequenceTrack = memo(function SequenceTrack({ sequence }: { sequence: SequenceNode }) {
-  const { timeline, cursor, previews } = useEditor();
-  const isCurrent = useStore(cursor.state, (state) => state.sequence?.id === sequence.id);
-  const length = sequenceLength(sequence);
-  const repeatedFrames = useStore(previews.state, ({ content }) =>
-    sequence.loop && length > 0 ? shotLength(content) - length : 0,
+export const SequenceTrack = memo(function SequenceTrack({
+  sequence,
+  top,
+}: {
+  sequence: SequenceNode;
+  top: number;
+}) {
+  const repeated = useStore(useEditor().previews.state, ({ content }) =>
+    repeatedFrames(sequence, shotLength(content)),
   );
-  const { first, last } = useFramesInSight();
-  const starts = startFrames(sequence);
-  const from = drawingIndexAt(sequence, first);
-  const end = leftOfFrame(length + 1);
-
+  const carriedIds = useStore(useSurface().dragged, ({ carried }) =>
+    carried?.kind === 'drawings' ? carried.ids : undefined,
+  );
+  const inSight = useDrawingsInSight(sequence);
+  const length = sequenceLength(sequence);
   return (
-    <View role="group" aria-label={sequence.name} style={[styles.track, isCurrent && styles.current]}>
-      <Pressable
-        accessible={false}
-        tabIndex={-1}
-        onPress={(event) => timeline.seek(frameAt(pressX(event)), sequence.id)}
-        style={StyleSheet.absoluteFill}
-      />
-      <View style={[styles.blocks, sequence.hidden && styles.hidden]}>
-        {sequence.drawings.slice(from, drawingIndexAt(sequence, last) + 1).map((drawing, i) => (
+    <View
+      role="group"
+      aria-label={sequence.name}
+      style={[styles.track, sequence.hidden && styles.hidden, { top }]}
+    >
+      <NarrowBlocks blocks={inSight.filter(({ width }) => width < NARROWEST_BLOCK)} />
+      {inSight
+        .filter(({ width }) => width >= NARROWEST_BLOCK)
+        .map((placed) => (
           <DrawingBlock
-            key={drawing.id}
-            drawing={drawing}
-            number={from + i + 1}
-            firstFrame={starts[from + i]!}
-            sequenceId={sequence.id}
+            key={placed.drawing.id}
+            {...placed}
+            carried={carriedIds?.has(placed.drawing.id) ?? false}
           />
         ))}
-      </View>
-      {repeatedFrames > 0 ? (
-        <View style={[styles.repeats, { left: end + 1, width: repeatedFrames * FRAME_WIDTH - 2 }]}>
-          <Icon icon={Repeat} size={14} color={colors.textSecondary} />
-          <Text size="small" secondary numberOfLines={1}>
-            repeats
-          </Text>
-        </View>
+      {repeated > 0 ? (
+        <Repeats first={length + 1} last={length + repeated} />
       ) : (
-        <IconButton
-          label={`New drawing at the end of ${sequence.name}`}
-          onPress={() => timeline.addDrawing(sequence.id)}
-          style={[styles.append, { left: end + 2 }]}
-        >
-          <View style={styles.outline}>
-            <Icon icon={Plus} size={sizes.smallIcon} />
-          </View>
-        </IconButton>
+        !sequence.locked && <AppendButton sequence={sequence} />
       )}
     </View>
   );
 });
 
 const styles = StyleSheet.create({
-  track: { height: ROW_HEIGHT },
-  current: { backgroundColor: colors.panel },
-  blocks: { flex: 1, pointerEvents: 'box-none' },
+  track: { position: 'absolute', left: 0, right: 0, height: ROW_HEIGHT },
   hidden: { opacity: 0.45 },
-  repeats: {
+  append: {
     position: 'absolute',
-    top: 3,
-    bottom: 3,
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: space.sm,
-    paddingLeft: space.md,
-    borderRadius: 7,
-    overflow: 'hidden',
-    backgroundColor: colors.hovered,
-    pointerEvents: 'none',
-  },
-  append: { position: 'absolute', top: (ROW_HEIGHT - sizes.target) / 2 },
-  outline: {
+    top: 4,
     width: 40,
     height: 40,
     alignItems: 'center',
     justifyContent: 'center',
     borderWidth: 1,
     borderStyle: 'dashed',
-    borderColor: '#565A62',
-    borderRadius: 7,
+    borderColor: FAINT_LINE,
+    borderRadius: BLOCK_RADIUS,
   },
 });

@@ -1,40 +1,48 @@
-import { createContext, use } from 'react';
-import { useStore, type StoreApi } from 'zustand';
+import { ROW_HEIGHT, type ViewportState } from '@pegbar/editor';
+import { useCallback } from 'react';
+import { useStore } from 'zustand';
+import { useEditor } from '@/features/editor/editor-context';
 
-export const FRAME_WIDTH = 21;
-export const ROW_HEIGHT = 48;
+export { ROW_HEIGHT };
 
-/** The part of the frames that is in sight, in points. */
-export interface TimelineView {
-  readonly scrollX: number;
-  readonly width: number;
+/** What is rendered changes in steps of this many points, so that scrolling seldom renders a row again. */
+const STRETCH = 256;
+/** The tracks' container starts at a multiple of this, which keeps every position in it small. */
+export const PAGE = 16_384;
+
+export function useViewport<Part>(select: (view: ViewportState) => Part): Part {
+  return useStore(useEditor().timeline.viewport.state, select);
 }
 
-export const TimelineViewContext = createContext<StoreApi<TimelineView> | undefined>(undefined);
+/** Where the tracks' container starts, in points from the start of the shot. */
+export const originOf = ({ scrollX }: ViewportState) => Math.floor(scrollX / PAGE) * PAGE;
 
-export function useTimelineView<Part>(select: (view: TimelineView) => Part): Part {
-  const view = use(TimelineViewContext);
-  if (!view) throw new Error('This belongs in the timeline.');
-  return useStore(view, select);
+/** Points a frame. It follows the zoom. */
+export const useFrameWidth = (): number => useViewport(({ frameWidth }) => frameWidth);
+
+/** From a frame to the x of its left edge inside the tracks' container. */
+export function useLeftOfFrame(): (frame: number) => number {
+  const [frameWidth, origin] = [useFrameWidth(), useViewport(originOf)];
+  return useCallback((frame) => (frame - 1) * frameWidth - origin, [frameWidth, origin]);
 }
 
-export const leftOfFrame = (frame: number) => (frame - 1) * FRAME_WIDTH;
-export const frameAt = (x: number) => Math.floor(x / FRAME_WIDTH) + 1;
-
-const FRAMES_IN_A_STRETCH = 12;
-
-/** The frames in sight, with a margin. It changes in steps, so that scrolling seldom renders a row again. */
+/** The frames in sight, with a margin. */
 export function useFramesInSight(): { first: number; last: number } {
-  const stretchAt = (x: number) => Math.floor(frameAt(x) / FRAMES_IN_A_STRETCH);
-  const first = useTimelineView(({ scrollX }) => Math.max(1, (stretchAt(scrollX) - 1) * FRAMES_IN_A_STRETCH));
-  const last = useTimelineView(
-    ({ scrollX, width }) => (stretchAt(scrollX + width) + 2) * FRAMES_IN_A_STRETCH,
+  const stretchAt = (x: number) => Math.floor(x / STRETCH) * STRETCH;
+  const first = useViewport(({ scrollX, frameWidth }) => Math.floor(stretchAt(scrollX) / frameWidth) + 1);
+  const last = useViewport(({ scrollX, width, frameWidth }) =>
+    Math.ceil((stretchAt(scrollX) + STRETCH + width) / frameWidth),
   );
   return { first, last };
 }
 
-/** Points a frame. It follows the zoom. */
-export const useFrameWidth = (): number => FRAME_WIDTH;
-
-/** From a frame to the x of its left edge inside the tracks' container. */
-export const useLeftOfFrame = (): ((frame: number) => number) => leftOfFrame;
+/** The sequences in sight, top first, each with the y of its row. */
+export function useRowsInSight() {
+  const sequences = useStore(useEditor().previews.state, ({ content }) => content.sequences);
+  const first = useViewport(({ scrollY }) => Math.floor(scrollY / ROW_HEIGHT));
+  const end = useViewport(({ scrollY, height }) => Math.ceil((scrollY + height) / ROW_HEIGHT));
+  return [...sequences]
+    .reverse()
+    .slice(first, end)
+    .map((sequence, i) => ({ sequence, top: (first + i) * ROW_HEIGHT }));
+}

@@ -1,88 +1,92 @@
-import { shotLength } from '@pegbar/model';
-import { useEffect, useRef, useState } from 'react';
-import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
-import { createStore, useStore } from 'zustand';
+import { openTimelineSurface, RULER_HEIGHT } from '@pegbar/editor';
+import { useEffect, useLayoutEffect, useMemo, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useStore } from 'zustand';
 import { useEditor } from '@/features/editor/editor-context';
+import { edgeScrollSpeed } from '@/ui/hold-drag/edge-scroll';
+import { Icon } from '@/ui/icon';
+import { Magnet } from '@/ui/icons';
 import { useLayoutClass } from '@/ui/layout-class';
-import { colors } from '@/ui/tokens';
-import { Playhead, Ruler } from './ruler';
-import { SequenceHeader } from './sequence-header';
-import { SequenceTrack } from './sequence-track';
-import {
-  FRAME_WIDTH,
-  leftOfFrame,
-  ROW_HEIGHT,
-  TimelineViewContext,
-  type TimelineView,
-} from './timeline-view';
+import { Text } from '@/ui/text';
+import { colors, space } from '@/ui/tokens';
+import { DragMarks } from './drag-marks';
+import { SurfaceMenus } from './menus/surface-menus';
+import { OverTracks } from './over-tracks';
+import { useRowsHeight } from './resize-grip';
+import { Ruler } from './ruler';
+import { PasteProgress, SelectionBar } from './selection-bar';
+import { RowToggles, SequenceRows } from './sequence-rows';
+import { SoundStrip } from './sound-strip';
+import { SurfaceArea } from './surface-area';
+import { SurfaceContext } from './surface-context';
 import { Transport } from './transport';
+import { useSelectionKeys } from './use-selection-keys';
 
-const HEADER_WIDTH = { tablet: 200, phone: 96 };
-/** Rows beyond this share of the window's height scroll. */
-const MOST_OF_WINDOW = 0.25;
+const NAMES_WIDTH = { tablet: 200, phone: 96 };
+
+/** It changes what every edit does, so it is said in words while it is on. */
+function KeepTimingNote({ withIcon }: { withIcon: boolean }) {
+  const isOn = useStore(useEditor().timeline.session, ({ keepTiming }) => keepTiming);
+  if (!isOn) return null;
+  return (
+    <View style={styles.note}>
+      {withIcon && <Icon icon={Magnet} size={12} color={colors.accent} />}
+      <Text size="small" color={colors.accent} maxFontSizeMultiplier={1}>
+        Keep timing
+      </Text>
+    </View>
+  );
+}
 
 export function Timeline() {
-  const { previews, cursor } = useEditor();
-  const sequences = useStore(previews.state, ({ content }) => content.sequences);
-  const [view] = useState(() => createStore<TimelineView>(() => ({ scrollX: 0, width: 0 })));
-  const width = useStore(view, (state) => state.width);
-  const scroller = useRef<ScrollView>(null);
-  const headerWidth = HEADER_WIDTH[useLayoutClass()];
-  const maxHeight = Math.max(ROW_HEIGHT, useWindowDimensions().height * MOST_OF_WINDOW);
+  const editor = useEditor();
+  const surface = useMemo(() => openTimelineSurface(editor, edgeScrollSpeed), [editor]);
+  useEffect(() => surface.cancel, [surface]);
+  useSelectionKeys();
 
-  // The playhead may lie past the end, and there is always empty room to put it there.
-  const lastFrame = useStore(cursor.state, ({ frame }) => Math.max(frame, shotLength({ sequences })));
-  const tracksWidth = Math.max(width, leftOfFrame(lastFrame) + width);
-
-  useEffect(
-    () =>
-      cursor.state.subscribe(({ frame }, before) => {
-        const { scrollX, width: inSight } = view.getState();
-        const x = leftOfFrame(frame);
-        if (frame === before.frame || (x >= scrollX && x + FRAME_WIDTH <= scrollX + inSight)) return;
-        scroller.current?.scrollTo({ x: Math.max(0, x - inSight / 4), animated: false });
-      }),
-    [cursor, view],
+  const layout = useLayoutClass();
+  const [namesWidth, height] = [NAMES_WIDTH[layout], useRowsHeight()];
+  const [fullWidth, setFullWidth] = useState(0);
+  useLayoutEffect(
+    () => editor.timeline.viewport.resize({ namesWidth, height, width: Math.max(0, fullWidth - namesWidth) }),
+    [editor, namesWidth, height, fullWidth],
   );
 
-  const topFirst = [...sequences].reverse();
   return (
-    <TimelineViewContext value={view}>
+    <SurfaceContext value={surface}>
       <View role="region" aria-label="Timeline" style={styles.timeline}>
+        <PasteProgress />
+        <SelectionBar />
         <Transport />
         <View>
-          <Ruler left={headerWidth} />
-          <ScrollView style={[styles.rows, { maxHeight }]} contentContainerStyle={styles.columns}>
-            <View style={{ width: headerWidth }}>
-              {topFirst.map((sequence) => (
-                <SequenceHeader key={sequence.id} sequence={sequence} />
-              ))}
-            </View>
-            <ScrollView
-              ref={scroller}
-              horizontal
-              showsHorizontalScrollIndicator={false}
-              scrollEventThrottle={16}
-              onScroll={({ nativeEvent }) => view.setState({ scrollX: nativeEvent.contentOffset.x })}
-              onLayout={({ nativeEvent }) => view.setState({ width: nativeEvent.layout.width })}
-            >
-              <View style={{ width: tracksWidth }}>
-                {topFirst.map((sequence) => (
-                  <SequenceTrack key={sequence.id} sequence={sequence} />
-                ))}
-              </View>
-            </ScrollView>
-          </ScrollView>
-          <Playhead left={headerWidth} />
+          <SurfaceArea
+            input={surface}
+            testID="timeline-surface"
+            onLayout={({ nativeEvent }) => setFullWidth(nativeEvent.layout.width)}
+          >
+            <KeepTimingNote withIcon={layout === 'tablet'} />
+            <Ruler left={namesWidth} />
+            <SequenceRows namesWidth={namesWidth} height={height} />
+          </SurfaceArea>
+          {layout === 'tablet' && <RowToggles namesWidth={namesWidth} height={height} />}
+          {height > 0 && <SoundStrip namesWidth={namesWidth} />}
+          <OverTracks left={namesWidth} />
+          <DragMarks />
+          <SurfaceMenus />
         </View>
       </View>
-    </TimelineViewContext>
+    </SurfaceContext>
   );
 }
 
 const styles = StyleSheet.create({
   timeline: { borderTopWidth: 1, borderTopColor: colors.border },
-  // Room for a second sequence, so that adding one does not move the canvas.
-  rows: { flexGrow: 0, minHeight: 2 * ROW_HEIGHT },
-  columns: { flexDirection: 'row' },
+  note: {
+    position: 'absolute',
+    left: space.md,
+    height: RULER_HEIGHT,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.xs,
+  },
 });

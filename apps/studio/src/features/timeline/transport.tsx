@@ -1,44 +1,68 @@
+import { isKey } from '@pegbar/editor';
 import { frameLabel, shotLength } from '@pegbar/model';
-import { useState } from 'react';
+import { memo, useMemo } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useStore } from 'zustand';
 import { useEditor } from '@/features/editor/editor-context';
 import { useCommand } from '@/features/editor/shortcuts';
+import { useSoundMenuItems } from '@/features/sound/sound-rows';
 import { Button } from '@/ui/button';
 import { Icon } from '@/ui/icon';
 import { IconButton } from '@/ui/icon-button';
-import { ListPlus, Pause, Play, Plus, SkipBack, SkipForward, Timer } from '@/ui/icons';
+import {
+  BetweenVerticalStart,
+  ChevronsLeft,
+  ChevronsRight,
+  Magnet,
+  Pause,
+  Play,
+  Plus,
+  Repeat2,
+  SkipBack,
+  SkipForward,
+} from '@/ui/icons';
 import { useLayoutClass } from '@/ui/layout-class';
 import { Text } from '@/ui/text';
 import { colors, space } from '@/ui/tokens';
-import { HoldDialog } from './hold-dialog';
+import { counted } from '@/ui/wording';
+import { MenuButton } from './menus/menu-button';
+import { OptionsMenu } from './menus/options-menu';
+import { ResizeGrip } from './resize-grip';
 
-/** Below this, the buttons at the end lose their words. */
-const WORDS_FROM_WIDTH = 1_000;
+/** Below this, what is used less is in the menu only. */
+const WIDE_FROM_WIDTH = 1_100;
+/** Below this, the shot's length has no room for its unit. */
+const UNIT_FROM_WIDTH = 380;
 
-function FrameCounter() {
+function FrameCounter({ stacked }: { stacked: boolean }) {
   const { cursor, previews, replica } = useEditor();
   const fps = useStore(replica.state, ({ shot }) => shot.fps);
   const frame = useStore(cursor.state, (state) => state.frame);
   const length = useStore(previews.state, ({ content }) => shotLength(content));
-  const isPhone = useLayoutClass() === 'phone';
+  const hasUnit = useWindowDimensions().width >= UNIT_FROM_WIDTH;
+  const size = stacked ? 'small' : 'body';
   return (
-    <View style={[styles.side, isPhone ? styles.stacked : styles.counter]}>
-      <Text strong tabular size={isPhone ? 'small' : 'body'} numberOfLines={1}>
+    <View style={[styles.counter, !stacked && styles.inLine]}>
+      <Text strong tabular size={size} numberOfLines={1}>
         {frameLabel(frame, fps)}
       </Text>
-      <Text secondary tabular size={isPhone ? 'small' : 'body'} numberOfLines={1}>
-        of {length} {length === 1 ? 'frame' : 'frames'}
+      <Text secondary tabular size={size} numberOfLines={1}>
+        of {hasUnit ? counted(length, 'frame') : length}
       </Text>
     </View>
   );
 }
 
-function PlayButtons() {
-  const direction = useStore(useEditor().playback.state, (state) => state.direction);
+function PlayButtons({ withKeys }: { withKeys: boolean }) {
+  const { playback, cursor } = useEditor();
+  const direction = useStore(playback.state, (state) => state.direction);
+  const drawings = useStore(cursor.state, ({ sequence }) => sequence?.drawings);
+  const hasKeys = useMemo(() => withKeys && drawings?.some(isKey), [withKeys, drawings]);
   const [forward, backward] = [useCommand('Play forward'), useCommand('Play backward')];
+  const [previousKey, nextKey] = [useCommand('Previous key'), useCommand('Next key')];
   return (
     <View style={styles.buttons}>
+      {hasKeys && <IconButton {...previousKey} icon={ChevronsLeft} />}
       <IconButton {...useCommand('Previous drawing')} icon={SkipBack} />
       <IconButton {...backward} {...(direction === 'backward' && { label: 'Pause' })}>
         <View style={styles.mirrored}>
@@ -53,64 +77,83 @@ function PlayButtons() {
         style={styles.play}
       />
       <IconButton {...useCommand('Next drawing')} icon={SkipForward} />
+      {hasKeys && <IconButton {...nextKey} icon={ChevronsRight} />}
     </View>
   );
 }
 
-function HoldButton() {
-  const { cursor, playback } = useEditor();
-  const hasDrawing = useStore(cursor.state, ({ drawing }) => drawing !== undefined);
-  const [drawing, setDrawing] = useState<typeof cursor.current.drawing>();
-  function open(): void {
-    playback.pause();
-    setDrawing(cursor.current.drawing);
-  }
+function Modes() {
+  const { timeline, playback } = useEditor();
+  const keepTiming = useStore(timeline.session, (state) => state.keepTiming);
+  const hasRange = useStore(playback.state, ({ range }) => range !== undefined);
   return (
-    <>
-      <IconButton label="Hold" icon={Timer} disabled={!hasDrawing} onPress={open} />
-      {drawing && <HoldDialog drawing={drawing} onClose={() => setDrawing(undefined)} />}
-    </>
+    <View style={[styles.buttons, styles.modes]}>
+      <IconButton
+        {...useCommand('Keep timing')}
+        icon={Magnet}
+        selected={keepTiming}
+        tint={keepTiming ? colors.accent : colors.textSecondary}
+      />
+      <IconButton
+        {...useCommand('Playback range')}
+        icon={Repeat2}
+        selected={hasRange}
+        tint={hasRange ? colors.information : colors.textSecondary}
+      />
+    </View>
   );
 }
 
-export function Transport() {
-  const { timeline } = useEditor();
-  const addDrawing = useCommand('Add drawing');
+export const Transport = memo(function Transport() {
+  const [addDrawing, addSequence] = [useCommand('Add drawing'), useCommand('Add sequence')];
+  const inBetween = useCommand('Insert in-between');
+  const soundItems = useSoundMenuItems();
   const isPhone = useLayoutClass() === 'phone';
-  const hasWords = useWindowDimensions().width >= WORDS_FROM_WIDTH;
+  const isWide = useWindowDimensions().width >= WIDE_FROM_WIDTH;
   return (
     <View style={styles.transport}>
-      <FrameCounter />
-      <PlayButtons />
+      <ResizeGrip />
+      <View style={styles.side}>
+        <FrameCounter stacked={!isWide} />
+        {!isPhone && <Modes />}
+      </View>
+      <PlayButtons withKeys={!isPhone} />
       <View style={[styles.side, styles.end, isPhone && styles.snug]}>
-        {!isPhone && <HoldButton />}
-        {hasWords ? (
-          <Button kind="quiet" icon={Plus} label="Add sequence" onPress={timeline.addSequence} />
-        ) : (
-          <IconButton label="Add sequence" icon={ListPlus} onPress={timeline.addSequence} />
+        {isWide && (
+          <Button kind="quiet" icon={Plus} label={addSequence.label} onPress={addSequence.onPress} />
         )}
+        {isWide && <IconButton {...inBetween} icon={BetweenVerticalStart} />}
         {isPhone ? (
           <IconButton {...addDrawing} icon={Plus} />
         ) : (
           <Button icon={Plus} label={addDrawing.label} onPress={addDrawing.onPress} />
         )}
+        <MenuButton label="Timeline options" menu={OptionsMenu} menuProps={{ soundItems }} />
       </View>
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   transport: {
     flexDirection: 'row',
     alignItems: 'center',
-    paddingTop: space.xs,
-    paddingHorizontal: space.md,
+    paddingTop: space.sm,
+    paddingHorizontal: space.xs,
   },
-  side: { flexGrow: 1, flexShrink: 1, flexBasis: 0, flexDirection: 'row', alignItems: 'center' },
-  counter: { gap: space.lg },
-  stacked: { flexDirection: 'column', alignItems: 'flex-start' },
+  side: {
+    flexGrow: 1,
+    flexShrink: 1,
+    flexBasis: 0,
+    flexDirection: 'row',
+    alignItems: 'center',
+    pointerEvents: 'box-none',
+  },
+  counter: { flex: 1, paddingLeft: space.sm, pointerEvents: 'none' },
+  inLine: { flexDirection: 'row', gap: space.lg },
+  modes: { marginRight: space.md },
   end: { justifyContent: 'flex-end', gap: space.xs },
-  snug: { flexGrow: 0, flexShrink: 0, flexBasis: 'auto', gap: 0, marginRight: -space.sm },
+  snug: { flexGrow: 0, flexShrink: 0, flexBasis: 'auto', gap: 0 },
   buttons: { flexDirection: 'row' },
   mirrored: { transform: [{ scaleX: -1 }] },
   play: { backgroundColor: colors.control },

@@ -5,17 +5,22 @@ import { PromptDialog } from '@/ui/prompt-dialog';
 
 const typedHold = z.string().transform(Number).pipe(holdFramesSchema);
 
-export function HoldDialog({ drawing, onClose }: { drawing: DrawingNode; onClose: () => void }) {
+export function HoldDialog({ drawings, onClose }: { drawings: readonly DrawingNode[]; onClose: () => void }) {
   const { timeline } = useEditor();
   return (
     <PromptDialog
-      title="Set hold"
+      title={drawings.length > 1 ? `Set hold of ${drawings.length} drawings` : 'Set hold'}
       label="Frames"
       submitLabel="Set hold"
       inputMode="numeric"
-      initialText={String(drawing.holdFrames)}
+      initialText={String(drawings[0]?.holdFrames)}
       schema={typedHold}
-      onSubmit={(frames) => timeline.setHold(drawing.id, frames)}
+      onSubmit={(frames) =>
+        timeline.setHold(
+          drawings.map(({ id }) => id),
+          frames,
+        )
+      }
       onClose={onClose}
     />
   );

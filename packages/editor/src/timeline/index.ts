@@ -1,0 +1,5 @@
+export { isKey } from './navigation.ts';
+export { repeatedFrames } from './surface/hit-test.ts';
+export { openTimelineSurface, type MenuSubject, type TimelineSurface } from './surface/open-surface.ts';
+export type { SurfaceInput } from './surface/target.ts';
+export { ROW_HEIGHT, RULER_HEIGHT, type ViewportState } from './surface/viewport.ts';

@@ -1,0 +1,37 @@
+import { shotLength, startFrames } from '@pegbar/model';
+import type { Editing } from '../editing/editing.ts';
+import type { FrameRange, Playback } from './playback.ts';
+
+export function rangeCommands({ cursor, previews }: Editing, playback: Playback, fps: number) {
+  const withinShot = (frame: number) => Math.max(1, Math.min(frame, shotLength(previews.content)));
+
+  /** The selected drawings, or else a second from the playhead on. */
+  function rangeAtHand(): FrameRange {
+    const { sequence, selectedDrawings, frame } = cursor.current;
+    const [first, last] = [selectedDrawings[0], selectedDrawings.at(-1)];
+    if (!sequence || !first || !last) return { first: frame, last: frame + fps - 1 };
+    const starts = startFrames(sequence);
+    return {
+      first: starts[sequence.drawings.indexOf(first)]!,
+      last: starts[sequence.drawings.indexOf(last) + 1]! - 1,
+    };
+  }
+
+  function loopAtHand(): void {
+    const { first, last } = rangeAtHand();
+    playback.setRange({ first: withinShot(first), last: withinShot(last) });
+  }
+
+  return {
+    loopAtHand,
+    toggleRange: () => (playback.state.getState().range ? playback.setRange(undefined) : loopAtHand()),
+    /** An end that is put past the other takes it along. */
+    setRangeEnd(end: keyof FrameRange, frame: number): void {
+      const [{ first, last }, to] = [playback.loop, withinShot(frame)];
+      const range =
+        end === 'first' ? { first: to, last: Math.max(last, to) } : { first: Math.min(first, to), last: to };
+      const before = playback.state.getState().range;
+      if (range.first !== before?.first || range.last !== before.last) playback.setRange(range);
+    },
+  };
+}
