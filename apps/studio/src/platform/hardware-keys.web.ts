@@ -21,10 +21,19 @@ export function useHardwareKeys(onKey: (press: KeyPress) => boolean): void {
     const mounted = new AbortController();
     const { signal } = mounted;
     let focusedByKeys = false;
-    const listener = (event: KeyboardEvent) => {
+    /** By the physical key, since Shift or Ctrl may be let go first and change what a key is called. */
+    const held = new Map<string, string>();
+    const release = (code: string) => {
+      const combo = held.get(code);
+      held.delete(code);
+      return combo !== undefined && report({ combo, down: false });
+    };
+    const onKeyDown = (event: KeyboardEvent) => {
       if (event.key === 'Tab') focusedByKeys = true;
       if (event.defaultPrevented || belongsToFocus(event, focusedByKeys)) return;
-      if (report({ combo: comboOf(event), down: event.type === 'keydown' })) event.preventDefault();
+      const combo = comboOf(event);
+      held.set(event.code, combo);
+      if (report({ combo, down: true })) event.preventDefault();
     };
     // A control that was clicked gives up the focus, or it would take Enter and Space for itself.
     const dropClickedFocus = () => {
@@ -32,10 +41,10 @@ export function useHardwareKeys(onKey: (press: KeyPress) => boolean): void {
       const focused = document.activeElement;
       if (focused instanceof HTMLElement && PRESSED_BY_KEYS.includes(focused.role ?? '')) focused.blur();
     };
-    window.addEventListener('keydown', listener, { signal });
-    window.addEventListener('keyup', listener, { signal });
+    window.addEventListener('keydown', onKeyDown, { signal });
+    window.addEventListener('keyup', (event) => release(event.code) && event.preventDefault(), { signal });
     // A key that is let go in another window is never reported.
-    window.addEventListener('blur', () => report({ combo: 'space', down: false }), { signal });
+    window.addEventListener('blur', () => [...held.keys()].forEach(release), { signal });
     window.addEventListener('pointerup', dropClickedFocus, { signal, capture: true });
     return () => mounted.abort();
   }, []);
