@@ -1,4 +1,5 @@
 import { ensureDependencies } from './dependencies.mjs';
+import { ffmpegSetting } from './ffmpeg.mjs';
 import { ROOT, SERVER_MAIN } from './places.mjs';
 import { run } from './processes.mjs';
 import { findToolchain } from './toolchain.mjs';
@@ -18,6 +19,8 @@ export async function prepareWebApp(toolchain) {
 export async function runPegbar(args, cwd) {
   const toolchain = await prepareCheckout();
   const asksForHelp = args.includes('--help') || args.includes('-h');
-  if (args[0] === 'serve' && !asksForHelp) await prepareWebApp(toolchain);
-  return run(toolchain.node(SERVER_MAIN, ...args), { cwd });
+  const serves = args[0] === 'serve' && !asksForHelp;
+  if (serves) await prepareWebApp(toolchain);
+  const env = serves ? await ffmpegSetting(process.env) : {};
+  return run(toolchain.node(SERVER_MAIN, ...args), { cwd, env });
 }

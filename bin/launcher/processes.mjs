@@ -2,7 +2,7 @@ import { spawn } from 'node:child_process';
 import { once } from 'node:events';
 import { constants } from 'node:os';
 import { IS_WINDOWS, ROOT } from './places.mjs';
-import { Failure } from './report.mjs';
+import { Failure, Interruption } from './report.mjs';
 
 export const STOP_SIGNALS = ['SIGINT', 'SIGTERM', 'SIGHUP'];
 
@@ -42,7 +42,7 @@ export async function run(command, options) {
 /** As `run`, for one of a series: the series ends too if the user interrupts it. */
 export async function runInSeries(command, options) {
   const { code, interrupted } = await attend(start(command, options));
-  if (interrupted) throw new Failure('Stopped.');
+  if (interrupted) throw new Interruption('Stopped.');
   return code;
 }
 
@@ -52,7 +52,7 @@ export async function runQuietly(command, failure, options) {
   const output = [];
   for (const stream of [child.stdout, child.stderr]) stream?.on('data', (chunk) => output.push(chunk));
   const { code, interrupted } = await attend(child);
-  if (interrupted) throw new Failure('Stopped.');
+  if (interrupted) throw new Interruption('Stopped.');
   if (code === 0) return;
   process.stderr.write(Buffer.concat(output));
   throw new Failure(failure);

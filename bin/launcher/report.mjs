@@ -1,6 +1,8 @@
 /** Something that the user can put right. It is shown as its one sentence, without a stack. */
 export class Failure extends Error {}
 
+export class Interruption extends Failure {}
+
 /** Standard output is kept for results. */
 export function say(line) {
   process.stderr.write(`${line}\n`);

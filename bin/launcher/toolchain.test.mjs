@@ -3,6 +3,7 @@ import { join } from 'node:path';
 import { describe, expect, test } from 'vitest';
 import { captureProgress, scratchFolder, writeFiles } from '../testing/scratch.mjs';
 import { condaProgram } from './conda-program.mjs';
+import { ffmpegSetting } from './ffmpeg.mjs';
 import { IS_WINDOWS } from './places.mjs';
 import { isNewEnough, NODE_24 } from './toolchain.mjs';
 
@@ -25,7 +26,7 @@ function machine(files) {
   const root = scratchFolder(files);
   const env = { PATH: join(root, 'path'), XDG_CACHE_HOME: root };
   const calls = () => readFileSync(join(root, 'calls'), 'utf8').trim().split('\n');
-  return { root, calls, progress: captureProgress(), fetchNode: () => condaProgram(NODE_24, env) };
+  return { root, env, calls, progress: captureProgress(), fetchNode: () => condaProgram(NODE_24, env) };
 }
 
 describe.skipIf(IS_WINDOWS)('on a machine whose Node is too old', () => {
@@ -54,5 +55,25 @@ describe.skipIf(IS_WINDOWS)('on a machine whose Node is too old', () => {
 
   test('without micromamba, the user is told what to install', async () => {
     await expect(machine({}).fetchNode()).rejects.toThrow(/install Node 24 .*, or install micromamba/);
+  });
+});
+
+describe.skipIf(IS_WINDOWS)('ffmpeg', () => {
+  test('is the one that is named, or else one on PATH, or else it is fetched once', async () => {
+    const { root, env, calls } = machine({
+      'path/micromamba': MICROMAMBA.replaceAll('bin/node', 'bin/ffmpeg'),
+    });
+    const fetched = { PEGBAR_FFMPEG: join(root, 'pegbar/ffmpeg/bin/ffmpeg') };
+    expect([await ffmpegSetting(env), await ffmpegSetting(env)]).toEqual([fetched, fetched]);
+    expect(calls()).toEqual([expect.stringMatching(/-c conda-forge ffmpeg=\*=gpl\*$/)]);
+    writeFiles(root, { 'path/ffmpeg': '' });
+    expect(await ffmpegSetting(env)).toEqual({ PEGBAR_FFMPEG: join(root, 'path/ffmpeg') });
+    expect(await ffmpegSetting({ ...env, PEGBAR_FFMPEG: 'mine' })).toEqual({ PEGBAR_FFMPEG: 'mine' });
+  });
+
+  test('that cannot be had stops no server, and the user is told what to install', async () => {
+    const { env, progress } = machine({});
+    expect(await ffmpegSetting(env)).toEqual({});
+    expect(progress()).toContain('sudo apt-get install ffmpeg');
   });
 });

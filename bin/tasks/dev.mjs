@@ -1,5 +1,6 @@
 import { spawnSync } from 'node:child_process';
 import { parseArgs } from 'node:util';
+import { ffmpegSetting } from '../launcher/ffmpeg.mjs';
 import { prepareCheckout } from '../launcher/pegbar-command.mjs';
 import { IS_WINDOWS, SERVER_MAIN } from '../launcher/places.mjs';
 import { exitCodeOf, start, STOP_SIGNALS } from '../launcher/processes.mjs';
@@ -35,6 +36,7 @@ export async function develop(args, cwd) {
   const { port, 'app-port': appPort, data } = readOptions(args);
   const [serverUrl, appUrl] = [`http://localhost:${port}`, `http://localhost:${appPort}`];
   const toolchain = await prepareCheckout();
+  const ffmpeg = await ffmpegSetting(process.env);
 
   const ownFamily = { detached: !IS_WINDOWS, stdio: ['ignore', 'inherit', 'inherit'] };
   const serve = [SERVER_MAIN, 'serve', '--port', port, ...(data ? ['--data', data] : [])];
@@ -42,7 +44,7 @@ export async function develop(args, cwd) {
     start(toolchain.node('--watch', '--watch-preserve-output', ...serve), {
       ...ownFamily,
       cwd,
-      env: { PEGBAR_ALLOWED_ORIGINS: appUrl, PEGBAR_PUBLIC_URL: appUrl },
+      env: { ...ffmpeg, PEGBAR_ALLOWED_ORIGINS: appUrl, PEGBAR_PUBLIC_URL: appUrl },
     }),
     start(toolchain.npm('run', 'dev', '--workspace=apps/studio', '--', '--port', appPort), {
       ...ownFamily,

@@ -1,9 +1,12 @@
+import { ensureFfmpeg } from '../launcher/ffmpeg.mjs';
 import { prepareCheckout, prepareWebApp } from '../launcher/pegbar-command.mjs';
 import { runInSeries } from '../launcher/processes.mjs';
 import { Failure, say, secondsSince } from '../launcher/report.mjs';
 import { ensureChromium } from './chromium.mjs';
 
 const TYPED_PROJECTS = ['.', 'apps/studio', 'bin'];
+
+const STEPS_WITH_A_SERVER = new Set(['unit', 'native', 'browser']);
 
 const studioScript = (tools, name, args) => tools.npm('run', name, '--workspace=apps/studio', '--', ...args);
 
@@ -36,6 +39,7 @@ export function chooseSteps(words) {
 export async function runTests(words) {
   const { names, args } = chooseSteps(words);
   const toolchain = await prepareCheckout();
+  if (names.some((name) => STEPS_WITH_A_SERVER.has(name))) await ensureFfmpeg(process.env);
   const results = [];
   for (const name of names) {
     say(`\n── ${name} ──`);

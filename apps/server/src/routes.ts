@@ -8,9 +8,12 @@ import { filmRoutes } from './features/films/routes.ts';
 import { frameRoutes } from './features/frames/routes.ts';
 import { imageRoutes } from './features/images/routes.ts';
 import { mediaRoutes } from './features/media/routes.ts';
+import { onionRoutes } from './features/onion/routes.ts';
 import { paletteRoutes } from './features/palettes/routes.ts';
 import { shotRoutes } from './features/shots/routes.ts';
 import { shotSyncRoutes } from './features/shots/sync-routes.ts';
+import { soundRoutes } from './features/sound/routes.ts';
+import { soundtrackRoutes } from './features/sound/soundtrack-routes.ts';
 import { describeRoutes } from './features/status/openapi.ts';
 import { statusRoutes } from './features/status/routes.ts';
 import { teamRoutes } from './features/team/routes.ts';
@@ -28,10 +31,13 @@ const FEATURES: readonly ((app: Routes, services: Services) => void)[] = [
   shotSyncRoutes,
   mediaRoutes,
   frameRoutes,
+  onionRoutes,
   paletteRoutes,
   brushRoutes,
   tipRoutes,
   imageRoutes,
+  soundRoutes,
+  soundtrackRoutes,
 ];
 
 export async function addRoutes(app: FastifyInstance, services: Services, webDir: string): Promise<void> {

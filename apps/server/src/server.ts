@@ -5,6 +5,7 @@ import { createSessionTokens } from './features/auth/session-tokens.ts';
 import { createContentStore } from './features/shots/content-store.ts';
 import type { Clock } from './platform/clock.ts';
 import { codeOf, OperatorError } from './platform/errors.ts';
+import { ffmpegAt } from './platform/ffmpeg.ts';
 import { createHttpApp } from './platform/http/create-http-app.ts';
 import { createJobs } from './platform/jobs.ts';
 import { lanAddress } from './platform/lan-address.ts';
@@ -78,6 +79,7 @@ export async function startServer(
       contents: createContentStore(),
       tokens: await createSessionTokens(storage.installation.secret, clock),
       jobs,
+      ffmpeg: ffmpegAt(settings.ffmpeg),
       mailer,
       clock,
       publicUrl: () => sharedUrl() ?? `http://localhost:${port}`,

@@ -1,6 +1,7 @@
 import type { SessionTokens } from './features/auth/session-tokens.ts';
 import type { ContentStore } from './features/shots/content-store.ts';
 import type { Clock } from './platform/clock.ts';
+import type { Ffmpeg } from './platform/ffmpeg.ts';
 import type { Jobs } from './platform/jobs.ts';
 import type { Mailer } from './platform/mail.ts';
 import type { Storage } from './platform/storage.ts';
@@ -10,6 +11,7 @@ export interface Services extends Storage {
   readonly contents: ContentStore;
   readonly tokens: SessionTokens;
   readonly jobs: Jobs;
+  readonly ffmpeg: Ffmpeg;
   readonly mailer: Mailer;
   readonly clock: Clock;
   /** The start of every link that we send. It never comes from a request, whose Host its sender chooses. */

@@ -1,8 +1,9 @@
 import { z } from 'zod';
-import type { DrawingNode, SequenceNode, ShotContent } from './content.ts';
+import { soundClipNodeSchema, type DrawingNode, type SequenceNode, type ShotContent } from './content.ts';
 import { idSchema } from './fields.ts';
 import { byOrder, orderSchema, type Ordered } from './order.ts';
 import { drawingFieldsSchema, layerFieldsSchema, sequenceFieldsSchema } from './records/shot.ts';
+import { soundtrackUseSchema } from './records/sound.ts';
 
 const sequenceRowSchema = sequenceFieldsSchema.extend({ order: orderSchema });
 const drawingRowSchema = drawingFieldsSchema.extend({ order: orderSchema, sequenceId: idSchema });
@@ -19,6 +20,9 @@ export const shotChangesSchema = z.object({
   sequences: changesTo(sequenceRowSchema),
   drawings: changesTo(drawingRowSchema),
   layers: changesTo(layerRowSchema),
+  soundClips: changesTo(soundClipNodeSchema),
+  /** Only if it changed. */
+  soundtrackUse: soundtrackUseSchema.optional(),
 });
 export type ShotChanges = z.infer<typeof shotChangesSchema>;
 
@@ -33,9 +37,10 @@ function notIn<T>(items: readonly T[], others: readonly T[]): T[] {
 }
 
 function sameRow<Row extends object>(a: Row, b: Row): boolean {
-  // Fields are scalars, or lists of numbers.
+  // Fields are scalars, lists of numbers, or a clip's sound.
   return (Object.keys(a) as (keyof Row)[]).every(
-    (key) => a[key] === b[key] || (Array.isArray(a[key]) && String(a[key]) === String(b[key])),
+    (key) =>
+      a[key] === b[key] || (typeof a[key] === 'object' && JSON.stringify(a[key]) === JSON.stringify(b[key])),
   );
 }
 
@@ -69,11 +74,15 @@ export function changesBetween(before: ShotContent, after: ShotContent): ShotCha
     sequences: diffRows(old.sequences, current.sequences),
     drawings: diffRows(old.drawings, current.drawings),
     layers: diffRows(old.layers, current.layers),
+    soundClips: diffRows(before.soundClips, after.soundClips),
+    ...(!sameRow(before.soundtrackUse, after.soundtrackUse) && { soundtrackUse: after.soundtrackUse }),
   };
 }
 
-export function isUnchanged(changes: ShotChanges): boolean {
-  return Object.values(changes).every(({ put, deleted }) => put.length + deleted.length === 0);
+export function isUnchanged({ soundtrackUse, ...tables }: ShotChanges): boolean {
+  return (
+    !soundtrackUse && Object.values(tables).every(({ put, deleted }) => put.length + deleted.length === 0)
+  );
 }
 
 /** Gives each parent's sorted children after a table's changes: the same array if none of them changed. */
@@ -95,7 +104,7 @@ function childMerger<Row extends Ordered, Node extends Ordered>(
   };
 }
 
-/** Applied to a shot with no sequences, this builds the tree from stored rows. */
+/** Applied to an empty shot, this builds the tree from stored rows. */
 export function withChanges(content: ShotContent, changes: ShotChanges): ShotContent {
   const oldDrawings = new Map<string, DrawingNode>();
   if (changes.drawings.put.length > 0) {
@@ -124,5 +133,6 @@ export function withChanges(content: ShotContent, changes: ShotChanges): ShotCon
       drawings.every((each, i) => each === sequence.drawings[i]);
     return same ? sequence : { ...sequence, drawings };
   });
-  return { ...content, sequences };
+  const soundClips = childMerger(changes.soundClips, (clip) => ['', clip] as const)('', content.soundClips);
+  return { ...content, sequences, soundClips, soundtrackUse: changes.soundtrackUse ?? content.soundtrackUse };
 }

@@ -8,6 +8,7 @@ import {
   type LayerFields,
   type SequenceFields,
 } from './records/shot.ts';
+import { soundClipFieldsSchema, type SoundClipFields, type SoundtrackUse } from './records/sound.ts';
 
 // A shot's content is an immutable tree. An op copies only the path to what it changes,
 // so "is this the same object?" answers "did this change?". Every list is sorted by `order`.
@@ -27,12 +28,27 @@ export interface SequenceNode extends Readonly<SequenceFields> {
   readonly drawings: readonly DrawingNode[];
 }
 
+export interface SoundClipNode extends Readonly<SoundClipFields> {
+  readonly order: string;
+}
+
 export interface ShotContent {
   readonly filmId: string;
   /** The shot's own, here because timing needs it. No op changes it. */
   readonly cutFrames?: number | null;
   /** Bottom first. */
   readonly sequences: readonly SequenceNode[];
+  readonly soundClips: readonly SoundClipNode[];
+  readonly soundtrackUse: Readonly<SoundtrackUse>;
+}
+
+export function emptyContent(filmId: string): ShotContent {
+  return {
+    filmId,
+    sequences: [],
+    soundClips: [],
+    soundtrackUse: { offsetFrames: null, muted: false, level: 1 },
+  };
 }
 
 const layerNodeSchema = layerFieldsSchema.extend({ order: orderSchema });
@@ -44,6 +60,8 @@ export const sequenceNodeSchema = sequenceFieldsSchema.extend({
   order: orderSchema,
   drawings: z.array(drawingNodeSchema).readonly(),
 });
+
+export const soundClipNodeSchema = soundClipFieldsSchema.extend({ order: orderSchema });
 
 export interface DrawingLocation {
   readonly sequence: SequenceNode;

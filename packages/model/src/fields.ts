@@ -21,6 +21,12 @@ export const nameSchema = z
   )
   .refine((name) => !/[\p{Cc}\p{Cs}]/u.test(name), 'Use one line of text, without control characters.');
 
+/** Any text, such as a file's name, made fit to be a name. Nothing, if nothing of it is left. */
+export function nameFromText(text: string): string | undefined {
+  const plain = text.replace(/[\p{Cc}\p{Cs}]/gu, ' ').trim();
+  return nameSchema.safeParse(Array.from(plain).slice(0, LIMITS.nameCharacters).join('')).data;
+}
+
 /** "<name> <suffix>", with the name shortened if the whole would pass the limit. */
 export function nameWithSuffix(name: string, suffix: string): string {
   const room = LIMITS.nameCharacters - suffix.length - 1;

@@ -6,6 +6,7 @@ export * from './limits.ts';
 export * from './new-records.ts';
 export * from './order.ts';
 export * from './picture.ts';
+export * from './sound-files.ts';
 export * from './timing.ts';
 
 export * from './ops/apply-op.ts';
@@ -19,6 +20,7 @@ export * from './records/brush.ts';
 export * from './records/people.ts';
 export * from './records/personal.ts';
 export * from './records/shot.ts';
+export * from './records/sound.ts';
 
 export * from './wire/brushes.ts';
 export * from './wire/films.ts';
@@ -26,3 +28,4 @@ export * from './wire/palettes.ts';
 export * from './wire/problem.ts';
 export * from './wire/shot-sync.ts';
 export * from './wire/sign-in.ts';
+export * from './wire/soundtrack.ts';

@@ -20,6 +20,12 @@ export const LIMITS = {
   colorsInPalette: 1_000,
   importedImageMegapixels: 200,
   importedImageBytes: 128 * 1024 * 1024,
+  importedSoundBytes: 1024 * 1024 * 1024,
+  soundMinutes: 60,
+  soundClipsInShot: 64,
+  soundOffsetFrames: 1_000_000,
+  /** Twice the recorded amplitude. */
+  soundLevel: 2,
   onionSkinsASide: 6,
   opsInBatch: 500,
   /** Counts each step of a `together` op. */

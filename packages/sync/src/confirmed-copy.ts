@@ -46,11 +46,16 @@ export async function loadCopy(store: DeviceStore, shotId: string): Promise<Conf
 }
 
 export function copyFromSnapshot(previous: ConfirmedCopy | undefined, snapshot: ShotSnapshot): CopyChange {
-  const { shot, epoch, sequences } = snapshot;
+  const { shot, epoch, sequences, soundClips, soundtrackUse } = snapshot;
   if (previous?.epoch === epoch && previous.shot.revision === shot.revision)
     return { copy: previous, write: {} };
   return asSnapshot(
-    { shot, epoch, content: { filmId: shot.filmId, cutFrames: shot.cutFrames, sequences }, updates: 0 },
+    {
+      shot,
+      epoch,
+      content: { filmId: shot.filmId, cutFrames: shot.cutFrames, sequences, soundClips, soundtrackUse },
+      updates: 0,
+    },
     previous,
   );
 }

@@ -1,7 +1,7 @@
-import { problemSchema, type Problem } from '@pegbar/model';
+import { problemSchema, type Problem, type Sound } from '@pegbar/model';
 
 const TIMEOUT_MS = 10_000;
-/** A file gets this much longer for each of its bytes, so that a large one gets through a link of 80 kbit/s. */
+/** A request gets this much longer for each of its bytes, so that a large one gets through a link of 80 kbit/s. */
 const UPLOAD_MS_PER_BYTE = 0.1;
 /** A download's size is unknown until it has started. */
 const DOWNLOAD_TIMEOUT_MS = 120_000;
@@ -39,13 +39,16 @@ export interface ServerApi {
     body?: unknown,
   ): Promise<Answer>;
   download(path: string): Promise<Uint8Array>;
-  uploadPng(key: string, png: Uint8Array): Promise<void>;
+  /** `uploadsAtOnce` counts this one and those that share the link with it. */
+  uploadPng(key: string, png: Uint8Array, uploadsAtOnce?: number): Promise<void>;
   /** Has the server turn an image file into an upright sRGB PNG that fits within a size. */
   convertImage(
     file: Uint8Array,
     within: { width: number; height: number },
     signal?: AbortSignal,
   ): Promise<Uint8Array>;
+  /** Has the server convert a sound file, and keep it for a film. */
+  uploadSound(filmId: string, file: Uint8Array | Blob, signal?: AbortSignal): Promise<Sound>;
 }
 
 /** A proxy in front of the server may answer with a page of its own. */
@@ -71,13 +74,16 @@ export function createServerApi({ address, token, fetch }: ServerAccess): Server
   ): Promise<Answer> {
     const abort = new AbortController();
     const stop = () => abort.abort();
-    const timer = setTimeout(stop, timeoutMs);
+    let timer = setTimeout(stop, timeoutMs);
     if (init.signal?.aborted) stop();
     init.signal?.addEventListener('abort', stop);
     const headers = { ...init.headers, ...(token && { authorization: `Bearer ${token}` }) };
     try {
       const response = await fetch(address + path, { ...init, headers, signal: abort.signal });
       if (!response.ok) throw new ProblemError(await problemIn(response));
+      // The server has answered. What is left is a download, such as a long shot.
+      clearTimeout(timer);
+      timer = setTimeout(stop, Math.max(timeoutMs, DOWNLOAD_TIMEOUT_MS));
       return await read(response);
     } catch (error) {
       throw error instanceof ProblemError ? error : new UnreachableError(abort.signal.aborted, error);
@@ -88,15 +94,15 @@ export function createServerApi({ address, token, fetch }: ServerAccess): Server
   }
 
   return {
-    json: <Answer>(method: string, path: string, body?: unknown) =>
-      send(
+    json<Answer>(method: string, path: string, value?: unknown) {
+      const body = value === undefined ? '' : JSON.stringify(value);
+      return send(
         path,
-        body === undefined
-          ? { method }
-          : { method, headers: { 'content-type': 'application/json' }, body: JSON.stringify(body) },
-        TIMEOUT_MS,
+        body ? { method, headers: { 'content-type': 'application/json' }, body } : { method },
+        TIMEOUT_MS + body.length * UPLOAD_MS_PER_BYTE,
         async (response) => (response.status === 204 ? undefined : await response.json()) as Answer,
-      ),
+      );
+    },
     download: (path) =>
       send(
         path,
@@ -104,11 +110,11 @@ export function createServerApi({ address, token, fetch }: ServerAccess): Server
         DOWNLOAD_TIMEOUT_MS,
         async (response) => new Uint8Array(await response.arrayBuffer()),
       ),
-    uploadPng: (key, png) =>
+    uploadPng: (key, png, uploadsAtOnce = 1) =>
       send(
         `/media/${key}`,
         { method: 'PUT', headers: { 'content-type': 'image/png' }, body: png as Uint8Array<ArrayBuffer> },
-        TIMEOUT_MS + png.length * UPLOAD_MS_PER_BYTE,
+        TIMEOUT_MS + png.length * UPLOAD_MS_PER_BYTE * uploadsAtOnce,
         async (response) => {
           await response.text();
         },
@@ -124,6 +130,18 @@ export function createServerApi({ address, token, fetch }: ServerAccess): Server
         },
         DOWNLOAD_TIMEOUT_MS + file.length * UPLOAD_MS_PER_BYTE,
         async (response) => new Uint8Array(await response.arrayBuffer()),
+      ),
+    uploadSound: (filmId, file, signal) =>
+      send(
+        `/films/${filmId}/sounds`,
+        {
+          method: 'POST',
+          headers: { 'content-type': 'application/octet-stream' },
+          body: file as Uint8Array<ArrayBuffer> | Blob,
+          signal,
+        },
+        DOWNLOAD_TIMEOUT_MS + ('size' in file ? file.size : file.length) * UPLOAD_MS_PER_BYTE,
+        async (response) => (await response.json()) as Sound,
       ),
   };
 }

@@ -5,6 +5,7 @@ import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { setTimeout as sleep } from 'node:timers/promises';
 import { promisify } from 'node:util';
+import { findFfmpeg } from '../../../bin/launcher/ffmpeg.mjs';
 import { SERVER_MAIN } from '../../../bin/launcher/places.mjs';
 
 const PATIENCE_MS = 30_000;
@@ -20,7 +21,7 @@ function environmentWith(settings: Record<string, string>): NodeJS.ProcessEnv {
   const kept = Object.entries(process.env).filter(
     ([name]) => !name.startsWith('PEGBAR_') || name === 'PEGBAR_WEB_DIR',
   );
-  return { ...Object.fromEntries(kept), ...settings };
+  return { ...Object.fromEntries(kept), PEGBAR_FFMPEG: findFfmpeg(process.env), ...settings };
 }
 
 /** `pegbar serve` in a process of its own, on a free port and an empty data folder. */
@@ -37,7 +38,7 @@ export class ServerProcess {
     return new ServerProcess(await mkdtemp(join(tmpdir(), 'pegbar-test-')), settings);
   }
 
-  private constructor(dataFolder: string, settings: Record<string, string>) {
+  constructor(dataFolder: string, settings: Record<string, string>) {
     this.dataFolder = dataFolder;
     this.#env = environmentWith(settings);
   }

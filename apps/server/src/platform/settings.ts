@@ -41,6 +41,8 @@ export interface Settings {
   readonly publicUrl: string | undefined;
   /** Other origins whose pages may call the API. */
   readonly allowedOrigins: readonly string[];
+  /** A path, or a name to look for on PATH. */
+  readonly ffmpeg: string;
   readonly logLevel: z.infer<typeof logLevelSchema>;
 }
 
@@ -72,6 +74,7 @@ export function readSettings(env: NodeJS.ProcessEnv, flags: SettingFlags): Setti
     webDir: variable('PEGBAR_WEB_DIR', folderSchema) ?? resolve(import.meta.dirname, '../../../studio/dist'),
     publicUrl: variable('PEGBAR_PUBLIC_URL', originSchema),
     allowedOrigins: variable('PEGBAR_ALLOWED_ORIGINS', originsSchema) ?? [],
+    ffmpeg: variable('PEGBAR_FFMPEG', z.string()) ?? 'ffmpeg',
     logLevel: variable('PEGBAR_LOG_LEVEL', logLevelSchema) ?? 'warn',
   };
 }

@@ -1,2 +1,3 @@
 export * from './image-files.ts';
+export * from './sound-files.ts';
 export * from './test-server.ts';

@@ -2,6 +2,7 @@ import { emailSchema, sessionSchema, type Role, type Session } from '@pegbar/mod
 import { mkdtemp, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
+import { findFfmpeg } from '../../../../bin/launcher/ffmpeg.mjs';
 import { addMember } from '../features/team/members.ts';
 import { timestamp } from '../platform/clock.ts';
 import { consoleMailer } from '../platform/mail.ts';
@@ -37,11 +38,14 @@ export async function startTestServer(env: Record<string, string> = {}): Promise
   let clockOffsetMs = 0;
   const clock = () => Date.now() + clockOffsetMs;
   const startOn = (port: number) =>
-    startServer(readSettings(env, { port: String(port), data: dataDir }), {
-      mailer: consoleMailer((text) => mail.push(text)),
-      clock,
-      log: (line) => log.push(line),
-    });
+    startServer(
+      readSettings({ PEGBAR_FFMPEG: findFfmpeg(process.env), ...env }, { port: String(port), data: dataDir }),
+      {
+        mailer: consoleMailer((text) => mail.push(text)),
+        clock,
+        log: (line) => log.push(line),
+      },
+    );
 
   let running: RunningServer | undefined = await startOn(0);
   const { port } = running;

@@ -6,6 +6,7 @@ import { addLayer, deleteLayer, moveLayer, setBitmap, updateLayer } from './laye
 import { stepsOf, together, type Op, type Step, type StepOf } from './op.ts';
 import { Refusal } from './refusal.ts';
 import { addSequence, deleteSequence, moveSequence, updateSequence } from './sequence-steps.ts';
+import { addSoundClip, deleteSoundClip, updateSoundClip, updateSoundtrackUse } from './sound-steps.ts';
 import { bitmapKeysNeededBy } from './written-pictures.ts';
 
 const STEPS: { [Type in Step['type']]: (content: ShotContent, step: StepOf<Type>) => Outcome } = {
@@ -23,6 +24,10 @@ const STEPS: { [Type in Step['type']]: (content: ShotContent, step: StepOf<Type>
   moveLayer,
   deleteLayer,
   setBitmap,
+  addSoundClip,
+  updateSoundClip,
+  deleteSoundClip,
+  updateSoundtrackUse,
 };
 
 function applyStep<Type extends Step['type']>(content: ShotContent, type: Type, step: StepOf<Type>): Outcome {

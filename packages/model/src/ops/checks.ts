@@ -35,10 +35,13 @@ export function requireWithin(limit: number, count: number, holder: string, thin
 
 export function isIdInUse(content: ShotContent, ids: ReadonlySet<string>): boolean {
   const isNamed = ({ id }: { id: string }) => ids.has(id);
-  return content.sequences.some(
-    (sequence) =>
-      isNamed(sequence) ||
-      sequence.drawings.some((drawing) => isNamed(drawing) || drawing.layers.some(isNamed)),
+  return (
+    content.soundClips.some(isNamed) ||
+    content.sequences.some(
+      (sequence) =>
+        isNamed(sequence) ||
+        sequence.drawings.some((drawing) => isNamed(drawing) || drawing.layers.some(isNamed)),
+    )
   );
 }
 

@@ -12,6 +12,7 @@ import {
   sequenceFieldsSchema,
   sequenceSettingsSchema,
 } from '../records/shot.ts';
+import { soundClipFieldsSchema, soundClipSettingsSchema, soundtrackUseSchema } from '../records/sound.ts';
 
 // A new record may bring its children. Without order keys, they take the order of their list.
 const order = orderSchema.optional();
@@ -50,6 +51,11 @@ const steps = [
   step('moveLayer', { drawingId, layerId, parentGroupId: idSchema.nullable(), place, maskOrder: order }),
   step('deleteLayer', { drawingId, layerId, saw }),
   step('setBitmap', { drawingId, layerId, saw: pictureSchema, picture: pictureSchema }),
+
+  step('addSoundClip', { place, clip: soundClipFieldsSchema }),
+  step('updateSoundClip', { clipId: idSchema, set: soundClipSettingsSchema.partial().strict() }),
+  step('deleteSoundClip', { clipId: idSchema }),
+  step('updateSoundtrackUse', { set: soundtrackUseSchema.partial().strict() }),
 ] as const;
 
 const stepSchema = z.discriminatedUnion('type', steps);

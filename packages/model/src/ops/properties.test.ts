@@ -4,6 +4,7 @@ import { z } from 'zod';
 import {
   applyOp,
   changesBetween,
+  emptyContent,
   isUnchanged,
   layersIn,
   mergeOp,
@@ -14,6 +15,7 @@ import {
   samePicture,
   sequenceNodeSchema,
   shotChangesSchema,
+  soundClipNodeSchema,
   stepsOf,
   together,
   withChanges,
@@ -132,6 +134,9 @@ test('no run of ops, fresh or late, breaks an invariant or makes a record that i
     for (const { after } of history(random)) {
       expect(brokenInvariants(after)).toEqual([]);
       expect(sequencesSchema.parse(overTheWire(after.sequences))).toStrictEqual(after.sequences);
+      expect(soundClipNodeSchema.array().parse(overTheWire(after.soundClips))).toStrictEqual(
+        after.soundClips,
+      );
     }
   });
 });
@@ -155,7 +160,7 @@ test('the changes between two states lead from either to the other', async () =>
     const run = [...history(random)];
     for (const { before, after } of run) {
       const distant = random.pick(run)!.after;
-      const empty = { ...before, sequences: [] };
+      const empty = emptyContent(before.filmId);
       for (const [a, b] of [
         [before, after],
         [after, distant],

@@ -1,5 +1,5 @@
 import { v5 as uuidFromName } from 'uuid';
-import { findDrawing, findLayer, type LayerNode, type ShotContent } from '../content.ts';
+import { emptyContent, findDrawing, findLayer, type LayerNode, type ShotContent } from '../content.ts';
 import { childrenOf } from '../layer-tree.ts';
 import { newDrawing, newLayer, newSequence } from '../new-records.ts';
 import { applyOp } from '../ops/apply-op.ts';
@@ -68,7 +68,7 @@ export function shot(...sequences: NewSequence[]): ShotContent {
     place: { after: sequences[i - 1]?.id ?? null },
     sequence: each,
   }));
-  return applied({ filmId: id('film'), sequences: [] }, ...ops);
+  return applied(emptyContent(id('film')), ...ops);
 }
 
 /** A shot whose only drawing, "drawing" in the sequence "sequence", has these layers. */

@@ -43,15 +43,26 @@ function checkLayer(layer: LayerNode, layers: readonly LayerNode[], filmId: stri
 }
 
 /** All that is wrong with a shot. No op, applied or merged, may make this other than empty. */
-export function brokenInvariants({ filmId, sequences }: ShotContent): string[] {
+export function brokenInvariants({ filmId, sequences, soundClips }: ShotContent): string[] {
   const problems: string[] = [];
   const report: Report = (problem) => void problems.push(problem);
   const drawings = sequences.flatMap((sequence) => sequence.drawings);
 
   const ids = new Set<string>();
-  for (const { id } of [...sequences, ...drawings, ...drawings.flatMap(({ layers }) => layers)]) {
+  for (const { id } of [
+    ...soundClips,
+    ...sequences,
+    ...drawings,
+    ...drawings.flatMap(({ layers }) => layers),
+  ]) {
     if (ids.has(id)) report(`${id} is used twice`);
     ids.add(id);
+  }
+  checkRising(soundClips, report);
+  for (const clip of soundClips) {
+    checkName(clip, report);
+    if (!(clip.inFrame >= 1 && clip.inFrame <= clip.outFrame)) report(`${clip.id} has no frames`);
+    if (!clip.sound.key.startsWith(`films/${filmId}/`)) report(`${clip.id} plays another film's sound`);
   }
   checkRising(sequences, report);
   for (const sequence of sequences) {

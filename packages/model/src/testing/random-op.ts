@@ -4,6 +4,7 @@ import {
   type LayerNode,
   type SequenceNode,
   type ShotContent,
+  type SoundClipNode,
 } from '../content.ts';
 import { childrenOf, withDependents } from '../layer-tree.ts';
 import { applyOp } from '../ops/apply-op.ts';
@@ -20,6 +21,7 @@ import {
   randomName,
   randomPicture,
   randomSequence,
+  randomSoundClip,
 } from './random-records.ts';
 import type { Random } from './random.ts';
 
@@ -32,6 +34,7 @@ interface Author {
   readonly sequence: SequenceNode;
   readonly drawing: DrawingNode;
   readonly layer: LayerNode;
+  readonly clip: SoundClipNode;
 }
 
 const idOf = ({ random, slips }: Author, { id }: Ordered) => (slips() ? random.id() : id);
@@ -66,6 +69,13 @@ function maskToggle({ random, slips, drawing, layer }: Author): string | null {
 function someOf<Settings extends object>({ random }: Author, settings: Settings): Partial<Settings> {
   return Object.fromEntries(Object.entries(settings).filter(() => random.chance(0.5))) as Partial<Settings>;
 }
+
+const someMixing = (author: Author) =>
+  someOf(author, {
+    offsetFrames: author.random.integer(-100, 100),
+    muted: author.random.chance(0.5),
+    level: 2 * author.random.fraction(),
+  });
 
 const MAKERS: { [Type in Step['type']]: (author: Author) => Omit<StepOf<Type>, 'type'> } = {
   addSequence: (a) => ({
@@ -143,6 +153,24 @@ const MAKERS: { [Type in Step['type']]: (author: Author) => Omit<StepOf<Type>, '
       picture: a.random.chance(0.1) ? NO_PICTURE : paint(),
     };
   },
+
+  addSoundClip: (a) => ({
+    place: placeAmong(a, a.content.soundClips),
+    clip: randomSoundClip(a.random, a.slips() ? a.random.id() : a.content.filmId),
+  }),
+  updateSoundClip: (a) => ({
+    clipId: idOf(a, a.clip),
+    set: {
+      ...someMixing(a),
+      ...someOf(a, {
+        name: randomName(a.random),
+        inFrame: a.random.integer(1, 30),
+        outFrame: a.random.integer(20, 48),
+      }),
+    },
+  }),
+  deleteSoundClip: (a) => ({ clipId: idOf(a, a.clip) }),
+  updateSoundtrackUse: (a) => ({ set: someMixing(a) }),
 };
 
 // Some appear more than once, so that a shot tends to grow and to be painted on.
@@ -173,17 +201,22 @@ const NEED_LAYER = [
   'setBitmap',
   'setBitmap',
 ] as const;
+const FOR_SOUND = ['addSoundClip', 'updateSoundtrackUse'] as const;
+const NEED_CLIP = ['updateSoundClip', 'updateSoundClip', 'deleteSoundClip'] as const;
 
 function randomStep(content: ShotContent, random: Random, slipChance: number): Step {
   const sequence = random.pick(content.sequences);
   const drawing = random.pick(sequence?.drawings ?? []);
   const layer = random.pick(drawing?.layers ?? []);
-  const type = random.pick<Step['type']>([
-    'addSequence',
-    ...(sequence ? NEED_SEQUENCE : []),
-    ...(drawing ? NEED_DRAWING : []),
-    ...(layer ? NEED_LAYER : []),
-  ]);
+  const clip = random.pick(content.soundClips);
+  const type = random.chance(0.1)
+    ? random.pick<Step['type']>([...FOR_SOUND, ...(clip ? NEED_CLIP : [])])
+    : random.pick<Step['type']>([
+        'addSequence',
+        ...(sequence ? NEED_SEQUENCE : []),
+        ...(drawing ? NEED_DRAWING : []),
+        ...(layer ? NEED_LAYER : []),
+      ]);
   // A maker is only picked if what it reads is there.
   const author = {
     random,
@@ -192,6 +225,7 @@ function randomStep(content: ShotContent, random: Random, slipChance: number): S
     sequence,
     drawing,
     layer,
+    clip,
   } as Author;
   return { type, ...MAKERS[type](author) } as Step;
 }

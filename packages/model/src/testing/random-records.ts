@@ -3,6 +3,8 @@ import { newDrawing, newLayer, newSequence } from '../new-records.ts';
 import type { NewDrawing, NewSequence } from '../ops/op.ts';
 import { nextBitmapKey, NO_PICTURE, type Picture } from '../picture.ts';
 import type { LayerFields } from '../records/shot.ts';
+import { soundClipFieldsSchema, type SoundClipFields } from '../records/sound.ts';
+import { soundKey } from '../sound-files.ts';
 import type { Random } from './random.ts';
 
 export function randomName(random: Random): string {
@@ -54,6 +56,12 @@ function randomLayers(random: Random, filmId: string, parentGroupId: string | nu
 
 export function randomDrawing(random: Random, filmId: string): NewDrawing {
   return newDrawing({ id: random.id(), holdFrames: randomHold(random) }, randomLayers(random, filmId, null));
+}
+
+/** It names a sound that does not exist. */
+export function randomSoundClip(random: Random, filmId: string): SoundClipFields {
+  const sound = { key: soundKey(filmId, random.id()), samples: 96_000 };
+  return soundClipFieldsSchema.parse({ id: random.id(), name: randomName(random), sound, outFrame: 48 });
 }
 
 export function randomSequence(random: Random, filmId: string): NewSequence {

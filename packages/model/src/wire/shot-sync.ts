@@ -1,10 +1,11 @@
 import { z } from 'zod';
 import { shotChangesSchema } from '../changes.ts';
-import { sequenceNodeSchema } from '../content.ts';
+import { sequenceNodeSchema, soundClipNodeSchema } from '../content.ts';
 import { idSchema } from '../fields.ts';
 import { LIMITS } from '../limits.ts';
 import { opSchema, stepsOf } from '../ops/op.ts';
 import { shotSchema } from '../records/shot.ts';
+import { soundtrackUseSchema } from '../records/sound.ts';
 
 const syncState = {
   shot: shotSchema,
@@ -18,6 +19,8 @@ const syncState = {
 export const shotSnapshotSchema = z.object({
   ...syncState,
   sequences: z.array(sequenceNodeSchema).readonly(),
+  soundClips: z.array(soundClipNodeSchema).readonly(),
+  soundtrackUse: soundtrackUseSchema,
 });
 export type ShotSnapshot = z.infer<typeof shotSnapshotSchema>;
 

@@ -1,4 +1,4 @@
-import type { DrawingNode, SequenceNode, ShotContent } from '@pegbar/model';
+import { emptyContent, type DrawingNode, type SequenceNode, type ShotContent } from '@pegbar/model';
 import { expect, test } from 'vitest';
 import { translation } from '../geometry.ts';
 import { filled, renderWithSkia, sceneOf, type LayerSpec } from '../testing/index.ts';
@@ -26,7 +26,10 @@ function shot(...sequences: Partial<SequenceNode>[]): ShotContent {
     opacity: 1,
     recovered: false,
   };
-  return { filmId: 'film', sequences: sequences.map((each) => ({ ...blank, drawings: [], ...each })) };
+  return {
+    ...emptyContent('film'),
+    sequences: sequences.map((each) => ({ ...blank, drawings: [], ...each })),
+  };
 }
 
 test('a frame shows the held drawing of each visible sequence, bottom first', () => {

@@ -1,8 +1,9 @@
+import type { Sound } from '@pegbar/model';
 import Fastify from 'fastify';
 import { request } from 'node:http';
 import { afterAll, beforeAll, expect, test } from 'vitest';
 import { clientOf, signedIn, type Client, type Person } from '../../testing/client.ts';
-import { startTestServer, type TestServer } from '../../testing/index.ts';
+import { makeWav, startTestServer, type TestServer } from '../../testing/index.ts';
 import { newShot } from '../../testing/new-shot.ts';
 import { makePng } from '../../testing/png.ts';
 import { membersOf } from './access.ts';
@@ -18,6 +19,9 @@ const owner = (status = 200): Statuses => [401, 404, status, 404];
 
 const brush = { tipKey: 'round', width: 8, spacing: 0.1, rotation: 0, squash: 1, opacity: 1 };
 const color = { hex: '#3A7BD5', alpha: 1 };
+const wav = makeWav({ seconds: 0.1, valueAt: () => 0 });
+/** It gets its sound once there is a film. */
+const soundtrack: { name: string; sound?: Sound } = { name: 'Score' };
 
 /** Every route of the API, with what each kind of caller gets for a well-formed request. */
 const ROUTES: Record<string, readonly [Statuses, body?: unknown]> = {
@@ -42,6 +46,14 @@ const ROUTES: Record<string, readonly [Statuses, body?: unknown]> = {
   'GET /shots/{id}/frames/{n}.png': [members()],
   'PUT /media/films/{filmId}/layers/{layerId}/{revision}.png': [members(), makePng()],
   'GET /media/films/{filmId}/layers/{layerId}/{revision}.png': [members()],
+  'GET /shots/{id}/onion-settings': [members()],
+  'PUT /shots/{id}/onion-settings': [members(), { before: 2, after: 1, entries: [] }],
+  'POST /films/{id}/sounds': [members(201), wav],
+  'GET /media/films/{filmId}/sounds/{soundId}/{n}.wav': [members()],
+  'GET /media/films/{filmId}/sounds/{soundId}/peaks.bin': [members()],
+  'GET /shots/{id}/soundtrack': [members()],
+  'PUT /films/{id}/soundtrack': [admins(), soundtrack],
+  'DELETE /films/{id}/soundtrack': [admins(204)],
   'GET /palette-colors': [users()],
   'POST /palette-colors': [users(201), color],
   'GET /palette-colors/{id}': [owner()],
@@ -80,6 +92,7 @@ beforeAll(async () => {
   callers = [clientOf(server), outsider, artist, admin];
   shot = await newShot(admin);
   await shot.upload(1);
+  soundtrack.sound = await admin.json<Sound>('POST', `/films/${shot.filmId}/sounds`, wav);
   await server.addMember(shot.filmId, artist.user.id, 'artist');
   // Being the admin of another film must count for nothing.
   await newShot(outsider);
@@ -107,6 +120,8 @@ async function requestFor(route: string, otherId?: string) {
   return route
     .replace(guarded, guarded && `${kind}/${id}`)
     .replace(/\{(layerId|tipId)\}/, shot.layerId)
+    .replace('{soundId}', soundtrack.sound!.key.split('/').at(-1)!)
+    .replace('{n}.wav', '0.wav')
     .replace(/\{(revision|n)\}/, '1')
     .split(' ') as [method: string, path: string];
 }

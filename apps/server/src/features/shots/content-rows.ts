@@ -1,8 +1,8 @@
-import { withChanges, type ShotChanges, type ShotContent } from '@pegbar/model';
+import { emptyContent, withChanges, type ShotChanges, type ShotContent } from '@pegbar/model';
 import { inChunks, type Queries } from '../../platform/database/database.ts';
 import type { ShotRow } from './shot-rows.ts';
 
-const TABLES = ['sequences', 'drawings', 'layers'] as const;
+const TABLES = ['sequences', 'drawings', 'layers', 'soundClips'] as const;
 type Table = (typeof TABLES)[number];
 
 export async function readContent(db: Queries, { id, filmId }: ShotRow): Promise<ShotContent> {
@@ -11,14 +11,30 @@ export async function readContent(db: Queries, { id, filmId }: ShotRow): Promise
     const rows = await db.selectFrom<Table>(table).select('record').where('shotId', '=', id).execute();
     return { put: rows.map(({ record }): unknown => JSON.parse(record)), deleted: [] } as ShotChanges[Name];
   }
-  return withChanges(
-    { filmId, sequences: [] },
-    { sequences: await allOf('sequences'), drawings: await allOf('drawings'), layers: await allOf('layers') },
-  );
+  const use = await db
+    .selectFrom('soundtrackUses')
+    .select('record')
+    .where('shotId', '=', id)
+    .executeTakeFirst();
+  return withChanges(emptyContent(filmId), {
+    sequences: await allOf('sequences'),
+    drawings: await allOf('drawings'),
+    layers: await allOf('layers'),
+    soundClips: await allOf('soundClips'),
+    soundtrackUse: use && (JSON.parse(use.record) as ShotChanges['soundtrackUse']),
+  });
 }
 
 /** Touches this shot's rows only, whatever ids the changes hold. */
 export async function writeChanges(db: Queries, shotId: string, changes: ShotChanges): Promise<void> {
+  if (changes.soundtrackUse) {
+    const record = JSON.stringify(changes.soundtrackUse);
+    await db
+      .insertInto('soundtrackUses')
+      .values({ shotId, record })
+      .onConflict((conflict) => conflict.column('shotId').doUpdateSet({ record }))
+      .execute();
+  }
   for (const table of TABLES) {
     const { put, deleted } = changes[table];
     for (const ids of inChunks(deleted)) {

@@ -56,7 +56,9 @@ test('the changes in an answer lead to the stored shot, which outlives a restart
     shot: answer.shot,
     epoch: before.epoch,
     applied: 3,
-    sequences: withChanges({ filmId: shot.filmId, sequences: before.sequences }, answer.changes).sequences,
+    sequences: withChanges({ ...before, filmId: shot.filmId }, answer.changes).sequences,
+    soundClips: [],
+    soundtrackUse: before.soundtrackUse,
   });
 });
 

@@ -3,12 +3,14 @@ import { randomUUID } from 'node:crypto';
 
 /** Gives these records new ids. Their children, and the links to them, follow. */
 export function withIdsReplaced(
-  { sequences, drawings, layers }: ShotChanges,
+  { sequences, drawings, layers, soundClips, ...others }: ShotChanges,
   ids: readonly string[],
 ): ShotChanges {
   const fresh = new Map<string, string>(ids.map((id) => [id, randomUUID()]));
   const follow = (id: string) => fresh.get(id) ?? id;
   return {
+    ...others,
+    soundClips: { ...soundClips, put: soundClips.put.map((row) => ({ ...row, id: follow(row.id) })) },
     sequences: { ...sequences, put: sequences.put.map((row) => ({ ...row, id: follow(row.id) })) },
     drawings: {
       ...drawings,

@@ -13,6 +13,7 @@ import { idParamsSchema } from '../../platform/http/schemas.ts';
 import type { Services } from '../../services.ts';
 import { adminsOf, membersOf } from '../access/access.ts';
 import { callerOf } from '../access/guard.ts';
+import { firstLineUp } from '../sound/soundtracks.ts';
 import { appendEmptyShot, listShots, requireRevision, requireShot, reviseShot, shotOf } from './shot-rows.ts';
 import { takeOps } from './take-ops.ts';
 
@@ -50,7 +51,7 @@ export function shotRoutes(app: Routes, { database, contents, clock }: Needs): v
         const row = await appendEmptyShot(db, request.params.id, request.body.name, edit);
         const sequence = blankSequence('Sequence 1', randomUUID);
         const op: Op = { type: 'addSequence', place: { after: null }, sequence };
-        return (await takeOps(db, contents, row, { ops: [op] }, edit)).shot;
+        return (await takeOps(db, contents, row, { ops: [op, ...(await firstLineUp(db, row))] }, edit)).shot;
       });
     },
   );

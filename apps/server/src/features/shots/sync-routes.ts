@@ -25,7 +25,7 @@ export function shotSyncRoutes(
       ...UNCHECKED_ANSWERS,
       config: { access: membersOf('shot') },
       schema: {
-        summary: 'A shot with all its sequences, drawings and layers',
+        summary: 'A shot with all its sequences, drawings, layers and sounds',
         params: idParamsSchema,
         querystring: z.object({ outboxId: idSchema.optional() }),
         response: { 200: shotSnapshotSchema },
@@ -35,11 +35,11 @@ export function shotSyncRoutes(
       database.read(async (db) => {
         const { outboxId } = request.query;
         const row = await requireShot(db, request.params.id);
-        const { sequences } = await contents.load(db, row);
+        const { sequences, soundClips, soundtrackUse } = await contents.load(db, row);
         const applied = outboxId
           ? await lastTaken(db, { shotId: row.id, userId: callerOf(request).id, outboxId })
           : 0;
-        return { shot: shotOf(row), epoch, applied, sequences };
+        return { shot: shotOf(row), epoch, applied, sequences, soundClips, soundtrackUse };
       }),
   );
 

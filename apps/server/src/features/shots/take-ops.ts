@@ -5,6 +5,7 @@ import {
   mergeOp,
   namesOnlyOwnFiles,
   Refusal,
+  stepsOf,
   UUID_PATTERN,
   withChanges,
   type Op,
@@ -15,6 +16,7 @@ import {
 import type { Queries } from '../../platform/database/database.ts';
 import { fieldProblem, HttpProblem } from '../../platform/http/problem.ts';
 import { missingAmong } from '../media/file-rows.ts';
+import { requireSound } from '../sound/sound-rows.ts';
 import { idsOfOtherShots } from './content-rows.ts';
 import type { ContentStore, NextContent } from './content-store.ts';
 import { lastTaken, recordTaken } from './outboxes.ts';
@@ -61,6 +63,11 @@ async function applyAll(
     const outcome = applyOp(content, op);
     if (outcome instanceof Refusal)
       throw fieldProblem(STATUS_FOR[outcome.reason], `ops.${index}`, outcome.message);
+    // An outbox is not held to this: its device has no sound to send, and a missing one is only silent.
+    for (const step of stepsOf(op)) {
+      if (step.type === 'addSoundClip')
+        await requireSound(db, content.filmId, step.clip.sound, `ops.${index}`);
+    }
     content = outcome.content;
   }
   const changes = changesBetween(before, content);

@@ -50,7 +50,7 @@ describe('migrations', () => {
   test('they create the tables, and running them again keeps their rows', async () => {
     const { database, path } = await newDatabase();
     expect((await tableNames(database)).join(' ')).toBe(
-      'brushPresets brushTips drawings files filmColors films installation layers members outboxes paletteColors sequences shots signInMails toolSettings users wrongCodes',
+      'brushPresets brushTips drawings files filmColors films installation layers members onionSettings outboxes paletteColors sequences shots signInMails soundClips soundtrackUses soundtracks toolSettings users wrongCodes',
     );
     await database.write((db) => note(db, 'kept'));
     await migrate(database);

@@ -5,12 +5,16 @@ import type { Database, Queries } from './database.ts';
 import * as first from './migrations/0001-films-and-shots.ts';
 import * as second from './migrations/0002-palettes-and-brushes.ts';
 import * as third from './migrations/0003-film-size-and-cut.ts';
+import * as onionSettings from './migrations/0004-onion-settings.ts';
+import * as fifth from './migrations/0005-sound.ts';
 
 /** They run in the order of their names. A released migration never changes: add another. */
 export const MIGRATIONS: Readonly<Record<string, Migration>> = {
   '0001-films-and-shots': first,
   '0002-palettes-and-brushes': second,
   '0003-film-size-and-cut': third,
+  '0004-onion-settings': onionSettings,
+  '0005-sound': fifth,
 };
 
 async function namesAlreadyRun(db: Queries): Promise<string[]> {

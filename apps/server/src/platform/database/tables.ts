@@ -1,6 +1,6 @@
 import type { Film, Member, Shot, User } from '@pegbar/model';
 
-/** A sequence, drawing or layer. The model owns its fields, so they are stored as its JSON. */
+/** A sequence, drawing, layer or sound clip. The model owns its fields, so they are stored as its JSON. */
 interface ContentTable {
   id: string;
   shotId: string;
@@ -39,11 +39,15 @@ export interface Tables {
   sequences: ContentTable;
   drawings: ContentTable;
   layers: ContentTable;
+  soundClips: ContentTable;
+  soundtrackUses: { shotId: string; record: string };
+  soundtracks: { filmId: string; name: string; soundKey: string; samples: number };
   outboxes: { shotId: string; userId: string; outboxId: string; lastNumber: number };
   files: { key: string; filmId: string; sizeBytes: number; sha256: string; uploadedAt: string };
   paletteColors: ListTable;
   filmColors: ListTable;
   brushPresets: ListTable;
   brushTips: { key: string; userId: string; sizeBytes: number; sha256: string; uploadedAt: string };
+  onionSettings: { shotId: string; userId: string; record: string };
   toolSettings: { userId: string; record: string };
 }

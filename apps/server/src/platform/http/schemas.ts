@@ -9,11 +9,15 @@ const MOST_ERRORS = 20;
 
 export const idParamsSchema = z.object({ id: idSchema });
 
-/** The `response` entry of a route that answers with a PNG. */
-export const pngAnswer = {
-  description: 'The picture.',
-  content: { 'image/png': { schema: z.custom<Buffer>().meta({ type: 'string', format: 'binary' }) } },
-};
+/** The `response` entry of a route that answers with a file. */
+export function fileAnswer(type: string, description: string) {
+  return {
+    description,
+    content: { [type]: { schema: z.custom<Buffer>().meta({ type: 'string', format: 'binary' }) } },
+  };
+}
+
+export const pngAnswer = fileAnswer('image/png', 'The picture.');
 
 /** The `response` of a route that answers with no body. */
 export const NO_CONTENT = { 204: z.undefined().meta({ description: 'Done.' }) };

@@ -1,0 +1,35 @@
+import { LIMITS, type Op, type Soundtrack } from '@pegbar/model';
+import type { Queries } from '../../platform/database/database.ts';
+import type { ShotRow } from '../shots/shot-rows.ts';
+
+export async function findSoundtrack(db: Queries, filmId: string): Promise<Soundtrack | null> {
+  const row = await db.selectFrom('soundtracks').selectAll().where('filmId', '=', filmId).executeTakeFirst();
+  return row ? { name: row.name, sound: { key: row.soundKey, samples: row.samples } } : null;
+}
+
+export async function setSoundtrack(db: Queries, filmId: string, { name, sound }: Soundtrack): Promise<void> {
+  const fields = { name, soundKey: sound.key, samples: sound.samples };
+  await db
+    .insertInto('soundtracks')
+    .values({ filmId, ...fields })
+    .onConflict((conflict) => conflict.column('filmId').doUpdateSet(fields))
+    .execute();
+}
+
+/** The length of the shots that come before this one. */
+export async function placeInFilm(db: Queries, { filmId, position }: ShotRow): Promise<number> {
+  const { frames } = await db
+    .selectFrom('shots')
+    .select(db.fn.sum('frameCount').as('frames'))
+    .where('filmId', '=', filmId)
+    .where('position', '<', position)
+    .executeTakeFirstOrThrow();
+  return Number(frames);
+}
+
+/** The op, if its film has a soundtrack, that gives a shot its first offset into it. */
+export async function firstLineUp(db: Queries, shot: ShotRow): Promise<Op[]> {
+  if (!(await findSoundtrack(db, shot.filmId))) return [];
+  const offsetFrames = Math.min(await placeInFilm(db, shot), LIMITS.soundOffsetFrames);
+  return [{ type: 'updateSoundtrackUse', set: { offsetFrames } }];
+}
