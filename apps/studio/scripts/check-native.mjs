@@ -47,6 +47,13 @@ function checkProjects(folder) {
     /UIInterfaceOrientationLandscapeLeft/,
     /<string>pegbar<\/string>/,
   ]);
+  const asked = ['ios/Pegbar/Info.plist', 'android/app/src/main/AndroidManifest.xml']
+    .map((path) => readFileSync(join(copy, path), 'utf8'))
+    .join();
+  assert.doesNotMatch(
+    asked,
+    /NSMicrophone|UIBackgroundModes|FOREGROUND_SERVICE|RECORD_AUDIO"(?! tools:node="remove")/,
+  );
   expectIn('ios/Pegbar.xcodeproj/project.pbxproj', [/TARGETED_DEVICE_FAMILY = "1,2"/]);
 }
 

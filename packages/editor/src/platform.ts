@@ -1,9 +1,11 @@
 import type { Graphics } from '@pegbar/render';
 import type { Clock, DeviceStore, ServerApi } from '@pegbar/sync';
+import type { AudioOutput } from './sound/audio-output.ts';
 
 /** All that the editor takes from the platform that it runs on. */
 export interface Platform {
   readonly graphics: Graphics;
+  readonly audio: AudioOutput;
   readonly store: DeviceStore;
   readonly api: ServerApi;
   readonly clock: Clock;

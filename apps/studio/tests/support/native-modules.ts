@@ -48,3 +48,7 @@ jest.mock('@shopify/react-native-skia', () => {
   }
   return { ...skia, SkiaPictureView };
 });
+
+jest.mock('../../../../node_modules/react-native-audio-api/lib/module/specs/NativeAudioAPIModule', () => ({
+  ...require('./native-audio'),
+}));

@@ -4,6 +4,7 @@ import { createServerApi, type DeviceStore } from '@pegbar/sync';
 import { manualClock, memoryStore } from '@pegbar/sync/testing';
 import { randomUUID } from 'node:crypto';
 import { onTestFinished } from 'vitest';
+import { recordingOutput } from '../sound/testing/recording-output.ts';
 import { openWorkspace } from '../workspace.ts';
 
 /** Stands between a device and the server. Throwing is a lost request, or after `send()` a lost answer. */
@@ -29,6 +30,7 @@ function seeded(seed: number): () => number {
 export async function testDevice(server: TestServer, token: string, options: DeviceOptions = {}) {
   const { store = memoryStore(), random = seeded(++devices * 7_919_993) } = options;
   const clock = manualClock();
+  const audio = recordingOutput(clock);
   const messages: string[] = [];
   const requests: string[] = [];
   const frames: (() => void)[] = [];
@@ -43,10 +45,16 @@ export async function testDevice(server: TestServer, token: string, options: Dev
       return network.intercept ? network.intercept(request, send) : send();
     },
   });
+  let downloads = 0;
+  function download(path: string): Promise<Uint8Array> {
+    downloads++;
+    return api.download(path).finally(() => downloads--);
+  }
   const workspace = await openWorkspace({
     graphics,
+    audio,
     store,
-    api,
+    api: { ...api, download },
     clock,
     random,
     newId: randomUUID,
@@ -58,7 +66,18 @@ export async function testDevice(server: TestServer, token: string, options: Dev
   /** Lets the display show one frame. */
   const drawFrame = () => frames.splice(0).forEach((run) => run());
 
-  return { workspace, store, api, clock, network, messages, requests, drawFrame };
+  return {
+    workspace,
+    audio,
+    store,
+    api,
+    clock,
+    network,
+    messages,
+    requests,
+    downloadsUnderWay: () => downloads,
+    drawFrame,
+  };
 }
 
 export type TestDevice = Awaited<ReturnType<typeof testDevice>>;

@@ -2,7 +2,7 @@ import { shotLength } from '@pegbar/model';
 import type { Clock } from '@pegbar/sync';
 import { createStore } from 'zustand/vanilla';
 import type { Previews } from '../editing/previews.ts';
-import type { Cursor } from './cursor.ts';
+import { FRAMES_PAST_THE_END, type Cursor } from './cursor.ts';
 
 export type Direction = 'forward' | 'backward';
 
@@ -24,6 +24,18 @@ export function frameAfter(
   return (((index % length) + length) % length) + first;
 }
 
+/** One spell of playing, from a frame. */
+export interface Run {
+  readonly frame: number;
+  readonly direction: Direction;
+}
+
+interface FollowedSound {
+  /** How much of the run has reached the ear, or nothing while no sound is keeping time. */
+  heardMs(): number | undefined;
+  lastFrame(): number;
+}
+
 interface PlaybackParts {
   readonly cursor: Cursor;
   readonly previews: Previews;
@@ -31,7 +43,7 @@ interface PlaybackParts {
   readonly fps: number;
 }
 
-/** Follows the clock: a slow device drops frames, and never slows the film. */
+/** Follows the clock, which is the sound's while sound plays: a slow device drops frames, and never slows the film. */
 export class Playback {
   /** Without a `range`, the whole shot plays. */
   readonly state = createStore<{ direction: Direction | undefined; range: FrameRange | undefined }>(() => ({
@@ -40,7 +52,10 @@ export class Playback {
   }));
 
   readonly #parts: PlaybackParts;
-  #start = { frame: 1, atMs: 0 };
+  #sound: FollowedSound | undefined;
+  #run: Run | undefined;
+  #startedAtMs = 0;
+  #playedMs = 0;
 
   constructor(parts: PlaybackParts) {
     this.#parts = parts;
@@ -50,13 +65,43 @@ export class Playback {
     return this.state.getState().direction;
   }
 
-  /** The frames that loop, which never run past the shot's end. */
+  get run(): Run | undefined {
+    return this.#run;
+  }
+
+  /** How far a range may reach: the shot's end, or without a cut, that of a sound which goes on after it. */
+  get lastPlayable(): number {
+    const { content } = this.#parts.previews;
+    const length = shotLength(content);
+    const soundEnd = content.cutFrames ? 0 : (this.#sound?.lastFrame() ?? 0);
+    return Math.max(1, length, Math.min(soundEnd, length + FRAMES_PAST_THE_END));
+  }
+
+  /** The frames that loop. */
   get loop(): FrameRange {
     const { range } = this.state.getState();
-    const length = Math.max(1, shotLength(this.#parts.previews.content));
-    return range && range.first <= length
-      ? { first: range.first, last: Math.min(range.last, length) }
-      : { first: 1, last: length };
+    const end = this.lastPlayable;
+    return range && range.first <= end
+      ? { first: range.first, last: Math.min(range.last, end) }
+      : { first: 1, last: Math.max(1, shotLength(this.#parts.previews.content)) };
+  }
+
+  /** The whole frames that have gone by in this run. It never falls, so the picture waits for a sound that is behind. */
+  get framesPlayed(): number {
+    const { clock, fps } = this.#parts;
+    const heardMs = this.#sound?.heardMs();
+    this.#playedMs = Math.max(this.#playedMs, heardMs ?? clock.now() - this.#startedAtMs);
+    // So that the device's clock can take over from here.
+    if (heardMs !== undefined) this.#startedAtMs = clock.now() - this.#playedMs;
+    return Math.floor((this.#playedMs * fps) / 1000);
+  }
+
+  frameAt({ frame, direction }: Run, framesPlayed: number): number {
+    return frameAfter(frame, framesPlayed, direction, this.loop);
+  }
+
+  follow(sound: FollowedSound): void {
+    this.#sound = sound;
   }
 
   setRange(range: FrameRange | undefined): void {
@@ -69,11 +114,14 @@ export class Playback {
     const { first, last } = this.loop;
     const { frame } = cursor.current;
     if (frame < first || frame > last) cursor.seek(direction === 'forward' ? first : last);
-    this.#start = { frame: cursor.current.frame, atMs: clock.now() };
+    this.#run = { frame: cursor.current.frame, direction };
+    this.#startedAtMs = clock.now();
+    this.#playedMs = 0;
     this.state.setState({ direction });
   }
 
   pause(): void {
+    this.#run = undefined;
     if (this.direction) this.state.setState({ direction: undefined });
   }
 
@@ -84,9 +132,6 @@ export class Playback {
 
   /** The screen calls this before each of its frames. */
   advance(): void {
-    const { cursor, clock, fps } = this.#parts;
-    if (!this.direction) return;
-    const played = Math.floor(((clock.now() - this.#start.atMs) * fps) / 1000);
-    cursor.seek(frameAfter(this.#start.frame, played, this.direction, this.loop));
+    if (this.#run) this.#parts.cursor.seek(this.frameAt(this.#run, this.framesPlayed));
   }
 }

@@ -1,13 +1,9 @@
 import type { Editor } from '@pegbar/editor';
 import type { ImageSource } from '@/platform/image-source';
 import { errorMessage } from '@/ui/error-message';
+import { progressToast } from '@/ui/progress-toast';
 import { hideToast, showToast } from '@/ui/toast';
 import { readImageFile } from './pick-image';
-
-/** A quick import shows nothing but its result. */
-const PROGRESS_AFTER_MS = 400;
-/** A toast times out, and another may replace it. */
-const PROGRESS_AGAIN_MS = 5_000;
 
 /** Imports run one after another, so that only one large image is in memory at a time. */
 let turn = Promise.resolve();
@@ -17,30 +13,6 @@ let cancellation = new AbortController();
 export function cancelImports(): void {
   cancellation.abort();
   cancellation = new AbortController();
-}
-
-function progressToast() {
-  let message = '';
-  let isShown = false;
-  let timer = setTimeout(show, PROGRESS_AFTER_MS);
-
-  function show(): void {
-    isShown = true;
-    showToast(message, { action: { label: 'Cancel', onPress: cancelImports } });
-    clearTimeout(timer);
-    timer = setTimeout(show, PROGRESS_AGAIN_MS);
-  }
-
-  return {
-    say(text: string): void {
-      message = text;
-      if (isShown) show();
-    },
-    end(): void {
-      clearTimeout(timer);
-      if (isShown) hideToast();
-    },
-  };
 }
 
 function reportFailures([first, ...others]: readonly { name: string; error: unknown }[]): void {
@@ -57,7 +29,7 @@ export function importImages(editor: Editor, sources: readonly ImageSource[]): v
   const { signal } = cancellation;
   let at = editor.cursor.place();
   turn = turn.then(async () => {
-    const progress = progressToast();
+    const progress = progressToast(cancelImports);
     const failures = [];
     for (const [i, source] of sources.entries()) {
       if (signal.aborted) break;

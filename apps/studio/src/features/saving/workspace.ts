@@ -1,6 +1,7 @@
 import { openWorkspace, type Workspace } from '@pegbar/editor';
 import { systemClock } from '@pegbar/sync';
 import { useSignInState, type Session } from '@/features/sign-in/session';
+import { audio } from '@/platform/audio/audio';
 import { graphics } from '@/platform/graphics/graphics';
 import { warnBeforeLeaving } from '@/platform/leave-warning';
 import { newId } from '@/platform/new-id';
@@ -14,6 +15,7 @@ export function workspaceFor({ token, api, store }: Session): Promise<Workspace>
   if (current?.token === token) return current.opening;
   const opening = openWorkspace({
     graphics,
+    audio,
     store,
     api,
     clock: systemClock,
