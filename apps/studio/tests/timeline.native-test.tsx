@@ -17,7 +17,7 @@ const TOUCH_EVENTS = { down: 1, move: 2, up: 3 };
 const FIRST_ROW_Y = 52;
 const xOf = (frame: number) => 200 + (frame - 0.5) * 21;
 
-const blocks = () => screen.getAllByLabelText(/^Drawing \d/).map(({ props }) => props.accessibilityLabel);
+const blocks = () => screen.getAllByLabelText(/^Drawing \d/).map(({ props }) => props['aria-label']);
 
 /** One finger on the first row, as gesture-handler reports it. */
 async function touch(...steps: [keyof typeof TOUCH_EVENTS, frame: number, timeMs: number][]): Promise<void> {
