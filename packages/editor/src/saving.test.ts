@@ -2,6 +2,7 @@ import { layersIn } from '@pegbar/model';
 import { TRANSPARENT } from '@pegbar/render/testing';
 import { memoryStore } from '@pegbar/sync/testing';
 import { expect, test } from 'vitest';
+import { openEditor } from './open-editor.ts';
 import { INK, OFFLINE, testStudio, until } from './testing/index.ts';
 
 // The outbox, the journal and the save machine, driven through the editor against the real server.
@@ -107,6 +108,21 @@ test('ops whose answer was lost are applied once, even after a crash', async () 
   }
 });
 
+test('a device that was restored from a backup has its new work taken, and not passed over as seen', async () => {
+  const shot = await openShot();
+  shot.pen.stroke([100, 100]);
+  await shot.save();
+  const backup = await copyOf(shot.store);
+  shot.pen.stroke([200, 100]);
+  await shot.save();
+
+  const restored = await shot.openElsewhere({ store: backup });
+  restored.pen.stroke([300, 100]);
+  expect(await restored.save()).toBe('saved');
+  const other = await shot.openElsewhere();
+  for (const x of [100, 200, 300]) expect(await other.pixel(x, 100)).toEqual(INK);
+});
+
 test('waiting work is sent after a relaunch without its shot being opened', async () => {
   const shot = await openShot();
   shot.pen.stroke([100, 100]);
@@ -178,6 +194,76 @@ test('two tabs that both draw with no connection lose nothing', async () => {
   expect(layersIn(other.content().sequences)).toHaveLength(3);
 });
 
+test('two tabs that reconnect together do not take the outbox from each other for ever', async () => {
+  const tab = await openShot();
+  tab.pen.stroke([100, 100]);
+  const secondTab = await tab.openElsewhere({ store: tab.store });
+  const held = [];
+  // A slow link: an answer comes only after the other tab's next request, if it makes one.
+  const slowLink = async (request, send) => {
+    if (request.includes('/shots/')) {
+      held.at(-1)?.();
+      await new Promise((letGo) => (held.push(letGo), setTimeout(letGo, 300)));
+    }
+    return send();
+  };
+  for (const each of [tab, secondTab]) each.network.intercept = slowLink;
+  secondTab.editor.replica.saveNow();
+  await until(() => held.length === 1);
+  tab.editor.replica.saveNow();
+  await until(() => held.length > 10 || [tab, secondTab].some((each) => each.saveState().status === 'saved'));
+  for (const each of [tab, secondTab]) each.network.intercept = undefined;
+  expect(held.length).toBeLessThan(10);
+  for (const each of [tab, secondTab]) expect(await each.save()).toBe('saved');
+});
+
+test('a tab stores a stroke at once, though another took the outbox while its request hangs', async () => {
+  const tab = await openShot({ drawings: 2 });
+  const answer = Promise.withResolvers();
+  tab.network.intercept = async (request, send) => (isOps(request) && (await answer.promise), send());
+  tab.pen.stroke([100, 100]);
+  tab.editor.replica.saveNow();
+  await until(() => tab.requests.some(isOps));
+  await tab.openElsewhere({ store: tab.store, network: OFFLINE });
+  tab.pen.stroke([200, 100]);
+  try {
+    await expect.poll(() => tab.store.keys('outbox/'), { timeout: 5_000 }).toHaveLength(2);
+  } finally {
+    answer.resolve();
+  }
+  tab.network.intercept = undefined;
+  expect(await tab.save()).toBe('saved');
+  const other = await tab.openElsewhere();
+  expect([await other.pixel(100, 100), await other.pixel(200, 100)]).toEqual([INK, INK]);
+  expect(other.layers()).toHaveLength(1);
+});
+
+test('a tab can undo to a file that another tab made and never sent', async () => {
+  const tab = await openShot();
+  tab.pen.stroke([100, 100]);
+  const secondTab = await tab.openElsewhere({ store: tab.store });
+  secondTab.pen.stroke([200, 100]);
+  await secondTab.save();
+  await tab.save();
+  tab.editor.close();
+  await tab.editor.replica.close();
+
+  secondTab.editor.history.undo();
+  await secondTab.save();
+  expect(secondTab.messages).toEqual([]);
+  const other = await tab.openElsewhere();
+  expect([await other.pixel(100, 100), await other.pixel(200, 100)]).toEqual([INK, TRANSPARENT]);
+});
+
+test('work that ends after its shot was closed is refused aloud, and not dropped in silence', async () => {
+  const shot = await openShot();
+  shot.editor.close();
+  const reopened = await openEditor(shot.workspace, shot.id);
+  shot.timeline.addDrawing();
+  expect(shot.messages).toEqual(['The shot was closed before that was finished.']);
+  expect(shot.content()).toEqual(reopened.previews.content);
+});
+
 test('a full device says so, and saves everything once there is room', async () => {
   const store = memoryStore();
   const disk = { full: false };
@@ -221,6 +307,25 @@ test('a file that exists nowhere does not jam the work behind it', async () => {
   expect(relaunched.messages).toEqual([
     'A change was left out, because neither this device nor the server has its file.',
   ]);
+});
+
+test('nor does a move of the layer that showed that file', async () => {
+  const shot = await openShot();
+  shot.pen.stroke([100, 100]);
+  const [{ id: layerId, bitmapKey, transform }] = shot.layers();
+  shot.timeline.addDrawing();
+  shot.editor.replica.submit({
+    type: 'setBitmap',
+    drawingId: shot.drawings()[0].id,
+    layerId,
+    saw: { bitmapKey, transform },
+    picture: { bitmapKey, transform: [1, 0, 0, 1, 300, 300] },
+  });
+  const store = await copyOf(shot.store);
+  await store.write({ remove: await store.keys('journal/') });
+  const relaunched = await shot.openElsewhere({ store });
+  expect(await relaunched.save()).toBe('saved');
+  expect((await shot.openElsewhere()).holds()).toEqual([2, 2]);
 });
 
 test('once a shot is closed and saved, the device keeps only the files that it shows', async () => {

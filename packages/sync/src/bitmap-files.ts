@@ -91,11 +91,11 @@ export class BitmapFiles {
   }
 
   /** Uploads a settled file. `taken`: the server holds other bytes under its key. */
-  async upload(key: string): Promise<'sent' | 'absent' | 'taken'> {
+  async upload(key: string, uploadsAtOnce: number): Promise<'sent' | 'absent' | 'taken'> {
     const png = await this.#png(key);
     if (!png) return 'absent';
     try {
-      await this.#api.uploadPng(key, png);
+      await this.#api.uploadPng(key, png, uploadsAtOnce);
     } catch (error) {
       if (error instanceof ProblemError && error.problem.status === 409) return 'taken';
       throw error;

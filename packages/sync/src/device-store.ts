@@ -23,7 +23,10 @@ export type StorePut = NonNullable<StoreWrite['put']>[number];
 /** The device would not take a write, most likely because it is full. */
 class StorageError extends Error {
   constructor(cause: unknown) {
-    super('This device could not store your work. Its storage may be full: free some space.', { cause });
+    super(
+      'This device could not store your work. Its storage may be full: free some space, and keep Pegbar open until all is saved.',
+      { cause },
+    );
   }
 }
 

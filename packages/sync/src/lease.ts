@@ -1,7 +1,11 @@
 import { sortable, writeTo, type DeviceStore, type StoreWrite } from './device-store.ts';
 
 /** Another tab has taken the shot's outbox. What this one holds in memory may be out of date. */
-export class LeaseLostError extends Error {}
+export class LeaseLostError extends Error {
+  constructor() {
+    super('Another tab is saving this shot.');
+  }
+}
 
 /**
  * One tab at a time may write a shot's outbox. Each taking stores the next number, and the holder of number N

@@ -34,14 +34,20 @@ export class Outbox {
   readonly #shotId: string;
   readonly #lease: Lease;
   readonly #unstored = new Map<Entry, Unstored>();
+  /**
+   * Each opening numbers its ops under a new id. A store can be copied, by a device's backup say, and the server
+   * would pass over a copy's new ops as ones that it had seen.
+   */
+  readonly #ownId: string;
   #head: Head;
   #entries: Entry[];
   #nextIndex: number;
 
-  private constructor(shotId: string, lease: Lease, head: Head, entries: Entry[]) {
+  private constructor(shotId: string, lease: Lease, ownId: string, head: Head | undefined, entries: Entry[]) {
     this.#shotId = shotId;
     this.#lease = lease;
-    this.#head = head;
+    this.#ownId = ownId;
+    this.#head = head ?? { id: ownId, nextNumber: 1 };
     this.#entries = entries;
     this.#nextIndex = Number(entries.at(-1)?.key.split('/')[2] ?? 0) + 1;
   }
@@ -51,7 +57,7 @@ export class Outbox {
     const lease = await Lease.take(store, shotId);
     const [head, stored] = await Promise.all([store.get(headKey(shotId)), store.entries(`${OPS}${shotId}/`)]);
     const entries = stored.map(([key, value]) => ({ key, ...parseStored<Omit<Entry, 'key'>>(value) }));
-    return new Outbox(shotId, lease, head ? parseStored(head) : { id: newId(), nextNumber: 1 }, entries);
+    return new Outbox(shotId, lease, newId(), head ? parseStored(head) : undefined, entries);
   }
 
   get id(): string {
@@ -129,16 +135,17 @@ export class Outbox {
 
   async #numberBatch(): Promise<void> {
     const numbered = new Map<Entry, Entry>();
+    const firstNumber = this.id === this.#ownId ? this.#head.nextNumber : 1;
     let steps = 0;
     for (const entry of this.#stored().slice(0, LIMITS.opsInBatch)) {
       steps += stepsOf(entry.op).length;
       if (steps > LIMITS.stepsInBatch) break;
-      numbered.set(entry, { ...entry, number: this.#head.nextNumber + numbered.size });
+      numbered.set(entry, { ...entry, number: firstNumber + numbered.size });
       // A whole sequence can be megabytes; it ends its batch, so that a request never holds several.
       if (stepsOf(entry.op).some(({ type }) => type === 'addSequence' || type === 'deleteSequence')) break;
     }
     if (numbered.size === 0) return;
-    const head = { id: this.id, nextNumber: this.#head.nextNumber + numbered.size };
+    const head = { id: this.#ownId, nextNumber: firstNumber + numbered.size };
     await this.#replace(numbered, { put: [[headKey(this.#shotId), JSON.stringify(head)]] });
     this.#head = head;
   }

@@ -1,4 +1,5 @@
 import { assign, fromPromise, setup, type SnapshotFrom } from 'xstate';
+import { LeaseLostError } from './lease.ts';
 import { ProblemError } from './server-api.ts';
 
 /** Quick strokes gather for this long from the first, so they share a file and still upload within 2 s. */
@@ -21,9 +22,9 @@ interface Saver {
   hasWaitingWork(): boolean;
 }
 
-/** A busy server is worth a quiet retry. No connection, a refusal or a full disk is shown at once. */
+/** A busy server or another tab is worth a quiet retry. No connection, a refusal or a full disk is shown at once. */
 function mayPassSoon(error: unknown): boolean {
-  if (!(error instanceof ProblemError)) return false;
+  if (!(error instanceof ProblemError)) return error instanceof LeaseLostError;
   const { status } = error.problem;
   return status === 429 || (status >= 500 && status !== 507);
 }

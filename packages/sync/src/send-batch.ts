@@ -3,6 +3,7 @@ import {
   NO_PICTURE,
   nextBitmapKey,
   parseBitmapKey,
+  together,
   type Op,
   type OpBatchAnswer,
 } from '@pegbar/model';
@@ -37,8 +38,8 @@ async function pickAnotherKey({ outbox, files, random }: Sending, key: string): 
 /** No one has the file, so the ops go without it, and leave the pixels that the layer had. */
 function giveUpFile({ outbox }: Sending, key: string): Promise<void> {
   const withoutFile = (op: Op): Op => {
-    if (op.type === 'together') return { ...op, steps: op.steps.map(withoutFile) as typeof op.steps };
-    if (op.type === 'setBitmap') return op.picture.bitmapKey === key ? { ...op, picture: op.saw } : op;
+    if (op.type === 'together') return together(op.steps.map(withoutFile));
+    if (op.type === 'setBitmap') return op.picture.bitmapKey === key ? together([]) : op;
     return withKeyReplaced(op, key, null);
   };
   return outbox.rewrite(withoutFile);
@@ -50,7 +51,7 @@ async function uploadAll(sending: Sending, keys: readonly string[]): Promise<boo
   for (let i = 0; i < keys.length; i += UPLOADS_AT_ONCE) {
     const some = keys.slice(i, i + UPLOADS_AT_ONCE);
     const results = await Promise.all(
-      some.map((key) => files.settle(key, encode).then(() => files.upload(key))),
+      some.map((key) => files.settle(key, encode).then(() => files.upload(key, some.length))),
     );
     for (const [at, result] of results.entries()) {
       if (result === 'sent') continue;

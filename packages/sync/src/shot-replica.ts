@@ -24,7 +24,7 @@ import {
 } from './confirmed-copy.ts';
 import type { DeviceStore } from './device-store.ts';
 import { LeaseLostError } from './lease.ts';
-import { Outbox, type Unstored } from './outbox.ts';
+import { Outbox } from './outbox.ts';
 import { saveMachine, saveStateOf, type SaveState } from './save-machine.ts';
 import { sendBatch } from './send-batch.ts';
 import type { ServerApi } from './server-api.ts';
@@ -67,10 +67,13 @@ export class ShotReplica {
   readonly #saver;
   /** Files made here, which are removed once nothing names them. */
   readonly #made = new Set<string>();
+  /** Files that another tab found in the outbox. Its undo history may name them, so they stay. */
+  readonly #shared = new Set<string>();
   readonly #histories = new Set<() => readonly Op[]>();
   #outbox: Outbox;
   #confirmed: ConfirmedCopy;
   #lastTask: Promise<unknown> = Promise.resolve();
+  #retaking: Promise<void> | undefined;
 
   private constructor(parts: SyncParts, outbox: Outbox, confirmed: ConfirmedCopy) {
     this.#parts = parts;
@@ -78,7 +81,10 @@ export class ShotReplica {
     this.#confirmed = confirmed;
     this.#saver = createActor(saveMachine, {
       clock: parts.clock,
-      input: { save: () => this.#inTurn(() => this.#save()), hasWaitingWork: () => this.#outbox.size > 0 },
+      input: {
+        save: () => this.#inTurn((current) => this.#save(current)),
+        hasWaitingWork: () => this.#outbox.size > 0,
+      },
     }).start();
     const content = replay(confirmed.content, outbox.ops);
     this.state = createStore(() => ({ shot: confirmed.shot, content, save: this.#saveState() }));
@@ -114,7 +120,15 @@ export class ShotReplica {
 
     const { files } = this.#parts;
     const puts = [...journal].flatMap(([key, entry]) => files.stage(key, entry));
-    this.#append({ op, journal: puts }, () => journal.forEach((_, key) => files.unstage(key)));
+    const outbox = this.#outbox;
+    outbox
+      .append({ op, journal: puts })
+      .then(
+        () => journal.forEach((_, key) => files.unstage(key)),
+        // Not in turn, or a stroke would be only in memory for as long as a request hangs.
+        (failure: unknown) => this.#recover(outbox, failure),
+      )
+      .catch((failure: unknown) => this.#noteUnstored(failure));
     for (const key of journal.keys()) this.#made.add(key);
     this.#saver.send({ type: 'edited' });
     this.state.setState({ content: outcome.content, save: this.#saveState() });
@@ -129,9 +143,9 @@ export class ShotReplica {
 
   /** Fetches the shot, to see what others have saved. */
   refresh(): Promise<void> {
-    return this.#inTurn(async () => {
-      await this.#outbox.secure();
-      await this.#fetch();
+    return this.#inTurn(async (outbox) => {
+      await outbox.secure();
+      await this.#fetch(outbox);
     });
   }
 
@@ -143,7 +157,7 @@ export class ShotReplica {
   /** Waiting work stays in the outbox. */
   async close(): Promise<void> {
     this.#saver.stop();
-    await this.#lastTask;
+    await Promise.allSettled([this.#lastTask, this.#retaking]);
     await this.#outbox
       .secure()
       .then(() => this.#sweep())
@@ -154,23 +168,34 @@ export class ShotReplica {
     return saveStateOf(this.#saver.getSnapshot(), this.#outbox.size);
   }
 
-  #append(work: Unstored, onStored?: () => void): void {
-    this.#outbox.append(work).then(onStored, (error: unknown) => {
-      // Either way the outbox holds the op in memory, and the next save stores it first.
-      this.#saver.send(error instanceof LeaseLostError ? { type: 'retry' } : { type: 'storeFailed', error });
-    });
+  /** The outbox holds the op in memory, and the next save stores it first. */
+  #noteUnstored(error: unknown): void {
+    if (!(error instanceof LeaseLostError)) this.#saver.send({ type: 'storeFailed', error });
   }
 
-  /** Runs tasks one at a time, and again from the store's state if another tab has taken the lease. */
-  #inTurn(task: () => Promise<void>): Promise<void> {
-    const run = (): Promise<void> =>
-      task().catch((error: unknown) => {
-        if (error instanceof LeaseLostError) return this.#retakeLease().then(run);
-        throw error;
-      });
+  /**
+   * Runs tasks one at a time, and once more from the store's state if another tab has taken the lease.
+   * Only once, or two tabs could each take it during the other's every request, and neither would finish.
+   */
+  #inTurn(task: (outbox: Outbox) => Promise<void>): Promise<void> {
+    const run = () => {
+      // A task keeps to the outbox that it began with, whose writes fail once another has replaced it.
+      const outbox = this.#outbox;
+      return task(outbox).catch((error: unknown) =>
+        this.#recover(outbox, error).then(() => task(this.#outbox)),
+      );
+    };
     const result = this.#lastTask.then(run);
     this.#lastTask = result.catch(() => undefined);
     return result;
+  }
+
+  /** Takes back a lost lease, once for all who find it gone. Any other error is thrown again. */
+  async #recover(outbox: Outbox, error: unknown): Promise<void> {
+    if (!(error instanceof LeaseLostError)) throw error;
+    if (outbox !== this.#outbox) return;
+    this.#retaking ??= this.#retakeLease().finally(() => (this.#retaking = undefined));
+    await this.#retaking;
   }
 
   async #retakeLease(): Promise<void> {
@@ -178,16 +203,17 @@ export class ShotReplica {
     const shotId = this.#confirmed.shot.id;
     const outbox = await Outbox.open(store, shotId, newId);
     this.#confirmed = (await loadCopy(store, shotId)) ?? this.#confirmed;
-    const { unstored } = this.#outbox;
+    const { ops, unstored } = this.#outbox;
+    const stored = ops.filter((op) => !unstored.some((work) => work.op === op));
+    for (const key of bitmapKeysNeededBy(stored)) this.#shared.add(key);
     this.#outbox = outbox;
-    for (const work of unstored) this.#append(work);
+    for (const work of unstored) outbox.append(work).catch((error: unknown) => this.#noteUnstored(error));
     if (outbox.size > 0) this.#saver.send({ type: 'edited' });
     this.#show();
   }
 
-  async #save(): Promise<void> {
+  async #save(outbox: Outbox): Promise<void> {
     const { api, files, encode, random, forget, notify } = this.#parts;
-    const outbox = this.#outbox;
     // The local steps come first, so that the journal stays short while there is no connection.
     await outbox.secure();
     await outbox.collapse();
@@ -213,16 +239,17 @@ export class ShotReplica {
     if (!answer) return;
     for (const message of new Set(answer.notices.map(describeNotice))) notify(message);
     const change = copyAfterAnswer(this.#confirmed, answer);
-    await (change ? this.#confirm(change, answer.applied) : this.#fetch());
+    await (change ? this.#confirm(outbox, change, answer.applied) : this.#fetch(outbox));
   }
 
-  async #fetch(): Promise<void> {
-    const snapshot = await fetchSnapshot(this.#parts.api, this.#confirmed.shot.id, this.#outbox);
-    await this.#confirm(copyFromSnapshot(this.#confirmed, snapshot), snapshot.applied);
+  async #fetch(outbox: Outbox): Promise<void> {
+    const snapshot = await fetchSnapshot(this.#parts.api, this.#confirmed.shot.id, outbox);
+    await this.#confirm(outbox, copyFromSnapshot(this.#confirmed, snapshot), snapshot.applied);
   }
 
-  async #confirm({ copy, write }: CopyChange, applied: number): Promise<void> {
-    await this.#outbox.dropThrough(applied, write);
+  async #confirm(outbox: Outbox, { copy, write }: CopyChange, applied: number): Promise<void> {
+    await outbox.dropThrough(applied, write);
+    if (outbox !== this.#outbox) return;
     this.#confirmed = copy;
     this.#show();
   }
@@ -239,6 +266,7 @@ export class ShotReplica {
       ...this.state.getState().content.sequences,
     ]);
     const needed = [
+      ...this.#shared,
       ...layers.flatMap(({ bitmapKey }) =>
         bitmapKey !== null && this.#made.has(bitmapKey) ? bitmapKey : [],
       ),

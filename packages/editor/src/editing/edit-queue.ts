@@ -21,12 +21,17 @@ export class EditQueue {
   readonly #notify: (message: string) => void;
   #timer: unknown;
   #running = false;
+  #isClosed = false;
 
   constructor(images: BitmapImages, clock: Clock, notify: (message: string) => void) {
     this.#notify = notify;
     this.#images = images;
     this.#clock = clock;
     this.#claim = images.claim('edit', () => this.#advance());
+  }
+
+  get isClosed(): boolean {
+    return this.#isClosed;
   }
 
   /** Usually runs at once. It also runs if an image could not be had, so it must check. */
@@ -39,6 +44,7 @@ export class EditQueue {
   close(): void {
     while (this.#tasks.length > 0) this.#advance(true);
     this.#claim.release();
+    this.#isClosed = true;
   }
 
   #run(task: Task): void {

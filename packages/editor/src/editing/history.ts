@@ -50,7 +50,12 @@ export class History {
     op: Op,
     options: { journal?: ReadonlyMap<string, JournalEntry>; at?: CursorPlace; select?: () => void } = {},
   ): boolean {
-    const { replica, cursor, notify } = this.#parts;
+    const { replica, cursor, queue, notify } = this.#parts;
+    // Slow work can end after its shot has closed, and nothing would send it then.
+    if (queue.isClosed) {
+      notify('The shot was closed before that was finished.');
+      return false;
+    }
     const before = options.at ?? cursor.place();
     const outcome =
       lockedAgainst(replica.state.getState().content, op) ?? replica.submit(op, options.journal);

@@ -2,6 +2,7 @@ import { openEditor, type Editor } from '@pegbar/editor';
 import { useEffect, useEffectEvent, useState } from 'react';
 import { workspaceFor } from '@/features/saving/workspace';
 import { useSession } from '@/features/sign-in/session';
+import { warnBeforeLeaving } from '@/platform/leave-warning';
 
 type Opening = { readonly editor: Editor } | { readonly error: unknown } | undefined;
 
@@ -23,6 +24,10 @@ export function useOpenEditor(shotId: string): Opening {
       void opened.then((result) => 'editor' in result && result.editor.close());
     };
   }, [shotId]);
+
+  // The workspace warns of the outbox, which an edit that waits for its layer's pixels has not reached.
+  const queue = opening && 'editor' in opening ? opening.editor.queue : undefined;
+  useEffect(() => queue && warnBeforeLeaving(() => queue.state.getState().waiting > 0), [queue]);
 
   return opening;
 }

@@ -23,9 +23,22 @@ function describe({ status, pendingOps }: SaveState): string {
     : `${waiting} waiting on this device. Pegbar keeps trying, and you can go on drawing.`;
 }
 
+/** An edit that waits for its layer's pixels is not in the outbox yet, and not saved either. */
+function useSaveState(): SaveState {
+  const { replica, queue } = useEditor();
+  const save = useStore(replica.state, (state) => state.save);
+  const queued = useStore(queue.state, ({ waiting }) => waiting);
+  if (queued === 0) return save;
+  return {
+    ...save,
+    status: save.status === 'saved' ? 'saving' : save.status,
+    pendingOps: save.pendingOps + queued,
+  };
+}
+
 function SaveDialog({ onClose }: { onClose: () => void }) {
   const { replica } = useEditor();
-  const save = useStore(replica.state, (state) => state.save);
+  const save = useSaveState();
   const actions = (
     <>
       <Button label="Close" onPress={onClose} />
@@ -43,17 +56,11 @@ function SaveDialog({ onClose }: { onClose: () => void }) {
 }
 
 export function CloudButton() {
-  const { replica, queue } = useEditor();
-  const status = useStore(replica.state, ({ save }) => save.status);
-  // An edit that waits for its layer's pixels is not in the outbox yet, and not saved either.
-  const hasQueuedEdits = useStore(queue.state, ({ waiting }) => waiting > 0);
+  const { status } = useSaveState();
   const [open, setOpen] = useState(false);
   return (
     <>
-      <IconButton
-        {...LOOKS[status === 'saved' && hasQueuedEdits ? 'saving' : status]}
-        onPress={() => setOpen(true)}
-      />
+      <IconButton {...LOOKS[status]} onPress={() => setOpen(true)} />
       {open && <SaveDialog onClose={() => setOpen(false)} />}
     </>
   );
