@@ -1,10 +1,11 @@
 // What the root package.json's scripts run.
 import { join } from 'node:path';
-import { prepareCheckout, runPegbar } from './launcher/pegbar-command.mjs';
+import { prepareCheckout, prepareWebApp, runPegbar } from './launcher/pegbar-command.mjs';
 import { ROOT } from './launcher/places.mjs';
 import { run, stopWithParent } from './launcher/processes.mjs';
 import { exitWith } from './launcher/report.mjs';
 import { develop } from './tasks/dev.mjs';
+import { ensureChromium } from './tasks/chromium.mjs';
 import { runTests } from './tasks/test.mjs';
 
 // npm moves to the root before it runs a script, but paths in the arguments start where the user was.
@@ -15,7 +16,12 @@ const TASKS = {
   dev: (args) => develop(args, cwd),
   test: runTests,
   format: async () => run((await prepareCheckout()).tool('prettier', '--write', '--log-level=warn', '.')),
-  bench: async (args) => run((await prepareCheckout()).node(join(ROOT, 'bench/main.ts'), ...args), { cwd }),
+  bench: async (args) => {
+    const tools = await prepareCheckout();
+    await ensureChromium(process.env);
+    await prepareWebApp(tools);
+    return run(tools.node(join(ROOT, 'bench/main.ts'), ...args), { cwd });
+  },
 };
 
 const [name, ...args] = process.argv.slice(2);

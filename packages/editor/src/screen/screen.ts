@@ -16,6 +16,8 @@ export interface Display {
   readonly pixelRatio: number;
   /** Replaces what is shown. The canvas is transparent, and measured in points. */
   draw(paint: (canvas: SkCanvas) => void): void;
+  /** Is told which frame it shows whole, if any. It is how a benchmark sees dropped frames from outside. */
+  label?(frame: number | undefined): void;
 }
 
 /** Draws above the artwork, in the area's points. */
@@ -130,6 +132,7 @@ export class Screen {
     const { steps, stepsBelow, drawSkins } = scene;
     this.#claim.want([...keys, ...bitmapKeysIn(steps)]);
     this.#readAhead(previews.content);
+    display.label?.(images.statusOf(keys) === 'loaded' ? this.#parts.cursor.current.frame : undefined);
 
     const isShown = () =>
       drawSkins === this.#shown.drawSkins && stepsFingerprint(steps) === stepsFingerprint(this.#shown.steps);

@@ -37,6 +37,7 @@ export function showOnCanvas(
     const height = Math.round(element.clientHeight * pixelRatio);
     onDisplay({
       pixelRatio,
+      label: (frame) => (element.dataset.frame = String(frame ?? '')),
       draw(paint) {
         const target = width > 0 && height > 0 ? surfaceOfSize(width, height) : null;
         if (!target) return;
