@@ -1,11 +1,11 @@
 import { LIMITS, type Transform } from '@pegbar/model';
 import {
-  FilterMode,
+  drawWithSkia,
   intersectionOf,
   isWholePixelShift,
-  MipmapMode,
   rectOfSize,
   SkiaBlend,
+  smoothedRect,
   transformedBounds,
   translation,
   unionOf,
@@ -79,8 +79,10 @@ export function applyInk(graphics: Graphics, base: Bitmap | undefined, ink: Ink)
   }
 }
 
-function boundsOf({ image, transform }: Bitmap): Rect {
-  return transformedBounds(transform, rectOfSize({ width: image.width(), height: image.height() }));
+function boundsOf({ image, transform }: Bitmap): Rect | undefined {
+  const size = { width: image.width(), height: image.height() };
+  const rect = isWholePixelShift(transform) ? rectOfSize(size) : smoothedRect(size, transform);
+  return rect && transformedBounds(transform, rect);
 }
 
 /** Erasing and alpha lock can change only what is already there. */
@@ -94,18 +96,14 @@ function relativeTo(origin: Point, rect: Rect): Rect {
 }
 
 function copyBitmap({ skia }: Graphics, canvas: SkCanvas, { image, transform }: Bitmap): void {
-  const [a, b, c, d, e, f] = transform;
+  if (!isWholePixelShift(transform)) {
+    // Just as the screen drew it, or the first stroke on a scaled layer would change its edges.
+    const step = { type: 'bitmap', key: 'base', transform, blend: 'normal', opacity: 1 } as const;
+    return drawWithSkia(skia, canvas, [step], { imageOf: () => image });
+  }
   const paint = skia.Paint();
   paint.setBlendMode(SkiaBlend.Src);
-  if (isWholePixelShift(transform)) {
-    paint.setAntiAlias(false);
-    canvas.drawImage(image, e, f, paint);
-  } else {
-    paint.setAntiAlias(true);
-    canvas.save();
-    canvas.concat([a, c, e, b, d, f, 0, 0, 1]);
-    canvas.drawImageOptions(image, 0, 0, FilterMode.Linear, MipmapMode.Linear, paint);
-    canvas.restore();
-  }
+  paint.setAntiAlias(false);
+  canvas.drawImage(image, transform[4], transform[5], paint);
   paint.dispose();
 }

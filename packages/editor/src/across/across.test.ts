@@ -126,6 +126,16 @@ test('a colour is replaced everywhere on its layer, with no fringe at the line, 
   }
 });
 
+test('with a lasso selection, a colour is replaced only inside it', async () => {
+  const shot = await shotWithBoxes();
+  await tapFor(shot, 'fill', '#D93A3A', [340, 300]);
+  shot.editor.toolMode.choose('lasso');
+  shot.pen.stroke([100, 100], [600, 100], [600, 320], [100, 320]);
+  await tapFor(shot, 'recolor', '#3A7BD5', [340, 300]);
+  expect(await inEach(shot, 340, 300)).toEqual([BLUE, BLUE, BLUE, TRANSPARENT]);
+  expect(await inEach(shot, 340, 340)).toEqual([RED, RED, RED, TRANSPARENT]);
+});
+
 test('cancelling, or a drawing that cannot be fetched, changes nothing and leaves no file behind', async () => {
   const first = await shotWithBoxes();
   await first.save();

@@ -1,8 +1,9 @@
-import { descendantsOf, type DrawingNode } from '@pegbar/model';
-import { recolor, rgbaOfHex, solidColorOf } from '@pegbar/paint';
+import { ancestorsOf, descendantsOf, type DrawingNode } from '@pegbar/model';
+import { applyInk, recolor, rgbaOfHex, solidColorOf, type Bitmap } from '@pegbar/paint';
 import { imageFromPixels, invert, readPixels, transformPoint, type Point } from '@pegbar/render';
 import type { Editing } from '../editing/editing.ts';
-import { rectOfImage } from '../move/pieces.ts';
+import { bitmapPiece, rectOfImage } from '../move/pieces.ts';
+import { eraserOf, partInside, type Outline } from '../selection/selection.ts';
 import { layerNamed } from './named-layers.ts';
 import type { Repainting } from './repaint-each.ts';
 
@@ -12,7 +13,8 @@ const LEAST_ALPHA = 64;
 /** The topmost visible layer with paint at a point, and that paint's colour. */
 function paintAt({ images }: Editing, { layers }: DrawingNode, point: Point) {
   for (const layer of descendantsOf(layers, null).reverse()) {
-    const image = layer.visible && layer.maskOf === null ? images.bitmapOf(layer)?.image : undefined;
+    const isShown = [layer, ...ancestorsOf(layers, layer)].every(({ visible }) => visible);
+    const image = isShown && layer.maskOf === null ? images.bitmapOf(layer)?.image : undefined;
     if (!image) continue;
     const { x, y } = transformPoint(invert(layer.transform), point);
     if (!(x >= 0 && y >= 0 && x < image.width() && y < image.height())) continue;
@@ -28,9 +30,34 @@ function paintAt({ images }: Editing, { layers }: DrawingNode, point: Point) {
   return undefined;
 }
 
+/** `before`, with `after` in its place inside an outline. Takes over the image of `after`. */
+function changedInside(
+  { graphics }: Editing,
+  outline: Outline,
+  before: Bitmap,
+  after: Bitmap,
+): Bitmap | undefined {
+  const whole = bitmapPiece(graphics, after);
+  const inside = applyInk(graphics, undefined, partInside(graphics, outline, whole.inkAt()))?.bitmap;
+  whole.dispose();
+  if (!inside) return undefined;
+  const part = bitmapPiece(graphics, inside);
+  const changed = applyInk(graphics, before, {
+    mode: 'paint',
+    bounds: part.bounds,
+    draw(canvas) {
+      eraserOf(graphics, outline).draw(canvas);
+      part.inkAt().draw(canvas);
+    },
+  });
+  part.dispose();
+  return changed?.bitmap;
+}
+
 /** Replaces the colour that was tapped, in the layer of that name in each drawing. Or says why it cannot. */
 export function planRecolor(editing: Editing, tapped: DrawingNode, point: Point, hex: string) {
   const { graphics, images } = editing;
+  const { outline } = editing.selection.getState();
   const old = paintAt(editing, tapped, point);
   if (!old) return 'There is no paint there. Tap the colour that you want to replace.';
   if (old.color === rgbaOfHex(hex)) return 'That is the current colour already. Choose the new colour first.';
@@ -41,14 +68,11 @@ export function planRecolor(editing: Editing, tapped: DrawingNode, point: Point,
       layer,
       needs: [layer.bitmapKey],
       paint() {
-        const { image, transform } = images.bitmapOf(layer)!;
-        const pixels = readPixels(image, rectOfImage(image));
-        return (
-          recolor(pixels, old.color, rgbaOfHex(hex)) && {
-            image: imageFromPixels(graphics.skia, pixels),
-            transform,
-          }
-        );
+        const before = images.bitmapOf(layer)!;
+        const pixels = readPixels(before.image, rectOfImage(before.image));
+        if (!recolor(pixels, old.color, rgbaOfHex(hex))) return undefined;
+        const after = { ...before, image: imageFromPixels(graphics.skia, pixels) };
+        return outline ? changedInside(editing, outline, before, after) : after;
       },
     };
   };

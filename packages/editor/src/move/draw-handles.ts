@@ -6,7 +6,13 @@ import type { Handle } from './handles.ts';
 const ACCENT = '#FFB02E';
 const ON_ACCENT = '#1A1200';
 const SCALE_RADIUS = 5;
-const KNOB_RADIUS = 10;
+const KNOB_RADIUS = 12;
+const ARROWS = [
+  [1, 0],
+  [-1, 0],
+  [0, 1],
+  [0, -1],
+] as const;
 
 export function drawHandles(
   skia: SkiaApi,
@@ -32,8 +38,12 @@ export function drawHandles(
       canvas.drawLine(x + 0.5, y - 2, x + 5.25, y - 2, line);
     }
     if (role === 'move') {
-      canvas.drawLine(x - 6, y, x + 6, y, line);
-      canvas.drawLine(x, y - 6, x, y + 6, line);
+      for (const [dx, dy] of ARROWS) {
+        const [tipX, tipY] = [x + 8 * dx, y + 8 * dy];
+        canvas.drawLine(x, y, tipX, tipY, line);
+        canvas.drawLine(tipX, tipY, tipX - 2.5 * (dx + dy), tipY - 2.5 * (dy + dx), line);
+        canvas.drawLine(tipX, tipY, tipX - 2.5 * (dx - dy), tipY - 2.5 * (dy - dx), line);
+      }
     }
   }
   line.dispose();

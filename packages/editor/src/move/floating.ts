@@ -13,9 +13,9 @@ import type { ImageClaim } from '../bitmaps/bitmap-images.ts';
 import type { Editing } from '../editing/editing.ts';
 import { inkedPicture } from '../editing/flatten.ts';
 import { pixelEdit } from '../editing/pixel-edit.ts';
-import type { PreviewHandle } from '../editing/previews.ts';
 import { inkInside, type Outline } from '../selection/selection.ts';
 import type { Adjustment, Box, Movable } from './movable.ts';
+import { areUnchanged, movePreview } from './move-preview.ts';
 import type { Piece } from './pieces.ts';
 
 export interface FloatingPart {
@@ -91,29 +91,25 @@ export class Floating implements Movable {
   }
 
   adjust(): Adjustment {
-    const { previews, cursor } = this.#editing;
-    const at = cursor.place();
+    const at = this.#editing.cursor.place();
     const from = this.#moved;
     const layers = this.#layers();
     const drawingId = this.#drawingId;
-    const handles: PreviewHandle[] = [];
-    const hide = () => handles.splice(0).forEach((handle) => handle.remove());
+    const preview = movePreview(this.#editing, drawingId, layers);
+    const putBack = () => {
+      preview.hide();
+      this.#carryOutline(from);
+    };
     return {
       show: (change) => {
         const moved = compose(change, from);
         this.#carryOutline(moved);
-        this.#parts.forEach((part, i) => {
-          const { layerId, under: picture } = part;
-          const ink = { drawingId, layerId, ink: this.#inkOf(part, moved) };
-          const op = { type: 'setBitmap', drawingId, layerId, saw: pictureOf(layers[i]!), picture } as const;
-          if (handles[i]) handles[i].swapInk(ink.ink);
-          else handles[i] = previews.show({ ink, op });
-        });
+        preview.show(this.#parts.map((part) => ({ picture: part.under, ink: this.#inkOf(part, moved) })));
       },
       commit: (change) => {
-        hide();
+        putBack();
+        if (!areUnchanged(this.#editing, drawingId, layers)) return;
         const moved = compose(change, from);
-        this.#carryOutline(from);
         const { journal, repaint } = pixelEdit(this.#editing);
         const steps = this.#parts.map((part, i) =>
           repaint(drawingId, layers[i]!, inkedPicture(this.#editing, part.under, this.#inkOf(part, moved))),
@@ -121,10 +117,7 @@ export class Floating implements Movable {
         this.#placements.push({ moved, pictures: steps.map(({ picture }) => picture) });
         this.#editing.history.commit(together(steps), { journal, at });
       },
-      cancel: () => {
-        hide();
-        this.#carryOutline(from);
-      },
+      cancel: putBack,
     };
   }
 

@@ -8,6 +8,7 @@ import {
   transformPoint,
   translation,
   type Point,
+  type Rect,
 } from '@pegbar/render';
 import type { Box } from './movable.ts';
 
@@ -15,6 +16,9 @@ import type { Box } from './movable.ts';
 const STAND_OFF = 12;
 const KNOB_DISTANCE = 30;
 const SIDE_HANDLES_FROM = 64;
+/** The tool's own bar lies over the top of the room. */
+const BAR_DEPTH = 44;
+const KNOB_DEPTH = 60;
 const TURN_STEP = Math.PI / 12;
 /** Squashed flat, a picture could never be pulled open again. */
 const LEAST_SCALE = 0.02;
@@ -50,14 +54,36 @@ export function centreOf(box: Box): Point {
   return transformPoint(box.transform, placeIn(box, { u: 0, v: 0 }));
 }
 
-/** The frame's corners and the handles, in the drawing area's points. */
-export function handlesOf(box: Box, view: Transform): { corners: Point[]; handles: Handle[] } {
+/** Standing off never takes a point further out of the room than the artwork itself goes. */
+function keptIn(room: Rect, stoodOff: Point, onArtwork: Point): Point {
+  const kept = (axis: 'x' | 'y', length: number) =>
+    Math.max(
+      Math.min(room[axis], onArtwork[axis]),
+      Math.min(stoodOff[axis], Math.max(room[axis] + length, onArtwork[axis])),
+    );
+  return { x: kept('x', room.width), y: kept('y', room.height) };
+}
+
+function isClearIn(room: Rect, { x, y }: Point): boolean {
+  return x >= room.x && x <= room.x + room.width && y >= room.y + BAR_DEPTH && y <= room.y + room.height;
+}
+
+/** The frame's corners and the handles, in the drawing area's points. Given a `room`, they keep within reach. */
+export function handlesOf(box: Box, view: Transform, room?: Rect): { corners: Point[]; handles: Handle[] } {
   const toArea = compose(view, box.transform);
   const [a, b, c, d] = toArea;
   const [across, down] = [Math.hypot(a, b), Math.hypot(c, d)];
-  const pointAt = (u: number, v: number, distance = STAND_OFF): Point => {
+  const offBy = (u: number, v: number, distance: number): Point => {
     const { x, y } = placeIn(box, { u, v });
     return transformPoint(toArea, { x: x + (u * distance) / across, y: y + (v * distance) / down });
+  };
+  const pointAt = (u: number, v: number) =>
+    room ? keptIn(room, offBy(u, v, STAND_OFF), offBy(u, v, 0)) : offBy(u, v, STAND_OFF);
+  /** Above or below the frame, else inside it, else beside it. */
+  const knobAt = (v: number): Point => {
+    const outside = [offBy(0, v, STAND_OFF + KNOB_DISTANCE), offBy(-v, 0, STAND_OFF + KNOB_DISTANCE)];
+    const inside = box.rect.height * down > 3 * KNOB_DEPTH ? [offBy(0, v, -KNOB_DEPTH)] : [];
+    return [outside[0]!, ...inside, outside[1]!].find((at) => room && isClearIn(room, at)) ?? outside[0]!;
   };
   const scaler = ([u, v]: readonly [number, number]): Handle => ({ role: 'scale', u, v, at: pointAt(u, v) });
   const hasRoom = ([u]: readonly [number, number]) =>
@@ -68,8 +94,8 @@ export function handlesOf(box: Box, view: Transform): { corners: Point[]; handle
     handles: [
       ...CORNERS.map(scaler),
       ...SIDES.filter(hasRoom).map(scaler),
-      { role: 'turn', at: pointAt(0, -1, STAND_OFF + KNOB_DISTANCE) },
-      { role: 'move', at: pointAt(0, 1, STAND_OFF + KNOB_DISTANCE) },
+      { role: 'turn', at: knobAt(-1) },
+      { role: 'move', at: knobAt(1) },
     ],
   };
 }

@@ -1,8 +1,8 @@
 import { IDENTITY, pictureOf, together, type LayerNode, type Op, type Transform } from '@pegbar/model';
 import { compose, transformedBounds, unionOf, type Rect } from '@pegbar/render';
 import type { Editing } from '../editing/editing.ts';
-import type { PreviewHandle } from '../editing/previews.ts';
 import type { Box, Movable } from './movable.ts';
+import { areUnchanged, movePreview } from './move-preview.ts';
 import { rectOfImage } from './pieces.ts';
 
 export interface LayersOfDrawing {
@@ -24,44 +24,44 @@ export function boxOfLayers(
   return { rect: bounds.reduce<Rect>(unionOf, bounds[0]!), transform: IDENTITY };
 }
 
+const isPainted = ({ bitmapKey }: LayerNode) => bitmapKey !== null;
+
+const movedPicture = ({ bitmapKey, transform }: LayerNode, change: Transform) => ({
+  bitmapKey,
+  transform: compose(change, transform),
+});
+
 function opToMove(drawings: readonly LayersOfDrawing[], change: Transform): Op {
   return together(
     drawings.flatMap(({ id, layers }) =>
-      layers
-        .filter(({ bitmapKey }) => bitmapKey !== null)
-        .map((layer): Op => ({
-          type: 'setBitmap',
-          drawingId: id,
-          layerId: layer.id,
-          saw: pictureOf(layer),
-          picture: { bitmapKey: layer.bitmapKey, transform: compose(change, layer.transform) },
-        })),
+      layers.filter(isPainted).map((layer): Op => ({
+        type: 'setBitmap',
+        drawingId: id,
+        layerId: layer.id,
+        saw: pictureOf(layer),
+        picture: movedPicture(layer, change),
+      })),
     ),
   );
 }
 
 /** Whole layers move by their transforms alone: no pixel is resampled or cut off, however often they are moved. */
-export function movableLayers(
-  { previews, history, cursor }: Editing,
-  drawings: readonly LayersOfDrawing[],
-  box: Box,
-): Movable {
+export function movableLayers(editing: Editing, drawings: readonly LayersOfDrawing[], box: Box): Movable {
   return {
     box,
     adjust() {
-      const at = cursor.place();
-      const inSight = drawings.filter(({ id }) => id === at.drawingId);
-      let preview: PreviewHandle | undefined;
+      const at = editing.cursor.place();
+      const inSight = drawings.find(({ id }) => id === at.drawingId);
+      const shown = inSight?.layers.filter(isPainted) ?? [];
+      const preview = inSight && movePreview(editing, inSight.id, shown);
       return {
-        show(change) {
-          if (preview) preview.update({ op: opToMove(inSight, change) });
-          else preview = previews.show({ op: opToMove(inSight, change) });
-        },
+        show: (change) => preview?.show(shown.map((layer) => ({ picture: movedPicture(layer, change) }))),
         commit(change) {
-          preview?.remove();
-          history.commit(opToMove(drawings, change), { at });
+          preview?.hide();
+          if (drawings.every(({ id, layers }) => areUnchanged(editing, id, layers)))
+            editing.history.commit(opToMove(drawings, change), { at });
         },
-        cancel: () => preview?.remove(),
+        cancel: () => preview?.hide(),
       };
     },
   };

@@ -36,7 +36,7 @@ export function moveTool({ graphics, notify, mover, screen, view, playback }: Mo
   screen.addOverlay((canvas) => {
     const box = playback.direction ? undefined : mover.box;
     if (!box) return;
-    const { corners, handles } = handlesOf(box, view.transform);
+    const { corners, handles } = handlesOf(box, view.transform, view.room);
     drawHandles(graphics.skia, canvas, corners, handles);
   });
   playback.state.subscribe(screen.redraw);
@@ -61,7 +61,12 @@ export function moveTool({ graphics, notify, mover, screen, view, playback }: Mo
     beginOnHandle(start) {
       const { box } = mover;
       const handle =
-        box && nearestHandle(handlesOf(box, view.transform).handles, view.toArea(start), REACH[start.kind]);
+        box &&
+        nearestHandle(
+          handlesOf(box, view.transform, view.room).handles,
+          view.toArea(start),
+          REACH[start.kind],
+        );
       return handle && drag(start, handle);
     },
     beginPinch() {

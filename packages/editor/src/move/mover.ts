@@ -6,6 +6,7 @@ import {
   distanceBetween,
   pixelBoundsOf,
   rectOfSize,
+  transformedBounds,
   transformPoint,
 } from '@pegbar/render';
 import type { Editing } from '../editing/editing.ts';
@@ -27,6 +28,15 @@ function movesNothing({ rect, transform }: Box, change: Transform): boolean {
   return corners.every((corner) => distanceBetween(corner, transformPoint(change, corner)) < LEAST_MOVE_PX);
 }
 
+/** On whole pixels, a flip or a quarter turn blurs nothing. */
+function inPlace(box: Box, transform: Transform): Transform {
+  const [a, b, c, d, e, f] = about(centreOf(box), transform);
+  // A half pixel goes one way from wide to tall, and back from tall to wide, or turning would drift.
+  const { width, height } = transformedBounds(box.transform, box.rect);
+  const lean = width > height ? 0.001 : -0.001;
+  return [a, b, c, d, Math.round(e + lean), Math.round(f + lean)];
+}
+
 /** Decides what a move acts on: a floating piece if there is one, else the lasso's selection, else the layers. */
 export class Mover {
   readonly dispose: () => void;
@@ -36,6 +46,7 @@ export class Mover {
   readonly #onChange: () => void;
   #floating: Floating | undefined;
   #dragged: Box | undefined;
+  #letGo: (() => void) | undefined;
   #movesWholeDrawings = false;
 
   constructor(editing: Editing, toolMode: ToolMode, onChange: () => void) {
@@ -69,6 +80,7 @@ export class Mover {
 
   /** Keeps a piece that has just landed movable, and takes it over. */
   float({ drawingId, layerId, under }: Landing, piece: Piece): void {
+    if (this.#dragged) return piece.dispose();
     this.settle();
     const clipping = this.#editing.selection.getState().outline;
     this.#floating = new Floating(this.#editing, drawingId, [{ layerId, under, piece }], { clipping });
@@ -83,40 +95,54 @@ export class Mover {
     this.#onChange();
   }
 
+  /** Ends a move that is under way where it has got to, for a command that acts on what the user sees. */
+  letGo(): void {
+    this.#letGo?.();
+  }
+
   /** Starts a move, or gives the reason why there is nothing to move. */
   adjust(): Adjustment | string {
     const movable = this.#dragged ? 'Finish the move that is under way first.' : this.#movable();
     if (typeof movable === 'string') return movable;
     const from = (this.#dragged = movable.box);
     const adjustment = movable.adjust();
-    const finish = (last: () => void) =>
+    const { tool } = this.#toolMode;
+    let shown = IDENTITY;
+    const isUnderWay = (): boolean => this.#letGo === letGo;
+    const finish = (change: Transform) => {
+      if (!isUnderWay()) return;
+      this.#letGo = undefined;
       this.#editing.queue.add(() => {
         try {
-          last();
+          if (movesNothing(from, change)) adjustment.cancel();
+          else adjustment.commit(change);
         } finally {
           this.#dragged = undefined;
           this.#check();
+          if (this.#toolMode.tool !== tool) this.settle();
         }
       });
+    };
+    const letGo = (this.#letGo = () => finish(shown));
     return {
       show: (change) => {
+        if (!isUnderWay()) return;
+        shown = change;
         this.#dragged = { ...from, transform: compose(change, from.transform) };
         adjustment.show(change);
+        this.#onChange();
       },
-      commit: (change) =>
-        finish(() => (movesNothing(from, change) ? adjustment.cancel() : adjustment.commit(change))),
-      cancel: () => finish(() => adjustment.cancel()),
+      commit: finish,
+      cancel: () => finish(IDENTITY),
     };
   }
 
   /** Turns or flips about the middle, as one undo step. */
   transformInPlace(transform: Transform): void {
-    const box = this.box;
+    this.letGo();
     const adjustment = this.adjust();
     if (typeof adjustment === 'string') return this.#editing.notify(adjustment);
-    const [a, b, c, d, e, f] = about(box ? centreOf(box) : { x: 0, y: 0 }, transform);
-    // On whole pixels, a flip or a quarter turn blurs nothing.
-    adjustment.commit([a, b, c, d, Math.round(e), Math.round(f)]);
+    adjustment.commit(inPlace(this.#dragged!, transform));
   }
 
   #movable(): Movable | string {

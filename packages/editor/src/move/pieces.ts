@@ -8,7 +8,14 @@ import {
   type Shape,
   type Stroke,
 } from '@pegbar/paint';
-import { compose, drawWithSkia, transformedBounds, type Graphics, type Rect } from '@pegbar/render';
+import {
+  compose,
+  drawWithSkia,
+  smoothedRect,
+  transformedBounds,
+  type Graphics,
+  type Rect,
+} from '@pegbar/render';
 import type { SkImage } from '@shopify/react-native-skia';
 import { stepsOfPicture } from '../editing/flatten.ts';
 
@@ -31,12 +38,11 @@ export function bitmapPiece({ skia }: Graphics, { image, transform: first }: Bit
     bounds: transformedBounds(first, rectOfImage(image)),
     inkAt(moved = IDENTITY) {
       const transform = compose(moved, first);
-      const { width, height } = rectOfImage(image);
+      const reach = smoothedRect(rectOfImage(image), transform);
       const steps = stepsOfPicture({ bitmapKey: 'piece', transform });
       return {
         mode: 'paint',
-        // Smoothing spreads its edge.
-        bounds: transformedBounds(transform, { x: -1, y: -1, width: width + 2, height: height + 2 }),
+        bounds: reach && transformedBounds(transform, reach),
         draw: (canvas, sampling) => drawWithSkia(skia, canvas, steps, { imageOf: () => image, sampling }),
       };
     },

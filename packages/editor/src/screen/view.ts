@@ -40,6 +40,10 @@ export class View {
   }
 
   /** The part of the area that no control covers. */
+  get room(): Rect {
+    return this.#room;
+  }
+
   setRoom(room: Rect): void {
     this.#room = room;
     if (this.state.getState().fitted) this.reset();

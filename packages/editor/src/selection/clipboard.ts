@@ -31,6 +31,7 @@ export function clipboardCommands(editing: Editing, clipboard: Clipboard, mover:
       if (typeof layers === 'string') notify(layers);
       else run(layers);
     };
+    mover.letGo();
     queue.add(task, () => keysOfSelected(editing));
   }
 
@@ -86,7 +87,10 @@ export function clipboardCommands(editing: Editing, clipboard: Clipboard, mover:
     copy: () => withLayers(copy),
     cut: () => withLayers((layers) => copy(layers) && clear(layers)),
     clear: () => withLayers(clear),
-    paste: () => queue.add(paste),
+    paste: () => {
+      mover.letGo();
+      queue.add(paste);
+    },
     deselect: () => selection.setState({ outline: undefined }),
   };
 }

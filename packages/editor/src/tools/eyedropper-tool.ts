@@ -8,6 +8,7 @@ import {
   PaintStyle,
   readPixels,
   type Point,
+  type Rect,
   type SkiaApi,
 } from '@pegbar/render';
 import { IDENTITY } from '@pegbar/model';
@@ -46,14 +47,21 @@ interface Loupe {
   readonly hex: string;
 }
 
+/** Above the pointer, or else beside it, since the hand hides what is below. It is always whole. */
+function loupeCentre({ x, y }: Point, room: Rect): Point {
+  const reach = LOUPE_RADIUS + RING_WIDTH;
+  const [left, right] = [room.x + reach, room.x + room.width - reach];
+  if (y - LOUPE_OFFSET >= reach) return { x: Math.max(left, Math.min(x, right)), y: y - LOUPE_OFFSET };
+  return { x: x - LOUPE_OFFSET >= left ? x - LOUPE_OFFSET : x + LOUPE_OFFSET, y: reach };
+}
+
 /** The ring shows the colour under the pointer above, and the current one below. */
 function drawLoupe(skia: SkiaApi, canvas: SkCanvas, { at, pixels, hex }: Loupe, currentHex: string): void {
-  const fitsAbove = at.y > LOUPE_OFFSET + LOUPE_RADIUS + RING_WIDTH;
   const cell = (2 * LOUPE_RADIUS) / SIDE_PX;
   const circle = skia.Path.Circle(0, 0, LOUPE_RADIUS);
   const ring = skia.Paint();
   canvas.save();
-  canvas.translate(at.x, at.y + (fitsAbove ? -LOUPE_OFFSET : LOUPE_OFFSET));
+  canvas.translate(at.x, at.y);
 
   canvas.save();
   canvas.clipPath(circle, ClipOp.Intersect, true);
@@ -105,7 +113,7 @@ export function eyedropperTool(parts: EyedropperParts): Tool {
     );
     const color = readPixels(pixels, { x: AROUND_PX, y: AROUND_PX, width: 1, height: 1 }).data.subarray(0, 3);
     const hex = `#${Array.from(color, (part) => part.toString(16).padStart(2, '0')).join('')}`.toUpperCase();
-    loupe = { at: view.toArea(point), pixels, hex };
+    loupe = { at: loupeCentre(view.toArea(point), view.room), pixels, hex };
   }
 
   return {

@@ -14,8 +14,10 @@ interface SkiaObject {
 /** Real graphics that also list every Skia object made through them and not yet disposed. */
 function watchedGraphics() {
   const alive = new Set<SkiaObject>();
+  const proxies = new WeakMap<object, unknown>();
   function watch<T>(value: T): T {
     if (typeof value !== 'object' || value === null || ArrayBuffer.isView(value)) return value;
+    if (proxies.has(value)) return proxies.get(value) as T;
     const proxy = new Proxy(value, {
       get(target, key) {
         const member: unknown = Reflect.get(target, key);
@@ -30,6 +32,7 @@ function watchedGraphics() {
         };
       },
     });
+    proxies.set(value, proxy);
     return proxy;
   }
   return { watched: watch<Graphics>(graphics), alive };
@@ -42,6 +45,12 @@ const square = () =>
 
 test('nothing of Skia outlives the engine', () => {
   const { watched, alive } = watchedGraphics();
+  const enlarged = () => ({ image: square(), transform: [2, 0, 0, 2, 0, 0] }) as const;
+  // The compositor makes one paint at its first use, and keeps it for as long as Skia lasts.
+  applyInk(watched, enlarged(), { mode: 'paint', bounds: { x: 0, y: 0, width: 1, height: 1 }, draw() {} });
+  expect(alive.size).toBe(1);
+  alive.clear();
+
   const engine = createStrokeEngine(watched);
   engine.addTip('picture', square());
   for (const brush of [
@@ -50,7 +59,7 @@ test('nothing of Skia outlives the engine', () => {
   ]) {
     const stroke = strokeOf(brush, line([230, 50], [270, 60]), { engine });
     sheetOf(stroke);
-    applyInk(watched, { image: square(), transform: [2, 0, 0, 2, 0, 0] }, stroke)!.bitmap!.image.dispose();
+    applyInk(watched, enlarged(), stroke)!.bitmap!.image.dispose();
   }
   expect(alive.size).toBeGreaterThan(100);
   engine.dispose();
