@@ -1,7 +1,8 @@
 import { p3Heic, quartered, QUARTERS, sidewaysPhoto } from '@pegbar/server/testing';
 import type { Page } from '@playwright/test';
 import { expect, test } from './support/fixtures.ts';
-import { expectSaved, openNewShot, PAPER, ShotCanvas } from './support/shot-canvas.ts';
+import { line } from './support/paths.ts';
+import { expectSaved, INK, openNewShot, PAPER, ShotCanvas } from './support/shot-canvas.ts';
 import { button } from './support/studio.ts';
 
 const [RED, GREEN, BLUE, YELLOW] = QUARTERS;
@@ -80,6 +81,45 @@ test('dropped and pasted files become layers, and one that is no image is named'
   await page.getByRole('menuitem', { name: 'Set hold' }).click();
   await page.getByRole('textbox').focus();
   expect(await handOver(page, 'paste', { 'image.png': tall })).toBe(false);
+});
+
+test('Ctrl+V pastes whichever was copied last, in Pegbar or in another program', async ({
+  page,
+  server,
+  context,
+  pen,
+}) => {
+  await context.grantPermissions(['clipboard-write']);
+  const canvas = await openNewShot(page, server);
+  const tall = [...(await quartered(36, 72).png().toBuffer())];
+  const copyElsewhere = () =>
+    page.evaluate((bytes) => {
+      const image = new Blob([Uint8Array.from(bytes)], { type: 'image/png' });
+      return navigator.clipboard.write([new ClipboardItem({ 'image/png': image })]);
+    }, tall);
+
+  await pen.stroke([canvas.at(100, 500)]);
+  // The offer that follows the first pen stroke does not block the second.
+  await expect(button(page, 'Pen only')).toBeInViewport({ ratio: 1 });
+  await button(page, 'Pen only').click({ trial: true });
+  const offer = (await page.getByText('Keep your fingers for gestures?').boundingBox())!;
+  await pen.stroke([
+    { x: offer.x + 20, y: offer.y + 8 },
+    ...line(canvas.at(100, 300), canvas.at(200, 300), 4),
+  ]);
+  await canvas.expectColor(200, 300, INK);
+  await copyElsewhere();
+  await page.keyboard.press('Control+x');
+  // On Linux the browser pastes at a middle click.
+  await page.mouse.click(offer.x, offer.y + 200, { button: 'middle' });
+  await canvas.expectColor(200, 300, PAPER);
+  await page.keyboard.press('Control+v');
+  await canvas.expectColor(200, 300, INK);
+  await canvas.expectColor(730, 600, PAPER);
+
+  await copyElsewhere();
+  await page.keyboard.press('Control+v');
+  await expectAbout(canvas, 730, 600, YELLOW);
 });
 
 test('a slow import shows its progress, and can be cancelled', async ({ page, server }) => {

@@ -1,9 +1,14 @@
 import { sourceOf } from './browser-file';
 import type { ImageSource } from './image-source';
 
-/** Reports files that are dropped or pasted anywhere on the page, until the returned function is called. */
-export function onFilesDropped(receive: (files: ImageSource[]) => void): () => void {
+/** Reports files that are dropped or pasted on the page, and pastes without a file, until the returned function is called. */
+export function onFilesDropped(
+  receive: (files: ImageSource[]) => void,
+  onOtherPaste: () => void,
+): () => void {
   const listening = new AbortController();
+  // On Linux the middle button, which moves the view here, also pastes.
+  let isMiddleButton = false;
 
   function take(event: Event, data: DataTransfer | null): void {
     if (!data?.files.length) return;
@@ -20,12 +25,19 @@ export function onFilesDropped(receive: (files: ImageSource[]) => void): () => v
 
   function paste(event: ClipboardEvent): void {
     const isTyping = event.target instanceof Element && event.target.closest('input, textarea') !== null;
-    if (!isTyping) take(event, event.clipboardData);
+    if (isTyping || isMiddleButton) return;
+    if (event.clipboardData?.files.length) take(event, event.clipboardData);
+    else onOtherPaste();
   }
 
   const { signal } = listening;
   window.addEventListener('dragover', acceptDrag, { signal });
   window.addEventListener('drop', (event) => take(event, event.dataTransfer), { signal });
+  window.addEventListener('pointerdown', ({ button }) => (isMiddleButton = button === 1), {
+    signal,
+    capture: true,
+  });
+  window.addEventListener('keydown', () => (isMiddleButton = false), { signal, capture: true });
   window.addEventListener('paste', paste, { signal });
   return () => listening.abort();
 }

@@ -18,12 +18,14 @@ interface NoticeProps {
 export function Notice({ icon, message, tint = colors.information, children, style }: NoticeProps) {
   return (
     <View style={[styles.notice, style]}>
-      <View>
+      <View style={styles.passive}>
         <Icon icon={icon} color={tint} size={sizes.smallIcon} />
       </View>
-      <Text role="status" aria-live="polite" style={styles.message}>
-        {message}
-      </Text>
+      <View style={[styles.message, styles.passive]}>
+        <Text role="status" aria-live="polite">
+          {message}
+        </Text>
+      </View>
       {children}
     </View>
   );
@@ -38,5 +40,6 @@ const styles = StyleSheet.create({
     borderRadius: radius.panel,
     backgroundColor: colors.bar,
   },
+  passive: { pointerEvents: 'none' },
   message: { flexGrow: 1, flexShrink: 1, padding: space.md },
 });

@@ -38,7 +38,7 @@ const config: ToastConfig = {
         icon={error ? CircleAlert : Info}
         tint={error ? colors.danger : colors.information}
         message={text1}
-        style={[styles.toast, !action && styles.passive]}
+        style={styles.toast}
       >
         {action && (
           <Button
@@ -59,7 +59,6 @@ export function ToastHost() {
 }
 
 const styles = StyleSheet.create({
-  toast: { ...floatingSurface, maxWidth: 480, marginHorizontal: space.lg },
-  // A stroke that starts under a toast still reaches the canvas.
-  passive: { pointerEvents: 'none' },
+  // A stroke that starts under a toast still reaches the canvas. Only its button takes a press.
+  toast: { ...floatingSurface, maxWidth: 480, marginHorizontal: space.lg, pointerEvents: 'box-none' },
 });

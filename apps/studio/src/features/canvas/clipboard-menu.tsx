@@ -2,7 +2,7 @@ import { useRef } from 'react';
 import { View } from 'react-native';
 import { useStore } from 'zustand';
 import { useEditor } from '@/features/editor/editor-context';
-import { ClipboardPaste, Copy, Eraser, Scissors } from '@/ui/icons';
+import { ClipboardPaste, Copy, Scissors, Trash2 } from '@/ui/icons';
 import { Menu, type MenuItem } from '@/ui/menu';
 
 export function useClipboardItems(): MenuItem[] {
@@ -12,7 +12,7 @@ export function useClipboardItems(): MenuItem[] {
     { label: 'Copy', icon: Copy, onPress: clipboard.copy },
     { label: 'Cut', icon: Scissors, onPress: clipboard.cut },
     { label: 'Paste', icon: ClipboardPaste, onPress: clipboard.paste, disabled: isEmpty },
-    { label: 'Clear', icon: Eraser, onPress: clipboard.clear },
+    { label: 'Clear', icon: Trash2, onPress: clipboard.clear },
   ];
 }
 

@@ -3,7 +3,7 @@ import { useStore } from 'zustand';
 import { useEditor } from '@/features/editor/editor-context';
 import { useCommand } from '@/features/editor/shortcuts';
 import { IconButton } from '@/ui/icon-button';
-import { FlipHorizontal2, Scan } from '@/ui/icons';
+import { FlipVertical2, Scan } from '@/ui/icons';
 import { Text } from '@/ui/text';
 import { colors, radius, space } from '@/ui/tokens';
 
@@ -22,7 +22,7 @@ export function StageNotices({ side }: { side: 'left' | 'right' }) {
   return (
     <View style={[styles.corner, { [side]: space.sm }]}>
       {!fitted && <IconButton {...resetView} icon={Scan} style={styles.button} />}
-      {mirrored && <IconButton {...mirrorView} icon={FlipHorizontal2} selected />}
+      {mirrored && <IconButton {...mirrorView} icon={FlipVertical2} selected />}
       {images !== 'loaded' && (
         <Text role="status" size="small" style={styles.message}>
           {MESSAGES[images]}

@@ -4,24 +4,27 @@ import { AcrossTask } from '@/features/across/across-task';
 import { useEditor } from '@/features/editor/editor-context';
 import { useCommand } from '@/features/editor/shortcuts';
 import { FillOptions } from '@/features/fill/fill-options';
+import { Button } from '@/ui/button';
 import { IconButton } from '@/ui/icon-button';
-import { FlipHorizontal2, FlipVertical2, RotateCwSquare, SquareDashed } from '@/ui/icons';
+import { FlipHorizontal2, FlipVertical2, RotateCwSquare, X } from '@/ui/icons';
+import { useLayoutClass } from '@/ui/layout-class';
 import { Text } from '@/ui/text';
 import { colors, floatingSurface, space } from '@/ui/tokens';
 import { useClipboardItems } from './clipboard-menu';
 
+/** The flip icons are named after the mirror's axis, and the buttons after the way the artwork goes. */
 function MoveOptions() {
   const { mover } = useEditor();
   return (
     <>
       <IconButton
         label="Flip horizontally"
-        icon={FlipHorizontal2}
+        icon={FlipVertical2}
         onPress={() => mover.transformInPlace([-1, 0, 0, 1, 0, 0])}
       />
       <IconButton
         label="Flip vertically"
-        icon={FlipVertical2}
+        icon={FlipHorizontal2}
         onPress={() => mover.transformInPlace([1, 0, 0, -1, 0, 0])}
       />
       <IconButton
@@ -36,10 +39,15 @@ function MoveOptions() {
 function SelectionOptions({ withClipboard }: { withClipboard: boolean }) {
   const items = useClipboardItems();
   const deselect = useCommand('Deselect');
+  const isPhone = useLayoutClass() === 'phone';
   return (
     <>
       {withClipboard && items.map((item) => <IconButton key={item.label} {...item} />)}
-      <IconButton {...deselect} icon={SquareDashed} />
+      {isPhone ? (
+        <IconButton {...deselect} icon={X} />
+      ) : (
+        <Button kind="quiet" label={deselect.label} onPress={deselect.onPress} />
+      )}
     </>
   );
 }

@@ -6,7 +6,7 @@ import { useHardwareKeys } from '@/platform/hardware-keys';
 import { IconButton } from '@/ui/icon-button';
 import {
   Ellipsis,
-  FlipHorizontal2,
+  FlipVertical2,
   Hand,
   Keyboard,
   PanelLeft,
@@ -24,7 +24,7 @@ function useViewItems(): MenuItem[] {
   const { penOnly, railSide } = useStore(preferences);
   const otherSide = railSide === 'left' ? 'right' : 'left';
   return [
-    { label: 'Mirror view', icon: FlipHorizontal2, onPress: () => view.toggleMirror() },
+    { label: 'Mirror view', icon: FlipVertical2, onPress: () => view.toggleMirror() },
     { label: 'Actual size', icon: Search, onPress: () => view.showActualSize() },
     { label: 'Reset view', icon: Scan, onPress: () => view.reset() },
     {

@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Button } from '@/ui/button';
 import { Dialog } from '@/ui/dialog';
 import { Tabs } from '@/ui/tabs';
@@ -18,6 +18,7 @@ const SHEETS = {
     ['Copy, cut and paste', 'Three-finger hold'],
     ['Snap to a shape', 'Hold at the stroke’s end'],
     ['Pick a colour', 'One finger, in Pen only'],
+    ['Scale artwork', 'Two fingers, with Move'],
   ],
   Mouse: [
     ['Zoom', 'Wheel, or pinch'],
@@ -30,13 +31,24 @@ const SHEETS = {
   Keys: COMMANDS.map((command) => [command, keysFor(command)]),
 };
 const TABS = ['Touch', 'Mouse', 'Keys'] as const;
+/** The list keeps one height, so that the tabs and Close stay where they are. */
+const LIST_HEIGHT = { most: 400, least: 100, roomAround: 270 };
 
 export function ShortcutSheet({ onClose }: { onClose: () => void }) {
   const [tab, setTab] = useState<(typeof TABS)[number]>('Touch');
+  const room = useWindowDimensions().height - LIST_HEIGHT.roomAround;
+  const height = Math.max(LIST_HEIGHT.least, Math.min(room, LIST_HEIGHT.most));
   return (
     <Dialog title="Gestures and keys" onClose={onClose} actions={<Button label="Close" onPress={onClose} />}>
       <Tabs tabs={TABS} selected={tab} onSelect={setTab} />
-      <View role="list" style={styles.list}>
+      <ScrollView
+        key={tab}
+        role="list"
+        nestedScrollEnabled
+        tabIndex={0}
+        style={{ height }}
+        contentContainerStyle={styles.list}
+      >
         {SHEETS[tab].map(([action, how]) => (
           <View key={action} role="listitem" style={styles.row}>
             <Text style={styles.action}>{action}</Text>
@@ -45,7 +57,7 @@ export function ShortcutSheet({ onClose }: { onClose: () => void }) {
             </Text>
           </View>
         ))}
-      </View>
+      </ScrollView>
     </Dialog>
   );
 }

@@ -1,4 +1,5 @@
 import { strokeToolOf, type Editor } from '@pegbar/editor';
+import { systemClipboardMayBeOlder } from '@/features/image-import/latest-copy';
 import { LIGHT_TABLE_SHORTCUTS } from '@/features/light-table/light-table-shortcuts';
 import { TIMELINE_SHORTCUTS } from '@/features/timeline/timeline-shortcuts';
 import { useHardwareKeys } from '@/platform/hardware-keys';
@@ -31,8 +32,8 @@ const SHORTCUTS = {
   Cut: { combos: ['mod+x'], run: ({ clipboard }) => clipboard.cut() },
   Paste: {
     combos: ['mod+v'],
-    // Otherwise the browser pastes, which imports an image from another program.
-    applies: ({ clipboard }) => clipboard.state.getState().copied !== undefined,
+    // Otherwise the browser pastes: an image from another program if that was copied last, and else Pegbar's copy.
+    applies: systemClipboardMayBeOlder,
     run: ({ clipboard }) => clipboard.paste(),
   },
   Clear: { combos: ['delete', 'backspace'], run: ({ clipboard }) => clipboard.clear() },

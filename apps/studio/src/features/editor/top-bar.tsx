@@ -12,10 +12,12 @@ import { IconButton } from '@/ui/icon-button';
 import { ChevronLeft } from '@/ui/icons';
 import { useLayoutClass } from '@/ui/layout-class';
 import { Text } from '@/ui/text';
-import { colors, space } from '@/ui/tokens';
+import { colors, sizes, space } from '@/ui/tokens';
 import { useEditor } from './editor-context';
 import { MoreButton } from './more-button';
 import { ToolButtons } from './tool-buttons';
+
+const END_WIDTH = 6 * sizes.target + space.sm;
 
 function Title({ isPhone }: { isPhone: boolean }) {
   const { replica } = useEditor();
@@ -66,8 +68,9 @@ export function TopBar() {
 const styles = StyleSheet.create({
   bar: { padding: space.xs + 1, gap: space.xs, borderBottomWidth: 1, borderBottomColor: colors.border },
   row: { flexDirection: 'row', alignItems: 'center', gap: space.sm },
-  side: { flexGrow: 1, flexShrink: 1, flexBasis: 0, flexDirection: 'row', alignItems: 'center' },
-  end: { justifyContent: 'flex-end' },
-  snug: { flexGrow: 0, flexShrink: 0, flexBasis: 'auto' },
+  // Equal sides keep the tools in the middle. Where that is too wide, the title gives way.
+  side: { flexGrow: 1, flexShrink: 1, flexBasis: END_WIDTH, flexDirection: 'row', alignItems: 'center' },
+  end: { flexShrink: 0, justifyContent: 'flex-end' },
+  snug: { flexGrow: 0, flexBasis: 'auto' },
   names: { flexShrink: 1 },
 });
