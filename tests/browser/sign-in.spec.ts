@@ -3,14 +3,21 @@ import { addShot, button, createFilm, enter, signIn } from './support/studio.ts'
 
 const ADA = 'ada@example.com';
 
-test('a code signs in, a reload stays signed in, and signing out lasts', async ({ page, server }) => {
+test('a code signs in, a reload stays signed in, and signing out lasts, in every tab', async ({
+  page,
+  server,
+}) => {
   await signIn(page, server, ADA);
   await page.reload();
   await expect(page.getByText('Create your first film')).toBeVisible();
+  const otherTab = await page.context().newPage();
+  await otherTab.goto('/');
+  await expect(otherTab.getByText('Create your first film')).toBeVisible();
 
   await button(page, 'Account').click();
   await page.getByRole('menuitem', { name: 'Sign out' }).click();
   await expect(page.getByLabel('Email')).toBeVisible();
+  await expect(otherTab.getByLabel('Email')).toBeVisible();
   await page.goto('/');
   await expect(page).toHaveURL('/sign-in');
 });

@@ -57,6 +57,11 @@ test('a stroke drawn while the server is down is there after a relaunch, and is 
   await screen.findByRole('button', { name: 'Save failed' });
 
   relaunchApp();
+  await screen.findByRole('button', { name: 'Pilot' });
+  await press('Account');
+  await press('Sign out', 'menuitem');
+  await screen.findByText('Some work is not saved yet');
+  await press('Cancel');
   await press('Pilot');
   await press('Ball');
   await showEditor();

@@ -164,7 +164,9 @@ test('when two devices paint one layer, the later pixels go to one hidden copy',
   stale.network.intercept = undefined;
   await stale.save();
 
-  expect(stale.messages[0]).toContain('Your pixels are kept');
+  expect(stale.messages).toEqual([
+    'A layer was painted in two places at once. The later pixels are kept on the hidden layer “Layer 1 (conflict copy)”.',
+  ]);
   const [theirs, mine, ...more] = stale.layers();
   expect([theirs.visible, mine.visible, mine.conflictOf, more]).toEqual([true, false, theirs.id, []]);
   stale.editor.replica.submit({
@@ -176,6 +178,21 @@ test('when two devices paint one layer, the later pixels go to one hidden copy',
   await stale.save();
   const other = await shot.openElsewhere();
   for (const x of [100, 200, 300]) expect(await other.pixel(x, 100)).toEqual(INK);
+});
+
+test('pixels for a deleted drawing go to "Recovered", and the user hears of it even if the answer is lost', async () => {
+  const shot = await openShot({ drawings: 2 });
+  const stale = await shot.openElsewhere();
+  shot.timeline.deleteDrawing(shot.drawings()[0].id);
+  await shot.save();
+  stale.network.intercept = async (request, send) => (isOps(request) ? send().then(OFFLINE) : send());
+  stale.pen.stroke([100, 100]);
+  await stale.save();
+  stale.network.intercept = undefined;
+  await stale.save();
+  expect(stale.messages).toEqual([expect.stringContaining('kept in the hidden sequence “Recovered”')]);
+  stale.timeline.updateSequence(stale.content().sequences[1].id, { hidden: false });
+  expect(await stale.pixel(100, 100, 1)).toEqual(INK);
 });
 
 test('two tabs that both draw with no connection lose nothing', async () => {

@@ -60,9 +60,11 @@ export class BitmapFiles {
 
   /** From this device if it is here, or else from the server. */
   async read(key: string): Promise<BitmapFile> {
-    // The journal comes first, since an entry may turn into a PNG between the two reads.
+    const png = this.#staged.has(key) ? undefined : await this.#png(key);
+    if (png) return { png };
     const journal = await this.#journal(key);
     if (journal) return { journal };
+    // Its entry may have turned into a PNG between those two reads.
     return { png: (await this.#png(key)) ?? (await this.#download(key)) };
   }
 

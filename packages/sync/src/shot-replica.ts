@@ -22,6 +22,7 @@ import {
   type ConfirmedCopy,
   type CopyChange,
 } from './confirmed-copy.ts';
+import { describeRescue } from './describe-rescue.ts';
 import type { DeviceStore } from './device-store.ts';
 import { LeaseLostError } from './lease.ts';
 import { Outbox } from './outbox.ts';
@@ -237,7 +238,9 @@ export class ShotReplica {
       onRewrite,
     });
     if (!answer) return;
-    for (const message of new Set(answer.notices.map(describeNotice))) notify(message);
+    const skipped = answer.notices.filter(({ rescued }) => !rescued);
+    for (const message of new Set(skipped.map((notice) => notice.message)))
+      notify(`A change was skipped. ${message}`);
     const change = copyAfterAnswer(this.#confirmed, answer);
     await (change ? this.#confirm(outbox, change, answer.applied) : this.#fetch(outbox));
   }
@@ -250,6 +253,8 @@ export class ShotReplica {
   async #confirm(outbox: Outbox, { copy, write }: CopyChange, applied: number): Promise<void> {
     await outbox.dropThrough(applied, write);
     if (outbox !== this.#outbox) return;
+    const rescue = describeRescue(this.#confirmed.content, copy.content);
+    if (rescue) this.#parts.notify(rescue);
     this.#confirmed = copy;
     this.#show();
   }
@@ -274,10 +279,4 @@ export class ShotReplica {
     ];
     for (const key of await this.#parts.files.sweep([...this.#made], needed)) this.#made.delete(key);
   }
-}
-
-function describeNotice({ message, rescued }: { message: string; rescued: boolean }): string {
-  return rescued
-    ? `${message} Your pixels are kept on a hidden copy of the layer, or in the hidden sequence “Recovered”.`
-    : `A change was skipped. ${message}`;
 }

@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import type { LucideIcon } from './icons';
 import { colors, sizes } from './tokens';
 
@@ -7,6 +8,6 @@ interface IconProps {
   size?: number;
 }
 
-export function Icon({ icon: Glyph, color = colors.icon, size = sizes.icon }: IconProps) {
+export const Icon = memo(function Icon({ icon: Glyph, color = colors.icon, size = sizes.icon }: IconProps) {
   return <Glyph color={color} size={size} strokeWidth={sizes.iconStroke} />;
-}
+});

@@ -10,7 +10,7 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { keepSavingWhileSignedIn } from '@/features/saving/workspace';
 import { queryClient, refreshResources } from '@/features/server-data/query-client';
 import { RequireSession } from '@/features/sign-in/require-session';
-import { restoreSession, useSignInState } from '@/features/sign-in/session';
+import { followSavedSession, useSignInState } from '@/features/sign-in/session';
 import { onReconnect } from '@/platform/reconnect';
 import { OverlayHost } from '@/ui/overlay/overlay';
 import { ToastHost } from '@/ui/toast';
@@ -36,7 +36,7 @@ export function AppFrame() {
     [fonts.semibold]: Inter_600SemiBold,
   });
   const restored = useSignInState((state) => state.restored);
-  useEffect(() => void restoreSession(), []);
+  useEffect(followSavedSession, []);
   useEffect(keepSavingWhileSignedIn, []);
   useEffect(() => onReconnect(() => void refreshResources()), []);
 

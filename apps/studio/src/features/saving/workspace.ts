@@ -8,12 +8,9 @@ import { newId } from '@/platform/new-id';
 import { onReconnect } from '@/platform/reconnect';
 import { showToast } from '@/ui/toast';
 
-let current: { readonly token: string; readonly opening: Promise<Workspace> } | undefined;
-
-/** One for each sign-in. It outlives the editor's screen, so that saving goes on behind the other screens. */
-export function workspaceFor({ token, api, store }: Session): Promise<Workspace> {
-  if (current?.token === token) return current.opening;
-  const opening = openWorkspace({
+/** Sends the session's waiting work: now, and whenever the network or the app comes back. */
+async function start({ api, store }: Session) {
+  const workspace = await openWorkspace({
     graphics,
     audio,
     store,
@@ -24,43 +21,53 @@ export function workspaceFor({ token, api, store }: Session): Promise<Workspace>
     random: Math.random,
     notify: showToast,
   });
-  current = { token, opening };
-  // If the device's storage failed to open, the next call tries again.
-  opening.catch(() => (current = undefined));
-  return opening;
-}
-
-/** Sends the session's waiting work: now, and whenever the network or the app comes back. */
-function keepSaving(session: Session): () => void {
-  const started = workspaceFor(session).then((workspace) => {
-    const resume = () => void workspace.shots.resume().catch(console.error);
-    resume();
-    const stops = [onReconnect(resume), warnBeforeLeaving(() => workspace.shots.hasWaitingWork)];
-    return () => {
+  const resume = () => void workspace.shots.resume().catch(console.error);
+  resume();
+  const stops = [onReconnect(resume), warnBeforeLeaving(() => workspace.shots.hasWaitingWork)];
+  return {
+    workspace,
+    stop() {
       for (const stop of stops) stop();
       return workspace.close();
-    };
-  });
+    },
+  };
+}
+
+let current: { readonly token: string; readonly started: ReturnType<typeof start> } | undefined;
+
+function stopCurrent(): void {
+  current?.started.then((started) => started.stop()).catch(console.error);
+  current = undefined;
+}
+
+/** One for each sign-in. It outlives the editor's screen, so that saving goes on behind the other screens. */
+export async function workspaceFor(session: Session): Promise<Workspace> {
+  if (current?.token !== session.token) {
+    stopCurrent();
+    current = { token: session.token, started: start(session) };
+  }
+  const opening = current;
+  try {
+    return (await opening.started).workspace;
+  } catch (error) {
+    // The device's storage did not open. The next call tries again.
+    if (current === opening) current = undefined;
+    throw error;
+  }
+}
+
+function follow(session: Session | undefined): void {
   // Opening a shot shows the same failure to the user.
-  started.catch(console.error);
-  return () => void started.then((stop) => stop()).catch(console.error);
+  if (session) workspaceFor(session).catch(console.error);
+  else stopCurrent();
 }
 
 /** Runs for as long as the app does. */
 export function keepSavingWhileSignedIn(): () => void {
-  let token: string | undefined;
-  let stop: (() => void) | undefined;
-  function follow(session: Session | undefined): void {
-    if (session?.token === token) return;
-    stop?.();
-    if (stop) current = undefined;
-    token = session?.token;
-    stop = session && keepSaving(session);
-  }
   follow(useSignInState.getState().session);
   const unsubscribe = useSignInState.subscribe(({ session }) => follow(session));
   return () => {
     unsubscribe();
-    follow(undefined);
+    stopCurrent();
   };
 }

@@ -14,6 +14,7 @@ function savedValue<Value>(key: string, schema: z.ZodType<Value>) {
     },
     write: (value: Value) => secrets.set(key, JSON.stringify(value)),
     remove: () => secrets.remove(key),
+    watch: (listener: () => void) => secrets.watch(key, listener),
   };
 }
 

@@ -74,10 +74,18 @@ function show(session: Session | undefined, { expired = false, offersName = fals
   useSignInState.setState({ restored: true, session, expired, offersName });
 }
 
-/** Needs no network. */
-export async function restoreSession(): Promise<void> {
+async function restoreSession(): Promise<void> {
   const credentials = await savedCredentials.read();
-  show(credentials && sessionFor(credentials));
+  const { restored, session } = useSignInState.getState();
+  if (restored && session?.token === credentials?.token) {
+    if (session && credentials) useSignInState.setState({ session: { ...session, user: credentials.user } });
+  } else show(credentials && sessionFor(credentials));
+}
+
+/** Needs no network. Signing in or out in one tab does so in all, so none goes on showing the last person's films. */
+export function followSavedSession(): () => void {
+  void restoreSession();
+  return savedCredentials.watch(() => void restoreSession());
 }
 
 export async function beginSession(credentials: Credentials): Promise<void> {
