@@ -63,8 +63,7 @@ export async function openEditor(workspace: Workspace, shotId: string) {
 
   const view = new View(canvasSize);
   const screen = new Screen({ ...editing, view, playback, clock, requestFrame });
-  const isBusy = () => playback.direction !== undefined || previews.isShowing;
-  const thumbnails = new Thumbnails({ ...editing, clock, isBusy });
+  const thumbnails = new Thumbnails({ ...editing, clock });
 
   const lightTable = openLightTable({ shotId, editing, screen, view, playback, platform });
   const sound = openSound({ editing, playback, replica, workspace });

@@ -1,23 +1,49 @@
-import { bitmapKeysIn, drawToImage, stepsFingerprint, type DrawStep } from '@pegbar/render';
+import {
+  bitmapKeysIn,
+  drawToImage,
+  intersectionOf,
+  rectOfSize,
+  stepsFingerprint,
+  type DrawStep,
+  type Rect,
+  type Size,
+} from '@pegbar/render';
 import type { Clock } from '@pegbar/sync';
 import { LRUCache } from 'lru-cache';
 import type { ImageClaim } from '../bitmaps/bitmap-images.ts';
 import type { Editing } from '../editing/editing.ts';
+import { boundsOfSteps } from '../editing/flatten.ts';
 import { drawFrame } from './draw-frame.ts';
 
-const LONGEST_SIDE_PX = 112;
+const HEIGHT_PX = 66;
 const BUDGET_BYTES = 8 * 1024 * 1024;
-/** They are drawn on the JS thread, so they wait for a pause in drawing and in playback. */
-const WHILE_BUSY_MS = 200;
+/** They are drawn on the JS thread, so they wait for a pause of this long in drawing, stepping and playback. */
+const PAUSE_MS = 200;
+/** A drawing with little on it is shown closer, but never so close that its place in the frame is lost. */
+const MOST_ZOOM = 2;
+const SHAPE = 4 / 3;
 
 interface Request {
   readonly steps: readonly DrawStep[];
   readonly listeners: Set<(uri: string) => void>;
 }
 
-interface ThumbnailParts extends Pick<Editing, 'graphics' | 'images' | 'canvasSize'> {
+interface ThumbnailParts extends Pick<Editing, 'graphics' | 'images' | 'canvasSize' | 'previews' | 'cursor'> {
   readonly clock: Clock;
-  readonly isBusy: () => boolean;
+}
+
+/** The part of the canvas around some ink. */
+function framing(canvas: Size, inkBounds: Rect | undefined): Rect {
+  const ink = (inkBounds && intersectionOf(inkBounds, rectOfSize(canvas))) ?? rectOfSize(canvas);
+  const wanted = Math.max(
+    1.1 * ink.height,
+    (1.1 * ink.width) / SHAPE,
+    Math.min(canvas.width, canvas.height) / MOST_ZOOM,
+  );
+  const [width, height] = [Math.min(wanted * SHAPE, canvas.width), Math.min(wanted, canvas.height)];
+  const x = Math.max(0, Math.min(ink.x + (ink.width - width) / 2, canvas.width - width));
+  const y = Math.max(0, Math.min(ink.y + (ink.height - height) / 2, canvas.height - height));
+  return { x, y, width, height };
 }
 
 /** Small pictures of drawings and layers, as data URIs: a browser allows only sixteen GPU canvases. */
@@ -30,10 +56,14 @@ export class Thumbnails {
     sizeCalculation: (uri, fingerprint) => uri.length + fingerprint.length,
   });
   #timer: unknown;
+  #busyUntilMs = 0;
 
   constructor(parts: ThumbnailParts) {
     this.#parts = parts;
     this.#claim = parts.images.claim('thumbnail', () => this.#schedule(0));
+    const noteActivity = () => (this.#busyUntilMs = parts.clock.now() + PAUSE_MS);
+    parts.cursor.state.subscribe(noteActivity);
+    parts.previews.state.subscribe(noteActivity);
   }
 
   peek(steps: readonly DrawStep[]): string | undefined {
@@ -46,7 +76,7 @@ export class Thumbnails {
     const request = this.#requests.get(fingerprint) ?? { steps, listeners: new Set() };
     this.#requests.set(fingerprint, request);
     request.listeners.add(listener);
-    this.#schedule(WHILE_BUSY_MS / 4);
+    this.#schedule(PAUSE_MS / 4);
     return () => {
       request.listeners.delete(listener);
       if (request.listeners.size === 0 && this.#requests.get(fingerprint) === request)
@@ -68,8 +98,9 @@ export class Thumbnails {
   }
 
   #makeNext(): void {
-    const { images, isBusy } = this.#parts;
-    if (this.#requests.size > 0 && isBusy()) return this.#schedule(WHILE_BUSY_MS);
+    const { images, previews, clock } = this.#parts;
+    const isBusy = previews.isShowing || clock.now() < this.#busyUntilMs;
+    if (isBusy && this.#requests.size > 0) return this.#schedule(PAUSE_MS / 2);
     const wanted: string[] = [];
     for (const [fingerprint, { steps, listeners }] of this.#requests) {
       const made = this.#made.get(fingerprint);
@@ -91,9 +122,13 @@ export class Thumbnails {
 
   #draw(steps: readonly DrawStep[]): string {
     const { graphics, images, canvasSize } = this.#parts;
-    const fit = LONGEST_SIDE_PX / Math.max(canvasSize.width, canvasSize.height);
-    const [width, height] = [Math.ceil(canvasSize.width * fit), Math.ceil(canvasSize.height * fit)];
-    const transform = [width / canvasSize.width, 0, 0, height / canvasSize.height, 0, 0] as const;
+    const shown = framing(canvasSize, boundsOfSteps(this.#parts, steps));
+    const scale = Math.min((HEIGHT_PX * SHAPE) / shown.width, HEIGHT_PX / shown.height);
+    const [width, height] = [
+      Math.max(1, Math.floor(shown.width * scale)),
+      Math.max(1, Math.floor(shown.height * scale)),
+    ];
+    const transform = [scale, 0, 0, scale, -shown.x * scale, -shown.y * scale] as const;
     const image = drawToImage(graphics, { x: 0, y: 0, width, height }, (canvas) =>
       drawFrame(canvas, { graphics, images, canvasSize, steps, transform }),
     );

@@ -18,6 +18,15 @@ const SMALLEST_SCALE = 0.04;
 const LARGEST_SCALE = 64;
 const MIRROR: Transform = [-1, 0, 0, 1, 0, 0];
 
+const greatestDivisor = (a: number, b: number): number => (b === 0 ? a : greatestDivisor(b, a % b));
+
+/** A slightly smaller scale at which the canvas ends on whole points, so that no sliver of paper shows at its edge. */
+function withWholeEdges(scale: number, { width, height }: Size): number {
+  const steps = greatestDivisor(width, height);
+  const snapped = Math.floor(scale * steps) / steps;
+  return snapped > 0.95 * scale ? snapped : scale;
+}
+
 /** Where the canvas lies in the drawing area. */
 export class View {
   /** `transform` takes canvas pixels to the area's points. While `fitted`, it follows the area's size. */
@@ -51,7 +60,8 @@ export class View {
 
   reset(): void {
     const { width, height } = this.#canvasSize;
-    const scale = Math.max(SMALLEST_SCALE, Math.min(this.#room.width / width, this.#room.height / height));
+    const largest = Math.min(this.#room.width / width, this.#room.height / height);
+    const scale = Math.max(SMALLEST_SCALE, withWholeEdges(largest, this.#canvasSize));
     const { x, y } = this.#centre();
     const corner = [Math.round(x - (width * scale) / 2), Math.round(y - (height * scale) / 2)] as const;
     const fit = [scale, 0, 0, scale, ...corner] as const;

@@ -14,7 +14,7 @@ export function Thumbnail({ layers, style }: { layers: readonly LayerNode[]; sty
   return (
     <View aria-hidden style={[styles.paper, style]}>
       {uri !== undefined && (
-        <Image source={{ uri }} fadeDuration={0} resizeMode="contain" style={styles.picture} />
+        <Image source={{ uri }} fadeDuration={0} resizeMode="cover" style={styles.picture} />
       )}
     </View>
   );
