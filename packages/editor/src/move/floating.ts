@@ -8,10 +8,11 @@ import {
   type Picture,
   type Transform,
 } from '@pegbar/model';
+import type { Ink } from '@pegbar/paint';
 import { compose, pixelBoundsOf, transformPoint, unionOf, type Rect } from '@pegbar/render';
 import type { ImageClaim } from '../bitmaps/bitmap-images.ts';
 import type { Editing } from '../editing/editing.ts';
-import { inkedPicture } from '../editing/flatten.ts';
+import { flatten, inkedPicture, stepsOfPicture } from '../editing/flatten.ts';
 import { pixelEdit } from '../editing/pixel-edit.ts';
 import { inkInside, type Outline } from '../selection/selection.ts';
 import type { Adjustment, Box, Movable } from './movable.ts';
@@ -119,6 +120,21 @@ export class Floating implements Movable {
       },
       cancel: putBack,
     };
+  }
+
+  /** The pieces where they lie now. Valid until they are next moved. */
+  get inks(): Ink[] {
+    return this.#parts.map((part) => this.#inkOf(part, this.#moved));
+  }
+
+  /** Takes the pieces off their layers, and leaves what lay under them. */
+  remove(): void {
+    const layers = this.#layers();
+    const { journal, repaint } = pixelEdit(this.#editing);
+    const steps = this.#parts.map(({ under }, i) =>
+      repaint(this.#drawingId, layers[i]!, flatten(this.#editing, stepsOfPicture(under))),
+    );
+    this.#editing.history.commit(together(steps), { journal });
   }
 
   dispose(): void {

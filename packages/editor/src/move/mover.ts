@@ -72,6 +72,11 @@ export class Mover {
       : boxOfLayers(this.#editing, layers.painted);
   }
 
+  /** What copy, cut and clear act on while it has handles, in place of the layers that it lies on. */
+  get floating(): Pick<Floating, 'inks' | 'remove'> | undefined {
+    return this.#floating;
+  }
+
   /** While this is on, a move takes every layer of the drawings that are selected in the timeline. */
   moveWholeDrawings(on: boolean): void {
     this.#movesWholeDrawings = on;

@@ -31,6 +31,20 @@ test('paste lands in place in another drawing, and stays movable until the next 
   expect(shot.editor.mover.box).toBeUndefined();
 });
 
+test('while a paste has its handles, cut takes it alone and leaves what lay under it', async () => {
+  const shot = await shotWithLine({ drawings: 2 });
+  shot.editor.clipboard.copy();
+  shot.timeline.nextDrawing();
+  shot.pen.stroke([300, 100], [300, 300]);
+  shot.editor.clipboard.paste();
+  shot.pen.stroke([900, 500], [900, 550]);
+  shot.editor.clipboard.cut();
+  expect([await shot.pixel(150, 250), await shot.pixel(300, 250)]).toEqual([TRANSPARENT, INK]);
+  shot.timeline.addDrawing();
+  shot.editor.clipboard.paste();
+  expect([await shot.pixel(150, 250), await shot.pixel(300, 120)]).toEqual([INK, TRANSPARENT]);
+});
+
 test('the clipboard outlasts its shot', async () => {
   const shot = await shotWithLine();
   shot.editor.clipboard.cut();

@@ -36,12 +36,11 @@ export function clipboardCommands(editing: Editing, clipboard: Clipboard, mover:
   }
 
   function copy({ drawing, selected }: SelectedLayers): boolean {
-    const ink = inkOfSteps(editing, stepsOfSelected(drawing.layers, selected));
-    const bitmap = applyInk(
-      graphics,
-      undefined,
-      partInside(graphics, selection.getState().outline, ink),
-    )?.bitmap;
+    const artwork = inkOfSteps(editing, stepsOfSelected(drawing.layers, selected));
+    const [piece, ...others] = mover.floating?.inks ?? [];
+    const isLonePiece = piece?.mode === 'paint' && others.length === 0;
+    const ink = isLonePiece ? piece : partInside(graphics, selection.getState().outline, artwork);
+    const bitmap = applyInk(graphics, undefined, ink)?.bitmap;
     if (!bitmap) {
       notify('There is nothing to copy there.');
       return false;
@@ -53,6 +52,7 @@ export function clipboardCommands(editing: Editing, clipboard: Clipboard, mover:
   }
 
   function clear(layers: SelectedLayers): void {
+    if (mover.floating) return mover.floating.remove();
     const { outline } = selection.getState();
     const { journal, repaint } = pixelEdit(editing);
     const steps = layersToClear(layers).flatMap((layer) => {
