@@ -78,6 +78,8 @@ export class Screen {
       cursor.state.subscribe(this.#request),
       playback.state.subscribe(this.#request),
     ];
+    // The first frame's files are fetched while the display is still being set up.
+    this.#claim.want(bitmapKeysIn(this.#scene(new Set(), undefined).steps));
   }
 
   /** Also call it when the display has been resized. */

@@ -2,6 +2,7 @@ import { openWorkspace, type Workspace } from '@pegbar/editor';
 import { systemClock } from '@pegbar/sync';
 import { useSignInState, type Session } from '@/features/sign-in/session';
 import { audio } from '@/platform/audio/audio';
+import { prepareDisplay } from '@/platform/display/prepare-display';
 import { graphics } from '@/platform/graphics/graphics';
 import { warnBeforeLeaving } from '@/platform/leave-warning';
 import { newId } from '@/platform/new-id';
@@ -23,6 +24,7 @@ async function start({ api, store }: Session) {
   });
   const resume = () => void workspace.shots.resume().catch(console.error);
   resume();
+  prepareDisplay();
   const stops = [onReconnect(resume), warnBeforeLeaving(() => workspace.shots.hasWaitingWork)];
   return {
     workspace,

@@ -1,35 +1,22 @@
 import { JsiSkCanvas } from '@shopify/react-native-skia/lib/module/skia/web/JsiSkCanvas';
-import type { Surface } from 'canvaskit-wasm';
 import type { DisplayViewProps } from './display-props';
+import { borrowCanvas, giveBack } from './gpu-canvas';
 
-/** Textures of layers that are no longer in use are dropped beyond this. */
-const GPU_CACHE_BYTES = 96 * 1024 * 1024;
 const AFTER_LOSS_MS = 500;
 
 /**
- * Draws straight on the element's WebGL surface. The library's own view shows a picture one frame late,
- * polls on every frame, and tags its sRGB pixels as Display P3.
+ * Fills an element with a canvas, and draws straight on its WebGL surface. The library's own view shows a picture
+ * one frame late, polls on every frame, and tags its sRGB pixels as Display P3.
  */
-export function showOnCanvas(
-  element: HTMLCanvasElement,
+export function showIn(
+  host: HTMLElement,
   onDisplay: DisplayViewProps['onDisplay'],
   onLost: () => void,
-) {
-  const handle = CanvasKit.GetWebGLContext(element, { antialias: 0, depth: 0 });
-  const gpu = handle ? CanvasKit.MakeWebGLContext(handle) : null;
-  gpu?.setResourceCacheLimitBytes(GPU_CACHE_BYTES);
-  let surface: Surface | null = null;
-
-  /** Resizing clears the element, so it waits until there is something to draw. */
-  function surfaceOfSize(width: number, height: number): Surface | null {
-    if (surface && element.width === width && element.height === height) return surface;
-    surface?.dispose();
-    Object.assign(element, { width, height });
-    surface = gpu
-      ? CanvasKit.MakeOnScreenGLSurface(gpu, width, height, CanvasKit.ColorSpace.SRGB)
-      : CanvasKit.MakeSWCanvasSurface(element);
-    return surface;
-  }
+): () => void {
+  const borrowed = borrowCanvas();
+  const { element } = borrowed;
+  Object.assign(element.style, { display: 'block', width: '100%', height: '100%' });
+  host.append(element);
 
   const sizes = new ResizeObserver(() => {
     const pixelRatio = window.devicePixelRatio;
@@ -37,9 +24,9 @@ export function showOnCanvas(
     const height = Math.round(element.clientHeight * pixelRatio);
     onDisplay({
       pixelRatio,
-      label: (frame) => (element.dataset.frame = String(frame ?? '')),
+      label: (frame) => (host.dataset.frame = String(frame ?? '')),
       draw(paint) {
-        const target = width > 0 && height > 0 ? surfaceOfSize(width, height) : null;
+        const target = width > 0 && height > 0 ? borrowed.surfaceOfSize(width, height) : null;
         if (!target) return;
         const canvas = target.getCanvas();
         canvas.clear(CanvasKit.TRANSPARENT);
@@ -65,12 +52,6 @@ export function showOnCanvas(
     element.removeEventListener('webglcontextlost', noteLoss);
     sizes.disconnect();
     onDisplay(undefined);
-    surface?.dispose();
-    if (!gpu) return;
-    gpu.releaseResourcesAndAbandonContext();
-    gpu.delete();
-    CanvasKit.deleteContext(handle);
-    // A browser allows sixteen, and would not free this one until it is collected.
-    element.getContext('webgl2')?.getExtension('WEBGL_lose_context')?.loseContext();
+    giveBack(borrowed);
   };
 }
