@@ -11,7 +11,7 @@ export interface SelectedLayers {
 }
 
 /** The selected layers, or the reason why they cannot be worked on. */
-export function selectedLayers({ cursor }: Pick<Editing, 'cursor'>): SelectedLayers | string {
+function selectedLayers({ cursor }: Pick<Editing, 'cursor'>): SelectedLayers | string {
   const { sequence, drawing, selectedLayers: selected } = cursor.current;
   if (!sequence || !drawing) return 'There is no drawing at this frame.';
   const hidden = selected.map((layer) => reasonHidden(sequence, drawing, layer)).find(Boolean);

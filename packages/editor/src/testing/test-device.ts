@@ -79,5 +79,3 @@ export async function testDevice(server: TestServer, token: string, options: Dev
     drawFrame,
   };
 }
-
-export type TestDevice = Awaited<ReturnType<typeof testDevice>>;

@@ -1,17 +1,13 @@
-import { nameSchema } from '@pegbar/model';
 import { useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useEditor } from '@/features/editor/editor-context';
 import { changeResource } from '@/features/server-data/change-resource';
-import { refreshResources } from '@/features/server-data/query-client';
+import { RecordMenu } from '@/features/server-data/record-menu';
 import { useSession } from '@/features/sign-in/session';
-import { ConfirmDialog } from '@/ui/confirm-dialog';
 import { useContextPress } from '@/ui/context-press';
 import { IconButton } from '@/ui/icon-button';
-import { EllipsisVertical, Pencil, Save, Trash2 } from '@/ui/icons';
-import { Menu } from '@/ui/menu';
+import { EllipsisVertical, Save } from '@/ui/icons';
 import type { Anchor } from '@/ui/overlay/anchored';
-import { PromptDialog } from '@/ui/prompt-dialog';
 import { BrushTile, type BrushTileProps } from './brush-tile';
 import { PRESETS_PATH } from './presets';
 
@@ -21,7 +17,6 @@ export function SavedBrushTile(props: BrushTileProps) {
   const { settings } = useEditor();
   const more = useRef<View>(null);
   const [menuAt, setMenuAt] = useState<Anchor>();
-  const [dialog, setDialog] = useState<'rename' | 'delete'>();
   const path = `${PRESETS_PATH}/${choice.id}`;
 
   function saveChanges(): void {
@@ -39,40 +34,17 @@ export function SavedBrushTile(props: BrushTileProps) {
         onPress={() => setMenuAt(more)}
         style={styles.more}
       />
-      {menuAt && (
-        <Menu
-          label={choice.name}
-          caption={choice.name}
-          anchor={menuAt}
-          items={[
-            { label: 'Save changes', icon: Save, disabled: current?.id !== choice.id, onPress: saveChanges },
-            { label: 'Rename', icon: Pencil, onPress: () => setDialog('rename') },
-            { label: 'Delete', icon: Trash2, danger: true, onPress: () => setDialog('delete') },
-          ]}
-          onClose={() => setMenuAt(undefined)}
-        />
-      )}
-      {dialog === 'rename' && (
-        <PromptDialog
-          title={`Rename ${tool}`}
-          label="Name"
-          submitLabel="Rename"
-          initialText={choice.name}
-          schema={nameSchema}
-          onSubmit={(name) => api.json('PATCH', path, { name }).then(refreshResources)}
-          onClose={() => setDialog(undefined)}
-        />
-      )}
-      {dialog === 'delete' && (
-        <ConfirmDialog
-          danger
-          title={`Delete ${choice.name}?`}
-          message="It is removed from all your devices."
-          confirmLabel="Delete"
-          onConfirm={() => void changeResource(() => api.json('DELETE', path))}
-          onClose={() => setDialog(undefined)}
-        />
-      )}
+      <RecordMenu
+        path={path}
+        name={choice.name}
+        noun={tool}
+        consequence="It is removed from all your devices."
+        items={[
+          { label: 'Save changes', icon: Save, disabled: current?.id !== choice.id, onPress: saveChanges },
+        ]}
+        anchor={menuAt}
+        onClose={() => setMenuAt(undefined)}
+      />
     </View>
   );
 }

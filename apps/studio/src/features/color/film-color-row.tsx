@@ -1,19 +1,16 @@
-import { nameSchema, type FilmColor } from '@pegbar/model';
+import type { FilmColor } from '@pegbar/model';
 import type { InkColor } from '@pegbar/paint';
 import { useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 import { useEditor } from '@/features/editor/editor-context';
 import { changeResource } from '@/features/server-data/change-resource';
-import { refreshResources } from '@/features/server-data/query-client';
+import { RecordMenu } from '@/features/server-data/record-menu';
 import { useSession } from '@/features/sign-in/session';
-import { ConfirmDialog } from '@/ui/confirm-dialog';
 import { useContextPress } from '@/ui/context-press';
 import { IconButton } from '@/ui/icon-button';
-import { EllipsisVertical, PaintBucket, Pencil, Trash2 } from '@/ui/icons';
-import { Menu } from '@/ui/menu';
+import { EllipsisVertical, PaintBucket } from '@/ui/icons';
 import type { Anchor } from '@/ui/overlay/anchored';
-import { PromptDialog } from '@/ui/prompt-dialog';
 import { Text } from '@/ui/text';
 import { showToast } from '@/ui/toast';
 import { space } from '@/ui/tokens';
@@ -26,7 +23,6 @@ export function FilmColorRow({ color }: { color: FilmColor }) {
   const selected = useStore(settings.state, (state) => isSameColor(state.color, color));
   const more = useRef<View>(null);
   const [menuAt, setMenuAt] = useState<Anchor>();
-  const [dialog, setDialog] = useState<'rename' | 'delete'>();
   const path = `/film-colors/${color.id}`;
 
   function recolor(): void {
@@ -64,39 +60,15 @@ export function FilmColorRow({ color }: { color: FilmColor }) {
         open={menuAt !== undefined}
         onPress={() => setMenuAt(more)}
       />
-      {menuAt && (
-        <Menu
-          label={color.name}
-          anchor={menuAt}
-          items={[
-            { label: 'Rename', icon: Pencil, onPress: () => setDialog('rename') },
-            { label: 'Set to current colour', icon: PaintBucket, disabled: selected, onPress: recolor },
-            { label: 'Delete', icon: Trash2, danger: true, onPress: () => setDialog('delete') },
-          ]}
-          onClose={() => setMenuAt(undefined)}
-        />
-      )}
-      {dialog === 'rename' && (
-        <PromptDialog
-          title="Rename colour"
-          label="Name"
-          submitLabel="Rename"
-          initialText={color.name}
-          schema={nameSchema}
-          onSubmit={(name) => api.json('PATCH', path, { name }).then(refreshResources)}
-          onClose={() => setDialog(undefined)}
-        />
-      )}
-      {dialog === 'delete' && (
-        <ConfirmDialog
-          danger
-          title={`Delete ${color.name}?`}
-          message="It leaves the palette of everyone on this film. Drawings keep their colours."
-          confirmLabel="Delete"
-          onConfirm={() => void changeResource(() => api.json('DELETE', path))}
-          onClose={() => setDialog(undefined)}
-        />
-      )}
+      <RecordMenu
+        path={path}
+        name={color.name}
+        noun="colour"
+        consequence="It leaves the palette of everyone on this film. Drawings keep their colours."
+        items={[{ label: 'Set to current colour', icon: PaintBucket, disabled: selected, onPress: recolor }]}
+        anchor={menuAt}
+        onClose={() => setMenuAt(undefined)}
+      />
     </View>
   );
 }

@@ -8,7 +8,7 @@ import { createGestureRecogniser } from '../recogniser.ts';
 export type Position = readonly [x: number, y: number];
 type Extras = Pick<PointerInput, 'button' | 'alt' | 'shift'>;
 
-export const FRAME_MS = 8;
+const FRAME_MS = 8;
 
 /** A recogniser with pointers to drive it by. Its events' times are far from its clock's, as they may be. */
 export function gestureSurface({ penOnly = false } = {}) {
