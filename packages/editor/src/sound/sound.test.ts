@@ -164,3 +164,21 @@ test('the waveform has a tall bar where a click is, at any zoom, and follows the
   expect(tallBars(2)).toEqual([{ atFrames: 2.25, height: 1 }]);
   expect(tallBars(0.25, 0.5)).toEqual([{ atFrames: 2, height: 0.5 }]);
 });
+
+test('a sound that is longer than its shot can be scrolled to and covered by a range, unless the shot is cut', async () => {
+  const shot = await openShot();
+  const { timeline, editor } = shot;
+  await editor.sound.importClip(countingSound(5));
+  timeline.viewport.resize({ namesWidth: 0, width: 420, height: 48 });
+  timeline.viewport.scrollBy({ x: 1e6, y: 0 });
+  expect(timeline.viewport.framesAt(105)).toBe(120);
+
+  timeline.seek(30);
+  timeline.toggleRange();
+  expect(editor.playback.loop).toEqual({ first: 30, last: 53 });
+  timeline.setRangeEnd('last', 500);
+  expect(editor.playback.loop).toEqual({ first: 30, last: 120 });
+  await timeline.setCutLength(40);
+  timeline.setRangeEnd('last', 500);
+  expect(editor.playback.state.getState().range).toEqual({ first: 30, last: 40 });
+});

@@ -1,9 +1,9 @@
-import { shotLength, startFrames } from '@pegbar/model';
+import { startFrames } from '@pegbar/model';
 import type { Editing } from '../editing/editing.ts';
 import type { FrameRange, Playback } from './playback.ts';
 
-export function rangeCommands({ cursor, previews }: Editing, playback: Playback, fps: number) {
-  const withinShot = (frame: number) => Math.max(1, Math.min(frame, shotLength(previews.content)));
+export function rangeCommands({ cursor }: Editing, playback: Playback, fps: number) {
+  const playable = (frame: number) => Math.max(1, Math.min(frame, playback.lastPlayable));
 
   /** The selected drawings, or else a second from the playhead on. */
   function rangeAtHand(): FrameRange {
@@ -19,7 +19,7 @@ export function rangeCommands({ cursor, previews }: Editing, playback: Playback,
 
   function loopAtHand(): void {
     const { first, last } = rangeAtHand();
-    playback.setRange({ first: withinShot(first), last: withinShot(last) });
+    playback.setRange({ first: playable(first), last: playable(last) });
   }
 
   return {
@@ -27,7 +27,7 @@ export function rangeCommands({ cursor, previews }: Editing, playback: Playback,
     toggleRange: () => (playback.state.getState().range ? playback.setRange(undefined) : loopAtHand()),
     /** An end that is put past the other takes it along. */
     setRangeEnd(end: keyof FrameRange, frame: number): void {
-      const [{ first, last }, to] = [playback.loop, withinShot(frame)];
+      const [{ first, last }, to] = [playback.loop, playable(frame)];
       const range =
         end === 'first' ? { first: to, last: Math.max(last, to) } : { first: Math.min(first, to), last: to };
       const before = playback.state.getState().range;

@@ -243,3 +243,14 @@ test('in playback the view turns a page when the playhead leaves it, and is othe
   for (let i = 0; i < 60; i++) pass(42);
   expect([changes, view().scrollX]).toEqual([1, 38 * FRAME - WIDTH / 5]);
 });
+
+test('a playhead that was in sight stays in sight when the device is turned', async () => {
+  const { timeline, view } = await openTimeline(12);
+  const turn = (width: number) => timeline.viewport.resize({ namesWidth: NAMES, width, height: ROW_HEIGHT });
+  timeline.seek(35);
+  turn(10 * FRAME);
+  expect(view().scrollX).toBe(32 * FRAME);
+  timeline.viewport.scrollTo({ x: 0 });
+  turn(WIDTH / 2);
+  expect(view().scrollX).toBe(0);
+});

@@ -97,8 +97,11 @@ export class Viewport {
   }
 
   resize(size: Pick<ViewportState, 'namesWidth' | 'width' | 'height'>): void {
+    const { frame } = this.#parts.cursor.current;
+    const wasShown = this.#shows(frame);
     this.state.setState(size);
     this.scrollTo({ y: this.current.scrollY });
+    if (wasShown) this.#revealFrame(frame);
     this.#revealRow();
   }
 
@@ -182,9 +185,9 @@ export class Viewport {
 
   /** There is always empty room past the end, to put the playhead in. */
   #mostScrollX(frameWidth: number): number {
-    const { previews, cursor } = this.#parts;
-    const end = Math.max(lastFrameInUse(previews.content), cursor.current.frame) * frameWidth;
-    return Math.max(0, end - this.current.width / 4);
+    const { previews, cursor, playback } = this.#parts;
+    const last = Math.max(lastFrameInUse(previews.content), playback.lastPlayable, cursor.current.frame);
+    return Math.max(0, last * frameWidth - this.current.width / 4);
   }
 
   #shows(frame: number): boolean {
