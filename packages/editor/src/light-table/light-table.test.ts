@@ -2,6 +2,7 @@ import type { OnionSettings } from '@pegbar/model';
 import { expect, test } from 'vitest';
 import { INK, testStudio, until } from '../testing/shot-driver.ts';
 import { OFFLINE } from '../testing/test-device.ts';
+import { neighboursAt } from './neighbours.ts';
 
 const { openShot } = testStudio();
 type Shot = Awaited<ReturnType<typeof openShot>>;
@@ -305,4 +306,27 @@ test('settings changed offline outlast a restart, are sent once the server is ba
   const other = await shot.openElsewhere();
   await until(() => settingsOn(other).enabled);
   expect(settingsOn(other)).toEqual(settingsOn(shot));
+});
+
+test('a run of empty drawings is looked through once, however many steps are taken in it', async () => {
+  const shot = await shotWith(4, 1, [1, 4]);
+  const [first, empty, , last] = shot.drawings();
+  let looks = 0;
+  const watched = Object.defineProperty({ ...empty! }, 'hidden', { get: () => (looks++, false) });
+  const drawings = [first!, ...Array.from({ length: 500 }, () => watched), last!];
+  const sequence = { ...shot.content().sequences[0]!, drawings, loop: true };
+  const content = { ...shot.content(), sequences: [sequence] };
+  const around = (index: number) =>
+    ([-1, 1] as const).map((side) =>
+      neighboursAt(content, sequence, 1 + 2 * index, side, 6).map((each) => each.index),
+    );
+
+  for (let index = 1; index <= 500; index++) {
+    expect(around(index)).toEqual([
+      [0, 501],
+      [501, 0],
+    ]);
+  }
+  expect(around(0)).toEqual([[501], [501]]);
+  expect(looks).toBeLessThanOrEqual(2 * 500);
 });

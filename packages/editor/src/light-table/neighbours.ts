@@ -26,6 +26,22 @@ export function artworkOf({ layers }: DrawingNode): Artwork {
   return artwork;
 }
 
+const isBlank = (drawing: DrawingNode) => drawing.hidden || artworkOf(drawing).steps.length === 0;
+
+/** For the blank drawings that have been passed over, the index at which their run ends, by side. */
+const runEnds = new WeakMap<readonly DrawingNode[], Record<-1 | 1, Map<number, number>>>();
+
+/** The first index from `start` on that has something to show. Without one, that just outside the list. */
+function firstShown(drawings: readonly DrawingNode[], start: number, side: -1 | 1): number {
+  const ends = runEnds.get(drawings) ?? { [-1]: new Map<number, number>(), 1: new Map<number, number>() };
+  runEnds.set(drawings, ends);
+  let index = start;
+  while (drawings[index] && !ends[side].has(index) && isBlank(drawings[index]!)) index += side;
+  const end = ends[side].get(index) ?? index;
+  for (let passed = start; passed !== index; passed += side) ends[side].set(passed, end);
+  return end;
+}
+
 /**
  * Up to `count` drawings to one side of a frame, nearest first, without hidden and empty ones. A loop wraps, as far
  * as the drawing at that frame. Past the end, the last drawing is the one before.
@@ -43,11 +59,11 @@ export function neighboursAt(
   const toEnd = side < 0 ? from : drawings.length - 1 - from;
   const furthest = exposure && sequence.loop ? drawings.length - 1 : toEnd;
   const found: Neighbour[] = [];
-  for (let distance = 1; distance <= furthest && found.length < count; distance++) {
+  for (let distance = 1; distance <= furthest && found.length < count;) {
     const index = (from + side * distance + drawings.length) % drawings.length;
-    const drawing = drawings[index]!;
-    if (!drawing.hidden && artworkOf(drawing).steps.length > 0)
-      found.push({ offset: side * (found.length + 1), index, drawing });
+    const blanks = Math.abs(firstShown(drawings, index, side) - index);
+    if (blanks === 0) found.push({ offset: side * (found.length + 1), index, drawing: drawings[index]! });
+    distance += blanks || 1;
   }
   return found;
 }
