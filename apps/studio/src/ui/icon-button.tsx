@@ -2,7 +2,8 @@ import { useRef, useState, type ReactNode, type RefObject } from 'react';
 import { StyleSheet, type View } from 'react-native';
 import { Icon } from './icon';
 import type { LucideIcon } from './icons';
-import { colors, sizes } from './tokens';
+import { Text } from './text';
+import { colors, sizes, space } from './tokens';
 import { Tooltip } from './tooltip';
 import { Touchable, type TouchableProps } from './touchable';
 
@@ -11,7 +12,7 @@ interface IconButtonProps extends Pick<TouchableProps, 'style' | 'disabled' | 'o
   label: string;
   onPress: () => void;
   icon?: LucideIcon;
-  /** In place of an icon: a swatch or an avatar. */
+  /** In place of an icon: a swatch or an avatar. With neither, it shows its label. */
   children?: ReactNode;
   /** Makes it a toggle. When on it has the accent fill, unless it has a `tint`. */
   selected?: boolean;
@@ -30,6 +31,7 @@ export function IconButton(props: IconButtonProps) {
   const anchor = ref ?? ownRef;
   const [hovered, setHovered] = useState(false);
   const filled = selected && !tint;
+  const showsLabel = !icon && !children;
   return (
     <>
       <Touchable
@@ -44,14 +46,27 @@ export function IconButton(props: IconButtonProps) {
         }}
         onHoverIn={() => setHovered(true)}
         onHoverOut={() => setHovered(false)}
-        style={[styles.button, open && styles.open, filled && styles.selected, style]}
+        style={[
+          styles.button,
+          showsLabel && styles.worded,
+          open && styles.open,
+          filled && styles.selected,
+          style,
+        ]}
       >
         {icon && (
           <Icon icon={icon} color={filled ? colors.onAccent : (tint ?? (open ? colors.text : colors.icon))} />
         )}
         {children}
+        {showsLabel && (
+          <Text strong numberOfLines={1} maxFontSizeMultiplier={1.2}>
+            {label}
+          </Text>
+        )}
       </Touchable>
-      {hovered && !open && !rest.disabled && <Tooltip anchor={anchor} label={label} shortcut={shortcut} />}
+      {hovered && !showsLabel && !open && !rest.disabled && (
+        <Tooltip anchor={anchor} label={label} shortcut={shortcut} />
+      )}
     </>
   );
 }
@@ -63,6 +78,7 @@ function toggleState(selected: boolean) {
 
 const styles = StyleSheet.create({
   button: { width: sizes.target, height: sizes.target, alignItems: 'center', justifyContent: 'center' },
+  worded: { width: 'auto', paddingHorizontal: space.md },
   open: { backgroundColor: colors.control },
   selected: { backgroundColor: colors.accent },
 });

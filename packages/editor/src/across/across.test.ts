@@ -106,10 +106,10 @@ test('one tap fills each drawing, is saved, and is undone in one step', async ()
   expect(await inEach(shot, 340, 300)).toEqual(Array(4).fill(TRANSPARENT));
 });
 
-test('a drawing where the point lies on a line or in the open is left alone, and counted', async () => {
+test('a drawing where the point lies on a line or in the open is left alone, and its frame is named', async () => {
   const shot = await shotWithBoxes();
   expect(await tapFor(shot, 'fill', '#D93A3A', [240, 300])).toBe(
-    'Filled 1 drawing. 2 drawings had no such area at that point.',
+    'Filled 1 drawing. 2 drawings had no such area at that point: frames 3 and 5.',
   );
   expect(await inEach(shot, 240, 300)).toEqual([RED, INK, TRANSPARENT, TRANSPARENT]);
 });
@@ -175,4 +175,18 @@ test('a locked sequence refuses every edit but that of its own settings', async 
   );
   shot.timeline.updateSequence(id, { locked: false });
   expect(shot.content().sequences[0].locked).toBe(false);
+});
+
+test('with the playhead outside the selection, a fill still goes on the layer that was chosen for it', async () => {
+  const shot = await shotWithBoxes();
+  const { across, cursor } = shot.editor;
+  shot.timeline.seek(frameOf(3));
+  across.changeLayer('Layer 1', { type: 'add', name: 'Colour' });
+  across.chooseLayer('Colour');
+  expect(cursor.current).toMatchObject({ frame: 1, layer: { name: 'Colour' } });
+
+  shot.timeline.seek(frameOf(3));
+  expect(await tapFor(shot, 'fill', '#D93A3A', [340, 300])).toBe('Filled 3 drawings.');
+  across.changeLayer('Colour', { type: 'delete' });
+  expect(await inEach(shot, 340, 300)).toEqual(Array(4).fill(TRANSPARENT));
 });

@@ -1,4 +1,4 @@
-import { LIMITS, together, type Op } from '@pegbar/model';
+import { LIMITS, together, type DrawingNode, type Op } from '@pegbar/model';
 import type { Point } from '@pegbar/render';
 import { createStore } from 'zustand/vanilla';
 import type { Editing } from '../editing/editing.ts';
@@ -9,8 +9,9 @@ import type { Mover } from '../move/mover.ts';
 import type { ToolMode } from '../tools/tool-mode.ts';
 import type { ToolSettings } from '../tools/tool-settings.ts';
 import type { Drag } from '../tools/tool.ts';
+import { describeRepaint } from './describe-repaint.ts';
 import { planFill } from './fill-each.ts';
-import { stepsForNamed, type NamedLayerChange } from './named-layers.ts';
+import { layerNamed, stepsForNamed, type NamedLayerChange } from './named-layers.ts';
 import { planRecolor } from './recolor-each.ts';
 import { repaintEach, type Progress } from './repaint-each.ts';
 
@@ -24,8 +25,6 @@ interface AcrossParts {
   readonly settings: ToolSettings;
   readonly fillSettings: FillSettings;
 }
-
-const counted = (count: number) => (count === 1 ? '1 drawing' : `${count} drawings`);
 
 /** Work on all the drawings that are selected in the timeline. Each piece of it is one undo step. */
 export function acrossDrawings({ editing, mover, toolMode, settings, fillSettings }: AcrossParts) {
@@ -45,6 +44,12 @@ export function acrossDrawings({ editing, mover, toolMode, settings, fillSetting
   const endTask = () => state.getState().task && setTask(undefined);
   toolMode.state.subscribe(({ tool }, before) => tool !== before.tool && endTask());
   cursor.state.subscribe(({ selectedDrawings }) => selectedDrawings.length === 0 && endTask());
+
+  /** Puts the playhead on one of these, unless it is on one. Deselecting a drawing, for one, leaves it outside. */
+  function showOneOf(drawings: readonly DrawingNode[]): void {
+    const { drawing } = cursor.current;
+    if (drawings[0] && !drawings.some((each) => each === drawing)) cursor.showDrawing(drawings[0].id);
+  }
 
   function opFor(
     name: string | undefined,
@@ -79,10 +84,7 @@ export function acrossDrawings({ editing, mover, toolMode, settings, fillSetting
         signal,
         onProgress: (progress) => state.setState({ progress }),
       });
-      const left = selectedDrawings.length - changed;
-      const done = `${task === 'fill' ? 'Filled' : 'Replaced the colour in'} ${counted(changed)}.`;
-      const why = task === 'fill' ? 'had no such area at that point' : 'did not have that colour';
-      if (!signal.aborted) notify(left > 0 ? `${done} ${counted(left)} ${why}.` : done);
+      if (!signal.aborted) notify(describeRepaint(task, sequence, selectedDrawings, changed));
     } finally {
       running = undefined;
       state.setState({ progress: undefined });
@@ -92,10 +94,21 @@ export function acrossDrawings({ editing, mover, toolMode, settings, fillSetting
   return {
     state,
     /** It lasts until it is ended, another tool is chosen, or the selection goes. */
-    start: (task: ArtworkTask) => setTask(task),
+    start(task: ArtworkTask): void {
+      showOneOf(cursor.current.selectedDrawings);
+      setTask(task);
+    },
     end: endTask,
     /** Stops the fill or replacement that is under way, and leaves every drawing as it was. */
     cancel: () => running?.abort(),
+
+    /** Makes it the current layer, which is the one that a fill goes on. */
+    chooseLayer: (name: string) =>
+      queue.add(() => {
+        showOneOf(cursor.current.selectedDrawings.filter((drawing) => layerNamed(drawing, name)));
+        const layer = cursor.current.drawing && layerNamed(cursor.current.drawing, name);
+        if (layer) cursor.selectLayer(layer.id);
+      }),
 
     changeLayer: (name: string | undefined, change: NamedLayerChange) =>
       queue.add(() => {

@@ -21,17 +21,18 @@ const ENCODING_AT_ONCE = 3;
 
 /**
  * Repaints a layer in each of many drawings, as one undo step. Each result goes to the device's store as it is made,
- * so memory holds only a few, and the shot changes only at the end. Gives the number of drawings that changed.
+ * so memory holds only a few, and the shot changes only at the end. Gives the drawings that changed.
  */
 export async function repaintEach(
   editing: Editing,
   drawings: readonly DrawingNode[],
   plan: (drawing: DrawingNode) => Repainting | undefined,
   { signal, onProgress }: { signal: AbortSignal; onProgress: (progress: Progress) => void },
-): Promise<number> {
+): Promise<ReadonlySet<DrawingNode>> {
   const { images, queue, history } = editing;
   const keys: string[] = [];
   const steps: Step[] = [];
+  const changed = new Set<DrawingNode>();
   const storing: Promise<void>[] = [];
   let wake = () => undefined as void;
   const claim = images.claim('edit', () => wake());
@@ -47,7 +48,7 @@ export async function repaintEach(
       claim.want([...needs, ...(plans[done + 1]?.needs ?? [])]);
       while (images.statusOf(needs) === 'loading' && !signal.aborted)
         await new Promise<void>((resolve) => (wake = resolve));
-      if (signal.aborted) return 0;
+      if (signal.aborted) return new Set();
       if (images.statusOf(needs) === 'failed')
         throw new Error('Some drawings could not be loaded, so none was changed.');
 
@@ -55,6 +56,7 @@ export async function repaintEach(
       if (!bitmap) continue;
       const picture = { bitmapKey: newBitmapKey(editing, layer), transform: bitmap.transform };
       keys.push(picture.bitmapKey);
+      changed.add(drawings[done]!);
       steps.push({
         type: 'setBitmap',
         drawingId: drawings[done]!.id,
@@ -69,10 +71,10 @@ export async function repaintEach(
       await storing.at(-ENCODING_AT_ONCE);
     }
     await Promise.all(storing);
-    if (signal.aborted || steps.length === 0) return 0;
+    if (signal.aborted || steps.length === 0) return new Set();
     isCommitted = await new Promise((resolve) => queue.add(() => resolve(history.commit(together(steps)))));
     if (!isCommitted) throw new Error('Someone changed one of the drawings meanwhile, so none was changed.');
-    return steps.length;
+    return changed;
   } finally {
     claim.release();
     if (!isCommitted) await Promise.allSettled(storing).then(() => images.discardFiles(keys));

@@ -1,8 +1,7 @@
 import { PanelButton } from '@/features/editor/panel-button';
-import { Layers2 } from '@/ui/icons';
 import { AcrossPanel } from './across-panel';
 
-/** Work on layers and artwork across the selected drawings. */
+/** Work on layers and artwork across the selected drawings. No icon says that, so it has words. */
 export function AcrossButton() {
-  return <PanelButton label="Edit all" icon={Layers2} panel={AcrossPanel} />;
+  return <PanelButton label="Edit all" panel={AcrossPanel} />;
 }

@@ -25,24 +25,18 @@ export function AcrossPanel({ anchor, onClose }: OpenPanelProps) {
   const drawings = useStore(cursor.state, (state) => state.selectedDrawings);
   const currentName = useStore(cursor.state, ({ layer }) => layer?.name);
   const layers = useMemo(() => namedLayersIn(drawings), [drawings]);
-  const [chosenName, setChosenName] = useState(currentName);
+  const chosenName = (layers.find(({ name }) => name === currentName) ?? layers[0])?.name;
   const [naming, setNaming] = useState(false);
 
-  // The canvas's own current layer follows, since that is the one that a fill goes on.
-  function choose(name: string): void {
-    setChosenName(name);
-    const here = cursor.current.drawing?.layers.find((layer) => layer.name === name);
-    if (here) cursor.selectLayer(here.id);
-  }
-
   function start(task: ArtworkTask): void {
+    if (chosenName !== undefined) across.chooseLayer(chosenName);
     across.start(task);
     onClose();
   }
 
   function add(name: string): void {
     across.changeLayer(chosenName, { type: 'add', name });
-    choose(name);
+    across.chooseLayer(name);
   }
 
   return (
@@ -59,7 +53,6 @@ export function AcrossPanel({ anchor, onClose }: OpenPanelProps) {
             layer={layer}
             of={drawings.length}
             isChosen={layer.name === chosenName}
-            onChoose={choose}
           />
         ))}
       </View>

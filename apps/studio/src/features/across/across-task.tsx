@@ -47,7 +47,7 @@ export function AcrossTask() {
   const prompts = {
     move: `Moving ${drawings}`,
     fill: `Tap to fill “${layerName}” in ${drawings}`,
-    recolor: `Tap the colour to replace in ${drawings}`,
+    recolor: `Tap a colour to replace it with yours in ${drawings}`,
   };
   return (
     <>

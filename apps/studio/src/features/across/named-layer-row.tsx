@@ -16,13 +16,9 @@ interface NamedLayerRowProps {
   /** How many drawings are selected. */
   of: number;
   isChosen: boolean;
-  onChoose: (name: string) => void;
 }
 
-function NamedLayerControls({
-  layer: { name, first },
-  onChoose,
-}: Pick<NamedLayerRowProps, 'layer' | 'onChoose'>) {
+function NamedLayerControls({ layer: { name, first } }: { layer: NamedLayer }) {
   const { across } = useEditor();
   const [draggedPercent, setDraggedPercent] = useState<number>();
   const [renaming, setRenaming] = useState(false);
@@ -30,7 +26,7 @@ function NamedLayerControls({
 
   function rename(newName: string): void {
     across.changeLayer(name, { type: 'update', set: { name: newName } });
-    onChoose(newName);
+    across.chooseLayer(newName);
   }
 
   return (
@@ -85,7 +81,7 @@ function NamedLayerControls({
 }
 
 /** The layer of one name, in every selected drawing that has it. */
-export function NamedLayerRow({ layer, of, isChosen, onChoose }: NamedLayerRowProps) {
+export function NamedLayerRow({ layer, of, isChosen }: NamedLayerRowProps) {
   const { across } = useEditor();
   const { name, first, drawingCount } = layer;
   return (
@@ -94,7 +90,7 @@ export function NamedLayerRow({ layer, of, isChosen, onChoose }: NamedLayerRowPr
         <Touchable
           aria-label={name}
           aria-current={isChosen}
-          onPress={() => onChoose(name)}
+          onPress={() => across.chooseLayer(name)}
           style={styles.name}
         >
           <Text strong={isChosen} numberOfLines={1}>
@@ -112,7 +108,7 @@ export function NamedLayerRow({ layer, of, isChosen, onChoose }: NamedLayerRowPr
           onPress={() => across.changeLayer(name, { type: 'update', set: { visible: !first.visible } })}
         />
       </View>
-      {isChosen && <NamedLayerControls layer={layer} onChoose={onChoose} />}
+      {isChosen && <NamedLayerControls layer={layer} />}
     </View>
   );
 }
