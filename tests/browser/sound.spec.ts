@@ -169,3 +169,23 @@ test('on a plain-HTTP page, an admin sets, slips, lines up, plays and removes th
   await button(page, 'Remove').click();
   await expect(clipOf(page)).toBeHidden();
 });
+
+test('on a phone that lies on its side, the wheel reaches a long sound, and selecting leaves room for the canvas', async ({
+  page,
+  server,
+}) => {
+  await openNewShot(page, server);
+  await importSound(page, 'Import sound', 'click.wav', makeWav({ seconds: 3, valueAt: () => HUM }));
+  await expectFrames(page, 1, 72);
+  await page.setViewportSize({ width: 844, height: 390 });
+  await button(page, 'click.wav').hover();
+  await page.mouse.move(500, 370);
+  await page.mouse.wheel(5_000, 0);
+  const clipEnd = async () => clipOf(page).evaluate((clip) => clip.getBoundingClientRect().right);
+  await expect.poll(clipEnd).toBeLessThan(500);
+
+  await page.keyboard.press('ControlOrMeta+a');
+  await button(page, 'Edit all').tap();
+  await expect(button(page, 'Replace a colour')).toBeInViewport();
+  expect((await page.getByTestId('stage').boundingBox())!.height).toBeGreaterThan(150);
+});

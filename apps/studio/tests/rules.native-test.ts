@@ -1,5 +1,7 @@
 import { expect, test } from '@jest/globals';
 import { idSchema } from '@pegbar/model';
+import type { Shortcut } from '@/features/editor/shortcut';
+import { keysFor, SHORTCUT_GROUPS } from '@/features/editor/shortcuts';
 import { nextShotName } from '@/features/shots/next-shot-name';
 import { serverAddressSchema } from '@/features/sign-in/server-address';
 import { newId } from '@/platform/new-id';
@@ -42,6 +44,28 @@ test('a popover goes below its button, or above it at the foot of the window, an
     placeBeside({ x, y, width: 40, height: 40 }, { width: 300, height: 200 }, bounds, 10);
   expect(place(480, 0)).toEqual({ left: 350, top: 50, maxHeight: 750 });
   expect(place(960, 750)).toEqual({ left: 700, top: 540, maxHeight: 740 });
+});
+
+test('in a short window a long menu covers its button, and a short one does not', () => {
+  const button = { x: 400, y: 200, width: 44, height: 44 };
+  const place = (height: number) =>
+    placeBeside(button, { width: 232, height }, { x: 0, y: 8, width: 844, height: 374 }, 4);
+  expect(place(540)).toMatchObject({ top: 8, maxHeight: 374 });
+  expect(place(300)).toMatchObject({ top: 82, maxHeight: 374 });
+  expect(place(100)).toMatchObject({ top: 248 });
+});
+
+test('no two shortcuts share a key or a name, and arrow keys are shown as arrows', () => {
+  const shortcuts = Object.values(SHORTCUT_GROUPS).flatMap((group) => Object.entries<Shortcut>(group));
+  const repeatedIn = (list: string[]) => list.filter((each, index) => list.indexOf(each) !== index);
+  expect(repeatedIn(shortcuts.map(([name]) => name))).toEqual([]);
+  // Space moves the view, and ? opens the list of keys.
+  expect(repeatedIn(['space', '?', ...shortcuts.flatMap(([, { combos }]) => combos)])).toEqual([]);
+  expect([keysFor('Sequence above'), keysFor('Sequence below'), keysFor('Move later')]).toEqual([
+    '↑',
+    '↓',
+    'Ctrl+→',
+  ]);
 });
 
 test('new ids differ, and are ids that the server takes', () => {

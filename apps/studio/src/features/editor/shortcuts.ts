@@ -1,7 +1,7 @@
 import { strokeToolOf, type Editor } from '@pegbar/editor';
 import { systemClipboardMayBeOlder } from '@/features/image-import/latest-copy';
 import { LIGHT_TABLE_SHORTCUTS } from '@/features/light-table/light-table-shortcuts';
-import { TIMELINE_SHORTCUTS } from '@/features/timeline/timeline-shortcuts';
+import { TIMELINE_SHORTCUT_GROUPS, TIMELINE_SHORTCUTS } from '@/features/timeline/timeline-shortcuts';
 import { useHardwareKeys } from '@/platform/hardware-keys';
 import { useEditor } from './editor-context';
 import type { Shortcut } from './shortcut';
@@ -16,7 +16,7 @@ function scaleWidth({ settings, toolMode }: Editor, factor: number): void {
   settings.setWidth(tool, factor > 1 ? Math.ceil(width * factor) : Math.floor(width * factor));
 }
 
-const SHORTCUTS = {
+const TOOL_SHORTCUTS = {
   Brush: { combos: ['b'], run: ({ toolMode }) => toolMode.choose('brush') },
   Eraser: { combos: ['e'], run: ({ toolMode }) => toolMode.choose('eraser') },
   Fill: { combos: ['g'], run: ({ toolMode }) => toolMode.choose('fill') },
@@ -26,6 +26,9 @@ const SHORTCUTS = {
   Eyedropper: { combos: ['i'], run: ({ toolMode }) => toolMode.choose('eyedropper') },
   'Thinner brush': { combos: ['['], run: (editor) => scaleWidth(editor, 1 / WIDTH_STEP) },
   'Wider brush': { combos: [']'], run: (editor) => scaleWidth(editor, WIDTH_STEP) },
+} satisfies Record<string, Shortcut>;
+
+const EDIT_SHORTCUTS = {
   Undo: { combos: ['mod+z'], run: ({ history }) => history.undo() },
   Redo: { combos: ['mod+shift+z', 'mod+y'], run: ({ history }) => history.redo() },
   Copy: { combos: ['mod+c'], run: ({ clipboard }) => clipboard.copy() },
@@ -38,6 +41,9 @@ const SHORTCUTS = {
   },
   Clear: { combos: ['delete', 'backspace'], run: ({ clipboard }) => clipboard.clear() },
   Deselect: { combos: ['mod+d', 'escape'], run: ({ clipboard }) => clipboard.deselect() },
+} satisfies Record<string, Shortcut>;
+
+const VIEW_SHORTCUTS = {
   'Zoom in': { combos: ['+', '='], run: ({ view }) => view.zoomBy(ZOOM_STEP) },
   'Zoom out': { combos: ['-'], run: ({ view }) => view.zoomBy(1 / ZOOM_STEP) },
   'Reset view': { combos: ['0'], run: ({ view }) => view.reset() },
@@ -45,15 +51,36 @@ const SHORTCUTS = {
   'Turn view left': { combos: ['4'], run: ({ view }) => view.rotateBy(-TURN_STEP) },
   'Turn view right': { combos: ['6'], run: ({ view }) => view.rotateBy(TURN_STEP) },
   'Mirror view': { combos: ['m'], run: ({ view }) => view.toggleMirror() },
+} satisfies Record<string, Shortcut>;
+
+/** By the headings that they are listed under. */
+export const SHORTCUT_GROUPS = {
+  Tools: TOOL_SHORTCUTS,
+  Edit: EDIT_SHORTCUTS,
+  View: VIEW_SHORTCUTS,
+  ...TIMELINE_SHORTCUT_GROUPS,
+  'Light table': LIGHT_TABLE_SHORTCUTS,
+};
+
+const SHORTCUTS = {
+  ...TOOL_SHORTCUTS,
+  ...EDIT_SHORTCUTS,
+  ...VIEW_SHORTCUTS,
   ...TIMELINE_SHORTCUTS,
   ...LIGHT_TABLE_SHORTCUTS,
-} satisfies Record<string, Shortcut>;
+};
 
 export type Command = keyof typeof SHORTCUTS;
 
-export const COMMANDS = Object.keys(SHORTCUTS) as Command[];
-
-const KEY_NAMES: Record<string, string> = { mod: 'Ctrl', arrowleft: '←', arrowright: '→' };
+const KEY_NAMES: Record<string, string> = {
+  mod: 'Ctrl',
+  arrowleft: '←',
+  arrowright: '→',
+  arrowup: '↑',
+  arrowdown: '↓',
+  ',': 'Comma',
+  '.': 'Full stop',
+};
 
 export function keysFor(command: Command): string {
   const keys = SHORTCUTS[command].combos[0].split(/\+(?!$)/);

@@ -32,7 +32,7 @@ export function NewFilmDialog({ onCreate, onClose }: NewFilmDialogProps) {
     >
       <View role="group" aria-label="Size" style={styles.size}>
         <Text size="small" secondary tabular>
-          Size: {width} × {height} pixels
+          Size: {width} × {height} pixels. It cannot be changed later.
         </Text>
         <View style={styles.choices}>
           {SIZES.map((size) => (

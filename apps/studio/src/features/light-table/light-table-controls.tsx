@@ -6,7 +6,7 @@ import { useEditor } from '@/features/editor/editor-context';
 import { useCommand } from '@/features/editor/shortcuts';
 import { IconButton } from '@/ui/icon-button';
 import { Crosshair, RotateCcw, Settings2 } from '@/ui/icons';
-import { useLayoutClass } from '@/ui/layout-class';
+import { useIsShort, useLayoutClass } from '@/ui/layout-class';
 import { colors, radius, sizes, space } from '@/ui/tokens';
 import { FlipStrip } from './flip-strip';
 import { ONION_PANEL_LABEL, OnionPanel } from './onion-panel';
@@ -38,6 +38,9 @@ function ShiftButtons() {
 export function LightTableControls({ side }: { side: 'left' | 'right' }) {
   const { onion, flipper, shifter } = useEditor().lightTable;
   const isPhone = useLayoutClass() === 'phone';
+  const isShort = useIsShort();
+  const isUpright = !isPhone && !isShort;
+  const place = isUpright ? styles.column : (isShort ? short : phone)[side];
   const enabled = useStore(onion.state, (settings) => settings.enabled);
   const canFlip = useStore(flipper.state, ({ before, after }) => before + after > 0);
   const chosenId = useStore(shifter.state, (state) => state.chosenId);
@@ -45,15 +48,15 @@ export function LightTableControls({ side }: { side: 'left' | 'right' }) {
   const [open, setOpen] = useState(false);
   return (
     <>
-      <View style={[styles.place, isPhone ? phone[side] : styles.column, { [side]: space.sm }]}>
+      <View style={[styles.place, place, { [side]: space.sm }]}>
         {canFlip && (
           <View style={[styles.rail, styles.yielding]}>
-            <FlipStrip vertical={!isPhone} />
+            <FlipStrip vertical={isUpright} />
           </View>
         )}
-        <View style={!isPhone && styles.buttonRoom}>
+        <View style={isUpright ? styles.buttonRoom : styles.rowRoom}>
           {enabled && (
-            <View style={[styles.rail, isPhone && styles.row]}>
+            <View style={[styles.rail, !isUpright && styles.row]}>
               {isPhone && (
                 <IconButton
                   ref={anchor}
@@ -91,10 +94,17 @@ const styles = StyleSheet.create({
   yielding: { flexShrink: 1 },
   // The strip stays under the thumb while these buttons come and go.
   buttonRoom: { height: 2 * sizes.target + 2, pointerEvents: 'box-none' },
+  rowRoom: { height: sizes.target + 2, pointerEvents: 'box-none' },
   row: { flexDirection: 'row' },
 });
 
 const phone = StyleSheet.create({
   left: { bottom: ABOVE_NOTICES, right: RAIL_ROOM, flexDirection: 'row' },
   right: { bottom: ABOVE_NOTICES, left: RAIL_ROOM, flexDirection: 'row-reverse' },
+});
+
+/** The strip lies below the buttons, clear of a bar at the top. */
+const short = StyleSheet.create({
+  left: { top: space.sm, flexDirection: 'column-reverse', alignItems: 'flex-start' },
+  right: { top: space.sm, flexDirection: 'column-reverse', alignItems: 'flex-end' },
 });

@@ -10,12 +10,13 @@ import { signedOffset, spokenOffset } from './offset-names';
 
 /** Shown while a skin is being shifted: which one, the way back to the pegs, and the way back to drawing. */
 export function ShiftBar({ chosenId }: { chosenId: string }) {
-  const { lightTable, toolMode } = useEditor();
+  const { lightTable, toolMode, across } = useEditor();
   const { shifter } = lightTable;
   const skins = useStore(lightTable.skins, (state) => state.skins);
   const isShifted = useStore(shifter.state, ({ shifts }) => shifts.has(chosenId));
   // Picking up a tool is the natural way to say "now I trace".
   useEffect(() => toolMode.state.subscribe(() => shifter.choose(undefined)), [toolMode, shifter]);
+  useEffect(() => across.state.subscribe(() => shifter.choose(undefined)), [across, shifter]);
   return (
     <View role="toolbar" aria-label="Shift and trace" style={styles.bar}>
       <ScrollView

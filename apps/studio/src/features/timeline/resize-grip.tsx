@@ -3,6 +3,7 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useStore } from 'zustand';
 import { useEditor } from '@/features/editor/editor-context';
 import { DragArea } from '@/ui/drag-area';
+import { useIsShort } from '@/ui/layout-class';
 import { colors, radius } from '@/ui/tokens';
 import { FAINT_LINE } from './timeline-styles';
 import { ROW_HEIGHT } from './timeline-view';
@@ -10,7 +11,7 @@ import { ROW_HEIGHT } from './timeline-view';
 /** Shares of the window's height: what the rows take by themselves, and the most that they can be given. */
 const USUAL_SHARE = 0.25;
 const MOST_SHARE = 0.55;
-/** Room for a second sequence, so that adding one does not move the canvas. */
+/** Room for a second sequence or a sound, so that adding one does not move the canvas. */
 const USUAL_ROWS = 2;
 const DRAG_FROM_PT = 6;
 
@@ -19,13 +20,17 @@ function useMostHeight(): number {
 }
 
 export function useRowsHeight(): number {
-  const { timeline, previews } = useEditor();
+  const { timeline, previews, sound } = useEditor();
   const { collapsed, rowsHeight } = useStore(timeline.session);
   const count = useStore(previews.state, ({ content }) => content.sequences.length);
-  const rowsThatFit = Math.max(1, Math.floor((useWindowDimensions().height * USUAL_SHARE) / ROW_HEIGHT));
-  const most = useMostHeight();
+  const rowsThatFit = Math.floor((useWindowDimensions().height * USUAL_SHARE) / ROW_HEIGHT);
+  const soundRows = useStore(sound.state, ({ tracks }) => Math.min(tracks.length, 1));
+  const [most, isShort] = [useMostHeight(), useIsShort()];
   if (collapsed) return 0;
-  return Math.min(most, rowsHeight ?? Math.min(Math.max(count, USUAL_ROWS), rowsThatFit) * ROW_HEIGHT);
+  const rows = isShort
+    ? Math.min(count, rowsThatFit - soundRows)
+    : Math.min(Math.max(count, USUAL_ROWS - soundRows), rowsThatFit);
+  return Math.min(most, rowsHeight ?? Math.max(1, rows) * ROW_HEIGHT);
 }
 
 /** Lies behind the transport. A line follows the drag, since fitting the canvas anew at every move is slow. */

@@ -40,10 +40,10 @@ export function SelectionBar() {
           selected={sharedHold === i + 1}
           onPress={() => timeline.setHold(ids, i + 1)}
           tint={colors.accent}
-          style={isRoomy && styles.rate}
+          style={isRoomy ? styles.rate : styles.snugRate}
         >
-          <Text strong color={sharedHold === i + 1 ? colors.accent : colors.icon}>
-            {isRoomy ? `On ${i + 1}s` : `${i + 1}s`}
+          <Text strong maxFontSizeMultiplier={1.2} color={sharedHold === i + 1 ? colors.accent : colors.icon}>
+            {`On ${i + 1}s`}
           </Text>
         </IconButton>
       ))}
@@ -72,15 +72,15 @@ export function SelectionBar() {
             disabled={!canPaste}
             onPress={() => timeline.pasteDrawings(ids.at(-1))}
           />
+          <IconButton
+            label="Delete drawings"
+            shortcut="Delete"
+            icon={Trash2}
+            onPress={() => timeline.deleteDrawing(ids)}
+          />
+          <View style={styles.divider} />
         </>
       )}
-      <IconButton
-        label="Delete drawings"
-        shortcut="Delete"
-        icon={Trash2}
-        onPress={() => timeline.deleteDrawing(ids)}
-      />
-      {isRoomy && <View style={styles.divider} />}
       <AcrossButton />
       <MenuButton label="Selection options" menu={DrawingMenu} menuProps={{ drawingId: ids[0]! }} />
     </View>
@@ -116,5 +116,6 @@ const styles = StyleSheet.create({
   progress: { gap: space.md, paddingLeft: space.md },
   count: { flex: 1 },
   rate: { width: 60 },
+  snugRate: { width: 52 },
   divider: { width: 1, height: 24, marginHorizontal: space.sm, backgroundColor: colors.border },
 });

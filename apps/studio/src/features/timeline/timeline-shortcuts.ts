@@ -18,7 +18,7 @@ function toggleMark(editor: Editor, mark: 'key' | 'breakdown'): void {
   editor.timeline.markDrawings(atHand(editor), (selectedDrawings[0] ?? drawing)?.mark === mark ? null : mark);
 }
 
-export const TIMELINE_SHORTCUTS = {
+const PLAYHEAD_SHORTCUTS = {
   'Play forward': { combos: ['enter'], run: ({ playback }) => playback.toggle('forward') },
   'Play backward': { combos: ['shift+enter'], run: ({ playback }) => playback.toggle('backward') },
   'Previous drawing': { combos: [','], run: ({ timeline }) => timeline.previousDrawing() },
@@ -40,7 +40,9 @@ export const TIMELINE_SHORTCUTS = {
   },
   'Sequence above': { combos: ['arrowup'], run: ({ timeline }) => timeline.stepSequence(1) },
   'Sequence below': { combos: ['arrowdown'], run: ({ timeline }) => timeline.stepSequence(-1) },
+} satisfies Record<string, Shortcut>;
 
+const DRAWING_SHORTCUTS = {
   'Add drawing': { combos: ['n'], run: ({ timeline }) => timeline.addDrawing() },
   'Insert in-between': {
     combos: ['shift+n'],
@@ -70,7 +72,9 @@ export const TIMELINE_SHORTCUTS = {
     combos: ['shift+t'],
     run: ({ timeline }) => timeline.session.setState(({ keepTiming }) => ({ keepTiming: !keepTiming })),
   },
+} satisfies Record<string, Shortcut>;
 
+const RANGE_AND_ZOOM_SHORTCUTS = {
   'Playback range': { combos: ['r'], run: ({ timeline }) => timeline.toggleRange() },
   'Start range here': {
     combos: ['{'],
@@ -93,3 +97,15 @@ export const TIMELINE_SHORTCUTS = {
     run: ({ timeline }) => timeline.session.setState(({ collapsed }) => ({ collapsed: !collapsed })),
   },
 } satisfies Record<string, Shortcut>;
+
+export const TIMELINE_SHORTCUT_GROUPS = {
+  'Playing and stepping': PLAYHEAD_SHORTCUTS,
+  'Drawings and timing': DRAWING_SHORTCUTS,
+  Timeline: RANGE_AND_ZOOM_SHORTCUTS,
+};
+
+export const TIMELINE_SHORTCUTS = {
+  ...PLAYHEAD_SHORTCUTS,
+  ...DRAWING_SHORTCUTS,
+  ...RANGE_AND_ZOOM_SHORTCUTS,
+};

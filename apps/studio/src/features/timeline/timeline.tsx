@@ -6,7 +6,7 @@ import { useEditor } from '@/features/editor/editor-context';
 import { edgeScrollSpeed } from '@/ui/hold-drag/edge-scroll';
 import { Icon } from '@/ui/icon';
 import { Magnet } from '@/ui/icons';
-import { useLayoutClass } from '@/ui/layout-class';
+import { useIsShort, useLayoutClass } from '@/ui/layout-class';
 import { Text } from '@/ui/text';
 import { colors, space } from '@/ui/tokens';
 import { DragMarks } from './drag-marks';
@@ -46,6 +46,8 @@ export function Timeline() {
 
   const layout = useLayoutClass();
   const [namesWidth, height] = [NAMES_WIDTH[layout], useRowsHeight()];
+  const isSelecting = useStore(editor.cursor.state, ({ selectedDrawings }) => selectedDrawings.length > 0);
+  const hasRoomForBoth = !useIsShort();
   const [fullWidth, setFullWidth] = useState(0);
   useLayoutEffect(
     () => editor.timeline.viewport.resize({ namesWidth, height, width: Math.max(0, fullWidth - namesWidth) }),
@@ -57,7 +59,7 @@ export function Timeline() {
       <View role="region" aria-label="Timeline" style={styles.timeline}>
         <PasteProgress />
         <SelectionBar />
-        <Transport />
+        {(hasRoomForBoth || !isSelecting) && <Transport />}
         <View>
           <SurfaceArea
             input={surface}
