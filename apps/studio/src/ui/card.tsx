@@ -66,7 +66,7 @@ export function Card({ title, detail, picture, badge, onOpen, menu }: CardProps)
 
 const styles = StyleSheet.create({
   card: { borderRadius: radius.panel, backgroundColor: colors.bar, outlineOffset: 2 },
-  picture: { aspectRatio: 16 / 9, backgroundColor: colors.paper },
+  picture: { aspectRatio: 16 / 9, backgroundColor: colors.control },
   badge: {
     position: 'absolute',
     right: space.sm,

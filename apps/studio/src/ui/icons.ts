@@ -53,7 +53,6 @@ export { default as Info } from 'lucide-react-native/icons/info';
 export { default as Keyboard } from 'lucide-react-native/icons/keyboard';
 export { default as Lasso } from 'lucide-react-native/icons/lasso';
 export { default as Layers } from 'lucide-react-native/icons/layers';
-export { default as Layers2 } from 'lucide-react-native/icons/layers-2';
 export { default as ListChecks } from 'lucide-react-native/icons/list-checks';
 export { default as ListPlus } from 'lucide-react-native/icons/list-plus';
 export { default as Lock } from 'lucide-react-native/icons/lock';

@@ -39,7 +39,10 @@ export function stepsOfPicture({ bitmapKey: key, transform }: Picture): DrawStep
 }
 
 /** The whole pixels that some steps may cover. Their images must be loaded. */
-export function boundsOfSteps({ images }: Pick<Parts, 'images'>, steps: readonly DrawStep[]): Rect | undefined {
+export function boundsOfSteps(
+  { images }: Pick<Parts, 'images'>,
+  steps: readonly DrawStep[],
+): Rect | undefined {
   let bounds: Rect | undefined;
   for (const step of steps) {
     if (step.type === 'live') continue;

@@ -6,7 +6,7 @@ import { useEditor } from '@/features/editor/editor-context';
 import { LightTableControls } from '@/features/light-table/light-table-controls';
 import { DisplayView } from '@/platform/display/display-view';
 import { PointerArea } from '@/platform/pointer/pointer-area';
-import { useLayoutClass } from '@/ui/layout-class';
+import { useIsShort, useLayoutClass } from '@/ui/layout-class';
 import { showToast } from '@/ui/toast';
 import { colors, space } from '@/ui/tokens';
 import { ClipboardMenu } from './clipboard-menu';
@@ -32,6 +32,7 @@ function usePenOnlyOffer(): void {
 export function Stage() {
   const { input, screen, view, toolMode, preferences } = useEditor();
   const isPhone = useLayoutClass() === 'phone';
+  const isShort = useIsShort();
   const isMoving = useStore(toolMode.state, ({ tool }) => tool === 'move');
   const railSide = useStore(preferences, (state) => state.railSide);
   const [size, setSize] = useState<LayoutRectangle>();
@@ -40,12 +41,12 @@ export function Stage() {
 
   useEffect(() => {
     if (!size) return;
-    const margin = isPhone ? space.sm : space.xl;
+    const margin = isPhone || isShort ? space.sm : space.xl;
     // A phone has no width to spare for keeping the canvas in the middle.
     const opposite = isPhone ? margin : RAIL_ROOM;
     const [width, height] = [size.width - opposite - RAIL_ROOM, size.height - 2 * margin];
     view.setRoom({ x: railSide === 'left' ? RAIL_ROOM : opposite, y: margin, width, height });
-  }, [view, size, isPhone, railSide]);
+  }, [view, size, isPhone, isShort, railSide]);
 
   return (
     <View testID="stage" style={styles.stage} onLayout={({ nativeEvent }) => setSize(nativeEvent.layout)}>
@@ -58,7 +59,7 @@ export function Stage() {
       >
         {size && <DisplayView onDisplay={showOn} />}
       </PointerArea>
-      <ToolOptions />
+      <ToolOptions railSide={railSide} />
       <LightTableControls side={railSide === 'left' ? 'right' : 'left'} />
       <StageNotices side={railSide === 'left' ? 'right' : 'left'} />
       <WidthRail side={railSide} />

@@ -11,6 +11,7 @@ import { useLayoutClass } from '@/ui/layout-class';
 import { Text } from '@/ui/text';
 import { colors, floatingSurface, space } from '@/ui/tokens';
 import { useClipboardItems } from './clipboard-menu';
+import { RAIL_ROOM } from './width-rail';
 
 /** The flip icons are named after the mirror's axis, and the buttons after the way the artwork goes. */
 function MoveOptions() {
@@ -58,11 +59,15 @@ const HINTS: Record<string, string> = {
 };
 
 /** The current tool's own controls, in a bar over the top of the canvas. */
-export function ToolOptions() {
-  const { toolMode, selection, across } = useEditor();
+export function ToolOptions({ railSide }: { railSide: 'left' | 'right' }) {
+  const { toolMode, selection, across, lightTable } = useEditor();
   const tool = useStore(toolMode.state, (state) => state.tool);
   const hasSelection = useStore(selection, ({ outline }) => outline !== undefined);
+  const isPhone = useLayoutClass() === 'phone';
   const task = useStore(across.state, (state) => state.task);
+  // Shift and trace has its own bar in the same place.
+  const isShifting = useStore(lightTable.shifter.state, ({ chosenId }) => chosenId !== undefined);
+  if (isShifting) return null;
   const hint = hasSelection || task ? undefined : HINTS[tool];
   if (hint) {
     return (
@@ -75,7 +80,7 @@ export function ToolOptions() {
   }
   if (tool !== 'fill' && tool !== 'move' && !hasSelection && !task) return null;
   return (
-    <View style={styles.top}>
+    <View style={[styles.top, isPhone && { [railSide]: RAIL_ROOM }]}>
       <View role="toolbar" aria-label="Tool options" style={styles.bar}>
         {(task ?? tool) === 'fill' && <FillOptions />}
         {tool === 'move' && <MoveOptions />}

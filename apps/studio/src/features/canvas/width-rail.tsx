@@ -6,6 +6,7 @@ import { useEditor } from '@/features/editor/editor-context';
 import { useCommand } from '@/features/editor/shortcuts';
 import { IconButton } from '@/ui/icon-button';
 import { Redo2, Undo2 } from '@/ui/icons';
+import { useIsShort } from '@/ui/layout-class';
 import { Slider } from '@/ui/slider';
 import { logarithmicRange } from '@/ui/slider-range';
 import { Text } from '@/ui/text';
@@ -56,11 +57,17 @@ function UndoButtons() {
 }
 
 export function WidthRail({ side }: { side: 'left' | 'right' }) {
+  // With no height for both, the buttons stand beside the slider.
+  const isShort = useIsShort();
   return (
     <View style={[styles.side, { [side]: space.sm }]}>
-      <View style={styles.rail}>
-        <WidthSlider />
-        <UndoButtons />
+      <View style={[styles.rail, isShort && styles.sideBySide]}>
+        <View style={styles.width}>
+          <WidthSlider />
+        </View>
+        <View>
+          <UndoButtons />
+        </View>
       </View>
     </View>
   );
@@ -78,11 +85,12 @@ const styles = StyleSheet.create({
     height: 360,
     maxHeight: '100%',
     alignItems: 'center',
-    paddingTop: space.sm,
     borderWidth: 1,
     borderColor: colors.border,
     borderRadius: radius.panel,
     backgroundColor: colors.panel,
   },
+  sideBySide: { flexDirection: 'row-reverse' },
+  width: { flexGrow: 1, alignSelf: 'stretch', alignItems: 'center', paddingTop: space.sm },
   slider: { flex: 1 },
 });

@@ -1,5 +1,5 @@
 import { strokeToolOf, type Editor } from '@pegbar/editor';
-import { systemClipboardMayBeOlder } from '@/features/image-import/latest-copy';
+import { pasteOwnCopy, systemClipboardMayBeOlder } from '@/features/image-import/latest-copy';
 import { LIGHT_TABLE_SHORTCUTS } from '@/features/light-table/light-table-shortcuts';
 import { TIMELINE_SHORTCUT_GROUPS, TIMELINE_SHORTCUTS } from '@/features/timeline/timeline-shortcuts';
 import { useHardwareKeys } from '@/platform/hardware-keys';
@@ -37,7 +37,7 @@ const EDIT_SHORTCUTS = {
     combos: ['mod+v'],
     // Otherwise the browser pastes: an image from another program if that was copied last, and else Pegbar's copy.
     applies: systemClipboardMayBeOlder,
-    run: ({ clipboard }) => clipboard.paste(),
+    run: pasteOwnCopy,
   },
   Clear: { combos: ['delete', 'backspace'], run: ({ clipboard }) => clipboard.clear() },
   Deselect: { combos: ['mod+d', 'escape'], run: ({ clipboard }) => clipboard.deselect() },

@@ -1,6 +1,6 @@
 import type { MemberFilm } from '@pegbar/model';
 import { router } from 'expo-router';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useStore } from 'zustand';
 import { BrushButton } from '@/features/brushes/brush-button';
 import { ColorButton } from '@/features/color/color-button';
@@ -18,6 +18,8 @@ import { MoreButton } from './more-button';
 import { ToolButtons } from './tool-buttons';
 
 const END_WIDTH = 6 * sizes.target + space.sm;
+/** A small phone on its side just fits it all in one row, without the title. */
+const ONE_ROW_FROM_WIDTH = 650;
 
 function Title({ isPhone }: { isPhone: boolean }) {
   const { replica } = useEditor();
@@ -42,11 +44,13 @@ function Title({ isPhone }: { isPhone: boolean }) {
 
 export function TopBar() {
   const isPhone = useLayoutClass() === 'phone';
+  const hasOneRow = useWindowDimensions().width >= ONE_ROW_FROM_WIDTH;
+  const tools = <ToolButtons>{isPhone && <BrushButton />}</ToolButtons>;
   return (
     <View style={styles.bar}>
       <View style={styles.row}>
         <Title isPhone={isPhone} />
-        {!isPhone && <ToolButtons />}
+        {hasOneRow && tools}
         <View style={[styles.side, styles.end, isPhone && styles.snug]}>
           <ColorButton />
           {!isPhone && <BrushButton />}
@@ -56,11 +60,7 @@ export function TopBar() {
           <CloudButton />
         </View>
       </View>
-      {isPhone && (
-        <ToolButtons>
-          <BrushButton />
-        </ToolButtons>
-      )}
+      {!hasOneRow && tools}
     </View>
   );
 }

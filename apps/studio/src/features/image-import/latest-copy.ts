@@ -1,3 +1,4 @@
+import type { Editor } from '@pegbar/editor';
 import { emptySystemClipboard } from '@/platform/system-clipboard';
 
 let mayBeOlder = false;
@@ -10,4 +11,10 @@ export function noteOwnCopy(): void {
 /** True where the browser would not empty it. Pegbar's own copy then wins. */
 export function systemClipboardMayBeOlder(): boolean {
   return mayBeOlder;
+}
+
+/** Pastes drawings or pixels, whichever Pegbar copied last. */
+export function pasteOwnCopy({ timeline, clipboard }: Editor): void {
+  if (timeline.session.getState().copied?.isLatestCopy()) timeline.pasteDrawings();
+  else clipboard.paste();
 }

@@ -3,9 +3,6 @@ import { useEditor } from '@/features/editor/editor-context';
 import { useHardwareKeys } from '@/platform/hardware-keys';
 
 function actionFor({ timeline, cursor }: Editor, combo: string): (() => void) | undefined {
-  if (combo === 'mod+v') {
-    return timeline.session.getState().copied?.isLatestCopy() ? () => timeline.pasteDrawings() : undefined;
-  }
   if (cursor.current.selectedDrawings.length === 0) return undefined;
   const copy = () => timeline.copyDrawings(timeline.selection.idsAtHand());
   const remove = () => timeline.deleteDrawing(timeline.selection.idsAtHand());
