@@ -32,6 +32,14 @@ function createDrag() {
     state.size = { width: layout.width, height: layout.height };
   }
 
+  function attach(view: View | null) {
+    // A browser reports the layout some time after it has shown the view, which may be pressed by then.
+    const { offsetWidth = 0, offsetHeight = 0 }: Partial<Pick<HTMLElement, 'offsetWidth' | 'offsetHeight'>> =
+      view ?? {};
+    if (offsetWidth > 0) state.size = { width: offsetWidth, height: offsetHeight };
+    return claimTouches(view);
+  }
+
   function gesture({ onDrag, onDrop, onCancel, ignoreTouch, disabled }: DragHandlers) {
     const isPalm = (type: PointerType) => type === PointerType.TOUCH && ignoreTouch?.() === true;
     return Gesture.Pan()
@@ -58,7 +66,7 @@ function createDrag() {
       });
   }
 
-  return { onLayout, gesture };
+  return { attach, onLayout, gesture };
 }
 
 /** Follows one finger, pen or mouse from the moment that it is pressed. */
@@ -73,7 +81,7 @@ export function DragArea({
   const [drag] = useState(createDrag);
   return (
     <GestureDetector gesture={drag.gesture({ onDrag, onDrop, onCancel, ignoreTouch, disabled })}>
-      <View {...view} ref={claimTouches} collapsable={false} onLayout={drag.onLayout} />
+      <View {...view} ref={drag.attach} collapsable={false} onLayout={drag.onLayout} />
     </GestureDetector>
   );
 }
