@@ -1,12 +1,15 @@
 import { defineConfig } from '@playwright/test';
+import { availableParallelism } from 'node:os';
 import { findChromium } from './bin/tasks/chromium.mjs';
 
-/** WebGL without a GPU. `--enable-gpu` takes the paths, colour handling included, that a real one would. */
+/** WebGL without a GPU. The rest of the page is drawn by the browser's own software path, which is much quicker. */
 const SOFTWARE_WEBGL = [
   '--use-gl=angle',
   '--use-angle=swiftshader',
   '--enable-gpu',
   '--ignore-gpu-blocklist',
+  '--disable-gpu-compositing',
+  '--disable-gpu-rasterization',
 ];
 
 /** The browser talks to the test's server and to nothing else. */
@@ -18,6 +21,9 @@ const NO_BACKGROUND_TRAFFIC = [
   '--disable-sync',
 ];
 
+/** `http://studio.test` is the test's server as a tablet on the network sees it: not a secure page. */
+const LAN_HOST = ['--host-resolver-rules=MAP studio.test 127.0.0.1', '--no-proxy-server'];
+
 export default defineConfig({
   testDir: 'tests/browser',
   testMatch: '**/*.spec.ts',
@@ -26,6 +32,8 @@ export default defineConfig({
   forbidOnly: Boolean(process.env.CI),
   retries: 0,
   fullyParallel: true,
+  // Software GL takes more than one core, so a larger machine gains little from more than a few.
+  workers: Math.min(3, availableParallelism()),
   // Drawing in software is slow, and a test that passes never waits this long.
   timeout: 120_000,
   expect: { timeout: 20_000 },
@@ -37,7 +45,7 @@ export default defineConfig({
     screenshot: 'only-on-failure',
     launchOptions: {
       executablePath: findChromium(process.env),
-      args: [...SOFTWARE_WEBGL, ...NO_BACKGROUND_TRAFFIC],
+      args: [...SOFTWARE_WEBGL, ...NO_BACKGROUND_TRAFFIC, ...LAN_HOST],
     },
   },
 });

@@ -3,7 +3,15 @@ import { findOnPath, isProgram } from '../launcher/places.mjs';
 import { runQuietly } from '../launcher/processes.mjs';
 import { Failure, withProgress } from '../launcher/report.mjs';
 
-const NAMES = ['chromium', 'chromium-browser', 'google-chrome', 'google-chrome-stable', 'chrome'];
+// The headless shell has no browser window to start for each test, and so runs them a quarter faster.
+const NAMES = [
+  'chromium-headless-shell',
+  'chromium',
+  'chromium-browser',
+  'google-chrome',
+  'google-chrome-stable',
+  'chrome',
+];
 const ADVICE =
   'The browser tests need Chromium or Chrome: install one (on Debian, `sudo apt-get install chromium`), or set PEGBAR_CHROMIUM to its path.';
 
@@ -35,6 +43,6 @@ export async function ensureChromium(env) {
     runQuietly({ file, args, env }, ADVICE, { env: { DEBIAN_FRONTEND: 'noninteractive' } });
   await withProgress('Installing Chromium', async () => {
     await apt('update');
-    await apt('install', '--yes', '--no-install-recommends', 'chromium');
+    await apt('install', '--yes', '--no-install-recommends', 'chromium-headless-shell');
   });
 }

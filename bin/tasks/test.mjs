@@ -1,5 +1,7 @@
+import { join } from 'node:path';
 import { ensureFfmpeg } from '../launcher/ffmpeg.mjs';
 import { prepareCheckout, prepareWebApp } from '../launcher/pegbar-command.mjs';
+import { ROOT } from '../launcher/places.mjs';
 import { runInSeries } from '../launcher/processes.mjs';
 import { Failure, say, secondsSince } from '../launcher/report.mjs';
 import { ensureChromium } from './chromium.mjs';
@@ -38,6 +40,8 @@ export function chooseSteps(words) {
 /** A failed step does not stop the later ones, so that one run shows all that is wrong. */
 export async function runTests(words) {
   const { names, args } = chooseSteps(words);
+  // The tests start the server about a hundred times.
+  process.env.NODE_COMPILE_CACHE ??= join(ROOT, 'node_modules/.cache/node');
   const toolchain = await prepareCheckout();
   if (names.some((name) => STEPS_WITH_A_SERVER.has(name))) await ensureFfmpeg(process.env);
   const results = [];

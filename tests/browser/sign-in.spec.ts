@@ -107,17 +107,9 @@ test('the next person to sign in on a device sees nothing of the last', async ({
 });
 
 test('the app works on a plain-HTTP host name, as a tablet on the network sees it', async ({
-  playwright,
-  launchOptions,
+  page,
   server,
 }) => {
-  const args = [
-    ...(launchOptions.args ?? []),
-    '--host-resolver-rules=MAP studio.test 127.0.0.1',
-    '--no-proxy-server',
-  ];
-  await using browser = await playwright.chromium.launch({ ...launchOptions, args });
-  const page = await browser.newPage();
   await signIn(page, server, ADA, `http://studio.test:${server.port}/`);
   expect(await page.evaluate(() => isSecureContext)).toBe(false);
   await createFilm(page, 'Pilot');

@@ -128,17 +128,9 @@ test('a clip is moved by mouse and finger, trimmed by pen and finger, levelled a
 });
 
 test('on a plain-HTTP page, an admin sets, slips, lines up, plays and removes the soundtrack', async ({
-  playwright,
-  launchOptions,
+  page,
   server,
 }) => {
-  const args = [
-    ...(launchOptions.args ?? []),
-    '--host-resolver-rules=MAP studio.test 127.0.0.1',
-    '--no-proxy-server',
-  ];
-  await using browser = await playwright.chromium.launch({ ...launchOptions, args });
-  const page = await browser.newPage();
   await page.addInitScript(() => {
     globalThis.AudioContext = class extends AudioContext {
       constructor(options?: AudioContextOptions) {

@@ -1,10 +1,9 @@
-import { execFile, spawn, type ChildProcess } from 'node:child_process';
+import { spawn, type ChildProcess } from 'node:child_process';
 import { once } from 'node:events';
 import { mkdtemp, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { setTimeout as sleep } from 'node:timers/promises';
-import { promisify } from 'node:util';
 import { findFfmpeg } from '../../../bin/launcher/ffmpeg.mjs';
 import { SERVER_MAIN } from '../../../bin/launcher/places.mjs';
 
@@ -93,10 +92,17 @@ export class ServerProcess {
     return mail;
   }
 
-  /** A bearer token from `pegbar token`, which creates the account if needed. */
+  /** A bearer token, by signing in as a script would. It creates the account if needed. */
   async token(email: string): Promise<string> {
-    const args = [SERVER_MAIN, 'token', email, '--data', this.dataFolder];
-    return (await promisify(execFile)(process.execPath, args, { env: this.#env })).stdout.trim();
+    const post = (path: string, body: object) =>
+      fetch(this.url + path, {
+        method: 'POST',
+        headers: { 'content-type': 'application/json' },
+        body: JSON.stringify(body),
+      });
+    await post('/auth/email', { email });
+    const { code } = await this.signInMail(email);
+    return ((await (await post('/auth/email/verify', { email, code })).json()) as { token: string }).token;
   }
 
   async dispose(): Promise<void> {

@@ -55,8 +55,10 @@ export class ShotCanvas {
 
   /** Waits for the editor to show its paper. */
   static async on(page: Page): Promise<ShotCanvas> {
-    await expect.poll(() => findPaper(page)).toBeDefined();
-    return new ShotCanvas(page, (await findPaper(page))!);
+    let paper: Box | undefined;
+    await page.locator('[data-frame]').waitFor({ state: 'attached' });
+    await expect.poll(async () => (paper = await findPaper(page))).toBeDefined();
+    return new ShotCanvas(page, paper!);
   }
 
   /** Where a pixel of the shot is on the page. */

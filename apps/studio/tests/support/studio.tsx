@@ -10,6 +10,10 @@ import type { ServerProcess } from './server';
 
 configure({ asyncUtilTimeout: 20_000 });
 
+// Loaded now, because on a cold cache transforming them would use up a test's patience.
+const routes = getMockContext(join(__dirname, '../../app'));
+for (const route of routes.keys()) routes(route);
+
 afterEach(() => {
   keychain.clear();
   queryClient.clear();
@@ -18,7 +22,7 @@ afterEach(() => {
 /** Starts the app on its real routes. The router's own `renderRouter` fakes the timers, which stops the network. */
 export function launchApp(url = '/'): void {
   useSignInState.setState(useSignInState.getInitialState());
-  render(<ExpoRoot context={getMockContext(join(__dirname, '../../app'))} location={url} />);
+  render(<ExpoRoot context={routes} location={url} />);
 }
 
 /** The device keeps its keychain and its databases. */

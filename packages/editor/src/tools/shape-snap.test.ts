@@ -115,6 +115,7 @@ test('a device that shows ten frames a second draws the same curve as a quick on
   const pictures = [];
   for (const frameMs of [0, 100]) {
     const shot = await openShot();
+    shot.editor.screen.showOn(undefined);
     shot.pen.down(LUMPY[0]);
     for (const spot of LUMPY.slice(1, 40)) {
       shot.clock.advance(frameMs);
