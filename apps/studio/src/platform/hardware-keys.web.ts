@@ -36,8 +36,8 @@ export function useHardwareKeys(onKey: (press: KeyPress) => boolean): void {
       if (report({ combo, down: true })) event.preventDefault();
     };
     // A control that was clicked gives up the focus, or it would take Enter and Space for itself.
-    const dropClickedFocus = () => {
-      focusedByKeys = false;
+    const dropClickedFocus = ({ detail: clickCount }: MouseEvent) => {
+      if (clickCount === 0) return;
       const focused = document.activeElement;
       if (focused instanceof HTMLElement && PRESSED_BY_KEYS.includes(focused.role ?? '')) focused.blur();
     };
@@ -45,7 +45,8 @@ export function useHardwareKeys(onKey: (press: KeyPress) => boolean): void {
     window.addEventListener('keyup', (event) => release(event.code) && event.preventDefault(), { signal });
     // A key that is let go in another window is never reported.
     window.addEventListener('blur', () => [...held.keys()].forEach(release), { signal });
-    window.addEventListener('pointerup', dropClickedFocus, { signal, capture: true });
+    window.addEventListener('pointerdown', () => (focusedByKeys = false), { signal, capture: true });
+    window.addEventListener('click', dropClickedFocus, { signal, capture: true });
     return () => mounted.abort();
   }, []);
 }

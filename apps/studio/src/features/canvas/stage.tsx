@@ -8,11 +8,15 @@ import { DisplayView } from '@/platform/display/display-view';
 import { PointerArea } from '@/platform/pointer/pointer-area';
 import { useIsShort, useLayoutClass } from '@/ui/layout-class';
 import { showToast } from '@/ui/toast';
-import { colors, space } from '@/ui/tokens';
+import { colors, sizes, space } from '@/ui/tokens';
 import { ClipboardMenu } from './clipboard-menu';
 import { StageNotices } from './stage-notices';
 import { ToolOptions } from './tool-options';
 import { RAIL_ROOM, WidthRail } from './width-rail';
+
+/** In a short window the rail is two buttons wide, and the flip strip lies level on the other side. */
+const SIDES_WHEN_SHORT = [RAIL_ROOM + sizes.target, 250] as const;
+const LEVEL_FROM_WIDTH = 600;
 
 /** Offered once, after the first pen stroke. */
 function usePenOnlyOffer(): void {
@@ -43,9 +47,12 @@ export function Stage() {
     if (!size) return;
     const margin = isPhone || isShort ? space.sm : space.xl;
     // A phone has no width to spare for keeping the canvas in the middle.
-    const opposite = isPhone ? margin : RAIL_ROOM;
-    const [width, height] = [size.width - opposite - RAIL_ROOM, size.height - 2 * margin];
-    view.setRoom({ x: railSide === 'left' ? RAIL_ROOM : opposite, y: margin, width, height });
+    const [rail, opposite] =
+      isShort && size.width >= LEVEL_FROM_WIDTH
+        ? SIDES_WHEN_SHORT
+        : [RAIL_ROOM, isPhone ? margin : RAIL_ROOM];
+    const [width, height] = [size.width - opposite - rail, size.height - 2 * margin];
+    view.setRoom({ x: railSide === 'left' ? rail : opposite, y: margin, width, height });
   }, [view, size, isPhone, isShort, railSide]);
 
   return (
