@@ -3,16 +3,20 @@ import type { Bitmap } from '@pegbar/paint';
 import type { Graphics } from '@pegbar/render';
 import { MissingFileError, type BitmapFiles, type Clock } from '@pegbar/sync';
 import type { SkImage } from '@shopify/react-native-skia';
-import { ImageCache } from './image-cache.ts';
+import { bytesOf, ImageCache } from './image-cache.ts';
 import { replayJournalEntry } from './journal.ts';
 
 const BUDGET_BYTES = 64 * 1024 * 1024;
 const LOADS_AT_ONCE = 6;
+/** Playback keeps more under way, since each load waits several times for a JS thread that is busy drawing. */
+const LOADS_AT_ONCE_IN_PLAYBACK = 18;
 const RETRY_AFTER_MS = 3_000;
 
 /** In the order in which they are served. Images wanted `ahead` are loaded once, and may be evicted. */
 const URGENCIES = ['edit', 'screen', 'ahead', 'thumbnail'] as const;
 type Urgency = (typeof URGENCIES)[number];
+
+export type ImageStatus = 'loaded' | 'loading' | 'failed';
 
 /** A standing wish for some images. They are loaded, and stay in memory until the wish changes. */
 export interface ImageClaim {
@@ -36,6 +40,7 @@ export class BitmapImages {
   readonly #failures = new Map<string, unknown>();
   readonly #cache: ImageCache;
   #retryTimer: unknown;
+  #usualLoadMs = 0;
 
   constructor(graphics: Graphics, files: BitmapFiles, clock: Clock, budgetBytes = BUDGET_BYTES) {
     this.#graphics = graphics;
@@ -76,7 +81,14 @@ export class BitmapImages {
     this.#cache.delete(key);
   }
 
-  statusOf(keys: readonly string[]): 'loaded' | 'loading' | 'failed' {
+  /** Of those that are loaded. */
+  bytesOf(keys: readonly string[]): number {
+    return [...new Set(keys)]
+      .flatMap((key) => this.get(key) ?? [])
+      .reduce((sum, image) => sum + bytesOf(image), 0);
+  }
+
+  statusOf(keys: readonly string[]): ImageStatus {
     const absent = keys.filter((key) => !this.#cache.has(key));
     if (absent.length === 0) return 'loaded';
     return absent.every((key) => this.#failures.has(key)) ? 'failed' : 'loading';
@@ -95,6 +107,20 @@ export class BitmapImages {
     };
   }
 
+  /** How long an image has lately taken from being asked for to being ready. */
+  get usualLoadMs(): number {
+    return this.#usualLoadMs;
+  }
+
+  /** Starts on as many of the groups as there is room for, each one whole: half of a frame is of no use. */
+  loadInTurn(groups: readonly (readonly string[])[]): void {
+    for (const group of groups) {
+      const hasRoom = this.#loading.size < LOADS_AT_ONCE_IN_PLAYBACK;
+      // Reading one that is there keeps it from being evicted first.
+      for (const key of group) if (!this.#cache.get(key) && hasRoom && this.#isDue(key)) void this.#load(key);
+    }
+  }
+
   async encodePng(key: string): Promise<Uint8Array> {
     return this.#withImage(key, (image) => this.#graphics.encodePng(image));
   }
@@ -105,12 +131,16 @@ export class BitmapImages {
     this.#cache.clear();
   }
 
+  #isDue(key: string): boolean {
+    return !this.#cache.has(key) && !this.#loading.has(key) && !this.#failures.has(key);
+  }
+
   #loadMore(): void {
     for (const urgency of URGENCIES) {
       for (const wish of this.#wishes) {
         if (wish.urgency !== urgency) continue;
         for (const key of wish.keys) {
-          const isDue = !this.#cache.has(key) && !this.#loading.has(key) && !this.#failures.has(key);
+          const isDue = this.#isDue(key);
           // An edit does not queue behind slow downloads that it has no need of.
           if (isDue && urgency !== 'edit' && this.#loading.size >= LOADS_AT_ONCE) return;
           if (urgency === 'ahead') wish.keys.delete(key);
@@ -122,8 +152,10 @@ export class BitmapImages {
 
   async #load(key: string): Promise<void> {
     this.#loading.add(key);
+    const startMs = this.#clock.now();
     try {
       this.#cache.add(key, await this.#build(key));
+      this.#usualLoadMs += (this.#clock.now() - startMs - this.#usualLoadMs) / 8;
     } catch (error) {
       if (this.#failures.size === 0)
         this.#retryTimer = this.#clock.setTimeout(() => this.#retry(), RETRY_AFTER_MS);

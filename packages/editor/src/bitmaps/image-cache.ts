@@ -1,6 +1,6 @@
 import type { SkImage } from '@shopify/react-native-skia';
 
-const bytesOf = (image: SkImage) => image.width() * image.height() * 4;
+export const bytesOf = (image: SkImage) => image.width() * image.height() * 4;
 
 /** Decoded bitmaps within a byte budget. The least recently used go first, but never one that is in use. */
 export class ImageCache {

@@ -6,7 +6,7 @@ import type { Editing } from '../editing/editing.ts';
 import type { Artwork } from './neighbours.ts';
 import { bytesOf, reducedSheet, traceSheets } from './trace-sheets.ts';
 
-const BUDGET_BYTES = 48 * 1024 * 1024;
+export const TRACING_BUDGET_BYTES = 48 * 1024 * 1024;
 /** A step lacks at most this many: the drawing that was left, and one that has come within reach. */
 const MISSING_AFTER_A_STEP = 2;
 /** After a jump the playhead must rest this long, so that scrubbing spends nothing on skins. */
@@ -57,7 +57,7 @@ export class Tracings {
   }
 
   want({ artworks, kept, places }: TracingWish): void {
-    const share = (this.#shareBytes = (this.#parts.budgetBytes ?? BUDGET_BYTES) / places);
+    const share = (this.#shareBytes = (this.#parts.budgetBytes ?? TRACING_BUDGET_BYTES) / places);
     const inUse = new Set([kept, ...artworks].map((artwork) => artwork?.fingerprint));
     for (const [fingerprint, { sheets, reducedToBytes = share }] of this.#made) {
       if (inUse.has(fingerprint) && reducedToBytes === share && bytesOf(sheets) <= share) continue;

@@ -26,6 +26,7 @@ interface Frame extends Pick<Editing, 'graphics' | 'images' | 'canvasSize'> {
   /** From canvas pixels to the target's units. */
   readonly transform: Transform;
   readonly sampling?: 'smooth' | 'pixels';
+  readonly withoutMipmaps?: boolean;
   readonly live?: ReadonlyMap<string, LiveLayer>;
   /** They lie above the first `stepsBelow` steps, and under the rest. */
   readonly skins?:
@@ -34,9 +35,9 @@ interface Frame extends Pick<Editing, 'graphics' | 'images' | 'canvasSize'> {
 
 /** Draws a frame on its paper. The canvas must be transparent there. */
 export function drawFrame(canvas: SkCanvas, frame: Frame): void {
-  const { graphics, images, canvasSize, steps, sampling, live, skins } = frame;
+  const { graphics, images, canvasSize, steps, sampling, withoutMipmaps, live, skins } = frame;
   const { skia } = graphics;
-  const source = { imageOf: (key: string) => images.get(key), sampling };
+  const source = { imageOf: (key: string) => images.get(key), sampling, withoutMipmaps };
 
   function drawLive(layerId: string, target: SkCanvas): void {
     const { layer, inks = [] } = live?.get(layerId) ?? {};

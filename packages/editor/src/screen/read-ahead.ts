@@ -1,39 +1,54 @@
-import { exposureAt, shotLength, type SequenceNode, type ShotContent } from '@pegbar/model';
-import { bitmapKeysIn, layerSteps } from '@pegbar/render';
-import { frameAfter, type Direction, type FrameRange } from '../timeline/playback.ts';
+import { exposureAt, shotLength, type ShotContent } from '@pegbar/model';
+import { bitmapKeysIn, frameSteps, sequenceSteps } from '@pegbar/render';
+import type { BitmapImages, ImageClaim } from '../bitmaps/bitmap-images.ts';
+import { frameAfter, type Playback } from '../timeline/playback.ts';
 
-const DRAWINGS_AHEAD = 4;
+/** Frames that are asked for beyond the first one that can still arrive in time. */
+const FRAMES_AHEAD = 7;
+const LONGEST_LEAD_FRAMES = 48;
 
-/** What will be shown soon, nearest first: further on while playing, and one drawing each way while paused. */
-export function keysAhead(
-  content: ShotContent,
-  from: number,
-  playing: Direction | undefined,
-  loop: FrameRange,
-): string[] {
+/** The drawings on either side of each sequence's current one. */
+function keysAround(content: ShotContent, frame: number): string[] {
   const shotFrames = shotLength(content);
+  return content.sequences.flatMap((sequence) => {
+    const here = exposureAt(sequence, frame, shotFrames);
+    const around = here ? [here.firstFrame + here.drawing.holdFrames, here.firstFrame - 1] : [];
+    return around.flatMap((other) => bitmapKeysIn(sequenceSteps(sequence, other, shotFrames)));
+  });
+}
 
-  /** The bitmaps of a sequence's next drawings, one list a drawing. */
-  function upcoming(sequence: SequenceNode, direction: Direction, count: number): string[][] {
-    let frame = from;
-    return Array.from({ length: count }, () => {
-      const here = exposureAt(sequence, frame, shotFrames);
-      const [first, last] = here
-        ? [here.firstFrame, here.firstFrame + here.drawing.holdFrames - 1]
-        : [frame, Infinity];
-      const edge = direction === 'forward' ? Math.min(last, loop.last) : Math.max(first, loop.first);
-      frame = frameAfter(edge, 1, direction, loop);
-      const drawing = exposureAt(sequence, frame, shotFrames)?.drawing;
-      return drawing && !drawing.hidden ? bitmapKeysIn(layerSteps(drawing.layers)) : [];
-    });
+/** Loads what will be shown soon. */
+export class ReadAhead {
+  readonly #images: BitmapImages;
+  readonly #playback: Playback;
+  readonly #claim: ImageClaim;
+  #position: unknown[] = [];
+  #comingFrames: string[][] = [];
+
+  constructor(images: BitmapImages, playback: Playback) {
+    this.#images = images;
+    this.#playback = playback;
+    this.#claim = images.claim('ahead');
   }
 
-  const runs = content.sequences
-    .filter(({ hidden }) => !hidden)
-    .flatMap((sequence) =>
-      playing
-        ? [upcoming(sequence, playing, DRAWINGS_AHEAD)]
-        : [upcoming(sequence, 'forward', 1), upcoming(sequence, 'backward', 1)],
-    );
-  return Array.from({ length: DRAWINGS_AHEAD }, (_, i) => runs.flatMap((lists) => lists[i] ?? [])).flat();
+  follow(content: ShotContent, frame: number): void {
+    const { direction, loop, frameMs } = this.#playback;
+    const position = [content, frame, direction];
+    if (position.some((part, i) => part !== this.#position[i])) {
+      this.#position = position;
+      this.#claim.want(direction ? [] : keysAround(content, frame));
+      // A frame that would arrive after its time is passed over. Loading it would only make the next ones late too.
+      const lead = Math.min(Math.ceil(this.#images.usualLoadMs / frameMs), LONGEST_LEAD_FRAMES);
+      this.#comingFrames = direction
+        ? Array.from({ length: FRAMES_AHEAD }, (_, i) =>
+            bitmapKeysIn(frameSteps(content, frameAfter(frame, lead + i + 1, direction, loop))),
+          )
+        : [];
+    }
+    this.#images.loadInTurn(this.#comingFrames);
+  }
+
+  dispose(): void {
+    this.#claim.release();
+  }
 }

@@ -1,21 +1,23 @@
-import { findDrawing, findLayer, shotLength, type ShotContent } from '@pegbar/model';
+import { findDrawing, findLayer, shotLength } from '@pegbar/model';
 import { bitmapKeysIn, scaleOf, sequenceSteps, stepsFingerprint, type DrawStep } from '@pegbar/render';
 import type { Clock } from '@pegbar/sync';
 import type { SkCanvas } from '@shopify/react-native-skia';
 import { createStore } from 'zustand/vanilla';
-import type { ImageClaim } from '../bitmaps/bitmap-images.ts';
+import type { ImageClaim, ImageStatus } from '../bitmaps/bitmap-images.ts';
 import type { Editing } from '../editing/editing.ts';
+import { TRACING_BUDGET_BYTES } from '../light-table/tracings.ts';
 import type { Playback } from '../timeline/playback.ts';
 import { drawFrame, type DrawSkins, type LiveLayer } from './draw-frame.ts';
-import { keysAhead } from './read-ahead.ts';
+import { ReadAhead } from './read-ahead.ts';
 import type { View } from './view.ts';
 
 /** The platform's on-screen canvas. */
 export interface Display {
   /** Device pixels to a point. */
   readonly pixelRatio: number;
-  /** Replaces what is shown. The canvas is transparent, and measured in points. */
-  draw(paint: (canvas: SkCanvas) => void): void;
+  /** Replaces what is shown. The canvas is transparent, and measured in points. `imageBytes` is about how much
+   * the images that it draws take, so that the GPU can keep those and little else. */
+  draw(paint: (canvas: SkCanvas) => void, imageBytes?: number): void;
   /** Is told which frame it shows whole, if any. It is how a benchmark sees dropped frames from outside. */
   label?(frame: number | undefined): void;
 }
@@ -40,7 +42,7 @@ interface Scene extends Pick<Lighting, 'drawSkins'> {
 const LINGER_MS = 250;
 /** From this many device pixels to a canvas pixel, they are shown as squares. */
 const SQUARE_PIXELS_FROM = 3;
-/** Below this many, a skin's thin lines would break up unless they were averaged. */
+/** Below this many, thin lines would break up unless they were averaged. */
 const REDUCED_BELOW = 0.5;
 
 interface ScreenParts extends Pick<Editing, 'canvasSize' | 'graphics' | 'images' | 'previews' | 'cursor'> {
@@ -52,26 +54,26 @@ interface ScreenParts extends Pick<Editing, 'canvasSize' | 'graphics' | 'images'
 
 /** Keeps the display showing the cursor's frame, drawing at most once for each of the display's own frames. */
 export class Screen {
-  readonly state = createStore<{ images: 'loaded' | 'loading' | 'failed' }>(() => ({ images: 'loaded' }));
+  readonly state = createStore<{ images: ImageStatus }>(() => ({ images: 'loaded' }));
 
   readonly #parts: ScreenParts;
   readonly #claim: ImageClaim;
-  readonly #ahead: ImageClaim;
+  readonly #ahead: ReadAhead;
   readonly #overlays = new Set<Overlay>();
   readonly #unsubscribe: (() => void)[];
   #display: Display | undefined;
   #lighting: Lighting = {};
   #shown: Scene = { steps: [], stepsBelow: 0 };
   #incompleteSinceMs: number | undefined;
-  #readAheadFor: unknown[] = [];
+  #isWhole = true;
   #isRequested = false;
   #isStale = true;
 
   constructor(parts: ScreenParts) {
     const { images, previews, cursor, view, playback } = parts;
     this.#parts = parts;
-    this.#claim = images.claim('screen', this.redraw);
-    this.#ahead = images.claim('ahead');
+    this.#claim = images.claim('screen', () => (this.#isWhole ? this.#request() : this.redraw()));
+    this.#ahead = new ReadAhead(images, playback);
     this.#unsubscribe = [
       previews.state.subscribe(this.redraw),
       view.state.subscribe(this.redraw),
@@ -106,7 +108,7 @@ export class Screen {
     this.#display = undefined;
     for (const unsubscribe of this.#unsubscribe) unsubscribe();
     this.#claim.release();
-    this.#ahead.release();
+    this.#ahead.dispose();
   }
 
   readonly #request = (): void => {
@@ -117,12 +119,13 @@ export class Screen {
       playback.advance();
       this.#isRequested = false;
       if (this.#display) this.#update(this.#display);
-      if (playback.direction || this.#incompleteSinceMs !== undefined) this.#request();
+      const isLingering = this.#incompleteSinceMs !== undefined && this.state.getState().images === 'loaded';
+      if (playback.direction || isLingering) this.#request();
     });
   };
 
   #update(display: Display): void {
-    const { graphics, images, canvasSize, previews, view } = this.#parts;
+    const { graphics, images, canvasSize, previews, view, cursor, playback } = this.#parts;
     const live = this.#liveLayers();
     const flippedFrame = this.#lighting.flippedFrame?.();
     const wanted = this.#scene(new Set(live.keys()), flippedFrame);
@@ -130,25 +133,44 @@ export class Screen {
       ...bitmapKeysIn(wanted.steps),
       ...[...live.values()].flatMap(({ layer }) => layer.bitmapKey ?? []),
     ];
-    const scene = this.#lingers(keys, live.size > 0 && flippedFrame === undefined) ? this.#shown : wanted;
+    const status = images.statusOf(keys);
+    const scene = this.#lingers(status, live.size > 0 && flippedFrame === undefined) ? this.#shown : wanted;
     const { steps, stepsBelow, drawSkins } = scene;
-    this.#claim.want([...keys, ...bitmapKeysIn(steps)]);
-    this.#readAhead(previews.content);
-    display.label?.(images.statusOf(keys) === 'loaded' ? this.#parts.cursor.current.frame : undefined);
+    // In playback it is too late to load this frame, so the claim only holds on to what is there.
+    const held = [...keys, ...bitmapKeysIn(steps)];
+    this.#claim.want(playback.direction ? held.filter((key) => images.get(key)) : held);
+    this.#ahead.follow(previews.content, cursor.current.frame);
+    display.label?.(status === 'loaded' ? cursor.current.frame : undefined);
 
     const isShown = () =>
       drawSkins === this.#shown.drawSkins && stepsFingerprint(steps) === stepsFingerprint(this.#shown.steps);
-    if (!this.#isStale && isShown()) return;
+    const isWhole = images.statusOf(scene === wanted ? keys : bitmapKeysIn(steps)) === 'loaded';
+    if (!this.#isStale && isWhole === this.#isWhole && isShown()) return;
+    this.#isWhole = isWhole;
     this.#isStale = false;
     this.#shown = scene;
     const { transform } = view;
     const magnification = scaleOf(transform) * display.pixelRatio;
     const sampling = magnification >= SQUARE_PIXELS_FROM ? 'pixels' : 'smooth';
-    const skins = drawSkins && { draw: drawSkins, stepsBelow, isReduced: magnification < REDUCED_BELOW };
-    display.draw((canvas) => {
-      drawFrame(canvas, { graphics, images, canvasSize, transform, sampling, steps, live, skins });
-      for (const overlay of this.#overlays) overlay(canvas);
-    });
+    const isReduced = magnification < REDUCED_BELOW;
+    const skins = drawSkins && { draw: drawSkins, stepsBelow, isReduced };
+    display.draw(
+      (canvas) => {
+        drawFrame(canvas, {
+          graphics,
+          images,
+          canvasSize,
+          transform,
+          sampling,
+          steps,
+          live,
+          skins,
+          withoutMipmaps: !isReduced,
+        });
+        for (const overlay of this.#overlays) overlay(canvas);
+      },
+      images.bytesOf(held) + (skins ? TRACING_BUDGET_BYTES : 0),
+    );
   }
 
   #scene(liveLayerIds: ReadonlySet<string>, flippedFrame: number | undefined): Scene {
@@ -168,27 +190,15 @@ export class Screen {
   }
 
   /** Whether to go on showing the last frame, because this one's images are still on their way. */
-  #lingers(keys: readonly string[], hasInk: boolean): boolean {
-    const { images, clock } = this.#parts;
-    const status = images.statusOf(keys);
-    if (status === 'loading' && this.state.getState().images === 'loaded') {
-      this.#incompleteSinceMs ??= clock.now();
-      if (clock.now() - this.#incompleteSinceMs < LINGER_MS) return !hasInk;
-    }
-    this.#incompleteSinceMs = undefined;
-    if (status !== this.state.getState().images) this.state.setState({ images: status });
-    return false;
-  }
-
-  #readAhead(content: ShotContent): void {
-    const { cursor, playback } = this.#parts;
-    const position = [content, cursor.current.frame, playback.direction];
-    if (position.every((part, i) => part === this.#readAheadFor[i])) return;
-    this.#readAheadFor = position;
-    const loop = playback.direction
-      ? playback.loop
-      : { first: 1, last: Math.max(cursor.current.frame, shotLength(content)) };
-    this.#ahead.want(keysAhead(content, cursor.current.frame, playback.direction, loop));
+  #lingers(status: ImageStatus, hasInk: boolean): boolean {
+    const { clock, playback } = this.#parts;
+    this.#incompleteSinceMs = status === 'loading' ? (this.#incompleteSinceMs ?? clock.now()) : undefined;
+    const isBrief =
+      this.#incompleteSinceMs !== undefined && clock.now() - this.#incompleteSinceMs < LINGER_MS;
+    const said = isBrief ? 'loaded' : status;
+    if (said !== this.state.getState().images) this.state.setState({ images: said });
+    // Playback drops a late frame, and never shows half of one.
+    return status === 'loading' && !hasInk && (isBrief || playback.direction !== undefined);
   }
 
   #liveLayers(): Map<string, LiveLayer> {

@@ -69,6 +69,10 @@ export class Playback {
     return this.#run;
   }
 
+  get frameMs(): number {
+    return 1000 / this.#parts.fps;
+  }
+
   /** How far a range may reach: the shot's end, or without a cut, that of a sound which goes on after it. */
   get lastPlayable(): number {
     const { content } = this.#parts.previews;

@@ -1,4 +1,5 @@
 import { TRANSPARENT } from '@pegbar/render/testing';
+import { setImmediate as nextTurn } from 'node:timers/promises';
 import { expect, test } from 'vitest';
 import { INK, testStudio, until } from '../testing/index.ts';
 
@@ -92,6 +93,42 @@ test('a pen stops playback, and a pinch does not', async () => {
   expect(shot.editor.playback.direction).toBe('forward');
   shot.pen.stroke([100, 100]);
   expect(shot.editor.playback.direction).toBeUndefined();
+});
+
+test('playback from slow storage asks far enough ahead to catch up', async () => {
+  const first = await openShot();
+  first.editor.layers.add();
+  for (let i = 0; i < 40; i++) {
+    if (i > 0) first.timeline.addDrawing();
+    for (const [index, { id }] of first.layers().entries()) {
+      first.editor.cursor.selectLayer(id);
+      first.pen.stroke([20 + 30 * i, 100 + 100 * index]);
+    }
+  }
+  await first.save();
+
+  // Every file takes half a second, which is six drawings.
+  const shot = await first.openElsewhere();
+  const pngs = new Map(await first.store.entries('png/'));
+  const { get } = shot.store;
+  shot.store.get = (key) =>
+    pngs.has(key)
+      ? new Promise((resolve) => shot.clock.setTimeout(() => resolve(pngs.get(key)), 500))
+      : get(key);
+
+  const whole = new Set();
+  shot.editor.screen.showOn({
+    pixelRatio: 1,
+    draw: () => undefined,
+    label: (frame) => frame && whole.add((frame - 1) >> 1),
+  });
+  shot.editor.playback.play('forward');
+  for (let frame = 1; frame < 80; frame++) {
+    shot.wait(1000 / 24);
+    await nextTurn();
+    shot.drawFrame();
+  }
+  expect([...whole].filter((drawing) => drawing >= 15)).toEqual(Array.from({ length: 25 }, (_, i) => 15 + i));
 });
 
 test('the last frame stays on the screen while the next one loads', async () => {

@@ -25,7 +25,12 @@ export function canvasKitGraphics(canvasKit: CanvasKit, skia: SkiaApi, codec: Co
       surface.ref = premultiplied;
       return surface;
     },
-    decodeImage: async (bytes) => imageFromPixels(skia, await codec.decode(bytes)),
+    async decodeImage(bytes) {
+      const pixels = await codec.decode(bytes);
+      const image = imageFromPixels(skia, pixels);
+      codec.recycle?.(pixels);
+      return image;
+    },
     encodePng: (image) =>
       codec.encodePng(readPixels(image, rectOfSize({ width: image.width(), height: image.height() }))),
   };

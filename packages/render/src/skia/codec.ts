@@ -5,6 +5,8 @@ import { imageFromPixels, readPixels, type Pixels, type SkiaApi } from './graphi
 export interface Codec {
   decode(bytes: Uint8Array): Promise<Pixels>;
   encodePng(pixels: Pixels): Promise<Uint8Array>;
+  /** Takes back the memory of decoded pixels that are no longer needed. */
+  recycle?(pixels: Pixels): void;
 }
 
 export function skiaCodec(skia: SkiaApi): Codec {

@@ -16,6 +16,8 @@ export interface SkiaSource {
   drawLive?(layerId: string, canvas: SkCanvas): void;
   /** `pixels` shows square pixels, for high zoom. A layer that is itself scaled or turned stays smooth. */
   readonly sampling?: 'smooth' | 'pixels';
+  /** For a view near full size, where they only cost time and memory. A layer that is itself scaled keeps its own. */
+  readonly withoutMipmaps?: boolean;
 }
 
 function viewOf(canvas: SkCanvas): Transform {
@@ -40,7 +42,9 @@ function skiaStepCanvas(skia: SkiaApi, canvas: SkCanvas, source: SkiaSource): St
     if (!rect) return;
     const [a, b, c, d, e, f] = transform;
     const { Decal } = TileMode;
-    const shader = image.makeShaderOptions(Decal, Decal, FilterMode.Linear, MipmapMode.Linear);
+    const mipmaps =
+      source.withoutMipmaps && isWholePixelShift(transform) ? MipmapMode.None : MipmapMode.Linear;
+    const shader = image.makeShaderOptions(Decal, Decal, FilterMode.Linear, mipmaps);
     paint.setShader(shader);
     canvas.save();
     canvas.concat([a, c, e, b, d, f, 0, 0, 1]);

@@ -25,8 +25,8 @@ export function showIn(
     onDisplay({
       pixelRatio,
       label: (frame) => (host.dataset.frame = String(frame ?? '')),
-      draw(paint) {
-        const target = width > 0 && height > 0 ? borrowed.surfaceOfSize(width, height) : null;
+      draw(paint, imageBytes = 0) {
+        const target = width > 0 && height > 0 ? borrowed.surfaceFor(width, height, imageBytes) : null;
         if (!target) return;
         const canvas = target.getCanvas();
         canvas.clear(CanvasKit.TRANSPARENT);

@@ -1,7 +1,8 @@
 import type { Surface } from 'canvaskit-wasm';
 
-/** Textures of layers that are no longer in use are dropped beyond this. */
-const GPU_CACHE_BYTES = 96 * 1024 * 1024;
+/** Beside a picture's images and their mipmaps, Skia needs room for wet ink and for groups, which are screen-sized. */
+const INK_BYTES = 16 * 1024 * 1024;
+const GROUP_BUFFERS = 4;
 
 /** A canvas element with Skia on it: by WebGL, or on the CPU where the browser has none. */
 class GpuCanvas {
@@ -15,13 +16,15 @@ class GpuCanvas {
   }
 
   /** Resizing clears the element, so call it only when there is something to draw. */
-  surfaceOfSize(width: number, height: number): Surface | null {
+  surfaceFor(width: number, height: number, imageBytes: number): Surface | null {
     const { element } = this;
+    this.#gpu?.setResourceCacheLimitBytes(
+      Math.ceil((4 / 3) * imageBytes) + INK_BYTES + GROUP_BUFFERS * 4 * width * height,
+    );
     if (this.#surface && element.width === width && element.height === height) return this.#surface;
     this.#surface?.dispose();
     if (element.width !== width) element.width = width;
     if (element.height !== height) element.height = height;
-    this.#gpu?.setResourceCacheLimitBytes(GPU_CACHE_BYTES);
     this.#surface = this.#gpu
       ? CanvasKit.MakeOnScreenGLSurface(this.#gpu, width, height, CanvasKit.ColorSpace.SRGB)
       : CanvasKit.MakeSWCanvasSurface(element);

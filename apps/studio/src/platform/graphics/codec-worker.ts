@@ -1,18 +1,32 @@
-import { skiaCodec, type SkiaApi } from '@pegbar/render';
+import { skiaCodec, type Codec, type Pixels, type SkiaApi } from '@pegbar/render';
 import { JsiSkApi } from '@shopify/react-native-skia/lib/module/skia/web';
 import CanvasKitInit from 'canvaskit-wasm/bin/full/canvaskit';
 import { expose, transfer } from 'comlink';
 
+const BUFFER_STEP_BYTES = 512 * 1024;
+
+function serve(codec: Codec) {
+  return {
+    /** Answers in `spare` if the pixels fit there. */
+    async decode(bytes: Uint8Array, spare: ArrayBuffer | undefined): Promise<Pixels> {
+      const { width, height, data: decoded } = await codec.decode(bytes);
+      const fits = spare && spare.byteLength >= decoded.length;
+      const buffer = fits
+        ? spare
+        : new ArrayBuffer(Math.ceil(decoded.length / BUFFER_STEP_BYTES) * BUFFER_STEP_BYTES);
+      const data = new Uint8Array(buffer, 0, decoded.length);
+      data.set(decoded);
+      return transfer({ width, height, data }, [buffer]);
+    },
+    encodePng: (pixels: Pixels) => codec.encodePng(pixels),
+  };
+}
+
+export type CodecWorker = ReturnType<typeof serve>;
+
 // The browser's own decoders colour-manage and round, so they would not give back the pixels that were saved.
 CanvasKitInit({ locateFile: () => '/canvaskit.wasm' }).then((canvasKit) => {
   // The library ships two copies of its types, whose enums do not match each other.
-  const codec = skiaCodec(JsiSkApi(canvasKit) as unknown as SkiaApi);
-  expose({
-    async decode(bytes) {
-      const pixels = await codec.decode(bytes);
-      return transfer(pixels, [pixels.data.buffer]);
-    },
-    encodePng: (pixels) => codec.encodePng(pixels),
-  } satisfies typeof codec);
+  expose(serve(skiaCodec(JsiSkApi(canvasKit) as unknown as SkiaApi)));
   self.postMessage('ready');
 }, reportError);
