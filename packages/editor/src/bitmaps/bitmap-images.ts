@@ -6,7 +6,7 @@ import type { SkImage } from '@shopify/react-native-skia';
 import { bytesOf, ImageCache } from './image-cache.ts';
 import { replayJournalEntry } from './journal.ts';
 
-const BUDGET_BYTES = 64 * 1024 * 1024;
+const BUDGET_BYTES = 48 * 1024 * 1024;
 const LOADS_AT_ONCE = 6;
 /** Playback keeps more under way, since each load waits several times for a JS thread that is busy drawing. */
 const LOADS_AT_ONCE_IN_PLAYBACK = 18;

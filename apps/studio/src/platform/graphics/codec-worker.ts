@@ -16,6 +16,8 @@ function serve(codec: Codec) {
         : new ArrayBuffer(Math.ceil(decoded.length / BUFFER_STEP_BYTES) * BUFFER_STEP_BYTES);
       const data = new Uint8Array(buffer, 0, decoded.length);
       data.set(decoded);
+      // Frees it now, where the browser can. The collector would let hundreds of megabytes gather first.
+      (decoded.buffer as { transfer?(length: number): unknown }).transfer?.(0);
       return transfer({ width, height, data }, [buffer]);
     },
     encodePng: (pixels: Pixels) => codec.encodePng(pixels),
