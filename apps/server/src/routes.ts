@@ -7,6 +7,8 @@ import { tipRoutes } from './features/brushes/tip-routes.ts';
 import { filmRoutes } from './features/films/routes.ts';
 import { frameRoutes } from './features/frames/routes.ts';
 import { imageRoutes } from './features/images/routes.ts';
+import { liveRoutes } from './features/live/routes.ts';
+import { lockRoutes } from './features/locks/routes.ts';
 import { mediaRoutes } from './features/media/routes.ts';
 import { onionRoutes } from './features/onion/routes.ts';
 import { paletteRoutes } from './features/palettes/routes.ts';
@@ -17,11 +19,12 @@ import { soundtrackRoutes } from './features/sound/soundtrack-routes.ts';
 import { describeRoutes } from './features/status/openapi.ts';
 import { statusRoutes } from './features/status/routes.ts';
 import { teamRoutes } from './features/team/routes.ts';
+import { versionRoutes } from './features/versions/routes.ts';
 import { webRoutes } from './features/web/routes.ts';
 import type { Routes } from './platform/http/create-http-app.ts';
 import type { Services } from './services.ts';
 
-const FEATURES: readonly ((app: Routes, services: Services) => void)[] = [
+const FEATURES: readonly ((app: Routes, services: Services) => void | Promise<void>)[] = [
   statusRoutes,
   authRoutes,
   accountRoutes,
@@ -29,6 +32,9 @@ const FEATURES: readonly ((app: Routes, services: Services) => void)[] = [
   teamRoutes,
   shotRoutes,
   shotSyncRoutes,
+  lockRoutes,
+  versionRoutes,
+  liveRoutes,
   mediaRoutes,
   frameRoutes,
   onionRoutes,
@@ -40,10 +46,10 @@ const FEATURES: readonly ((app: Routes, services: Services) => void)[] = [
   soundtrackRoutes,
 ];
 
-export async function addRoutes(app: FastifyInstance, services: Services, webDir: string): Promise<void> {
-  guardRoutes(app, services.database, services.tokens);
+export async function addRoutes(app: FastifyInstance, services: Services): Promise<void> {
+  guardRoutes(app, services);
   await describeRoutes(app);
   // Each in a scope of its own, so that one feature's hooks and body parsers do not reach another.
   for (const feature of FEATURES) await app.register(async (scope: Routes) => feature(scope, services));
-  await app.register((scope: Routes) => webRoutes(scope, webDir));
+  await app.register((scope: Routes) => webRoutes(scope, services.settings.webDir));
 }

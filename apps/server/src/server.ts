@@ -3,14 +3,15 @@ import type { AddressInfo } from 'node:net';
 import { networkInterfaces } from 'node:os';
 import { createSessionTokens } from './features/auth/session-tokens.ts';
 import { createContentStore } from './features/shots/content-store.ts';
+import { createChores } from './platform/chores.ts';
 import type { Clock } from './platform/clock.ts';
 import { codeOf, OperatorError } from './platform/errors.ts';
 import { ffmpegAt } from './platform/ffmpeg.ts';
 import { createHttpApp } from './platform/http/create-http-app.ts';
 import { createJobs } from './platform/jobs.ts';
 import { lanAddress } from './platform/lan-address.ts';
-import type { Mailer } from './platform/mail.ts';
-import type { Settings } from './platform/settings.ts';
+import { openMailer } from './platform/mail/open-mailer.ts';
+import type { Settings } from './platform/settings/settings.ts';
 import { openStorage } from './platform/storage.ts';
 import { addRoutes } from './routes.ts';
 import type { Services } from './services.ts';
@@ -18,7 +19,8 @@ import type { Services } from './services.ts';
 const STOP_GRACE_MS = 3_000;
 
 interface Surroundings {
-  readonly mailer: Mailer;
+  /** Writes on the operator's console. */
+  readonly print: (text: string) => void;
   readonly clock: Clock;
   readonly log: (line: string) => void;
 }
@@ -61,12 +63,13 @@ async function closeGracefully(app: FastifyInstance): Promise<void> {
 
 export async function startServer(
   settings: Settings,
-  { mailer, clock, log }: Surroundings,
+  { print, clock, log }: Surroundings,
 ): Promise<RunningServer> {
   const app = await createHttpApp(settings, log);
   const storage = await openStorage(settings.dataDir);
   const jobs = createJobs();
-  app.addHook('onClose', () => jobs.close());
+  const chores = createChores((chore, err) => app.log.error({ err, chore }, 'A chore failed.'));
+  app.addHook('onClose', () => Promise.all([jobs.close(), chores.close()]));
   const stop = () => closeGracefully(app).finally(() => storage.database.close());
 
   // Kept once known: a server that is closing no longer has an address.
@@ -76,15 +79,17 @@ export async function startServer(
   try {
     const services: Services = {
       ...storage,
+      settings,
       contents: createContentStore(),
       tokens: await createSessionTokens(storage.installation.secret, clock),
       jobs,
+      chores,
       ffmpeg: ffmpegAt(settings.ffmpeg),
-      mailer,
+      mailer: openMailer({ ...storage, settings, chores, clock, print }),
       clock,
       publicUrl: () => sharedUrl() ?? `http://localhost:${port}`,
     };
-    await addRoutes(app, services, settings.webDir);
+    await addRoutes(app, services);
     await listen(app, settings);
     ({ port } = app.server.address() as AddressInfo);
     return { port, sharedUrl: sharedUrl(), services, stop };

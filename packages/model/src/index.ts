@@ -24,8 +24,13 @@ export * from './records/sound.ts';
 
 export * from './wire/brushes.ts';
 export * from './wire/films.ts';
+export * from './wire/live.ts';
+export * from './wire/locks.ts';
 export * from './wire/palettes.ts';
 export * from './wire/problem.ts';
 export * from './wire/shot-sync.ts';
+export * from './wire/shots.ts';
 export * from './wire/sign-in.ts';
 export * from './wire/soundtrack.ts';
+export * from './wire/team.ts';
+export * from './wire/versions.ts';

@@ -33,6 +33,9 @@ export interface ServerAccess {
 }
 
 export interface ServerApi {
+  readonly address: string;
+  /** The sign-in's token as it is now, for a socket's first message. */
+  token(): string | undefined;
   json<Answer>(
     method: 'GET' | 'POST' | 'PUT' | 'PATCH' | 'DELETE',
     path: string,
@@ -94,6 +97,8 @@ export function createServerApi({ address, token, fetch }: ServerAccess): Server
   }
 
   return {
+    address,
+    token: () => token,
     json<Answer>(method: string, path: string, value?: unknown) {
       const body = value === undefined ? '' : JSON.stringify(value);
       return send(

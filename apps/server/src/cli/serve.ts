@@ -1,7 +1,6 @@
 import { Command } from 'commander';
 import { renderUnicodeCompact } from 'uqr';
-import { consoleMailer } from '../platform/mail.ts';
-import { readSettings, type SettingFlags, type Settings } from '../platform/settings.ts';
+import { readSettings, type SettingFlags, type Settings } from '../platform/settings/settings.ts';
 import type { RunningServer } from '../server.ts';
 import { dataOption } from './data-option.ts';
 
@@ -34,7 +33,7 @@ async function serve(flags: SettingFlags): Promise<void> {
   // Loaded here, so that other commands start without the HTTP stack.
   const { startServer } = await import('../server.ts');
   const server = await startServer(settings, {
-    mailer: consoleMailer(console.log),
+    print: console.log,
     clock: Date.now,
     log: (line) => console.error(line.trimEnd()),
   });

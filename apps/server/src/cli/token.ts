@@ -4,7 +4,7 @@ import { accountFor } from '../features/account/users.ts';
 import { createSessionTokens } from '../features/auth/session-tokens.ts';
 import { timestamp } from '../platform/clock.ts';
 import { OperatorError } from '../platform/errors.ts';
-import { readSettings, type SettingFlags } from '../platform/settings.ts';
+import { readSettings, type SettingFlags } from '../platform/settings/settings.ts';
 import { openStorage } from '../platform/storage.ts';
 import { dataOption } from './data-option.ts';
 

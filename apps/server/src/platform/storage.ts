@@ -1,5 +1,6 @@
 import { mkdir } from 'node:fs/promises';
 import { join } from 'node:path';
+import { localBus, type Bus } from './bus.ts';
 import type { Database } from './database/database.ts';
 import { migrate } from './database/migrate.ts';
 import { openSqlite } from './database/sqlite.ts';
@@ -7,9 +8,10 @@ import { codeOf, isStorageFull, OperatorError } from './errors.ts';
 import { openDiskStore, type FileStore } from './file-store.ts';
 import { loadInstallation, type Installation } from './installation.ts';
 
-/** All that outlives a process. */
+/** All that processes share. */
 export interface Storage {
   readonly database: Database;
+  readonly bus: Bus;
   readonly files: FileStore;
   readonly installation: Installation;
 }
@@ -32,9 +34,10 @@ export async function openStorage(dataDir: string): Promise<Storage> {
   try {
     await mkdir(dataDir, { recursive: true, mode: 0o700 });
     const files = await openDiskStore(dataDir);
-    database = await openSqlite(join(dataDir, 'pegbar.sqlite'));
+    const bus = localBus();
+    database = await openSqlite(join(dataDir, 'pegbar.sqlite'), bus);
     await migrate(database);
-    return { database, files, installation: await loadInstallation(database) };
+    return { database, bus, files, installation: await loadInstallation(database) };
   } catch (error) {
     await database?.close();
     throw explained(error, dataDir);

@@ -5,8 +5,7 @@ import { join } from 'node:path';
 import { findFfmpeg } from '../../../../bin/launcher/ffmpeg.mjs';
 import { addMember } from '../features/team/members.ts';
 import { timestamp } from '../platform/clock.ts';
-import { consoleMailer } from '../platform/mail.ts';
-import { readSettings } from '../platform/settings.ts';
+import { readSettings } from '../platform/settings/settings.ts';
 import { startServer, type RunningServer } from '../server.ts';
 import type { Services } from '../services.ts';
 
@@ -41,7 +40,7 @@ export async function startTestServer(env: Record<string, string> = {}): Promise
     startServer(
       readSettings({ PEGBAR_FFMPEG: findFfmpeg(process.env), ...env }, { port: String(port), data: dataDir }),
       {
-        mailer: consoleMailer((text) => mail.push(text)),
+        print: (text) => mail.push(text),
         clock,
         log: (line) => log.push(line),
       },

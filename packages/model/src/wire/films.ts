@@ -1,8 +1,7 @@
 import { z } from 'zod';
 import { idSchema, nameSchema, sideSchema } from '../fields.ts';
 import { SHOT_DEFAULTS } from '../limits.ts';
-import { filmSchema, memberSchema, roleSchema } from '../records/people.ts';
-import { cutFramesSchema } from '../records/shot.ts';
+import { filmSchema, roleSchema } from '../records/people.ts';
 
 /** A film as one of its members sees it. */
 export const memberFilmSchema = filmSchema.extend({
@@ -13,9 +12,6 @@ export const memberFilmSchema = filmSchema.extend({
 });
 export type MemberFilm = z.infer<typeof memberFilmSchema>;
 
-export const teamMemberSchema = memberSchema.extend({ displayName: z.string(), email: z.string() });
-export type TeamMember = z.infer<typeof teamMemberSchema>;
-
 /** `PATCH /films/{id}` */
 export const filmPatchSchema = z.object({ title: nameSchema });
 
@@ -25,11 +21,3 @@ export const filmInputSchema = filmPatchSchema.extend({
   height: sideSchema.default(SHOT_DEFAULTS.height),
 });
 export type FilmInput = z.infer<typeof filmInputSchema>;
-
-/** `POST /films/{id}/shots` */
-export const shotInputSchema = z.object({ name: nameSchema });
-
-/** `PATCH /shots/{id}`. With a `revision`, it is refused if the shot has changed since. */
-export const shotPatchSchema = shotInputSchema
-  .extend({ cutFrames: cutFramesSchema.nullable(), revision: z.int().min(0) })
-  .partial();

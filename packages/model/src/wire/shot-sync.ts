@@ -49,3 +49,12 @@ export const opBatchAnswerSchema = z.object({
   notices: z.array(z.object({ index: z.int(), message: z.string(), rescued: z.boolean() })),
 });
 export type OpBatchAnswer = z.infer<typeof opBatchAnswerSchema>;
+
+/** One revision of a shot, as the server tells everyone in it. */
+export const shotUpdateSchema = opBatchAnswerSchema
+  .pick({ shot: true, baseRevision: true, changes: true })
+  .extend({
+    /** The outbox that it came from, so that its device can drop those ops as it applies the changes. */
+    outbox: z.object({ id: idSchema, applied: z.int() }).optional(),
+  });
+export type ShotUpdate = z.infer<typeof shotUpdateSchema>;

@@ -6,12 +6,25 @@ type OwnerLookUp = (db: Queries, id: string) => Promise<string | undefined>;
 const ownerInList = (table: ListTableName) => async (db: Queries, id: string) =>
   (await db.selectFrom(table).select('ownerId').where('id', '=', id).executeTakeFirst())?.ownerId;
 
+const filmOfContent = (table: 'sequences' | 'drawings' | 'layers') => async (db: Queries, id: string) => {
+  const row = await db
+    .selectFrom(`${table} as record`)
+    .innerJoin('shots', 'shots.id', 'record.shotId')
+    .select('filmId')
+    .where('record.id', '=', id)
+    .executeTakeFirst();
+  return row?.filmId;
+};
+
 /** For each kind of record that an address can name: the film that it belongs to. */
 export const FILM_OF = {
   film: (_db: Queries, id: string) => Promise.resolve(id),
   shot: async (db: Queries, id: string) =>
     (await db.selectFrom('shots').select('filmId').where('id', '=', id).executeTakeFirst())?.filmId,
   colour: ownerInList('filmColors'),
+  sequence: filmOfContent('sequences'),
+  drawing: filmOfContent('drawings'),
+  layer: filmOfContent('layers'),
 } satisfies Record<string, OwnerLookUp>;
 
 /** The same for what is one person's alone: the user that it belongs to. */

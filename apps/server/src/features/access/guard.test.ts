@@ -173,7 +173,7 @@ test('a request is refused before its body has arrived', async () => {
 
 test('a route cannot be added without its access, or with one that names no parameter of it', () => {
   const app = Fastify();
-  guardRoutes(app, server.services.database, server.services.tokens);
+  guardRoutes(app, server.services);
   expect(() => app.get('/notes/:id', () => 'secret')).toThrow('GET /notes/:id must say who may call it');
   const config = { access: membersOf('shot') };
   expect(() => app.get('/notes/:idOfNote', { config }, () => 'secret')).toThrow('has no parameter "id"');

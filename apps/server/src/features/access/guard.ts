@@ -1,11 +1,13 @@
 import { idSchema, type User } from '@pegbar/model';
 import type { FastifyInstance, FastifyRequest, RouteOptions } from 'fastify';
-import type { Database, Queries } from '../../platform/database/database.ts';
+import type { Queries } from '../../platform/database/database.ts';
 import { HttpProblem, notFound } from '../../platform/http/problem.ts';
+import type { Services } from '../../services.ts';
 import { findUser } from '../account/users.ts';
-import type { SessionTokens } from '../auth/session-tokens.ts';
 import { roleIn } from '../team/members.ts';
-import { FILM_OF, USER_OF, type FilmAccess, type OwnerAccess } from './access.ts';
+import { FILM_OF, USER_OF, type Access, type FilmAccess, type OwnerAccess } from './access.ts';
+
+type GuardParts = Pick<Services, 'database' | 'tokens' | 'clock'>;
 
 const callers = new WeakMap<FastifyRequest, User>();
 
@@ -44,8 +46,24 @@ async function requireRole(
   }
 }
 
+/** The token's user, if they have that access. Throws the refusal otherwise. */
+export async function admit(
+  { database, tokens }: GuardParts,
+  token: string,
+  access: Exclude<Access, 'public'>,
+  params: unknown,
+): Promise<User> {
+  const userId = await tokens.userIdIn(token);
+  return database.read(async (db) => {
+    const user = userId && (await findUser(db, userId));
+    if (!user) throw new HttpProblem(401, 'Your sign-in is no longer valid. Sign in again.');
+    if (access !== 'signed-in') await requireRole(db, user, access, params);
+    return user;
+  });
+}
+
 /** Holds every route that is added after it to the access that it declares, before its body is read. */
-export function guardRoutes(app: FastifyInstance, database: Database, tokens: SessionTokens): void {
+export function guardRoutes(app: FastifyInstance, services: GuardParts): void {
   app.addHook('onRoute', requireDeclaredAccess);
 
   app.addHook('onRequest', async (request) => {
@@ -55,12 +73,6 @@ export function guardRoutes(app: FastifyInstance, database: Database, tokens: Se
 
     const token = /^Bearer +(\S+)$/i.exec(request.headers.authorization ?? '')?.[1];
     if (!token) throw new HttpProblem(401, 'Sign in first.');
-    const userId = await tokens.userIdIn(token);
-    await database.read(async (db) => {
-      const user = userId && (await findUser(db, userId));
-      if (!user) throw new HttpProblem(401, 'Your sign-in is no longer valid. Sign in again.');
-      if (access !== 'signed-in') await requireRole(db, user, access, request.params);
-      callers.set(request, user);
-    });
+    callers.set(request, await admit(services, token, access, request.params));
   });
 }

@@ -1,5 +1,5 @@
 import { emailProofSchema, emailSignInSchema, sessionSchema, signInOptionsSchema } from '@pegbar/model';
-import { timestamp } from '../../platform/clock.ts';
+import { MINUTE_MS, timestamp } from '../../platform/clock.ts';
 import type { Routes } from '../../platform/http/create-http-app.ts';
 import { HttpProblem } from '../../platform/http/problem.ts';
 import type { Services } from '../../services.ts';
@@ -34,15 +34,16 @@ export function authRoutes(
       },
     },
     async ({ body: { email } }) => {
-      const { token, code } = await database.write((db) => proofs.issue(db, email));
-      await mailer.send({
-        to: email,
-        subject: 'Sign in to Pegbar',
-        text: [
-          `Code: ${code}`,
-          `Link: ${publicUrl()}/sign-in?token=${token}`,
-          `Use either one, once, within ${PROOF_MINUTES} minutes.`,
-        ].join('\n'),
+      await database.write(async (db) => {
+        const { token, code } = await proofs.issue(db, email);
+        await mailer.send(db, {
+          to: email,
+          subject: 'Sign in to Pegbar',
+          code,
+          link: { label: 'Sign in', url: `${publicUrl()}/sign-in?token=${token}` },
+          paragraphs: [`Use either one, once, within ${PROOF_MINUTES} minutes.`],
+          expiresAt: timestamp(clock() + PROOF_MINUTES * MINUTE_MS),
+        });
       });
       return { mail: mailer.kind };
     },

@@ -4,6 +4,7 @@ import type { Queries } from '../../platform/database/database.ts';
 import type { Tables } from '../../platform/database/tables.ts';
 import { HttpProblem, notFound } from '../../platform/http/problem.ts';
 import { updateFilm } from '../films/films.ts';
+import { announceFilmChange } from '../live/announce.ts';
 
 export type ShotRow = Tables['shots'];
 
@@ -92,5 +93,6 @@ export async function reviseShot(
   const revised = { ...fields, revision: row.revision + 1, updatedAt: edit.at, updatedBy: edit.userId };
   await db.updateTable('shots').set(revised).where('id', '=', row.id).execute();
   await updateFilm(db, row.filmId, { updatedAt: edit.at });
+  announceFilmChange(db, row.filmId, 'shots');
   return { ...row, ...revised };
 }

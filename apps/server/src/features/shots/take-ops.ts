@@ -15,6 +15,7 @@ import {
 } from '@pegbar/model';
 import type { Queries } from '../../platform/database/database.ts';
 import { fieldProblem, HttpProblem } from '../../platform/http/problem.ts';
+import { announceShotUpdate } from '../live/announce.ts';
 import { missingAmong } from '../media/file-rows.ts';
 import { requireSound } from '../sound/sound-rows.ts';
 import { idsOfOtherShots } from './content-rows.ts';
@@ -126,11 +127,7 @@ export async function takeOps(
     applied = outbox.firstNumber + ops.length - 1;
     await recordTaken(db, key, applied);
   }
-  return {
-    shot: shotOf(saved),
-    applied,
-    baseRevision: row.revision,
-    changes: next.changes,
-    notices: next.notices,
-  };
+  const update = { shot: shotOf(saved), baseRevision: row.revision, changes: next.changes };
+  if (saved !== row) announceShotUpdate(db, { ...update, outbox: outbox && { id: outbox.id, applied } });
+  return { ...update, applied, notices: next.notices };
 }

@@ -1,5 +1,7 @@
 import { isAbortedTransactionError, sql, type Kysely } from 'kysely';
 import { setImmediate as nextTurn } from 'node:timers/promises';
+import type { Bus } from '../bus.ts';
+import { gatherAnnouncements, type Announcement } from './after-commit.ts';
 import type { Database, Queries, Work } from './database.ts';
 import type { Tables } from './tables.ts';
 
@@ -20,17 +22,24 @@ async function attempt(db: Queries, work: Work<unknown>): Promise<PromiseSettled
 }
 
 /** Flushing to disk is most of a write's cost, so writes that arrive in one turn of the event loop share a commit. */
-export function groupCommits(kysely: Kysely<Tables>): Database['write'] {
+export function groupCommits(kysely: Kysely<Tables>, bus: Bus): Database['write'] {
   let gathering: { works: Work<unknown>[]; committed: Promise<PromiseSettledResult<unknown>[]> } | undefined;
 
   async function commitSoon(works: readonly Work<unknown>[]) {
     await nextTurn();
     gathering = undefined;
-    return kysely.transaction().execute(async (db) => {
-      const outcomes = [];
-      for (const work of works) outcomes.push(await attempt(db, work));
-      return outcomes;
+    const outcomes: PromiseSettledResult<unknown>[] = [];
+    const announcements: (readonly Announcement[])[] = [];
+    await kysely.transaction().execute(async (db) => {
+      for (const work of works) {
+        const own = gatherAnnouncements(db);
+        const outcome = await attempt(db, work);
+        outcomes.push(outcome);
+        if (outcome.status === 'fulfilled') announcements.push(own);
+      }
     });
+    for (const [topic, message] of announcements.flat()) bus.publish(topic, message);
+    return outcomes;
   }
 
   return async <Result>(work: Work<Result>) => {

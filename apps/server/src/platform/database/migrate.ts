@@ -7,6 +7,11 @@ import * as second from './migrations/0002-palettes-and-brushes.ts';
 import * as third from './migrations/0003-film-size-and-cut.ts';
 import * as onionSettings from './migrations/0004-onion-settings.ts';
 import * as fifth from './migrations/0005-sound.ts';
+import * as accounts from './migrations/0006-accounts.ts';
+import * as invitationsAndMail from './migrations/0007-invitations-and-mail.ts';
+import * as fileReferences from './migrations/0008-file-references.ts';
+import * as versions from './migrations/0009-versions.ts';
+import * as locks from './migrations/0010-locks.ts';
 
 /** They run in the order of their names. A released migration never changes: add another. */
 export const MIGRATIONS: Readonly<Record<string, Migration>> = {
@@ -15,6 +20,11 @@ export const MIGRATIONS: Readonly<Record<string, Migration>> = {
   '0003-film-size-and-cut': third,
   '0004-onion-settings': onionSettings,
   '0005-sound': fifth,
+  '0006-accounts': accounts,
+  '0007-invitations-and-mail': invitationsAndMail,
+  '0008-file-references': fileReferences,
+  '0009-versions': versions,
+  '0010-locks': locks,
 };
 
 async function namesAlreadyRun(db: Queries): Promise<string[]> {

@@ -10,6 +10,7 @@ import {
 } from 'kysely';
 import { closeSync, existsSync, openSync } from 'node:fs';
 import { setTimeout as sleep } from 'node:timers/promises';
+import { localBus } from '../bus.ts';
 import { codeOf } from '../errors.ts';
 import type { Database } from './database.ts';
 import { groupCommits } from './group-commit.ts';
@@ -41,7 +42,7 @@ async function switchToWal(sqlite: Sqlite.Database, triesLeft = 100): Promise<vo
   }
 }
 
-export async function openSqlite(path: string): Promise<Database> {
+export async function openSqlite(path: string, bus = localBus()): Promise<Database> {
   // The file holds the signing secret. SQLite gives its side files the same mode.
   if (!existsSync(path)) closeSync(openSync(path, 'a', 0o600));
   const sqlite = new Sqlite(path);
@@ -62,7 +63,7 @@ export async function openSqlite(path: string): Promise<Database> {
   const kysely = new Kysely<Tables>({ dialect });
   return {
     read: (work) => kysely.transaction().setAccessMode('read only').execute(work),
-    write: groupCommits(kysely),
+    write: groupCommits(kysely, bus),
     close: () => kysely.destroy(),
   };
 }

@@ -1,4 +1,9 @@
-import type { Film, Member, Shot, User } from '@pegbar/model';
+import type { Shot } from '@pegbar/model';
+import type { AccountTables } from './tables/accounts.ts';
+import type { FileTables } from './tables/files.ts';
+import type { LockTables } from './tables/locks.ts';
+import type { TeamTables } from './tables/team.ts';
+import type { VersionTables } from './tables/versions.ts';
 
 /** A sequence, drawing, layer or sound clip. The model owns its fields, so they are stored as its JSON. */
 interface ContentTable {
@@ -19,21 +24,9 @@ interface ListTable {
 export type ListTableName = 'paletteColors' | 'filmColors' | 'brushPresets';
 
 /** The schema as the last migration leaves it. Times are ISO timestamps. */
-export interface Tables {
+export interface Tables extends AccountTables, TeamTables, FileTables, VersionTables, LockTables {
   /** One row. */
   installation: { id: 1; secret: string; epoch: string };
-  users: User;
-  signInMails: {
-    linkHash: string;
-    /** Null once a newer mail has replaced the code. */
-    codeHash: string | null;
-    email: string;
-    wrongTries: number;
-    expiresAt: string;
-  };
-  wrongCodes: { email: string; triedAt: string };
-  films: Film;
-  members: Member;
   /** `contentStamp` is a random name for the present state of the shot's sequences, drawings and layers. */
   shots: Shot & { contentStamp: string };
   sequences: ContentTable;
@@ -43,7 +36,6 @@ export interface Tables {
   soundtrackUses: { shotId: string; record: string };
   soundtracks: { filmId: string; name: string; soundKey: string; samples: number };
   outboxes: { shotId: string; userId: string; outboxId: string; lastNumber: number };
-  files: { key: string; filmId: string; sizeBytes: number; sha256: string; uploadedAt: string };
   paletteColors: ListTable;
   filmColors: ListTable;
   brushPresets: ListTable;

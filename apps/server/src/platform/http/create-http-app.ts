@@ -1,7 +1,7 @@
 import Fastify, { type FastifyInstance, type FastifyRequest } from 'fastify';
 import { serializerCompiler, type FastifyPluginCallbackZod } from 'fastify-type-provider-zod';
 import { MINUTE_MS } from '../clock.ts';
-import type { Settings } from '../settings.ts';
+import type { Settings } from '../settings/settings.ts';
 import { setBrowserRules } from './browser-rules.ts';
 import { answerBrokenHttp, answerWithProblem } from './error-answers.ts';
 import { notFound } from './problem.ts';

@@ -1,9 +1,5 @@
-import type { ColumnDefinitionBuilder, Kysely } from 'kysely';
-
-const required = (column: ColumnDefinitionBuilder) => column.notNull();
-const primary = (column: ColumnDefinitionBuilder) => column.notNull().primaryKey();
-const childOf = (table: string) => (column: ColumnDefinitionBuilder) =>
-  column.notNull().references(`${table}.id`).onDelete('cascade');
+import type { Kysely } from 'kysely';
+import { childOf, primary, required } from './columns.ts';
 
 export async function up({ schema }: Kysely<unknown>): Promise<void> {
   const index = (table: string, ...columns: string[]) =>

@@ -5,7 +5,7 @@ import { readSettings } from './settings.ts';
 test('with nothing set, the server is private and keeps its data outside the checkout', () => {
   const settings = readSettings({ PEGBAR_PUBLIC_URL: '' }, {});
   expect(settings).toMatchObject({ port: 4024, lan: false, publicUrl: undefined, allowedOrigins: [] });
-  expect(settings.dataDir.startsWith(resolve(import.meta.dirname, '../../../..'))).toBe(false);
+  expect(settings.dataDir.startsWith(resolve(import.meta.dirname, '../../../../..'))).toBe(false);
 });
 
 test('options win over variables', () => {

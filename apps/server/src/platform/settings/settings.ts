@@ -1,7 +1,9 @@
 import envPaths from 'env-paths';
 import { resolve } from 'node:path';
 import { z } from 'zod';
-import { OperatorError } from './errors.ts';
+import { readMailSettings, type MailSettings } from './mail-settings.ts';
+import { readSignInSettings, type SignInSettings } from './sign-in-settings.ts';
+import { checked, variablesIn } from './variables.ts';
 
 const PORT_RANGE = 'must be a whole number from 0 to 65535';
 const portSchema = z
@@ -44,6 +46,8 @@ export interface Settings {
   /** A path, or a name to look for on PATH. */
   readonly ffmpeg: string;
   readonly logLevel: z.infer<typeof logLevelSchema>;
+  readonly mail: MailSettings;
+  readonly signIn: SignInSettings;
 }
 
 /** Command-line options, which win over their variables. */
@@ -53,17 +57,8 @@ export interface SettingFlags {
   readonly lan?: boolean;
 }
 
-function checked<Value>(name: string, text: string | undefined, schema: z.ZodType<Value>): Value | undefined {
-  if (text === undefined) return undefined;
-  const { data, error } = schema.safeParse(text);
-  if (error) throw new OperatorError(`${name} ${error.issues[0]!.message}.`);
-  return data;
-}
-
 export function readSettings(env: NodeJS.ProcessEnv, flags: SettingFlags): Settings {
-  // An empty variable counts as unset, which is how compose files and shells pass on a missing one.
-  const variable = <Value>(name: string, schema: z.ZodType<Value>) =>
-    checked(name, env[name] === '' ? undefined : env[name], schema);
+  const variable = variablesIn(env);
   return {
     port: checked('--port', flags.port, portSchema) ?? variable('PEGBAR_PORT', portSchema) ?? 4024,
     lan: flags.lan ?? false,
@@ -71,10 +66,13 @@ export function readSettings(env: NodeJS.ProcessEnv, flags: SettingFlags): Setti
       checked('--data', flags.data, folderSchema) ??
       variable('PEGBAR_DATA_DIR', folderSchema) ??
       envPaths('pegbar', { suffix: '' }).data,
-    webDir: variable('PEGBAR_WEB_DIR', folderSchema) ?? resolve(import.meta.dirname, '../../../studio/dist'),
+    webDir:
+      variable('PEGBAR_WEB_DIR', folderSchema) ?? resolve(import.meta.dirname, '../../../../studio/dist'),
     publicUrl: variable('PEGBAR_PUBLIC_URL', originSchema),
     allowedOrigins: variable('PEGBAR_ALLOWED_ORIGINS', originsSchema) ?? [],
     ffmpeg: variable('PEGBAR_FFMPEG', z.string()) ?? 'ffmpeg',
     logLevel: variable('PEGBAR_LOG_LEVEL', logLevelSchema) ?? 'warn',
+    mail: readMailSettings(variable),
+    signIn: readSignInSettings(variable),
   };
 }

@@ -1,0 +1,3 @@
+export interface FileTables {
+  files: { key: string; filmId: string; sizeBytes: number; sha256: string; uploadedAt: string };
+}

@@ -1,0 +1,16 @@
+import type { Chores } from '../chores.ts';
+import type { Clock } from '../clock.ts';
+import type { Settings } from '../settings/settings.ts';
+import type { Storage } from '../storage.ts';
+import { consoleMailer, type Mailer } from './mailer.ts';
+
+export interface MailerParts extends Storage {
+  readonly settings: Settings;
+  readonly chores: Chores;
+  readonly clock: Clock;
+  readonly print: (text: string) => void;
+}
+
+export function openMailer({ print }: MailerParts): Mailer {
+  return consoleMailer(print);
+}
