@@ -31,7 +31,8 @@ function problemFor(error: unknown, request: FastifyRequest): HttpProblem {
 }
 
 export function answerWithProblem(error: unknown, request: FastifyRequest, reply: FastifyReply): void {
-  const { body } = problemFor(error, request);
+  const { body, headers } = problemFor(error, request);
+  reply.headers(headers);
   if (body.status >= 500) request.log.error({ err: error, req: request }, 'A request failed.');
   if (body.status === 401) reply.header('www-authenticate', 'Bearer');
   reply.code(body.status).type(PROBLEM_TYPE).header('cache-control', 'no-store').send(JSON.stringify(body));

@@ -6,6 +6,7 @@ type Extras = Omit<Problem, 'status' | 'title' | 'detail'>;
 /** Throw one anywhere under a route to answer with it. Inside `database.write` it also undoes the work. */
 export class HttpProblem extends Error {
   readonly body: Problem;
+  readonly headers: Record<string, string> = {};
 
   constructor(status: number, detail: string, extras: Extras = {}) {
     super(detail);

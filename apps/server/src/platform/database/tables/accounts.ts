@@ -11,4 +11,5 @@ export interface AccountTables {
     expiresAt: string;
   };
   wrongCodes: { email: string; triedAt: string };
+  allowances: { key: string; spent: number; endsAt: string };
 }
