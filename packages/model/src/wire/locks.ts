@@ -1,6 +1,9 @@
 import { z } from 'zod';
 import { shotLockSchema } from '../records/shot.ts';
 
+/** A lock that is not renewed for this long is free. */
+export const LOCK_LIFE_MS = 60_000;
+
 /** A shot's lock while someone holds it. */
 export const heldLockSchema = shotLockSchema.extend({
   name: z.string(),
@@ -12,3 +15,28 @@ export const heldLockSchema = shotLockSchema.extend({
   asker: z.object({ userId: z.string(), name: z.string() }).nullable(),
 });
 export type HeldLock = z.infer<typeof heldLockSchema>;
+
+/** The same, as one person sees it. */
+export const lockViewSchema = heldLockSchema.extend({ yours: z.boolean(), askedByYou: z.boolean() });
+export type LockView = z.infer<typeof lockViewSchema>;
+
+export const deviceIdSchema = z.string().min(1).max(64);
+
+/** `POST /shots/{id}/lock` */
+export const lockInputSchema = z
+  .object({
+    deviceId: deviceIdSchema,
+    heartbeat: z
+      .boolean()
+      .describe('Leaves the lock with another of your devices, and does not count as work.'),
+    busy: z.boolean().describe('With a heartbeat: you have been working, or have unsent work.'),
+    takeOver: z.boolean().describe('For admins: takes it from whoever holds it.'),
+  })
+  .partial();
+export type LockInput = z.infer<typeof lockInputSchema>;
+
+/** `PATCH /shots/{id}/lock` */
+export const lockPatchSchema = z.object({ together: z.boolean() });
+
+/** `POST /shots/{id}/lock/answer` */
+export const lockAnswerSchema = z.object({ handOver: z.boolean() });

@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { heldLockSchema } from './locks.ts';
 
 /** The body of every error answer (RFC 9457). */
 export const problemSchema = z.object({
@@ -12,5 +13,7 @@ export const problemSchema = z.object({
   missingFiles: z.array(z.string()).optional(),
   /** For an update whose `revision` is stale: the record as it is now. */
   current: z.unknown().optional(),
+  /** For a shot that someone else is editing. */
+  lock: heldLockSchema.optional(),
 });
 export type Problem = z.infer<typeof problemSchema>;

@@ -29,7 +29,14 @@ export type ShotSnapshot = z.infer<typeof shotSnapshotSchema>;
  * and late ones are merged. Without an outbox, one refusal fails the whole batch.
  */
 export const opBatchSchema = z.object({
-  outbox: z.object({ id: idSchema, firstNumber: z.int().min(1) }).optional(),
+  outbox: z
+    .object({
+      id: idSchema,
+      firstNumber: z.int().min(1),
+      /** The revision on which the device made the first of these ops. */
+      baseRevision: z.int().min(0).optional(),
+    })
+    .optional(),
   ops: z
     .array(opSchema)
     .max(LIMITS.opsInBatch, `Send at most ${LIMITS.opsInBatch} ops in a batch.`)

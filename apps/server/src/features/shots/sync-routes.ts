@@ -6,6 +6,7 @@ import { idParamsSchema, UNCHECKED_ANSWERS } from '../../platform/http/schemas.t
 import type { Services } from '../../services.ts';
 import { membersOf } from '../access/access.ts';
 import { callerOf } from '../access/guard.ts';
+import { requireWriteAccess } from '../locks/lock-rows.ts';
 import { lastTaken } from './outboxes.ts';
 import { requireShot, shotOf } from './shot-rows.ts';
 import { takeOps } from './take-ops.ts';
@@ -19,6 +20,18 @@ export function shotSyncRoutes(
   app: Routes,
   { database, contents, installation: { epoch }, clock }: Needs,
 ): void {
+  app.get(
+    '/epoch',
+    {
+      config: { access: 'signed-in' },
+      schema: {
+        summary: "A name for the server's data, which changes when a backup is restored",
+        response: { 200: shotSnapshotSchema.pick({ epoch: true }) },
+      },
+    },
+    () => ({ epoch }),
+  );
+
   app.get(
     '/shots/:id/content',
     {
@@ -60,6 +73,7 @@ export function shotSyncRoutes(
       database.write(async (db) => {
         const row = await requireShot(db, request.params.id);
         const edit = { userId: callerOf(request).id, at: timestamp(clock()) };
+        await requireWriteAccess(db, row, edit);
         return { ...(await takeOps(db, contents, row, request.body, edit)), epoch };
       }),
   );

@@ -1,1 +1,14 @@
-export interface LockTables {}
+import type { ShotLock } from '@pegbar/model';
+
+export interface LockTables {
+  /** A row outlives its lock: nobody holds it from `expiresAt` on. */
+  shotLocks: ShotLock & {
+    deviceId: string | null;
+    expiresAt: string;
+    /** When the holder last changed something, or had work waiting. */
+    activeAt: string;
+    /** Draw together lasts while anyone in the shot renews it, so it passes to the next holder. */
+    togetherUntil: string | null;
+    askerId: string | null;
+  };
+}
