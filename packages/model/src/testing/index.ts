@@ -1,4 +1,4 @@
-export { brokenInvariants } from './invariants.ts';
+export { brokenInvariants } from '../ops/invariants.ts';
 export { randomOp } from './random-op.ts';
 export { randomContent } from './random-content.ts';
 export { Random } from './random.ts';

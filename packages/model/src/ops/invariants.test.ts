@@ -1,6 +1,6 @@
 import { expect, test } from 'vitest';
 import type { LayerNode } from '../content.ts';
-import { id, layer, picture, shotOfLayers } from './examples.ts';
+import { id, layer, picture, shotOfLayers } from '../testing/examples.ts';
 import { brokenInvariants } from './invariants.ts';
 
 const sound = shotOfLayers(layer('a'), layer('b'), layer('c'));
