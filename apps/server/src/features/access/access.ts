@@ -21,6 +21,8 @@ export const FILM_OF = {
   film: (_db: Queries, id: string) => Promise.resolve(id),
   shot: async (db: Queries, id: string) =>
     (await db.selectFrom('shots').select('filmId').where('id', '=', id).executeTakeFirst())?.filmId,
+  invitation: async (db: Queries, id: string) =>
+    (await db.selectFrom('invitations').select('filmId').where('id', '=', id).executeTakeFirst())?.filmId,
   colour: ownerInList('filmColors'),
   sequence: filmOfContent('sequences'),
   drawing: filmOfContent('drawings'),

@@ -1,10 +1,13 @@
 import { filmInputSchema, filmPatchSchema, memberFilmSchema } from '@pegbar/model';
 import { timestamp } from '../../platform/clock.ts';
 import type { Routes } from '../../platform/http/create-http-app.ts';
-import { idParamsSchema } from '../../platform/http/schemas.ts';
+import { idParamsSchema, NO_CONTENT } from '../../platform/http/schemas.ts';
 import type { Services } from '../../services.ts';
 import { adminsOf, membersOf } from '../access/access.ts';
 import { callerOf } from '../access/guard.ts';
+import { announceFilmChange } from '../live/announce.ts';
+import { requireAdmin } from '../team/members.ts';
+import { deleteFilm } from './delete-film.ts';
 import { createFilm, listFilms, requireFilm, updateFilm } from './films.ts';
 
 export function filmRoutes(app: Routes, { database, clock }: Pick<Services, 'database' | 'clock'>): void {
@@ -56,7 +59,23 @@ export function filmRoutes(app: Routes, { database, clock }: Pick<Services, 'dat
     (request) =>
       database.write(async (db) => {
         await updateFilm(db, request.params.id, { title: request.body.title, updatedAt: timestamp(clock()) });
+        announceFilmChange(db, request.params.id, 'film');
         return requireFilm(db, callerOf(request).id, request.params.id);
       }),
+  );
+
+  app.delete(
+    '/films/:id',
+    {
+      config: { access: adminsOf('film') },
+      schema: { summary: 'Delete a film, with its shots and files', params: idParamsSchema, response: NO_CONTENT },
+    },
+    async (request, reply) => {
+      await database.write(async (db) => {
+        await requireAdmin(db, request.params.id, callerOf(request).id);
+        await deleteFilm(db, request.params.id);
+      });
+      reply.code(204);
+    },
   );
 }

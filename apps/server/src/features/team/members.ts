@@ -1,5 +1,6 @@
 import type { Member, Role, TeamMember } from '@pegbar/model';
 import type { Queries } from '../../platform/database/database.ts';
+import { HttpProblem, notFound } from '../../platform/http/problem.ts';
 
 export async function addMember(db: Queries, member: Member): Promise<void> {
   await db.insertInto('members').values(member).execute();
@@ -15,6 +16,16 @@ export async function roleIn(db: Queries, filmId: string, userId: string): Promi
   return member?.role;
 }
 
+/**
+ * The guard's check, for a film that the address does not name. Changes to a team also repeat it inside their write,
+ * since the caller may have lost their role while their request was arriving.
+ */
+export async function requireAdmin(db: Queries, filmId: string, userId: string, thing = 'film'): Promise<void> {
+  const role = await roleIn(db, filmId, userId);
+  if (!role) throw notFound(thing);
+  if (role !== 'admin') throw new HttpProblem(403, "Only the film's admins can do that.");
+}
+
 export function listTeam(db: Queries, filmId: string): Promise<TeamMember[]> {
   return db
     .selectFrom('members')
@@ -25,4 +36,10 @@ export function listTeam(db: Queries, filmId: string): Promise<TeamMember[]> {
     .orderBy('joinedAt')
     .orderBy('users.email')
     .execute();
+}
+
+export async function requireMember(db: Queries, filmId: string, userId: string): Promise<TeamMember> {
+  const member = (await listTeam(db, filmId)).find((each) => each.userId === userId);
+  if (!member) throw notFound('member');
+  return member;
 }

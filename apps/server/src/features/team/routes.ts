@@ -1,21 +1,11 @@
-import { teamMemberSchema } from '@pegbar/model';
 import type { Routes } from '../../platform/http/create-http-app.ts';
-import { idParamsSchema } from '../../platform/http/schemas.ts';
 import type { Services } from '../../services.ts';
-import { membersOf } from '../access/access.ts';
-import { listTeam } from './members.ts';
+import { invitationRoutes } from './invitation-routes.ts';
+import { inviteeRoutes } from './invitee-routes.ts';
+import { memberRoutes } from './member-routes.ts';
 
-export function teamRoutes(app: Routes, { database }: Pick<Services, 'database'>): void {
-  app.get(
-    '/films/:id/members',
-    {
-      config: { access: membersOf('film') },
-      schema: {
-        summary: "A film's team, in order of joining",
-        params: idParamsSchema,
-        response: { 200: teamMemberSchema.array() },
-      },
-    },
-    ({ params }) => database.read((db) => listTeam(db, params.id)),
-  );
+export function teamRoutes(app: Routes, services: Services): void {
+  memberRoutes(app, services);
+  invitationRoutes(app, services);
+  inviteeRoutes(app, services);
 }

@@ -10,22 +10,19 @@ export interface Mail {
   readonly link?: { readonly label: string; readonly url: string };
   /** After this time the mail is of no use, so it is no longer sent. */
   readonly expiresAt: string;
+  /** What it is about. It replaces a mail on the same topic that is still waiting. */
+  readonly topic?: string;
 }
 
 export interface Mailer {
   readonly kind: SignInOptions['mail'];
-  /** Call it inside `database.write`. */
+  /** Call it inside `database.write`. The mail leaves after the commit, and never if the work is undone. */
   send(db: Queries, mail: Mail): Promise<void>;
+  /** What has not been sent by then waits for the next start. */
+  close(): Promise<void>;
 }
 
-/** For a server with no mail server: whoever watches its console passes the mail on. */
-export function consoleMailer(print: (text: string) => void): Mailer {
-  return {
-    kind: 'console',
-    send(_db, { to, subject, paragraphs, code, link }) {
-      const lines = [code && `Code: ${code}`, link && `Link: ${link.url}`, ...paragraphs].filter(Boolean);
-      print(`\nMail to ${to}: ${subject}\n${lines.map((line) => `  ${line}`).join('\n')}\n`);
-      return Promise.resolve();
-    },
-  };
+/** Without what could start a line, steer a terminal, or reverse the text that follows. */
+export function oneLine(text: string): string {
+  return text.replace(/[\p{Cc}\p{Zl}\p{Zp}]+/gu, ' ').replace(/[\u202A-\u202E\u2066-\u2069]/g, '');
 }
