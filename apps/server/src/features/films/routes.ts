@@ -68,7 +68,11 @@ export function filmRoutes(app: Routes, { database, clock }: Pick<Services, 'dat
     '/films/:id',
     {
       config: { access: adminsOf('film') },
-      schema: { summary: 'Delete a film, with its shots and files', params: idParamsSchema, response: NO_CONTENT },
+      schema: {
+        summary: 'Delete a film, with its shots and files',
+        params: idParamsSchema,
+        response: NO_CONTENT,
+      },
     },
     async (request, reply) => {
       await database.write(async (db) => {

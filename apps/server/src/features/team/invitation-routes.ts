@@ -44,7 +44,11 @@ export function invitationRoutes(app: Routes, parts: MailParts & Pick<Services, 
     '/films/:id/invitations',
     {
       config: { access: adminsOf('film') },
-      schema: { summary: "A film's pending invitations", params, response: { 200: sentInvitationSchema.array() } },
+      schema: {
+        summary: "A film's pending invitations",
+        params,
+        response: { 200: sentInvitationSchema.array() },
+      },
     },
     (request) =>
       database.read(async (db) => {

@@ -54,7 +54,10 @@ export async function invite(
   const pending = await pendingInvitations(db, { filmId });
   const earlier = pending.find((each) => each.email === email);
   if (earlier) {
-    return { row: await resend(db, parts, senderId, { ...earlier, role: role ?? earlier.role }), isNew: false };
+    return {
+      row: await resend(db, parts, senderId, { ...earlier, role: role ?? earlier.role }),
+      isNew: false,
+    };
   }
   if (team.length + pending.length >= LIMITS.membersInFilm) {
     throw new HttpProblem(422, `A film has at most ${LIMITS.membersInFilm} members, counting those invited.`);

@@ -22,7 +22,10 @@ export function inviteeRoutes(app: Routes, { database, clock }: Pick<Services, '
     '/invitations',
     {
       config,
-      schema: { summary: 'Pending invitations to your address', response: { 200: namedInvitationSchema.array() } },
+      schema: {
+        summary: 'Pending invitations to your address',
+        response: { 200: namedInvitationSchema.array() },
+      },
     },
     (request) => database.read((db) => pendingInvitations(db, { email: callerOf(request).email })),
   );
@@ -31,7 +34,11 @@ export function inviteeRoutes(app: Routes, { database, clock }: Pick<Services, '
     '/invitations/:id',
     {
       config,
-      schema: { summary: "One invitation, for its address or the film's admins", params: idParamsSchema, response },
+      schema: {
+        summary: "One invitation, for its address or the film's admins",
+        params: idParamsSchema,
+        response,
+      },
     },
     (request) =>
       database.read(async (db) => {

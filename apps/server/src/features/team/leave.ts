@@ -1,9 +1,11 @@
 import type { Member, Role, TeamMember } from '@pegbar/model';
+import { timestamp } from '../../platform/clock.ts';
 import type { Queries } from '../../platform/database/database.ts';
 import { HttpProblem } from '../../platform/http/problem.ts';
 import { deleteFilm } from '../films/delete-film.ts';
 import { listFilms } from '../films/films.ts';
 import { announceAccessChange, announceFilmChange } from '../live/announce.ts';
+import { releaseLocksOf } from '../locks/lock-rows.ts';
 import type { MailParts } from './invitation-mail.ts';
 import { distrustFormerAdmin } from './invite.ts';
 import { listTeam } from './members.ts';
@@ -35,7 +37,12 @@ export async function changeRole(
   const { filmId, userId } = member;
   if (role === member.role) return;
   await stepDown(db, parts, byUserId, member);
-  await db.updateTable('members').set({ role }).where('filmId', '=', filmId).where('userId', '=', userId).execute();
+  await db
+    .updateTable('members')
+    .set({ role })
+    .where('filmId', '=', filmId)
+    .where('userId', '=', userId)
+    .execute();
   announceFilmChange(db, filmId, 'team');
   // A film's record holds the reader's role.
   announceFilmChange(db, filmId, 'film');
@@ -50,6 +57,7 @@ export async function removeMember(
   const { filmId, userId } = member;
   await stepDown(db, parts, byUserId, member);
   await db.deleteFrom('members').where('filmId', '=', filmId).where('userId', '=', userId).execute();
+  await releaseLocksOf(db, filmId, userId, timestamp(parts.clock()));
   announceAccessChange(db, userId);
   announceFilmChange(db, filmId, 'team');
 }

@@ -20,7 +20,12 @@ export async function roleIn(db: Queries, filmId: string, userId: string): Promi
  * The guard's check, for a film that the address does not name. Changes to a team also repeat it inside their write,
  * since the caller may have lost their role while their request was arriving.
  */
-export async function requireAdmin(db: Queries, filmId: string, userId: string, thing = 'film'): Promise<void> {
+export async function requireAdmin(
+  db: Queries,
+  filmId: string,
+  userId: string,
+  thing = 'film',
+): Promise<void> {
   const role = await roleIn(db, filmId, userId);
   if (!role) throw notFound(thing);
   if (role !== 'admin') throw new HttpProblem(403, "Only the film's admins can do that.");

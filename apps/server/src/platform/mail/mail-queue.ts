@@ -29,7 +29,11 @@ export async function queueMail(db: Queries, mail: Mail, sealed: string, nowMs: 
 export async function unsentMail(db: Queries, topics: readonly string[]) {
   const rows =
     topics.length > 0
-      ? await db.selectFrom('queuedMails').select(['topic', 'nextTryAt']).where('topic', 'in', topics).execute()
+      ? await db
+          .selectFrom('queuedMails')
+          .select(['topic', 'nextTryAt'])
+          .where('topic', 'in', topics)
+          .execute()
       : [];
   return new Map(rows.map(({ topic, nextTryAt }) => [topic, nextTryAt ? 'waiting' : 'refused'] as const));
 }
@@ -53,7 +57,11 @@ export function nextDueMail(
 }
 
 export async function postponeMail(db: Queries, id: string, untilMs: number): Promise<void> {
-  await db.updateTable('queuedMails').set({ nextTryAt: timestamp(untilMs) }).where('id', '=', id).execute();
+  await db
+    .updateTable('queuedMails')
+    .set({ nextTryAt: timestamp(untilMs) })
+    .where('id', '=', id)
+    .execute();
 }
 
 export async function markMailRefused(db: Queries, id: string): Promise<void> {
