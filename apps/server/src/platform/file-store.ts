@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
-import { link, mkdir, open, readdir, readFile, rm, stat } from 'node:fs/promises';
-import { dirname, join } from 'node:path';
+import { link, mkdir, open, readdir, readFile, rm, rmdir, stat } from 'node:fs/promises';
+import { dirname, join, posix } from 'node:path';
 import { DAY_MS } from './clock.ts';
 import { codeOf } from './errors.ts';
 
@@ -9,11 +9,27 @@ export interface FileStore {
   /** Resolves once the key durably holds these bytes, or with `conflict` if it already holds others. */
   putOnce(key: string, bytes: Uint8Array): Promise<'stored' | 'conflict'>;
   read(key: string): Promise<Buffer | undefined>;
+  /** Folders that it leaves empty go too. */
   remove(key: string): Promise<void>;
+  /** With all that is in it. `folder` is the start of keys, such as `films/…`. */
+  removeFolder(folder: string): Promise<void>;
+  keysIn(folder: string): AsyncIterable<string>;
 }
 
 /** At least one folder deep, and with no dot but the extension's, so a key can name nothing but a stored file. */
 const KEY = /^(?:[a-z0-9-]+\/)+[a-z0-9-]+\.[a-z0-9]+$/;
+const FOLDER = /^[a-z0-9-]+(?:\/[a-z0-9-]+)*$/;
+
+export const isFileKey = (key: string) => KEY.test(key);
+
+async function unlessMissing<Result>(work: Promise<Result>): Promise<Result | undefined> {
+  try {
+    return await work;
+  } catch (error) {
+    if (codeOf(error) === 'ENOENT') return undefined;
+    throw error;
+  }
+}
 
 async function writeAndFlush(path: string, bytes: Uint8Array): Promise<void> {
   const file = await open(path, 'wx', 0o600);
@@ -25,20 +41,23 @@ async function writeAndFlush(path: string, bytes: Uint8Array): Promise<void> {
   }
 }
 
-async function flushFolder(path: string): Promise<void> {
+export async function flushFolder(path: string): Promise<void> {
   // Windows cannot flush a folder; NTFS journals its entries.
   if (process.platform === 'win32') return;
-  const folder = await open(path, 'r');
-  await folder.sync().finally(() => folder.close());
+  const folder = await unlessMissing(open(path, 'r'));
+  if (folder) await folder.sync().finally(() => folder.close());
 }
 
 /** Unlike a rename, a link never replaces a file, so of two racing writers exactly one wins. */
-async function linkIfAbsent(from: string, to: string): Promise<boolean> {
+async function linkIfAbsent(from: string, to: string, triesLeft = 20): Promise<boolean> {
   try {
+    await mkdir(dirname(to), { recursive: true });
     await link(from, to);
     return true;
   } catch (error) {
     if (codeOf(error) === 'EEXIST') return false;
+    // The removal of another file found the folder empty.
+    if (codeOf(error) === 'ENOENT' && triesLeft > 0) return linkIfAbsent(from, to, triesLeft - 1);
     throw error;
   }
 }
@@ -58,8 +77,32 @@ export async function openDiskStore(root: string): Promise<FileStore> {
   await sweep(incoming);
 
   function pathOf(key: string): string {
-    if (!KEY.test(key)) throw new Error(`"${key}" is not a file key.`);
+    if (!isFileKey(key)) throw new Error(`"${key}" is not a file key.`);
     return join(root, key);
+  }
+
+  function folderPathOf(folder: string): string {
+    if (!FOLDER.test(folder)) throw new Error(`"${folder}" is not a folder of files.`);
+    return join(root, folder);
+  }
+
+  async function remove(key: string): Promise<void> {
+    await rm(pathOf(key), { force: true });
+    for (let folder = posix.dirname(key); folder.includes('/'); folder = posix.dirname(folder)) {
+      const isGone = await unlessMissing(rmdir(join(root, folder))).then(
+        () => true,
+        () => false,
+      );
+      if (!isGone) return;
+    }
+  }
+
+  async function* keysIn(folder: string): AsyncGenerator<string> {
+    for (const entry of (await unlessMissing(readdir(folderPathOf(folder), { withFileTypes: true }))) ?? []) {
+      const key = `${folder}/${entry.name}`;
+      if (entry.isDirectory() && FOLDER.test(key)) yield* keysIn(key);
+      else if (entry.isFile() && isFileKey(key)) yield key;
+    }
   }
 
   return {
@@ -68,8 +111,11 @@ export async function openDiskStore(root: string): Promise<FileStore> {
       const draft = join(incoming, randomUUID());
       try {
         await writeAndFlush(draft, bytes);
-        await mkdir(dirname(path), { recursive: true });
-        if (!(await linkIfAbsent(draft, path)) && !(await readFile(path)).equals(bytes)) return 'conflict';
+        while (!(await linkIfAbsent(draft, path))) {
+          const present = await unlessMissing(readFile(path));
+          if (present?.equals(bytes)) break;
+          if (present) return 'conflict';
+        }
       } finally {
         await rm(draft, { force: true });
       }
@@ -79,15 +125,16 @@ export async function openDiskStore(root: string): Promise<FileStore> {
       return 'stored';
     },
 
-    async read(key) {
-      try {
-        return await readFile(pathOf(key));
-      } catch (error) {
-        if (codeOf(error) === 'ENOENT') return undefined;
-        throw error;
-      }
+    read: async (key) => unlessMissing(readFile(pathOf(key))),
+
+    remove,
+
+    async removeFolder(folder) {
+      // One at a time, since a whole film at once would put every other read and write behind it.
+      for await (const key of keysIn(folder)) await remove(key);
+      await rm(folderPathOf(folder), { force: true, recursive: true, maxRetries: 3 });
     },
 
-    remove: (key) => rm(pathOf(key), { force: true }),
+    keysIn,
   };
 }

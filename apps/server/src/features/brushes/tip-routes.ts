@@ -9,8 +9,10 @@ import { NO_CONTENT, pngAnswer } from '../../platform/http/schemas.ts';
 import type { Services } from '../../services.ts';
 import { ownerOf } from '../access/access.ts';
 import { callerOf } from '../access/guard.ts';
+import { finishRemovals } from '../media/collector.ts';
 import { pngFlaw } from '../media/png-check.ts';
-import { PNG_TYPES, storedFileSchema, storeOnce } from '../media/store-once.ts';
+import { requestRemoval, withdrawRemoval } from '../media/removals.ts';
+import { PNG_TYPES, storeAndRecord, storedFileSchema } from '../media/store-once.ts';
 
 const TIP_PATH = '/media/users/:userId/tips/:tipId.png';
 const keyPartsSchema = z.object({ userId: idSchema, tipId: idSchema });
@@ -26,10 +28,18 @@ function listTips(db: Queries, userId: string) {
     .execute();
 }
 
+async function requireRoomFor(db: Queries, userId: string, key: string): Promise<void> {
+  const tips = await listTips(db, userId);
+  if (tips.length >= LIMITS.tipsOfUser && !tips.some((tip) => tip.key === key)) {
+    throw new HttpProblem(422, `You can keep at most ${LIMITS.tipsOfUser} brush tips.`);
+  }
+}
+
 export function tipRoutes(
   app: Routes,
-  { database, files, clock }: Pick<Services, 'database' | 'files' | 'clock'>,
+  services: Pick<Services, 'database' | 'files' | 'chores' | 'clock'>,
 ): void {
+  const { database, files, clock } = services;
   takeBytes(app, PNG_TYPES);
 
   app.get(
@@ -57,18 +67,21 @@ export function tipRoutes(
     async ({ params, body }) => {
       const flaw = await pngFlaw(body, { name: 'A brush tip', sidePx: LIMITS.tipSidePx });
       if (flaw) throw fieldProblem(400, 'body', flaw);
-      const file = await storeOnce(files, formatTipKey(params), body, 'Choose a new id.');
-      const isListed = await database.write(async (db) => {
-        const tips = await listTips(db, params.userId);
-        if (tips.some(({ key }) => key === file.key)) return true;
-        if (tips.length >= LIMITS.tipsOfUser) return false;
-        const row = { ...file, userId: params.userId, uploadedAt: timestamp(clock()) };
-        await db.insertInto('brushTips').values(row).execute();
-        return true;
-      });
-      if (isListed) return file;
-      await files.remove(file.key);
-      throw new HttpProblem(422, `You can keep at most ${LIMITS.tipsOfUser} brush tips.`);
+      const [key, userId] = [formatTipKey(params), params.userId];
+      await database.read((db) => requireRoomFor(db, userId, key));
+      return storeAndRecord(
+        services,
+        { key, bytes: body, advice: 'Choose a new id.' },
+        async (db, file, at) => {
+          await requireRoomFor(db, userId, key);
+          await db
+            .insertInto('brushTips')
+            .values({ ...file, userId, uploadedAt: at })
+            .onConflict((conflict) => conflict.doNothing())
+            .execute();
+          await withdrawRemoval(db, key, at);
+        },
+      );
     },
   );
 
@@ -94,9 +107,11 @@ export function tipRoutes(
     },
     async ({ params }, reply) => {
       const key = formatTipKey(params);
-      // The row goes first, so that the list never names a file that is gone.
-      await database.write((db) => db.deleteFrom('brushTips').where('key', '=', key).execute());
-      await files.remove(key);
+      await database.write(async (db) => {
+        await db.deleteFrom('brushTips').where('key', '=', key).execute();
+        await requestRemoval(db, [key], timestamp(clock()));
+      });
+      await finishRemovals(services);
       reply.code(204);
     },
   );

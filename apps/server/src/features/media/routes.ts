@@ -1,15 +1,16 @@
 import { formatBitmapKey, idSchema, LIMITS } from '@pegbar/model';
 import { z } from 'zod';
-import { timestamp } from '../../platform/clock.ts';
 import type { Routes } from '../../platform/http/create-http-app.ts';
 import { fieldProblem, notFound } from '../../platform/http/problem.ts';
 import { bytesSchema, takeBytes } from '../../platform/http/byte-bodies.ts';
 import { pngAnswer } from '../../platform/http/schemas.ts';
 import type { Services } from '../../services.ts';
 import { membersOf } from '../access/access.ts';
+import { startCollector } from './collector.ts';
+import { requireLivingFilm } from './discard.ts';
 import { recordFile } from './file-rows.ts';
 import { pngFlaw } from './png-check.ts';
-import { PNG_TYPES, storedFileSchema, storeOnce } from './store-once.ts';
+import { PNG_TYPES, storeAndRecord, storedFileSchema } from './store-once.ts';
 
 const BITMAP_PATH = '/media/films/:filmId/layers/:layerId/:revision.png';
 
@@ -23,9 +24,11 @@ const keyPartsSchema = z.object({
     .transform(Number),
 });
 
-type Needs = Pick<Services, 'database' | 'files' | 'clock'>;
+type Needs = Pick<Services, 'database' | 'files' | 'chores' | 'clock'>;
 
-export function mediaRoutes(app: Routes, { database, files, clock }: Needs): void {
+export function mediaRoutes(app: Routes, services: Needs): void {
+  const { files } = services;
+  startCollector(app, services);
   takeBytes(app, PNG_TYPES);
 
   app.put(
@@ -44,11 +47,11 @@ export function mediaRoutes(app: Routes, { database, files, clock }: Needs): voi
     async ({ params, body }) => {
       const flaw = await pngFlaw(body);
       if (flaw) throw fieldProblem(400, 'body', flaw);
-      const file = await storeOnce(files, formatBitmapKey(params), body, 'Choose a new revision.');
-      await database.write((db) =>
-        recordFile(db, { ...file, filmId: params.filmId, uploadedAt: timestamp(clock()) }),
-      );
-      return file;
+      const upload = { key: formatBitmapKey(params), bytes: body, advice: 'Choose a new revision.' };
+      return storeAndRecord(services, upload, async (db, file, at) => {
+        await requireLivingFilm(db, params.filmId);
+        await recordFile(db, file, params.filmId, at);
+      });
     },
   );
 

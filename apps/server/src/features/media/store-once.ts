@@ -1,10 +1,18 @@
+import { setTimeout as sleep } from 'node:timers/promises';
 import { z } from 'zod';
+import { timestamp } from '../../platform/clock.ts';
+import type { Queries } from '../../platform/database/database.ts';
 import type { FileStore } from '../../platform/file-store.ts';
 import { HttpProblem } from '../../platform/http/problem.ts';
+import type { Services } from '../../services.ts';
+import { lastRemovalOf } from './removals.ts';
 
 export const PNG_TYPES = ['image/png', 'application/octet-stream'];
 
 export const storedFileSchema = z.object({ key: z.string(), sizeBytes: z.int(), sha256: z.string() });
+export type StoredFile = z.infer<typeof storedFileSchema>;
+
+const PAUSES_MS = [0, 50, 200, 750];
 
 /** The same bytes may be sent again. For others, `advice` says what to do instead. */
 export async function storeOnce(
@@ -12,10 +20,32 @@ export async function storeOnce(
   key: string,
   bytes: Buffer<ArrayBuffer>,
   advice: string,
-): Promise<z.infer<typeof storedFileSchema>> {
+): Promise<StoredFile> {
   if ((await files.putOnce(key, bytes)) === 'conflict') {
     throw new HttpProblem(409, `That key holds another picture. ${advice}`);
   }
   const sha256 = Buffer.from(await crypto.subtle.digest('SHA-256', bytes)).toString('hex');
   return { key, sizeBytes: bytes.length, sha256 };
+}
+
+/** For a key that may have been used before. `record` runs only if no removal of the older file can take this one. */
+export async function storeAndRecord(
+  { database, files, clock }: Pick<Services, 'database' | 'files' | 'clock'>,
+  { key, bytes, advice }: { key: string; bytes: Buffer<ArrayBuffer>; advice: string },
+  record: (db: Queries, file: StoredFile, at: string) => Promise<void>,
+): Promise<StoredFile> {
+  for (const pauseMs of PAUSES_MS) {
+    if (pauseMs > 0) await sleep(pauseMs);
+    const before = await database.read((db) => lastRemovalOf(db, key, timestamp(clock())));
+    if (before.underWay) continue;
+    const file = await storeOnce(files, key, bytes, advice);
+    const isRecorded = await database.write(async (db) => {
+      const at = timestamp(clock());
+      if ((await lastRemovalOf(db, key, at)).claimId !== before.claimId) return false;
+      await record(db, file, at);
+      return true;
+    });
+    if (isRecorded) return file;
+  }
+  throw new HttpProblem(503, 'An older copy of that file is being removed. Try again in a moment.');
 }

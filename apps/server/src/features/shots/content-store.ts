@@ -2,6 +2,7 @@ import { isUnchanged, shotLength, type ShotChanges, type ShotContent } from '@pe
 import { LRUCache } from 'lru-cache';
 import { randomUUID } from 'node:crypto';
 import type { Queries } from '../../platform/database/database.ts';
+import { followShotChanges } from '../media/references.ts';
 import { readContent, writeChanges } from './content-rows.ts';
 import { reviseShot, type Edit, type ShotRow } from './shot-rows.ts';
 
@@ -49,6 +50,7 @@ export function createContentStore(): ContentStore {
       if (isUnchanged(changes)) return row;
       const stamp = randomUUID();
       await writeChanges(db, row.id, changes);
+      await followShotChanges(db, row.id, changes, edit.at);
       cache.set(row.id, { stamp, content });
       return reviseShot(db, row, { contentStamp: stamp, frameCount: shotLength(content) }, edit);
     },

@@ -24,6 +24,7 @@ export function withIdsReplaced(
         drawingId: follow(row.drawingId),
         parentGroupId: row.parentGroupId && follow(row.parentGroupId),
         maskOf: row.maskOf && follow(row.maskOf),
+        conflictOf: row.conflictOf && follow(row.conflictOf),
       })),
     },
   };

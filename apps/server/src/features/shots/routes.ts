@@ -1,7 +1,10 @@
 import {
   blankSequence,
+  changesBetween,
+  emptyContent,
   shotInputSchema,
   shotLength,
+  shotOrderSchema,
   shotPatchSchema,
   shotSchema,
   type Op,
@@ -9,20 +12,37 @@ import {
 import { randomUUID } from 'node:crypto';
 import { timestamp } from '../../platform/clock.ts';
 import type { Routes } from '../../platform/http/create-http-app.ts';
-import { idParamsSchema } from '../../platform/http/schemas.ts';
+import { idParamsSchema, NO_CONTENT, UNCHECKED_ANSWERS } from '../../platform/http/schemas.ts';
 import type { Services } from '../../services.ts';
 import { adminsOf, membersOf } from '../access/access.ts';
 import { callerOf } from '../access/guard.ts';
+import { announceShotDeleted, announceShotUpdate } from '../live/announce.ts';
+import { finishRemovals } from '../media/collector.ts';
+import { discardFilesOf } from '../media/references.ts';
 import { firstLineUp } from '../sound/soundtracks.ts';
-import { appendEmptyShot, listShots, requireRevision, requireShot, reviseShot, shotOf } from './shot-rows.ts';
+import { shotCopyRoutes } from './copy-routes.ts';
+import { moveShot, positionOnceAfter, reorderShots } from './shot-order.ts';
+import {
+  appendEmptyShot,
+  listShots,
+  noteShotListChange,
+  requireRevision,
+  requireShot,
+  reviseShot,
+  shotOf,
+} from './shot-rows.ts';
 import { takeOps } from './take-ops.ts';
 
-type Needs = Pick<Services, 'database' | 'contents' | 'clock'>;
+type Needs = Pick<Services, 'database' | 'contents' | 'chores' | 'clock'>;
 
-export function shotRoutes(app: Routes, { database, contents, clock }: Needs): void {
+export function shotRoutes(app: Routes, services: Needs): void {
+  const { database, contents, clock } = services;
+  shotCopyRoutes(app, services);
+
   app.get(
     '/films/:id/shots',
     {
+      ...UNCHECKED_ANSWERS,
       config: { access: membersOf('film') },
       schema: {
         summary: "A film's shots, in order",
@@ -56,6 +76,26 @@ export function shotRoutes(app: Routes, { database, contents, clock }: Needs): v
     },
   );
 
+  app.post(
+    '/films/:id/shots/reorder',
+    {
+      ...UNCHECKED_ANSWERS,
+      config: { access: adminsOf('film') },
+      schema: {
+        summary: "Put all of a film's shots in this order",
+        params: idParamsSchema,
+        body: shotOrderSchema,
+        response: { 200: shotSchema.array() },
+      },
+    },
+    ({ params, body }) =>
+      database.write(async (db) => {
+        if (await reorderShots(db, params.id, body.ids))
+          await noteShotListChange(db, params.id, timestamp(clock()));
+        return listShots(db, params.id);
+      }),
+  );
+
   app.get(
     '/shots/:id',
     {
@@ -70,7 +110,7 @@ export function shotRoutes(app: Routes, { database, contents, clock }: Needs): v
     {
       config: { access: adminsOf('shot') },
       schema: {
-        summary: 'Rename a shot, or fix its length',
+        summary: 'Rename a shot, move it, or fix its length',
         params: idParamsSchema,
         body: shotPatchSchema,
         response: { 200: shotSchema },
@@ -78,13 +118,59 @@ export function shotRoutes(app: Routes, { database, contents, clock }: Needs): v
     },
     (request) =>
       database.write(async (db) => {
-        const row = await requireShot(db, request.params.id);
-        const { name = row.name, cutFrames = row.cutFrames, revision } = request.body;
-        requireRevision(row, revision);
+        const found = await requireShot(db, request.params.id);
+        const {
+          name = found.name,
+          cutFrames = found.cutFrames,
+          position,
+          afterShotId,
+          revision,
+        } = request.body;
+        requireRevision(found, revision);
         const edit = { userId: callerOf(request).id, at: timestamp(clock()) };
+
+        const wanted = afterShotId === undefined ? position : await positionOnceAfter(db, found, afterShotId);
+        const row = wanted === undefined ? found : await moveShot(db, found, wanted);
+        if (row !== found) await noteShotListChange(db, row.filmId, edit.at);
         if (name === row.name && cutFrames === row.cutFrames) return shotOf(row);
-        const frameCount = shotLength(await contents.load(db, { ...row, cutFrames }));
-        return shotOf(await reviseShot(db, row, { name, cutFrames, frameCount }, edit));
+
+        // Only a cut that is lifted needs the content.
+        const frameCount =
+          cutFrames === row.cutFrames
+            ? row.frameCount
+            : (cutFrames ?? shotLength(await contents.load(db, { ...row, cutFrames })));
+        const shot = shotOf(await reviseShot(db, row, { name, cutFrames, frameCount }, edit));
+        const nothing = emptyContent(row.filmId);
+        announceShotUpdate(db, {
+          shot,
+          baseRevision: row.revision,
+          changes: changesBetween(nothing, nothing),
+        });
+        return shot;
       }),
+  );
+
+  app.delete(
+    '/shots/:id',
+    {
+      config: { access: adminsOf('shot') },
+      schema: {
+        summary: 'Delete a shot, with its versions and the files that nothing else names',
+        params: idParamsSchema,
+        response: NO_CONTENT,
+      },
+    },
+    async ({ params }, reply) => {
+      await database.write(async (db) => {
+        const at = timestamp(clock());
+        const { id, filmId } = await moveShot(db, await requireShot(db, params.id), Infinity);
+        await db.deleteFrom('shots').where('id', '=', id).execute();
+        await discardFilesOf(db, id, at);
+        await noteShotListChange(db, filmId, at);
+        announceShotDeleted(db, id);
+      });
+      await finishRemovals(services);
+      reply.code(204);
+    },
   );
 }

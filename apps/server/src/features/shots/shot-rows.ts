@@ -5,6 +5,7 @@ import type { Tables } from '../../platform/database/tables.ts';
 import { HttpProblem, notFound } from '../../platform/http/problem.ts';
 import { updateFilm } from '../films/films.ts';
 import { announceFilmChange } from '../live/announce.ts';
+import { requireLivingFilm } from '../media/discard.ts';
 
 export type ShotRow = Tables['shots'];
 
@@ -19,17 +20,25 @@ export function shotOf({ contentStamp: _stamp, ...shot }: ShotRow): Shot {
   return shot;
 }
 
+export function findShot(db: Queries, id: string): Promise<ShotRow | undefined> {
+  return db.selectFrom('shots').selectAll().where('id', '=', id).executeTakeFirst();
+}
+
 export async function requireShot(db: Queries, id: string): Promise<ShotRow> {
-  const row = await db.selectFrom('shots').selectAll().where('id', '=', id).executeTakeFirst();
+  const row = await findShot(db, id);
   if (!row) throw notFound('shot');
   return row;
 }
 
 /** For a request that may name the revision which its sender last saw. */
-export function requireRevision(row: ShotRow, revision: number | undefined): void {
+export function requireRevision(
+  row: ShotRow,
+  revision: number | undefined,
+  current: object = shotOf(row),
+): void {
   if (revision === undefined || revision === row.revision) return;
   const message = 'The shot has changed since you fetched it.';
-  throw new HttpProblem(409, message, { errors: [{ field: 'revision', message }], current: shotOf(row) });
+  throw new HttpProblem(409, message, { errors: [{ field: 'revision', message }], current });
 }
 
 export async function listShots(db: Queries, filmId: string): Promise<Shot[]> {
@@ -42,19 +51,27 @@ export async function listShots(db: Queries, filmId: string): Promise<Shot[]> {
   return rows.map(shotOf);
 }
 
-/** Adds a shot with no sequences at the film's end. A film's positions run from 0 without gaps. */
+export async function countShots(db: Queries, filmId: string): Promise<number> {
+  const { last } = await db
+    .selectFrom('shots')
+    .select(db.fn.max<number | null>('position').as('last'))
+    .where('filmId', '=', filmId)
+    .executeTakeFirstOrThrow();
+  return (last ?? -1) + 1;
+}
+
+type OwnFields = Partial<Pick<Shot, 'id' | 'width' | 'height' | 'cutFrames'>>;
+
+/** Adds a shot with no sequences at the film's end, of the film's size unless it brings its own. */
 export async function appendEmptyShot(
   db: Queries,
   filmId: string,
   name: string,
   edit: Edit,
+  { id, ...fields }: OwnFields = {},
 ): Promise<ShotRow> {
-  const { count } = await db
-    .selectFrom('shots')
-    .select(db.fn.countAll().as('count'))
-    .where('filmId', '=', filmId)
-    .executeTakeFirstOrThrow();
-  const position = Number(count);
+  await requireLivingFilm(db, filmId);
+  const position = await countShots(db, filmId);
   if (position >= LIMITS.shotsInFilm) {
     throw new HttpProblem(422, `A film holds at most ${LIMITS.shotsInFilm} shots.`);
   }
@@ -69,7 +86,8 @@ export async function appendEmptyShot(
       fps: SHOT_DEFAULTS.fps,
       ...size,
       cutFrames: null,
-      id: randomUUID(),
+      ...fields,
+      id: id ?? randomUUID(),
       filmId,
       name,
       position,
@@ -83,6 +101,11 @@ export async function appendEmptyShot(
     .executeTakeFirstOrThrow();
 }
 
+export async function noteShotListChange(db: Queries, filmId: string, at: string): Promise<void> {
+  await updateFilm(db, filmId, { updatedAt: at });
+  announceFilmChange(db, filmId, 'shots');
+}
+
 /** Every change to a shot ends here, which raises its revision and marks its film as changed. */
 export async function reviseShot(
   db: Queries,
@@ -92,7 +115,6 @@ export async function reviseShot(
 ): Promise<ShotRow> {
   const revised = { ...fields, revision: row.revision + 1, updatedAt: edit.at, updatedBy: edit.userId };
   await db.updateTable('shots').set(revised).where('id', '=', row.id).execute();
-  await updateFilm(db, row.filmId, { updatedAt: edit.at });
-  announceFilmChange(db, row.filmId, 'shots');
+  await noteShotListChange(db, row.filmId, edit.at);
   return { ...row, ...revised };
 }

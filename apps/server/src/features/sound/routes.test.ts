@@ -142,11 +142,7 @@ test('a sound that is too long, or whose time runs out, leaves no file', async (
     storeSound(server.services, film.filmId, decodeSound(server.services.ffmpeg, path, signal, 2));
   await expect(store(NEVER)).rejects.toThrow('A sound lasts at most 2 minutes.');
   await expect(store(AbortSignal.abort())).rejects.toMatchObject({ name: 'AbortError' });
-  const left = await readdir(join(server.dataDir, 'films', film.filmId), {
-    recursive: true,
-    withFileTypes: true,
-  });
-  expect(left.filter((entry) => entry.isFile())).toEqual([]);
+  expect(await readdir(join(server.dataDir, 'films'))).not.toContain(film.filmId);
 });
 
 test('a file over 1 GB is refused before it is sent', async () => {

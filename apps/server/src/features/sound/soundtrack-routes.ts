@@ -6,11 +6,11 @@ import type { Services } from '../../services.ts';
 import { adminsOf, membersOf } from '../access/access.ts';
 import { callerOf } from '../access/guard.ts';
 import { updateFilm } from '../films/films.ts';
-import { listShots, requireShot, type Edit } from '../shots/shot-rows.ts';
+import { findShot, listShots, requireShot, type Edit } from '../shots/shot-rows.ts';
 import { takeOps } from '../shots/take-ops.ts';
 import { roleIn } from '../team/members.ts';
 import { requireSound } from './sound-rows.ts';
-import { findSoundtrack, firstLineUp, placeInFilm, setSoundtrack } from './soundtracks.ts';
+import { findSoundtrack, firstLineUp, placeInFilm, removeSoundtrack, setSoundtrack } from './soundtracks.ts';
 
 type Needs = Pick<Services, 'database' | 'contents' | 'clock'>;
 
@@ -19,8 +19,8 @@ export function soundtrackRoutes(app: Routes, { database, contents, clock }: Nee
   async function lineUpShots(filmId: string, edit: Edit): Promise<void> {
     for (const { id } of await database.read((db) => listShots(db, filmId))) {
       await database.write(async (db) => {
-        const row = await requireShot(db, id);
-        if ((await contents.load(db, row)).soundtrackUse.offsetFrames !== null) return;
+        const row = await findShot(db, id);
+        if (!row || (await contents.load(db, row)).soundtrackUse.offsetFrames !== null) return;
         await takeOps(db, contents, row, { ops: await firstLineUp(db, row) }, edit);
       });
     }
@@ -63,7 +63,7 @@ export function soundtrackRoutes(app: Routes, { database, contents, clock }: Nee
       const edit = { userId: callerOf(request).id, at: timestamp(clock()) };
       await database.write(async (db) => {
         await requireSound(db, params.id, body.sound, 'sound');
-        await setSoundtrack(db, params.id, body);
+        await setSoundtrack(db, params.id, body, edit.at);
         await updateFilm(db, params.id, { updatedAt: edit.at });
       });
       await lineUpShots(params.id, edit);
@@ -83,8 +83,9 @@ export function soundtrackRoutes(app: Routes, { database, contents, clock }: Nee
     },
     async ({ params }, reply) => {
       await database.write(async (db) => {
-        await db.deleteFrom('soundtracks').where('filmId', '=', params.id).execute();
-        await updateFilm(db, params.id, { updatedAt: timestamp(clock()) });
+        const at = timestamp(clock());
+        await removeSoundtrack(db, params.id, at);
+        await updateFilm(db, params.id, { updatedAt: at });
       });
       reply.code(204);
     },

@@ -10,8 +10,9 @@ import {
 import { randomUUID } from 'node:crypto';
 import { timestamp } from '../../platform/clock.ts';
 import type { Services } from '../../services.ts';
+import { requireLivingFilm } from '../media/discard.ts';
 import { recordFile } from '../media/file-rows.ts';
-import { storeOnce } from '../media/store-once.ts';
+import { storeOnce, type StoredFile } from '../media/store-once.ts';
 
 function peaksOf({ channels, values }: Piece): Uint8Array {
   const run = SAMPLES_IN_PEAK * channels;
@@ -31,7 +32,7 @@ export async function storeSound(
   pieces: AsyncIterable<Buffer<ArrayBuffer>>,
 ): Promise<Sound> {
   const key = soundKey(filmId, randomUUID());
-  const stored: Awaited<ReturnType<typeof storeOnce>>[] = [];
+  const stored: StoredFile[] = [];
   const keep = async (fileKey: string, bytes: Buffer<ArrayBuffer>) =>
     stored.push(await storeOnce(files, fileKey, bytes, 'Import the sound again.'));
   const peaks: Uint8Array[] = [];
@@ -45,7 +46,8 @@ export async function storeSound(
     }
     await keep(peaksKey(key), Buffer.concat(peaks));
     await database.write(async (db) => {
-      for (const file of stored) await recordFile(db, { ...file, filmId, uploadedAt: timestamp(clock()) });
+      await requireLivingFilm(db, filmId);
+      for (const file of stored) await recordFile(db, file, filmId, timestamp(clock()));
     });
     return { key, samples };
   } catch (error) {
