@@ -1,5 +1,5 @@
 import type { Graphics } from '@pegbar/render';
-import type { Clock, DeviceStore, ServerApi } from '@pegbar/sync';
+import type { Clock, DeviceStore, Realtime, ServerApi } from '@pegbar/sync';
 import type { AudioOutput } from './sound/audio-output.ts';
 
 /** All that the editor takes from the platform that it runs on. */
@@ -8,6 +8,8 @@ export interface Platform {
   readonly audio: AudioOutput;
   readonly store: DeviceStore;
   readonly api: ServerApi;
+  /** Without it, nobody else is shown. */
+  readonly realtime?: Realtime | undefined;
   readonly clock: Clock;
   readonly requestFrame: (run: () => void) => void;
   readonly newId: () => string;

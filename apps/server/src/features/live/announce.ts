@@ -1,26 +1,59 @@
-import type { FilmPart, HeldLock, ShotUpdate } from '@pegbar/model';
+import {
+  bitmapRevisionOf,
+  findDrawing,
+  findLayer,
+  SOCKET_MESSAGE_BYTES,
+  type FilmPart,
+  type HeldLock,
+  type Shot,
+  type ShotContent,
+  type ShotUpdate,
+} from '@pegbar/model';
 import { publishAfterCommit } from '../../platform/database/after-commit.ts';
 import type { Queries } from '../../platform/database/database.ts';
+import { filmTopic, shotTopic, userTopic, type RoomMessage } from './topics.ts';
 
 // Call these inside `database.write`. Sockets hear of a change only once it is durable.
 
-export function announceFilmChange(db: Queries, filmId: string, part: FilmPart): void {
-  publishAfterCommit(db, `film:${filmId}`, JSON.stringify({ type: 'changed', part }));
+function announce(db: Queries, topic: string, message: RoomMessage): void {
+  publishAfterCommit(db, topic, JSON.stringify(message));
 }
 
-export function announceShotUpdate(db: Queries, update: ShotUpdate): void {
-  publishAfterCommit(db, `shot:${update.shot.id}`, JSON.stringify({ type: 'update', ...update }));
+export function announceFilmChange(db: Queries, filmId: string, part: FilmPart): void {
+  announce(db, filmTopic(filmId), { type: 'changed', part });
+}
+
+/** Tells the film of one shot's new record, which spares every device a fetch of the whole list. */
+export function announceShotRevised(db: Queries, shot: Shot): void {
+  announce(db, filmTopic(shot.filmId), { type: 'shot', shot });
+}
+
+/** Given the content `before` the update, it also names the layers that have new pixels. */
+export function announceShotUpdate(db: Queries, update: ShotUpdate, before?: ShotContent): void {
+  const topic = shotTopic(update.shot.id);
+  const text = JSON.stringify({ type: 'update', ...update } satisfies RoomMessage);
+  if (Buffer.byteLength(text) > SOCKET_MESSAGE_BYTES) {
+    return announce(db, topic, { type: 'revised', revision: update.shot.revision });
+  }
+  publishAfterCommit(db, topic, text);
+  if (!before) return;
+  for (const layer of update.changes.layers.put) {
+    const drawing = findDrawing(before, layer.drawingId)?.drawing;
+    const oldKey = (drawing && findLayer(drawing, layer.id))?.bitmapKey ?? null;
+    if (layer.bitmapKey === oldKey) continue;
+    announce(db, topic, { type: 'layerSaved', layerId: layer.id, revision: bitmapRevisionOf(layer) });
+  }
 }
 
 export function announceShotDeleted(db: Queries, shotId: string): void {
-  publishAfterCommit(db, `shot:${shotId}`, JSON.stringify({ type: 'deleted' }));
+  announce(db, shotTopic(shotId), { type: 'deleted' });
 }
 
 export function announceLock(db: Queries, shotId: string, lock: HeldLock | null): void {
-  publishAfterCommit(db, `shot:${shotId}`, JSON.stringify({ type: 'lock', lock }));
+  announce(db, shotTopic(shotId), { type: 'lock', lock });
 }
 
 /** The user's open sockets check their token and their membership again. */
 export function announceAccessChange(db: Queries, userId: string): void {
-  publishAfterCommit(db, `user:${userId}`, '');
+  publishAfterCommit(db, userTopic(userId), '');
 }

@@ -1,4 +1,71 @@
+import { helloSchema, SOCKET_MESSAGE_BYTES } from '@pegbar/model';
+import { randomUUID } from 'node:crypto';
+import type { IncomingMessage } from 'node:http';
+import type { Duplex } from 'node:stream';
+import { WebSocketServer } from 'ws';
 import type { Routes } from '../../platform/http/create-http-app.ts';
 import type { Services } from '../../services.ts';
+import { admitSocket } from './admission.ts';
+import { Connection } from './connection.ts';
+import { enterFilm } from './film-socket.ts';
+import { Rooms } from './rooms.ts';
+import { enterShot } from './shot-socket.ts';
 
-export function liveRoutes(_app: Routes, _services: Services): void {}
+export const SOCKET_SWEEP = 'socket sweep';
+const SWEEP_MS = 5_000;
+const GOING_AWAY = 1001;
+
+const SOCKET_PATH = /^\/ws\/(film|shot)s\/([^/?]+)(?:\?|$)/;
+const ENTER = { film: enterFilm, shot: enterShot };
+
+/** The two sockets. Anyone may connect, but hears nothing until a member's token has come in a hello. */
+export function liveRoutes(app: Routes, services: Services): void {
+  const { bus, chores, clock } = services;
+  const server = new WebSocketServer({ noServer: true, maxPayload: SOCKET_MESSAGE_BYTES, autoPong: false });
+  const rooms = new Rooms(bus);
+  const connections = new Set<Connection>();
+  const onError = (err: unknown) => app.log.error({ err }, 'A socket failed.');
+
+  async function letIn(connection: Connection, token: string, of: keyof typeof ENTER, id: string) {
+    const admission = await admitSocket(services, connection, { token, of, id });
+    if (!connection.isOpen) return;
+    connection.isAdmitted = true;
+    const roomOf = (topic: string) => {
+      const { room, release } = rooms.hold(topic);
+      connection.onClose(release);
+      return room;
+    };
+    await ENTER[of]({ services, connection, admission, id, peerId: randomUUID(), roomOf });
+  }
+
+  function upgrade(request: IncomingMessage, stream: Duplex, head: Buffer): void {
+    const [, of, id] = SOCKET_PATH.exec(request.url ?? '') ?? [];
+    if (!id || (of !== 'film' && of !== 'shot')) return void stream.destroy();
+    server.handleUpgrade(request, stream, head, (socket) => {
+      const connection = new Connection({ socket, stream, clock, onError });
+      connections.add(connection);
+      socket.on('close', () => connections.delete(connection));
+      connection.expect(helloSchema, ({ token }) =>
+        connection.holdMessagesDuring(letIn(connection, token, of, id)),
+      );
+    });
+  }
+
+  app.server.on('upgrade', upgrade);
+  // Some HTTP clients offer to upgrade every request, to HTTP/2. Those must still reach their routes.
+  Object.assign(app.server, { shouldUpgradeCallback: ({ url = '' }: IncomingMessage) => SOCKET_PATH.test(url) });
+
+  chores.add(SOCKET_SWEEP, SWEEP_MS, () => {
+    for (const connection of connections) connection.sweep();
+    rooms.sweep();
+    return Promise.resolve();
+  });
+
+  app.addHook('preClose', (done) => {
+    server.close();
+    for (const connection of connections) connection.close(GOING_AWAY, 'The server is stopping.');
+    // Without waiting for their answers, which a dead device would never send.
+    for (const socket of server.clients) socket.terminate();
+    done();
+  });
+}
