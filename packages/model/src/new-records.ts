@@ -69,6 +69,7 @@ export function emptyDrawingLike(drawing: DrawingNode, newId: () => string): New
         ({
           ...layer,
           ...NO_PICTURE,
+          paintedBy: null,
           alphaLocked: false,
           kind: layer.kind === 'image' ? 'paint' : layer.kind,
         }) as const,

@@ -17,7 +17,8 @@ export function collapseSaves(ops: readonly Op[]): (Op | undefined)[] {
     const earlier = kept[earlierIndex];
     if (earlier?.type === 'setBitmap' && samePicture(earlier.picture, op.saw)) {
       kept[earlierIndex] = undefined;
-      kept[index] = { ...op, saw: earlier.saw };
+      // A stroke and its undo ask for nothing, so they cannot collide with anyone.
+      kept[index] = samePicture(earlier.saw, op.picture) ? undefined : { ...op, saw: earlier.saw };
     }
     lastSaveOf.set(op.layerId, index);
   }

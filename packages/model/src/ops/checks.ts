@@ -7,6 +7,7 @@ import {
   type ShotContent,
 } from '../content.ts';
 import { layerTreeFlaw } from '../layer-tree.ts';
+import { LIMITS } from '../limits.ts';
 import { NO_PICTURE, pictureOf, samePicture } from '../picture.ts';
 import type { Op, SeenPictures } from './op.ts';
 import { Refusal } from './refusal.ts';
@@ -31,6 +32,12 @@ export function requireDrawing(content: ShotContent, drawingId: string): Drawing
 
 export function requireWithin(limit: number, count: number, holder: string, things: string): void {
   if (count > limit) throw new Refusal('limit', `A ${holder} holds at most ${limit} ${things}.`);
+}
+
+/** Rescued work counts towards no limit, so whatever holds it can still be deleted and brought back. */
+export function requireRoomFor(layers: readonly Pick<LayerNode, 'conflictOf'>[]): void {
+  const count = layers.filter(({ conflictOf }) => conflictOf === null).length;
+  requireWithin(LIMITS.layersInDrawing, count, 'drawing', 'layers');
 }
 
 export function isIdInUse(content: ShotContent, ids: ReadonlySet<string>): boolean {

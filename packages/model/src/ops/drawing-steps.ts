@@ -11,6 +11,7 @@ import {
   picturesSeenIn,
   requireDrawing,
   requireNewIds,
+  requireRoomFor,
   requireSeen,
   requireSequence,
   requireSoundTree,
@@ -24,17 +25,20 @@ import { Refusal } from './refusal.ts';
 /** Checks drawings that are about to join the shot, along with the other new ids of their op. */
 export function admitDrawings(
   content: ShotContent,
+  into: { readonly recovered: boolean },
   drawings: readonly (NewDrawing & Ordered)[],
   otherIds: readonly string[] = [],
 ): DrawingNode[] {
-  const count = content.sequences.reduce((sum, each) => sum + each.drawings.length, drawings.length);
-  if (drawings.length > 0) requireWithin(LIMITS.drawingsInShot, count, 'shot', 'drawings');
+  const count = content.sequences
+    .filter(({ recovered }) => !recovered)
+    .reduce((sum, each) => sum + each.drawings.length, drawings.length);
+  if (drawings.length > 0 && !into.recovered) requireWithin(LIMITS.drawingsInShot, count, 'shot', 'drawings');
   requireNewIds(content, [
     ...otherIds,
     ...drawings.flatMap(({ id, layers }) => [id, ...layers.map((layer) => layer.id)]),
   ]);
   return drawings.map((drawing) => {
-    requireWithin(LIMITS.layersInDrawing, drawing.layers.length, 'drawing', 'layers');
+    requireRoomFor(drawing.layers);
     const layers = withOrders(drawing.layers);
     requireSoundTree(layers);
     return { ...drawing, layers };
@@ -50,7 +54,7 @@ function without(content: ShotContent, { sequence, drawing }: DrawingLocation): 
 
 export function addDrawing(content: ShotContent, step: StepOf<'addDrawing'>): Outcome {
   const sequence = requireSequence(content, step.sequenceId);
-  const drawing = admitDrawings(content, [
+  const drawing = admitDrawings(content, sequence, [
     { ...step.drawing, order: orderAt(sequence.drawings, step.place) },
   ])[0]!;
   return {

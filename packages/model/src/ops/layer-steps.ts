@@ -7,16 +7,15 @@ import {
   type ShotContent,
 } from '../content.ts';
 import { childrenOf, maskFor, withDependents } from '../layer-tree.ts';
-import { LIMITS } from '../limits.ts';
 import { orderAt, placeOf, withInserted, type Place } from '../order.ts';
 import { pictureOf, samePicture } from '../picture.ts';
 import {
   picturesSeenIn,
   requireDrawing,
   requireNewIds,
+  requireRoomFor,
   requireSeen,
   requireSoundTree,
-  requireWithin,
   updated,
   type Outcome,
 } from './checks.ts';
@@ -58,7 +57,7 @@ function placeInGroup(layers: Layers, layer: LayerNode): Place {
 export function addLayer(content: ShotContent, step: StepOf<'addLayer'>): Outcome {
   const { drawingId, layer } = step;
   const location = requireDrawing(content, drawingId);
-  requireWithin(LIMITS.layersInDrawing, location.drawing.layers.length + 1, 'drawing', 'layers');
+  if (layer.conflictOf === null) requireRoomFor([...location.drawing.layers, layer]);
   requireNewIds(content, [layer.id]);
   const layers = withPlaced(location.drawing.layers, layer, step.place);
   const saw = picturesSeenIn(layers.filter(({ id }) => id === layer.id));
@@ -122,8 +121,9 @@ export function setBitmap(content: ShotContent, step: StepOf<'setBitmap'>): Outc
   const { location, layers, layer } = requireLayer(content, step);
   if (!samePicture(layer, step.saw))
     throw new Refusal('repainted', 'Someone has painted on that layer since.');
+  const painted = { ...layer, ...pictureOf(step.picture), paintedBy: step.paintedBy ?? null };
   return {
-    content: withLayers(content, location, replaced(layers, { ...layer, ...pictureOf(step.picture) })),
-    inverse: { ...step, saw: step.picture, picture: step.saw },
+    content: withLayers(content, location, replaced(layers, painted)),
+    inverse: { ...step, saw: step.picture, picture: step.saw, paintedBy: layer.paintedBy },
   };
 }

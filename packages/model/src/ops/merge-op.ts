@@ -1,24 +1,14 @@
-import { v5 as uuidFromName } from 'uuid';
-import {
-  findDrawing,
-  findLayer,
-  replaced,
-  withDrawing,
-  withSequence,
-  type DrawingLocation,
-  type LayerNode,
-  type ShotContent,
-} from '../content.ts';
-import { nameWithSuffix } from '../fields.ts';
-import { childrenOf } from '../layer-tree.ts';
-import { newDrawing, newLayer, newSequence } from '../new-records.ts';
-import { orderAt, placeLast, withInserted, type Ordered } from '../order.ts';
-import { pictureOf, samePicture } from '../picture.ts';
+import { findDrawing, findSequence, type ShotContent } from '../content.ts';
+import { samePicture } from '../picture.ts';
 import { applyOp, namesOnlyOwnFiles } from './apply-op.ts';
-import { isIdInUse } from './checks.ts';
-import type { Op } from './op.ts';
+import { copyHolding, layerAt, withoutCopiesSeenBy } from './conflict-copies.ts';
+import { stepsOf, type Op, type Step, type StepOf } from './op.ts';
 import { Refusal } from './refusal.ts';
+import { rescue } from './rescue.ts';
 import { picturesWrittenBy, type WrittenPicture } from './written-pictures.ts';
+
+export { CONFLICT_SUFFIX } from './rescue.ts';
+export { withPaintSigned } from './sign-paint.ts';
 
 export interface Merged {
   readonly content: ShotContent;
@@ -28,92 +18,79 @@ export interface Merged {
   readonly rescued: boolean;
 }
 
+const PARTLY_MOOT = new Refusal('missing', 'Part of it was for something that has been deleted.');
+
+type Save = StepOf<'setBitmap'>;
+
+const isSave = (step: Step): step is Save => step.type === 'setBitmap';
+const isDelete = (step: Step) => !isSave(step) && 'saw' in step;
+const isMove = ({ saw, picture }: Save) => saw.bitmapKey === picture.bitmapKey;
+
+function contentAfter(content: ShotContent, op: Op): ShotContent | undefined {
+  const outcome = applyOp(content, op);
+  return outcome instanceof Refusal ? undefined : outcome.content;
+}
+
+/** Whether a step only changes or deletes a record that is gone already. */
+function isMoot(content: ShotContent, step: Step): boolean {
+  if (step.type === 'setBitmap' || step.type === 'addLayer' || step.type === 'addDrawing') return false;
+  if ('layerId' in step) return !layerAt(content, step);
+  if ('drawingId' in step) return !findDrawing(content, step.drawingId);
+  return 'sequenceId' in step && !findSequence(content, step.sequenceId);
+}
+
+/** So a new drawing keeps its place, though the neighbour whose hold it also set is gone. */
+function applyWhatMatters(content: ShotContent, steps: readonly Step[]): ShotContent | undefined {
+  let current: ShotContent | undefined = content;
+  for (const step of steps) if (current && !isMoot(current, step)) current = contentAfter(current, step);
+  return current === content ? undefined : current;
+}
+
+/** Paint on several layers lands layer by layer, but layers that were moved as one never part. */
+function canLandSingly(content: ShotContent, saves: readonly Save[]): boolean {
+  return saves.filter(isMove).every((save) => {
+    const layer = layerAt(content, save);
+    return !layer || samePicture(layer, save.saw) || copyHolding(content, save, save.saw);
+  });
+}
+
+function landSingly(before: ShotContent, saves: readonly Save[], refusal: Refusal): Merged {
+  let [content, rescued] = [before, false];
+  for (const save of saves) {
+    const landed = contentAfter(content, save);
+    const next = landed ?? rescue(content, save);
+    rescued ||= !landed && next !== content;
+    content = next;
+  }
+  return { content, refusal, rescued };
+}
+
+/** A layer that the op itself adds has no note in its save. */
+function withNotes(written: readonly WrittenPicture[]): WrittenPicture[] {
+  const notes = new Map(written.flatMap(({ layerId, note }) => (note ? [[layerId, note] as const] : [])));
+  return written.map((each) => ({ ...each, note: each.note ?? notes.get(each.layerId) }));
+}
+
 /**
- * Applies an op that may be late. One that no longer fits is skipped, so it cannot jam its outbox,
+ * Applies an op that may be late. What no longer fits is skipped, so it cannot jam its outbox,
  * but its pixels are always kept, and no limit applies to them.
  */
-export function mergeOp(content: ShotContent, op: Op): Merged {
+export function mergeOp(before: ShotContent, op: Op): Merged {
+  const steps = stepsOf(op);
+  const written = picturesWrittenBy(op);
+  const content = written.length === 0 ? withoutCopiesSeenBy(before, op) : before;
   const outcome = applyOp(content, op);
   if (!(outcome instanceof Refusal)) return { content: outcome.content, rescued: false };
-  const kept = namesOnlyOwnFiles(content, op) ? picturesWrittenBy(op).reduce(rescue, content) : content;
-  return { content: kept, refusal: outcome, rescued: kept !== content };
-}
+  const refusal = outcome;
+  if (!namesOnlyOwnFiles(content, op)) return { content, refusal, rescued: false };
 
-const RESCUE_NAMESPACE = 'b7a1c3de-52f0-4c8e-9a46-7d0e61f3a2b9';
+  if (steps.every(isSave) && canLandSingly(content, steps)) return landSingly(content, steps, refusal);
 
-/** Derived from its cause, so that the device and the server give a rescued record the same id. */
-function rescueId(content: ShotContent, cause: string): string {
-  const id = uuidFromName(cause, RESCUE_NAMESPACE);
-  return isIdInUse(content, new Set([id])) ? rescueId(content, id) : id;
-}
+  // A merge of layers deletes some and paints another. Half of that would lose pixels, or double them.
+  const replacesLayers = steps.some(isDelete) && written.length > 0;
+  const rest = replacesLayers || refusal.reason !== 'missing' ? undefined : applyWhatMatters(content, steps);
+  if (rest) return { content: rest, refusal: PARTLY_MOOT, rescued: false };
 
-function lastOrder(siblings: readonly Ordered[]): string {
-  return orderAt(siblings, placeLast(siblings));
-}
-
-function rescue(content: ShotContent, late: WrittenPicture): ShotContent {
-  const home = findDrawing(content, late.drawingId);
-  const picture = pictureOf(late.picture);
-  const earlier = findEarlierCopy(content, home, late);
-  if (earlier) {
-    const layers = replaced(earlier.drawing.layers, { ...earlier.copy, ...picture });
-    return withDrawing(content, earlier.sequence, { ...earlier.drawing, layers });
-  }
-  const bringsPixels = picture.bitmapKey !== null && picture.bitmapKey !== late.saw?.bitmapKey;
-  if (!bringsPixels) return content;
-
-  const original = home && findLayer(home.drawing, late.layerId);
-  const copy = newLayer({
-    id: rescueId(content, `layer ${late.layerId} ${picture.bitmapKey}`),
-    name: original ? nameWithSuffix(original.name, '(conflict copy)') : 'Recovered',
-    visible: !original,
-    conflictOf: late.layerId,
-    ...picture,
-  });
-  if (!original) return withRecovered(content, { ...copy, order: lastOrder([]) });
-  // On top of the drawing, where it cannot become the base of a clipped layer.
-  const { sequence, drawing } = home;
-  const order = lastOrder(childrenOf(drawing.layers, null));
-  return withDrawing(content, sequence, {
-    ...drawing,
-    layers: withInserted(drawing.layers, { ...copy, order }),
-  });
-}
-
-/** Later saves follow the first into its copy, so a run of them makes one copy. */
-function findEarlierCopy(
-  content: ShotContent,
-  home: DrawingLocation | undefined,
-  { layerId, saw }: WrittenPicture,
-) {
-  if (!saw) return undefined;
-  const recovered = content.sequences
-    .filter((sequence) => sequence.recovered)
-    .flatMap((sequence) => sequence.drawings.map((drawing) => ({ sequence, drawing })));
-  for (const location of home ? [home, ...recovered] : recovered) {
-    const copy = location.drawing.layers.find(
-      (layer) => layer.conflictOf === layerId && layer.kind !== 'group' && samePicture(layer, saw),
-    );
-    if (copy) return { ...location, copy };
-  }
-  return undefined;
-}
-
-function withRecovered(content: ShotContent, layer: LayerNode): ShotContent {
-  const existing = content.sequences.find(({ recovered }) => recovered);
-  const drawings = existing?.drawings ?? [];
-  const id = rescueId(content, `drawing ${layer.id}`);
-  const drawing = { ...newDrawing({ id }), layers: [layer], order: lastOrder(drawings) };
-  if (existing) return withSequence(content, { ...existing, drawings: [...drawings, drawing] });
-  const sequence = {
-    ...newSequence({
-      id: rescueId(content, `sequence ${layer.id}`),
-      name: 'Recovered',
-      hidden: true,
-      recovered: true,
-    }),
-    drawings: [drawing],
-    order: lastOrder(content.sequences),
-  };
-  return { ...content, sequences: [...content.sequences, sequence] };
+  const kept = withNotes(written).reduce((current, late) => rescue(current, late, replacesLayers), content);
+  return { content: kept, refusal, rescued: kept !== content };
 }

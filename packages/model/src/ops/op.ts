@@ -9,6 +9,7 @@ import {
   holdFramesSchema,
   layerFieldsSchema,
   layerSettingsSchema,
+  painterSchema,
   sequenceFieldsSchema,
   sequenceSettingsSchema,
 } from '../records/shot.ts';
@@ -29,6 +30,15 @@ export type NewSequence = z.infer<typeof newSequenceSchema>;
 const saw = z.record(idSchema, pictureSchema);
 export type SeenPictures = z.infer<typeof saw>;
 
+/** Enough of a layer to rebuild it in "Recovered", should it be gone when its pixels arrive. */
+const layerNoteSchema = layerSettingsSchema
+  .pick({ name: true, opacity: true, blendMode: true })
+  .extend({ order });
+export type LayerNote = z.infer<typeof layerNoteSchema>;
+
+/** Settling a conflict makes its copy an ordinary layer. */
+const layerUpdateSchema = layerSettingsSchema.extend({ conflictOf: idSchema.nullable() });
+
 const step = <Type extends string, Shape extends z.ZodRawShape>(type: Type, shape: Shape) =>
   z.object({ type: z.literal(type), ...shape });
 
@@ -47,10 +57,17 @@ const steps = [
   step('deleteDrawing', { drawingId, saw }),
 
   step('addLayer', { drawingId, place, layer: layerFieldsSchema }),
-  step('updateLayer', { drawingId, layerId, set: layerSettingsSchema.partial().strict() }),
+  step('updateLayer', { drawingId, layerId, set: layerUpdateSchema.partial().strict() }),
   step('moveLayer', { drawingId, layerId, parentGroupId: idSchema.nullable(), place, maskOrder: order }),
   step('deleteLayer', { drawingId, layerId, saw }),
-  step('setBitmap', { drawingId, layerId, saw: pictureSchema, picture: pictureSchema }),
+  step('setBitmap', {
+    drawingId,
+    layerId,
+    saw: pictureSchema,
+    picture: pictureSchema,
+    paintedBy: painterSchema.nullable().optional(),
+    note: layerNoteSchema.optional(),
+  }),
 
   step('addSoundClip', { place, clip: soundClipFieldsSchema }),
   step('updateSoundClip', { clipId: idSchema, set: soundClipSettingsSchema.partial().strict() }),

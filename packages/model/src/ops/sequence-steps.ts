@@ -14,8 +14,15 @@ import type { StepOf } from './op.ts';
 import { Refusal } from './refusal.ts';
 
 export function addSequence(content: ShotContent, step: StepOf<'addSequence'>): Outcome {
-  requireWithin(LIMITS.sequencesInShot, content.sequences.length + 1, 'shot', 'sequences');
-  const drawings = admitDrawings(content, withOrders(step.sequence.drawings), [step.sequence.id]);
+  // One "Recovered" is not counted.
+  const counted =
+    content.sequences.length +
+    1 -
+    Number([...content.sequences, step.sequence].some(({ recovered }) => recovered));
+  requireWithin(LIMITS.sequencesInShot, counted, 'shot', 'sequences');
+  const drawings = admitDrawings(content, step.sequence, withOrders(step.sequence.drawings), [
+    step.sequence.id,
+  ]);
   if (!hasDistinctOrders(drawings)) throw new Refusal('invalid', 'Two drawings have the same order key.');
   const sequence = { ...step.sequence, drawings, order: orderAt(content.sequences, step.place) };
   return {

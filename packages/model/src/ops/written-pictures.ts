@@ -1,5 +1,6 @@
 import type { Picture } from '../picture.ts';
-import { stepsOf, type NewDrawing, type Op, type Step } from './op.ts';
+import type { Painter } from '../records/shot.ts';
+import { stepsOf, type LayerNote, type NewDrawing, type Op, type Step } from './op.ts';
 
 /** A picture that an op puts on a layer. */
 export interface WrittenPicture {
@@ -8,16 +9,22 @@ export interface WrittenPicture {
   readonly picture: Picture;
   /** What it replaces; nothing for a new layer. */
   readonly saw?: Picture;
+  readonly paintedBy?: Painter | null | undefined;
+  readonly note?: LayerNote | undefined;
+}
+
+function onNewLayer(drawingId: string, layer: NewDrawing['layers'][number]): WrittenPicture {
+  return { drawingId, layerId: layer.id, picture: layer, paintedBy: layer.paintedBy, note: layer };
 }
 
 function inDrawing({ id, layers }: NewDrawing): WrittenPicture[] {
-  return layers.map((layer) => ({ drawingId: id, layerId: layer.id, picture: layer }));
+  return layers.map((layer) => onNewLayer(id, layer));
 }
 
 function inStep(step: Step): WrittenPicture[] {
   if (step.type === 'setBitmap') return [step];
   if (step.type === 'addLayer')
-    return [{ drawingId: step.drawingId, layerId: step.layer.id, picture: step.layer }];
+    return [onNewLayer(step.drawingId, { ...step.layer, order: step.place.order })];
   if (step.type === 'addDrawing') return inDrawing(step.drawing);
   return step.type === 'addSequence' ? step.sequence.drawings.flatMap(inDrawing) : [];
 }

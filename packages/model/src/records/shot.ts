@@ -93,6 +93,10 @@ export const drawingFieldsSchema = z.object({
 });
 export type DrawingFields = z.infer<typeof drawingFieldsSchema>;
 
+/** Who made a picture, and on which device, as that device says. It only tells "mine" from "theirs". */
+export const painterSchema = z.object({ userId: z.string().max(64), deviceId: z.string().max(64) });
+export type Painter = z.infer<typeof painterSchema>;
+
 const layer = layerSettingsSchema.shape;
 export const layerFieldsSchema = z.object({
   id: idSchema,
@@ -108,6 +112,7 @@ export const layerFieldsSchema = z.object({
   maskOf: layer.maskOf.default(null),
   /** For a conflict copy: the layer that these pixels were meant for. */
   conflictOf: idSchema.nullable().default(null),
+  paintedBy: painterSchema.nullable().default(null),
   bitmapKey: bitmapKeySchema.nullable().default(null),
   transform: transformSchema.default(IDENTITY),
 });
