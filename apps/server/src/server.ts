@@ -30,6 +30,8 @@ export interface RunningServer {
   /** The address for other devices, if the server listens on a network or has a public address. */
   readonly sharedUrl: string | undefined;
   readonly services: Services;
+  /** Makes a request with no socket, for simulations. */
+  readonly inject: FastifyInstance['inject'];
   stop(): Promise<void>;
 }
 
@@ -69,7 +71,8 @@ export async function startServer(
   const storage = await openStorage(settings.dataDir);
   const jobs = createJobs();
   const chores = createChores((chore, err) => app.log.error({ err, chore }, 'A chore failed.'));
-  app.addHook('onClose', () => Promise.all([jobs.close(), chores.close()]));
+  const mailer = openMailer({ ...storage, settings, chores, clock, print, log: app.log });
+  app.addHook('onClose', () => Promise.all([jobs.close(), chores.close(), mailer.close()]));
   const stop = () => closeGracefully(app).finally(() => storage.database.close());
 
   // Kept once known: a server that is closing no longer has an address.
@@ -81,18 +84,18 @@ export async function startServer(
       ...storage,
       settings,
       contents: createContentStore(),
-      tokens: await createSessionTokens(storage.installation.secret, clock),
+      tokens: await createSessionTokens(storage, clock),
       jobs,
       chores,
       ffmpeg: ffmpegAt(settings.ffmpeg),
-      mailer: openMailer({ ...storage, settings, chores, clock, print }),
+      mailer,
       clock,
       publicUrl: () => sharedUrl() ?? `http://localhost:${port}`,
     };
     await addRoutes(app, services);
     await listen(app, settings);
     ({ port } = app.server.address() as AddressInfo);
-    return { port, sharedUrl: sharedUrl(), services, stop };
+    return { port, sharedUrl: sharedUrl(), services, inject: app.inject.bind(app), stop };
   } catch (error) {
     await stop();
     throw error;

@@ -32,16 +32,18 @@ async function serve(flags: SettingFlags): Promise<void> {
   const settings = readSettings(process.env, flags);
   // Loaded here, so that other commands start without the HTTP stack.
   const { startServer } = await import('../server.ts');
+  const { signInAdvice } = await import('../features/auth/start-up-advice.ts');
   const server = await startServer(settings, {
     print: console.log,
     clock: Date.now,
     log: (line) => console.error(line.trimEnd()),
   });
   const stopped = stopSignal();
+  const advice = await signInAdvice(server.services);
   console.log(
     [
       `Pegbar is running at http://localhost:${server.port}`,
-      'To sign in, open that address and enter any email address. Its code and link are printed here.',
+      ...advice,
       otherDevicesAdvice(settings, server),
       `Your work is kept in ${settings.dataDir}. Press Ctrl+C to stop.`,
     ].join('\n\n'),

@@ -11,10 +11,11 @@ import { dataOption } from './data-option.ts';
 async function printToken(address: string, flags: SettingFlags): Promise<void> {
   const { data: email, error } = emailSchema.safeParse(address);
   if (error) throw new OperatorError(error.issues[0]!.message);
-  const { database, installation } = await openStorage(readSettings(process.env, flags).dataDir);
+  const storage = await openStorage(readSettings(process.env, flags).dataDir);
+  const { database } = storage;
   try {
     const user = await database.write((db) => accountFor(db, email, timestamp(Date.now())));
-    const tokens = await createSessionTokens(installation.secret, Date.now);
+    const tokens = await createSessionTokens(storage, Date.now);
     console.log(await tokens.issue(user.id));
   } finally {
     await database.close();

@@ -13,6 +13,12 @@ export interface Allowance {
   readonly message: string;
 }
 
+export function tooSoon(message: string, waitMs: number): HttpProblem {
+  const refusal = new HttpProblem(429, message);
+  refusal.headers['retry-after'] = String(Math.ceil(waitMs / 1000));
+  return refusal;
+}
+
 /** Inside `database.write`: counts one use, or throws 429. A write that is undone has not used it. */
 export async function spendAllowance(
   db: Queries,
@@ -27,8 +33,15 @@ export async function spendAllowance(
     )
     .returning(['spent', 'endsAt'])
     .executeTakeFirstOrThrow();
-  if (spent <= most) return;
-  const refusal = new HttpProblem(429, message);
-  refusal.headers['retry-after'] = String(Math.ceil((Date.parse(endsAt) - nowMs) / 1000));
-  throw refusal;
+  if (spent > most) throw tooSoon(message, Date.parse(endsAt) - nowMs);
+}
+
+/** Gives one use back, for a limit that should count only what came to nothing. */
+export async function refundAllowance(db: Queries, key: string): Promise<void> {
+  await db
+    .updateTable('allowances')
+    .set((row) => ({ spent: row('spent', '-', 1) }))
+    .where('key', '=', key)
+    .where('spent', '>', 0)
+    .execute();
 }

@@ -1,8 +1,9 @@
-import { emailSchema, sessionSchema, type Role, type Session } from '@pegbar/model';
+import { emailSchema, type Role, type Session } from '@pegbar/model';
 import { mkdtemp, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { findFfmpeg } from '../../../../bin/launcher/ffmpeg.mjs';
+import { accountFor } from '../features/account/users.ts';
 import { addMember } from '../features/team/members.ts';
 import { timestamp } from '../platform/clock.ts';
 import { readSettings } from '../platform/settings/settings.ts';
@@ -18,7 +19,7 @@ export interface TestServer {
   readonly log: readonly string[];
   /** The running server's own parts, for what no route does. */
   readonly services: Services;
-  /** Through the real routes, with the code from the mail. */
+  /** As `pegbar token` does it: with no mail, whatever the rules for signing up. */
   signIn(email: string): Promise<Session>;
   addMember(filmId: string, userId: string, role: Role): Promise<void>;
   advanceClock(ms: number): void;
@@ -55,13 +56,6 @@ export async function startTestServer(env: Record<string, string> = {}): Promise
     return running.services;
   }
 
-  async function post(path: string, body: object): Promise<unknown> {
-    const headers = { 'content-type': 'application/json' };
-    const response = await fetch(address + path, { method: 'POST', headers, body: JSON.stringify(body) });
-    if (!response.ok) throw new Error(`${path} answered ${await response.text()}`);
-    return response.json();
-  }
-
   async function stop(): Promise<void> {
     const stopping = running;
     running = undefined;
@@ -77,10 +71,9 @@ export async function startTestServer(env: Record<string, string> = {}): Promise
       return services();
     },
     async signIn(email) {
-      await post('/auth/email', { email });
-      const text = mail.findLast((each) => each.includes(`Mail to ${emailSchema.parse(email)}:`));
-      const code = /Code: (\d{6})/.exec(text ?? '')?.[1];
-      return sessionSchema.parse(await post('/auth/email/verify', { email, code }));
+      const { database, tokens } = services();
+      const user = await database.write((db) => accountFor(db, emailSchema.parse(email), timestamp(clock())));
+      return { token: await tokens.issue(user.id), user };
     },
     addMember: (filmId, userId, role) =>
       services().database.write((db) =>

@@ -3,7 +3,7 @@ import type { FastifyInstance, FastifyRequest, RouteOptions } from 'fastify';
 import type { Queries } from '../../platform/database/database.ts';
 import { HttpProblem, notFound } from '../../platform/http/problem.ts';
 import type { Services } from '../../services.ts';
-import { findUser } from '../account/users.ts';
+import { signedInUser, SIGN_IN_ENDED } from '../auth/session-tokens.ts';
 import { roleIn } from '../team/members.ts';
 import { FILM_OF, USER_OF, type Access, type FilmAccess, type OwnerAccess } from './access.ts';
 
@@ -16,6 +16,12 @@ export function callerOf(request: FastifyRequest): User {
   const caller = callers.get(request);
   if (!caller) throw new Error('A public route has no caller.');
   return caller;
+}
+
+export function bearerOf(request: FastifyRequest): string {
+  const token = /^Bearer +(\S+)$/i.exec(request.headers.authorization ?? '')?.[1];
+  if (!token) throw new HttpProblem(401, 'Sign in first.');
+  return token;
 }
 
 function requireDeclaredAccess({ method, url, config }: RouteOptions): void {
@@ -53,10 +59,10 @@ export async function admit(
   access: Exclude<Access, 'public'>,
   params: unknown,
 ): Promise<User> {
-  const userId = await tokens.userIdIn(token);
+  const sessionId = await tokens.sessionIdIn(token);
   return database.read(async (db) => {
-    const user = userId && (await findUser(db, userId));
-    if (!user) throw new HttpProblem(401, 'Your sign-in is no longer valid. Sign in again.');
+    const user = sessionId && (await signedInUser(db, sessionId));
+    if (!user) throw new HttpProblem(401, SIGN_IN_ENDED);
     if (access !== 'signed-in') await requireRole(db, user, access, params);
     return user;
   });
@@ -71,8 +77,6 @@ export function guardRoutes(app: FastifyInstance, services: GuardParts): void {
     if (!access) throw notFound('page or route');
     if (access === 'public') return;
 
-    const token = /^Bearer +(\S+)$/i.exec(request.headers.authorization ?? '')?.[1];
-    if (!token) throw new HttpProblem(401, 'Sign in first.');
-    callers.set(request, await admit(services, token, access, request.params));
+    callers.set(request, await admit(services, bearerOf(request), access, request.params));
   });
 }

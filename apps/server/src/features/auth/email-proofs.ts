@@ -2,11 +2,16 @@ import type { EmailProof } from '@pegbar/model';
 import { createHmac, randomBytes, randomInt } from 'node:crypto';
 import { DAY_MS, MINUTE_MS, timestamp, type Clock } from '../../platform/clock.ts';
 import type { Queries } from '../../platform/database/database.ts';
+import type { AccountTables } from '../../platform/database/tables/accounts.ts';
 import { fieldProblem, type HttpProblem } from '../../platform/http/problem.ts';
+import { tooSoon } from '../../platform/rate-limit.ts';
 
 export const PROOF_MINUTES = 15;
 const TRIES_FOR_CODE = 5;
 const WRONG_CODES_A_DAY = 20;
+const MOST_UNUSED_MAILS = 5;
+
+type MailRequest = Pick<AccountTables['signInMails'], 'email' | 'invitationHash' | 'askedFrom'>;
 
 /** The link and the code of a sign-in mail. Either proves the address, and using one spends both. */
 export function createEmailProofs(secret: string, clock: Clock) {
@@ -59,8 +64,23 @@ export function createEmailProofs(secret: string, clock: Clock) {
     return fieldProblem(400, 'code', 'That is not the code in the latest mail.');
   }
 
+  /** Refuses only while the inbox holds working links of the same kind, so a stranger can lock nobody out. */
+  async function requireRoomInInbox(db: Queries, { email, invitationHash, askedFrom }: MailRequest) {
+    const unused = await liveMails(db)
+      .where('email', '=', email)
+      .where('askedFrom', '=', askedFrom)
+      .where('invitationHash', invitationHash === null ? 'is' : 'is not', null)
+      .orderBy('expiresAt')
+      .execute();
+    if (unused.length < MOST_UNUSED_MAILS) return;
+    const message = `This address has just had ${MOST_UNUSED_MAILS} mails. Open the link in the latest, or wait ${PROOF_MINUTES} minutes.`;
+    throw tooSoon(message, Date.parse(unused[0]!.expiresAt) - clock());
+  }
+
   return {
-    async issue(db: Queries, email: string): Promise<{ token: string; code: string }> {
+    async issue(db: Queries, request: MailRequest): Promise<{ token: string; code: string }> {
+      const { email } = request;
+      await requireRoomInInbox(db, request);
       const token = randomBytes(32).toString('base64url');
       const code = String(randomInt(1_000_000)).padStart(6, '0');
       await forgetExpired(db);
@@ -69,7 +89,7 @@ export function createEmailProofs(secret: string, clock: Clock) {
       await db
         .insertInto('signInMails')
         .values({
-          email,
+          ...request,
           linkHash: hashOf(token),
           codeHash: hashOf(`${email} ${code}`),
           wrongTries: 0,
@@ -79,15 +99,15 @@ export function createEmailProofs(secret: string, clock: Clock) {
       return { token, code };
     },
 
-    /** Gives the proven address. A refusal is returned, since throwing it would undo the count of wrong tries. */
-    async spend(db: Queries, proof: EmailProof): Promise<string | HttpProblem> {
+    /** Gives what the proven address asked for. A refusal is returned, since throwing it would undo the count of wrong tries. */
+    async spend(db: Queries, proof: EmailProof): Promise<MailRequest | HttpProblem> {
       await forgetExpired(db);
       const mail = await ('token' in proof
         ? mailWithLink(db, proof.token)
         : mailWithCode(db, proof.email, proof.code));
       if (mail instanceof Error) return mail;
       await db.deleteFrom('signInMails').where('linkHash', '=', mail.linkHash).execute();
-      return mail.email;
+      return mail;
     },
   };
 }

@@ -1,18 +1,15 @@
-import { emailProofSchema, emailSignInSchema, sessionSchema, signInOptionsSchema } from '@pegbar/model';
-import { MINUTE_MS, timestamp } from '../../platform/clock.ts';
+import { signInOptionsSchema } from '@pegbar/model';
 import type { Routes } from '../../platform/http/create-http-app.ts';
-import { HttpProblem } from '../../platform/http/problem.ts';
 import type { Services } from '../../services.ts';
-import { accountFor } from '../account/users.ts';
-import { createEmailProofs, PROOF_MINUTES } from './email-proofs.ts';
+import { appLinkRoutes } from './app-link-routes.ts';
+import { emailRoutes } from './email-routes.ts';
+import { providerRoutes } from './provider-routes.ts';
+import { providersIn, takesReturns } from './providers.ts';
+import { returnRoutes } from './return-routes.ts';
+import { sessionRoutes } from './session-routes.ts';
 
-type Needs = Pick<Services, 'database' | 'installation' | 'mailer' | 'tokens' | 'clock' | 'publicUrl'>;
-
-export function authRoutes(
-  app: Routes,
-  { database, installation, mailer, tokens, clock, publicUrl }: Needs,
-): void {
-  const proofs = createEmailProofs(installation.secret, clock);
+export async function authRoutes(app: Routes, services: Services): Promise<void> {
+  const { settings, mailer, publicUrl } = services;
 
   app.get(
     '/auth/options',
@@ -20,52 +17,20 @@ export function authRoutes(
       config: { access: 'public' },
       schema: { summary: 'The ways to sign in', response: { 200: signInOptionsSchema } },
     },
-    () => ({ mail: mailer.kind }),
+    () => ({
+      mail: mailer.kind,
+      providers: providersIn(settings.signIn)
+        .filter(({ browser }) => browser && takesReturns(publicUrl()))
+        .map(({ id }) => id),
+      appleInApp: settings.signIn.apple?.bundleId !== undefined,
+      publicUrl: publicUrl(),
+    }),
   );
 
-  app.post(
-    '/auth/email',
-    {
-      config: { access: 'public' },
-      schema: {
-        summary: 'Mail a sign-in link and code',
-        body: emailSignInSchema,
-        response: { 200: signInOptionsSchema },
-      },
-    },
-    async ({ body: { email } }) => {
-      await database.write(async (db) => {
-        const { token, code } = await proofs.issue(db, email);
-        await mailer.send(db, {
-          to: email,
-          subject: 'Sign in to Pegbar',
-          code,
-          link: { label: 'Sign in', url: `${publicUrl()}/sign-in?token=${token}` },
-          paragraphs: [`Use either one, once, within ${PROOF_MINUTES} minutes.`],
-          expiresAt: timestamp(clock() + PROOF_MINUTES * MINUTE_MS),
-        });
-      });
-      return { mail: mailer.kind };
-    },
-  );
-
-  app.post(
-    '/auth/email/verify',
-    {
-      config: { access: 'public' },
-      schema: {
-        summary: "Sign in with a mail's link or code",
-        body: emailProofSchema,
-        response: { 200: sessionSchema },
-      },
-    },
-    async ({ body }) => {
-      const user = await database.write(async (db) => {
-        const email = await proofs.spend(db, body);
-        return email instanceof HttpProblem ? email : accountFor(db, email, timestamp(clock()));
-      });
-      if (user instanceof HttpProblem) throw user;
-      return { token: await tokens.issue(user.id), user };
-    },
-  );
+  emailRoutes(app, services);
+  providerRoutes(app, services);
+  sessionRoutes(app, services);
+  appLinkRoutes(app, services);
+  // These take forms, which no other route may: any site can post one.
+  await app.register(async (scope: Routes) => returnRoutes(scope, services));
 }

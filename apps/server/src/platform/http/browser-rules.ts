@@ -1,7 +1,13 @@
 import cors from '@fastify/cors';
 import helmet from '@fastify/helmet';
 import type { FastifyInstance } from 'fastify';
+import type { IncomingMessage } from 'node:http';
 import type { Settings } from '../settings/settings.ts';
+
+/** Older WebKit does not count a page's own sockets as 'self'. */
+function ownSockets({ headers: { host = '' } }: IncomingMessage): string {
+  return /^[\w.-]+(:\d+)?$/.test(host) ? `ws://${host} wss://${host}` : '';
+}
 
 /** The headers that tell a browser what our pages may load, and which other pages may call us. */
 export async function setBrowserRules(
@@ -22,7 +28,7 @@ export async function setBrowserRules(
         workerSrc: ["'self'", 'blob:'],
         fontSrc: ["'self'", 'data:'],
         imgSrc: ["'self'", 'data:', 'blob:'],
-        connectSrc: ["'self'", 'data:', 'blob:'],
+        connectSrc: ["'self'", 'data:', 'blob:', ownSockets],
         upgradeInsecureRequests: null,
       },
     },

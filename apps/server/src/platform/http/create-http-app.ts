@@ -5,6 +5,7 @@ import type { Settings } from '../settings/settings.ts';
 import { setBrowserRules } from './browser-rules.ts';
 import { answerBrokenHttp, answerWithProblem } from './error-answers.ts';
 import { notFound } from './problem.ts';
+import { requireSameProtocol } from './protocol-check.ts';
 import { validateWithZod } from './schemas.ts';
 
 /** What a feature adds its routes to. Their handlers take their types from their zod schemas. */
@@ -24,6 +25,7 @@ export async function createHttpApp(
         req: ({ method, routeOptions }: FastifyRequest) => ({ method, route: routeOptions.url }),
       },
     },
+    trustProxy: settings.trustedProxies.length > 0 && [...settings.trustedProxies],
     frameworkErrors: answerWithProblem,
     clientErrorHandler: answerBrokenHttp,
     // This limits silence, not duration: a large file on a slow link still gets through.
@@ -37,5 +39,6 @@ export async function createHttpApp(
   app.setNotFoundHandler((request, reply) => answerWithProblem(notFound('page or route'), request, reply));
   app.removeContentTypeParser('text/plain');
   await setBrowserRules(app, settings);
+  app.addHook('onRequest', async (request) => requireSameProtocol(request));
   return app;
 }

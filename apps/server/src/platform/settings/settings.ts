@@ -1,6 +1,7 @@
 import envPaths from 'env-paths';
 import { resolve } from 'node:path';
 import { z } from 'zod';
+import { commaList } from './comma-list.ts';
 import { readMailSettings, type MailSettings } from './mail-settings.ts';
 import { readSignInSettings, type SignInSettings } from './sign-in-settings.ts';
 import { checked, variablesIn } from './variables.ts';
@@ -26,10 +27,9 @@ const originSchema = z
   .refine(isOrigin, 'must be an address with no path, such as https://pegbar.example.com')
   .transform((text) => new URL(text).origin);
 
-const originsSchema = z
-  .string()
-  .transform((list) => list.split(',').map((each) => each.trim()))
-  .pipe(z.array(originSchema));
+const proxiesSchema = commaList(
+  z.union([z.ipv4(), z.ipv6(), z.cidrv4(), z.cidrv6()], 'must be IP addresses or ranges, such as 127.0.0.1'),
+);
 
 const logLevelSchema = z.enum(['silent', 'error', 'warn', 'info'], 'must be silent, error, warn or info');
 
@@ -43,6 +43,8 @@ export interface Settings {
   readonly publicUrl: string | undefined;
   /** Other origins whose pages may call the API. */
   readonly allowedOrigins: readonly string[];
+  /** Those whose `X-Forwarded-For` is believed. */
+  readonly trustedProxies: readonly string[];
   /** A path, or a name to look for on PATH. */
   readonly ffmpeg: string;
   readonly logLevel: z.infer<typeof logLevelSchema>;
@@ -69,7 +71,8 @@ export function readSettings(env: NodeJS.ProcessEnv, flags: SettingFlags): Setti
     webDir:
       variable('PEGBAR_WEB_DIR', folderSchema) ?? resolve(import.meta.dirname, '../../../../studio/dist'),
     publicUrl: variable('PEGBAR_PUBLIC_URL', originSchema),
-    allowedOrigins: variable('PEGBAR_ALLOWED_ORIGINS', originsSchema) ?? [],
+    allowedOrigins: variable('PEGBAR_ALLOWED_ORIGINS', commaList(originSchema)) ?? [],
+    trustedProxies: variable('PEGBAR_TRUSTED_PROXIES', proxiesSchema) ?? [],
     ffmpeg: variable('PEGBAR_FFMPEG', z.string()) ?? 'ffmpeg',
     logLevel: variable('PEGBAR_LOG_LEVEL', logLevelSchema) ?? 'warn',
     mail: readMailSettings(variable),

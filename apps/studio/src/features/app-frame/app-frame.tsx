@@ -17,7 +17,7 @@ import { ToastHost } from '@/ui/toast';
 import { colors, fonts } from '@/ui/tokens';
 
 /** Every other route needs someone to be signed in, so a new one cannot forget to ask. */
-const PUBLIC_ROUTES = ['sign-in'];
+const PUBLIC_ROUTES = ['sign-in', 'invite/[token]'];
 
 const theme = { ...DarkTheme, colors: { ...DarkTheme.colors, background: colors.backdrop } };
 
