@@ -18,6 +18,7 @@ import { fieldProblem, HttpProblem } from '../../platform/http/problem.ts';
 import { announceShotUpdate } from '../live/announce.ts';
 import { missingAmong } from '../media/file-rows.ts';
 import { requireSound } from '../sound/sound-rows.ts';
+import { trackWork } from '../versions/track-work.ts';
 import { idsOfOtherShots } from './content-rows.ts';
 import type { ContentStore, NextContent } from './content-store.ts';
 import { lastTaken, recordTaken } from './outboxes.ts';
@@ -121,6 +122,7 @@ export async function takeOps(
   const before = await contents.load(db, row);
   await requireFiles(db, before, entries);
   const next = await (outbox ? mergeAll : applyAll)(db, row.id, before, entries);
+  await trackWork(db, row, { ...next, before, outbox, hasCollided: next.notices.length > 0 }, edit);
   const saved = await contents.save(db, row, next, edit);
 
   if (outbox && key && entries.length > 0) {
@@ -128,6 +130,7 @@ export async function takeOps(
     await recordTaken(db, key, applied);
   }
   const update = { shot: shotOf(saved), baseRevision: row.revision, changes: next.changes };
-  if (saved !== row) announceShotUpdate(db, { ...update, outbox: outbox && { id: outbox.id, applied } });
+  if (saved !== row)
+    announceShotUpdate(db, { ...update, outbox: outbox && { id: outbox.id, applied } }, before);
   return { ...update, applied, notices: next.notices };
 }
