@@ -9,6 +9,7 @@ import { createGestureRecogniser } from './gestures/index.ts';
 import { imageImport } from './images/index.ts';
 import { layerCommands } from './layers/index.ts';
 import { openLightTable } from './light-table/index.ts';
+import { openLive } from './live/index.ts';
 import { moveTool } from './move/move-tool.ts';
 import { Mover } from './move/mover.ts';
 import { Screen } from './screen/screen.ts';
@@ -67,13 +68,14 @@ export async function openEditor(workspace: Workspace, shotId: string) {
 
   const lightTable = openLightTable({ shotId, editing, screen, view, playback, platform });
   const sound = openSound({ editing, playback, replica, workspace });
+  const live = openLive({ editing, replica, screen, playback, workspace });
 
   const toolMode = new ToolMode();
   const mover = new Mover(editing, toolMode, screen.redraw);
   const clipboard = clipboardCommands(editing, workspace.clipboard, mover, toolMode);
   const across = acrossDrawings({ editing, mover, toolMode, settings, fillSettings });
   const outline = new BrushOutline({ skia: graphics.skia, screen, view, toolMode, settings });
-  const strokeParts = { editing, strokes, settings, mover, view, platform };
+  const strokeParts = { editing, strokes, settings, mover, view, stream: live.stream, platform };
   const tools = {
     brush: strokeTool('brush', strokeParts),
     eraser: strokeTool('eraser', strokeParts),
@@ -114,6 +116,7 @@ export async function openEditor(workspace: Workspace, shotId: string) {
     across,
     lightTable,
     sound,
+    live,
     view,
     screen,
     thumbnails,
@@ -129,7 +132,7 @@ export async function openEditor(workspace: Workspace, shotId: string) {
       input.reset();
       queue.close();
       playback.pause();
-      for (const part of [across, sound, lightTable, mover, outline, thumbnails, screen, cursor, previews])
+      for (const part of [live, across, sound, lightTable, mover, outline, thumbnails, screen, cursor, previews])
         part.dispose();
       releaseUndoFiles();
       held.release();

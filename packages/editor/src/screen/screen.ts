@@ -1,4 +1,4 @@
-import { findDrawing, findLayer, shotLength } from '@pegbar/model';
+import { findDrawing, findLayer, shotLength, type SequenceNode, type ShotContent } from '@pegbar/model';
 import { bitmapKeysIn, scaleOf, sequenceSteps, stepsFingerprint, type DrawStep } from '@pegbar/render';
 import type { Clock } from '@pegbar/sync';
 import type { SkCanvas } from '@shopify/react-native-skia';
@@ -32,7 +32,19 @@ interface Lighting {
   readonly flippedFrame?: () => number | undefined;
 }
 
+/** Other people's unsaved work, which only the screen shows. */
+export interface GuestScene {
+  readonly content: ShotContent;
+  readonly live: ReadonlyMap<string, LiveLayer>;
+  /** Whether their ink has grown since the last frame, and whether more of it waits for the next. */
+  readonly hasChanged: boolean;
+  readonly isBehind: boolean;
+}
+
+type Guests = (frameOf: (sequence: SequenceNode) => number) => GuestScene;
+
 interface Scene extends Pick<Lighting, 'drawSkins'> {
+  readonly guestLayers?: GuestScene['live'] | undefined;
   readonly steps: readonly DrawStep[];
   /** How many of the steps belong to the sequences below the current one. */
   readonly stepsBelow: number;
@@ -44,6 +56,9 @@ const LINGER_MS = 250;
 const SQUARE_PIXELS_FROM = 3;
 /** Below this many, thin lines would break up unless they were averaged. */
 const REDUCED_BELOW = 0.5;
+
+const bitmapKeysUnder = (live: ReadonlyMap<string, LiveLayer>) =>
+  [...live.values()].flatMap(({ layer }) => layer.bitmapKey ?? []);
 
 interface ScreenParts extends Pick<Editing, 'canvasSize' | 'graphics' | 'images' | 'previews' | 'cursor'> {
   readonly view: View;
@@ -63,6 +78,7 @@ export class Screen {
   readonly #unsubscribe: (() => void)[];
   #display: Display | undefined;
   #lighting: Lighting = {};
+  #guests: Guests | undefined;
   #shown: Scene = { steps: [], stepsBelow: 0 };
   #incompleteSinceMs: number | undefined;
   #isWhole = true;
@@ -99,6 +115,10 @@ export class Screen {
     this.#request();
   }
 
+  setGuests(guests: Guests): void {
+    this.#guests = guests;
+  }
+
   readonly redraw = (): void => {
     this.#isStale = true;
     this.#request();
@@ -126,18 +146,20 @@ export class Screen {
 
   #update(display: Display): void {
     const { graphics, images, canvasSize, previews, view, cursor, playback } = this.#parts;
-    const live = this.#liveLayers();
     const flippedFrame = this.#lighting.flippedFrame?.();
-    const wanted = this.#scene(new Set(live.keys()), flippedFrame);
-    const keys = [
-      ...bitmapKeysIn(wanted.steps),
-      ...[...live.values()].flatMap(({ layer }) => layer.bitmapKey ?? []),
-    ];
+    const guests = this.#guests?.((sequence) => this.#frameOf(sequence, flippedFrame));
+    if (guests?.hasChanged) this.#isStale = true;
+    if (guests?.isBehind) this.#request();
+    const wantedLive = this.#liveLayers(guests?.live);
+    const wanted = this.#scene(new Set(wantedLive.keys()), flippedFrame, guests);
+    const keys = [...bitmapKeysIn(wanted.steps), ...bitmapKeysUnder(wantedLive)];
     const status = images.statusOf(keys);
-    const scene = this.#lingers(status, live.size > 0 && flippedFrame === undefined) ? this.#shown : wanted;
+    const hasInk = previews.state.getState().inks.length > 0 && flippedFrame === undefined;
+    const scene = this.#lingers(status, hasInk) ? this.#shown : wanted;
     const { steps, stepsBelow, drawSkins } = scene;
+    const live = scene === wanted ? wantedLive : this.#liveLayers(scene.guestLayers);
     // In playback it is too late to load this frame, so the claim only holds on to what is there.
-    const held = [...keys, ...bitmapKeysIn(steps)];
+    const held = [...keys, ...bitmapKeysIn(steps), ...bitmapKeysUnder(live)];
     this.#claim.want(playback.direction ? held.filter((key) => images.get(key)) : held);
     this.#ahead.follow(previews.content, cursor.current.frame);
     display.label?.(status === 'loaded' ? cursor.current.frame : undefined);
@@ -173,20 +195,24 @@ export class Screen {
     );
   }
 
-  #scene(liveLayerIds: ReadonlySet<string>, flippedFrame: number | undefined): Scene {
-    const { content } = this.#parts.previews;
-    const { frame, sequence: current } = this.#parts.cursor.current;
+  #frameOf({ id }: SequenceNode, flippedFrame: number | undefined): number {
+    const { frame, sequence } = this.#parts.cursor.current;
+    return id === sequence?.id ? (flippedFrame ?? frame) : frame;
+  }
+
+  #scene(liveLayerIds: ReadonlySet<string>, flippedFrame: number | undefined, guests?: GuestScene): Scene {
+    const { content } = guests ?? this.#parts.previews;
+    const { sequence: current } = this.#parts.cursor.current;
     const shotFrames = shotLength(content);
     const steps: DrawStep[] = [];
     let stepsBelow = 0;
     for (const sequence of content.sequences) {
-      const isCurrent = sequence.id === current?.id;
-      if (isCurrent) stepsBelow = steps.length;
+      if (sequence.id === current?.id) stepsBelow = steps.length;
       steps.push(
-        ...sequenceSteps(sequence, isCurrent ? (flippedFrame ?? frame) : frame, shotFrames, { liveLayerIds }),
+        ...sequenceSteps(sequence, this.#frameOf(sequence, flippedFrame), shotFrames, { liveLayerIds }),
       );
     }
-    return { steps, stepsBelow, drawSkins: this.#lighting.drawSkins };
+    return { steps, stepsBelow, drawSkins: this.#lighting.drawSkins, guestLayers: guests?.live };
   }
 
   /** Whether to go on showing the last frame, because this one's images are still on their way. */
@@ -201,13 +227,14 @@ export class Screen {
     return status === 'loading' && !hasInk && (isBrief || playback.direction !== undefined);
   }
 
-  #liveLayers(): Map<string, LiveLayer> {
+  #liveLayers(guestLayers: Scene['guestLayers']): Map<string, LiveLayer> {
     const { content, inks } = this.#parts.previews.state.getState();
-    const live = new Map<string, LiveLayer>();
+    const live = new Map(guestLayers);
     for (const { drawingId, layerId, ink } of inks) {
       const drawing = findDrawing(content, drawingId)?.drawing;
       const layer = drawing && findLayer(drawing, layerId);
-      if (layer) live.set(layerId, { layer, inks: [...(live.get(layerId)?.inks ?? []), ink] });
+      const under = live.get(layerId) ?? (layer && { layer, inks: [] });
+      if (under) live.set(layerId, { layer: under.layer, inks: [...under.inks, ink] });
     }
     return live;
   }

@@ -1,9 +1,10 @@
 import { graphics } from '@pegbar/render/testing';
 import type { TestServer } from '@pegbar/server/testing';
-import { createServerApi, type DeviceStore } from '@pegbar/sync';
+import { createServerApi, socketRealtime, type DeviceStore } from '@pegbar/sync';
 import { manualClock, memoryStore } from '@pegbar/sync/testing';
 import { randomUUID } from 'node:crypto';
 import { onTestFinished } from 'vitest';
+import { testSockets } from '../live/testing/test-sockets.ts';
 import { recordingOutput } from '../sound/testing/recording-output.ts';
 import { openWorkspace } from '../workspace.ts';
 
@@ -17,6 +18,8 @@ export interface DeviceOptions {
   readonly store?: DeviceStore;
   readonly network?: Interceptor;
   readonly random?: () => number;
+  /** Gives it real sockets. Without them it hears of nobody else. */
+  readonly live?: boolean;
 }
 
 let devices = 0;
@@ -50,6 +53,7 @@ export async function testDevice(server: TestServer, token: string, options: Dev
     downloads++;
     return api.download(path).finally(() => downloads--);
   }
+  const sockets = testSockets();
   const workspace = await openWorkspace({
     graphics,
     audio,
@@ -57,6 +61,7 @@ export async function testDevice(server: TestServer, token: string, options: Dev
     api: { ...api, download },
     clock,
     random,
+    realtime: options.live ? socketRealtime({ ...sockets, api, clock, random }) : undefined,
     newId: randomUUID,
     requestFrame: (run) => frames.push(run),
     notify: (message) => messages.push(message),
@@ -73,6 +78,7 @@ export async function testDevice(server: TestServer, token: string, options: Dev
     api,
     clock,
     network,
+    sockets,
     messages,
     requests,
     downloadsUnderWay: () => downloads,

@@ -6,6 +6,7 @@ import { inkedPicture } from '../editing/flatten.ts';
 import { layInk, type Landing } from '../editing/lay-ink.ts';
 import { paintTarget, type PaintTarget } from '../editing/paint-target.ts';
 import { pixelEdit } from '../editing/pixel-edit.ts';
+import type { StrokeStream } from '../live/stroke-stream.ts';
 import type { Mover } from '../move/mover.ts';
 import { shapePiece, type Piece } from '../move/pieces.ts';
 import type { Platform } from '../platform.ts';
@@ -22,12 +23,13 @@ interface StrokeParts {
   readonly settings: ToolSettings;
   readonly mover: Mover;
   readonly view: View;
+  readonly stream: StrokeStream;
   readonly platform: Pick<Platform, 'clock' | 'requestFrame'>;
 }
 
 /** The brush snaps to a shape when it is held at its end, the shape tool always, and the eraser never. */
 export function strokeTool(name: 'brush' | 'eraser' | 'shape', parts: StrokeParts): Tool {
-  const { editing, strokes, settings, mover, view, platform } = parts;
+  const { editing, strokes, settings, mover, view, stream, platform } = parts;
   const area = rectOfSize(editing.canvasSize);
 
   function styleFor({ layer }: PaintTarget): StrokeStyle {
@@ -57,7 +59,9 @@ export function strokeTool(name: 'brush' | 'eraser' | 'shape', parts: StrokePart
       const style = styleFor(target);
       const stroke = strokes.begin(style, area);
       const wet = layInk(editing, target, stroke);
+      const outgoing = stream.begin(target, style, editing.selection.getState().outline);
       const freehand = withCatchUp(platform, (samples) => {
+        outgoing.add(samples);
         stroke.add(samples);
         wet.redraw();
       });
@@ -69,6 +73,7 @@ export function strokeTool(name: 'brush' | 'eraser' | 'shape', parts: StrokePart
         piece?.dispose();
         piece = snapped && shapePiece(snapped.shape, snapped.pressure, beginExact);
         wet.showInstead(piece?.inkAt());
+        outgoing.snap(snapped);
       }
       const snap =
         name === 'eraser' ? undefined : shapeSnap(platform.clock, first, scaleOf(view.transform), show);
@@ -80,16 +85,19 @@ export function strokeTool(name: 'brush' | 'eraser' | 'shape', parts: StrokePart
           stroke.end();
           const snapped = snap?.end(timeMs, name === 'shape');
           if (snapped && !piece) show(snapped);
+          outgoing.lift();
           wet.commit((landed) => {
             stroke.dispose();
             if (landed && piece) replaceWithShape(landed, piece, target);
             else piece?.dispose();
+            stream.finish(outgoing, landed);
           });
         },
         cancel() {
           freehand.stop();
           snap?.cancel();
           wet.discard();
+          stream.finish(outgoing);
           stroke.dispose();
           piece?.dispose();
         },

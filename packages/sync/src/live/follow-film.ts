@@ -61,7 +61,10 @@ export function followFilm(
     }
   }
 
-  const channel = realtime.film(filmId, { onMessage, onDown: (isGone) => startAfresh(isGone ? EVERY_PART : []) });
+  const channel = realtime.film(filmId, {
+    onMessage,
+    onDown: (isGone) => startAfresh(isGone ? EVERY_PART : []),
+  });
   return () => {
     channel.close();
     fetching.cancel();

@@ -97,7 +97,9 @@ class SocketChannel<Incoming extends { type: string }> implements RealtimeChanne
 
   #unlessHeardWithin(ms: number, onSilence: () => void): void {
     this.#hasHeard = false;
-    this.#after(ms, () => (this.#hasHeard ? this.#unlessHeardWithin(QUIET_MS, () => this.#probe()) : onSilence()));
+    this.#after(ms, () =>
+      this.#hasHeard ? this.#unlessHeardWithin(QUIET_MS, () => this.#probe()) : onSilence(),
+    );
   }
 
   #lose(code?: number): void {

@@ -53,7 +53,9 @@ export function liveRoutes(app: Routes, services: Services): void {
 
   app.server.on('upgrade', upgrade);
   // Some HTTP clients offer to upgrade every request, to HTTP/2. Those must still reach their routes.
-  Object.assign(app.server, { shouldUpgradeCallback: ({ url = '' }: IncomingMessage) => SOCKET_PATH.test(url) });
+  Object.assign(app.server, {
+    shouldUpgradeCallback: ({ url = '' }: IncomingMessage) => SOCKET_PATH.test(url),
+  });
 
   chores.add(SOCKET_SWEEP, SWEEP_MS, () => {
     for (const connection of connections) connection.sweep();

@@ -1,0 +1,104 @@
+import { exposureAt, shotLength, type DrawingNode, type SequenceNode, type ShotContent } from '@pegbar/model';
+import type { Ink, StrokeEngine } from '@pegbar/paint';
+import { rectOfSize, type Point } from '@pegbar/render';
+import type { Clock } from '@pegbar/sync';
+import { createStore } from 'zustand/vanilla';
+import type { Editing } from '../editing/editing.ts';
+import type { LiveLayer } from '../screen/draw-frame.ts';
+import type { GuestScene, Screen } from '../screen/screen.ts';
+import type { GuestStroke, StampingParts } from './guest-stroke.ts';
+import { GuestStrokes } from './guest-strokes.ts';
+import { HeldPictures } from './held-pictures.ts';
+
+/** How many strokes are stamped for one frame. They take turns, and this person's own pen comes first. */
+const TURNS = { whileWatching: 6, whileDrawing: 1 };
+
+type FrameOf = (sequence: SequenceNode) => number;
+
+interface GuestInkParts extends Pick<Editing, 'canvasSize' | 'graphics' | 'images' | 'previews'> {
+  readonly strokes: StrokeEngine;
+  readonly screen: Screen;
+  readonly clock: Clock;
+  readonly hasCompany: () => boolean;
+}
+
+function drawingsInSight(content: ShotContent, frameOf: FrameOf): DrawingNode[] {
+  const shotFrames = shotLength(content);
+  return content.sequences.flatMap((sequence) => {
+    const drawing = sequence.hidden ? undefined : exposureAt(sequence, frameOf(sequence), shotFrames)?.drawing;
+    return drawing && !drawing.hidden ? drawing : [];
+  });
+}
+
+/** Puts other people's strokes on the screen, and nowhere else: no edit, fill, eyedropper or undo can see them. */
+export class GuestInk {
+  readonly strokes: GuestStrokes;
+  /** In canvas pixels, by peer id: the pens of those who are drawing on this frame. */
+  readonly pens = createStore<ReadonlyMap<string, Point>>(() => new Map());
+
+  readonly #parts: GuestInkParts;
+  readonly #stamping: StampingParts;
+  readonly #held: HeldPictures;
+  #inSight: ReadonlySet<string> = new Set();
+  #turns = 0;
+
+  constructor(parts: GuestInkParts) {
+    const { canvasSize, graphics, images, previews, strokes, screen, clock } = parts;
+    const isInSight = ({ begin }: GuestStroke) => this.#inSight.has(begin.drawingId);
+    // The drawing that a stroke sets up may be about to come into sight.
+    const mayShow = (stroke: GuestStroke) => isInSight(stroke) || (stroke.begin.setup && !stroke.isBehind);
+    this.#parts = parts;
+    this.#stamping = { skia: graphics.skia, strokes, area: rectOfSize(canvasSize) };
+    this.#held = new HeldPictures(images, screen.redraw);
+    this.strokes = new GuestStrokes({
+      previews,
+      clock,
+      isInSight,
+      onChange: (stroke) => mayShow(stroke) && screen.redraw(),
+    });
+    screen.setGuests((frameOf) => this.#sceneAt(frameOf));
+  }
+
+  dispose(): void {
+    this.strokes.dispose();
+    this.#held.dispose();
+  }
+
+  #sceneAt(frameOf: FrameOf): GuestScene {
+    const isAlone = this.strokes.all.length === 0 && !this.#parts.hasCompany();
+    const drawings = isAlone ? [] : drawingsInSight(this.strokes.content, frameOf);
+    const layers = drawings.flatMap((drawing) => drawing.layers);
+    this.#inSight = new Set(drawings.map(({ id }) => id));
+    const held = this.#held.among(layers);
+    this.strokes.drop(({ isSaved, begin }) => isSaved && !held.has(begin.layerId));
+
+    const inSight = this.strokes.all.filter(({ begin }) => this.#inSight.has(begin.drawingId));
+    const hasChanged = this.#takeTurns(inSight);
+    this.#showPens(inSight);
+    const live = new Map<string, LiveLayer>();
+    for (const layer of layers) {
+      const inks: Ink[] = inSight.flatMap(({ begin, ink }) => (begin.layerId === layer.id && ink) || []);
+      if (inks.length > 0 || held.has(layer.id)) live.set(layer.id, { layer: held.get(layer.id) ?? layer, inks });
+    }
+    const isBehind = inSight.some((stroke) => stroke.isBehind);
+    return { content: this.strokes.content, live, hasChanged, isBehind };
+  }
+
+  #takeTurns(inSight: readonly GuestStroke[]): boolean {
+    const turns = this.#parts.previews.isShowing ? TURNS.whileDrawing : TURNS.whileWatching;
+    const due = inSight.filter((stroke) => stroke.isBehind).sort((a, b) => a.turn - b.turn);
+    for (const stroke of due.slice(0, turns)) {
+      stroke.turn = ++this.#turns;
+      stroke.stamp(this.#stamping);
+    }
+    return due.length > 0;
+  }
+
+  #showPens(inSight: readonly GuestStroke[]): void {
+    const pens = new Map<string, Point>();
+    for (const { peerId, pen } of inSight) if (pen) pens.set(peerId, pen);
+    const before = this.pens.getState();
+    const isSame = pens.size === before.size && [...pens].every(([peerId, pen]) => before.get(peerId) === pen);
+    if (!isSame) this.pens.setState(pens, true);
+  }
+}
