@@ -132,7 +132,18 @@ export async function openEditor(workspace: Workspace, shotId: string) {
       input.reset();
       queue.close();
       playback.pause();
-      for (const part of [live, across, sound, lightTable, mover, outline, thumbnails, screen, cursor, previews])
+      for (const part of [
+        live,
+        across,
+        sound,
+        lightTable,
+        mover,
+        outline,
+        thumbnails,
+        screen,
+        cursor,
+        previews,
+      ])
         part.dispose();
       releaseUndoFiles();
       held.release();

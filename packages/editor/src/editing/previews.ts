@@ -21,11 +21,11 @@ export class Previews {
   /** `content` is the shot with the previews' ops applied: what the user sees, and points at. */
   readonly state;
 
-  readonly #replica: ShotReplica;
+  readonly #replica: Pick<ShotReplica, 'state'>;
   readonly #previews = new Map<symbol, Preview>();
   readonly dispose: () => void;
 
-  constructor(replica: ShotReplica) {
+  constructor(replica: Pick<ShotReplica, 'state'>) {
     this.#replica = replica;
     this.state = createStore<{ content: ShotContent; inks: NonNullable<Preview['ink']>[] }>(() => ({
       content: replica.state.getState().content,

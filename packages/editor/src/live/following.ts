@@ -30,7 +30,9 @@ export class Following {
     const stops = [
       people.state.subscribe(() => this.#keepUp()),
       playback.state.subscribe(stopIfOwn),
-      cursor.state.subscribe(({ frame }, before) => frame !== before.frame && !playback.direction && stopIfOwn()),
+      cursor.state.subscribe(
+        ({ frame }, before) => frame !== before.frame && !playback.direction && stopIfOwn(),
+      ),
       previews.state.subscribe(() => previews.isShowing && this.stop()),
     ];
     this.dispose = () => stops.forEach((stop) => stop());

@@ -25,7 +25,9 @@ interface GuestInkParts extends Pick<Editing, 'canvasSize' | 'graphics' | 'image
 function drawingsInSight(content: ShotContent, frameOf: FrameOf): DrawingNode[] {
   const shotFrames = shotLength(content);
   return content.sequences.flatMap((sequence) => {
-    const drawing = sequence.hidden ? undefined : exposureAt(sequence, frameOf(sequence), shotFrames)?.drawing;
+    const drawing = sequence.hidden
+      ? undefined
+      : exposureAt(sequence, frameOf(sequence), shotFrames)?.drawing;
     return drawing && !drawing.hidden ? drawing : [];
   });
 }
@@ -78,7 +80,8 @@ export class GuestInk {
     const live = new Map<string, LiveLayer>();
     for (const layer of layers) {
       const inks: Ink[] = inSight.flatMap(({ begin, ink }) => (begin.layerId === layer.id && ink) || []);
-      if (inks.length > 0 || held.has(layer.id)) live.set(layer.id, { layer: held.get(layer.id) ?? layer, inks });
+      if (inks.length > 0 || held.has(layer.id))
+        live.set(layer.id, { layer: held.get(layer.id) ?? layer, inks });
     }
     const isBehind = inSight.some((stroke) => stroke.isBehind);
     return { content: this.strokes.content, live, hasChanged, isBehind };
@@ -98,7 +101,8 @@ export class GuestInk {
     const pens = new Map<string, Point>();
     for (const { peerId, pen } of inSight) if (pen) pens.set(peerId, pen);
     const before = this.pens.getState();
-    const isSame = pens.size === before.size && [...pens].every(([peerId, pen]) => before.get(peerId) === pen);
+    const isSame =
+      pens.size === before.size && [...pens].every(([peerId, pen]) => before.get(peerId) === pen);
     if (!isSame) this.pens.setState(pens, true);
   }
 }

@@ -46,7 +46,11 @@ export class GuestStrokes {
     const of = this.#parts.previews.content;
     const setups = this.all.flatMap(({ begin }) => begin.setup ?? []);
     const last = this.#setUp;
-    if (last?.of === of && last.setups.length === setups.length && last.setups.every((op, i) => op === setups[i]))
+    if (
+      last?.of === of &&
+      last.setups.length === setups.length &&
+      last.setups.every((op, i) => op === setups[i])
+    )
       return last.content;
     const content = setups.reduce((current, setup) => {
       const outcome = applyOp(current, setup);
@@ -58,8 +62,11 @@ export class GuestStrokes {
 
   receive(peerId: string, message: StrokeMessage): void {
     if (message.type === 'layerRepainted') return this.#repaint(peerId, message.layerId, message.bitmapKey);
-    const stroke = this.all.findLast((each) => each.peerId === peerId && each.begin.strokeId === message.strokeId);
-    if (!stroke) return message.type === 'strokeBegin' ? this.#add(new GuestStroke(peerId, message)) : undefined;
+    const stroke = this.all.findLast(
+      (each) => each.peerId === peerId && each.begin.strokeId === message.strokeId,
+    );
+    if (!stroke)
+      return message.type === 'strokeBegin' ? this.#add(new GuestStroke(peerId, message)) : undefined;
     if (message.type === 'strokeCancelled') return this.drop((each) => each === stroke);
     if (message.type === 'strokeLanded') return this.#land(stroke, message.bitmapKey);
     if (message.type === 'strokeSamples') stroke.add(message);
@@ -101,7 +108,9 @@ export class GuestStrokes {
   }
 
   #landedOn(peerId: string, layerId: string): GuestStroke[] {
-    return this.all.filter((each) => each.peerId === peerId && each.begin.layerId === layerId && each.hasLanded);
+    return this.all.filter(
+      (each) => each.peerId === peerId && each.begin.layerId === layerId && each.hasLanded,
+    );
   }
 
   #land(stroke: GuestStroke, bitmapKey: string | null): void {

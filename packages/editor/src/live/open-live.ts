@@ -26,7 +26,11 @@ export function openLive({ editing, replica, screen, playback, workspace }: Live
   const people = new People();
   const hasCompany = () => people.peers.size > 0;
   const guests = new GuestInk({ ...editing, strokes: workspace.strokes, screen, clock, hasCompany });
-  const stream = new StrokeStream({ replica, clock, send: (message) => hasCompany() && channel.send(message) });
+  const stream = new StrokeStream({
+    replica,
+    clock,
+    send: (message) => hasCompany() && channel.send(message),
+  });
   const following = new Following({ ...editing, people, playback });
   const saves = catchUp(replica, clock);
   const place = reportOwnPlace({

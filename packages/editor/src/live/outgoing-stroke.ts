@@ -74,12 +74,18 @@ export class OutgoingStroke {
       this.#snappedSent = this.#snapped;
       this.#send({ type: 'strokeShape', strokeId, snapped: this.#snapped ?? null });
     }
-    for (let isDue = this.#isLifted || this.#samplesSent < this.#count; isDue; ) {
+    for (let isDue = this.#isLifted || this.#samplesSent < this.#count; isDue;) {
       const from = this.#samplesSent;
       this.#samplesSent = Math.min(this.#count, from + STROKE_LIMITS.samplesInMessage);
       isDue = this.#samplesSent < this.#count;
       const samples = this.#numbers.slice(from * NUMBERS_IN_SAMPLE, this.#samplesSent * NUMBERS_IN_SAMPLE);
-      this.#send({ type: 'strokeSamples', strokeId, from, samples, ...(this.#isLifted && !isDue && { isLast: true }) });
+      this.#send({
+        type: 'strokeSamples',
+        strokeId,
+        from,
+        samples,
+        ...(this.#isLifted && !isDue && { isLast: true }),
+      });
     }
   }
 }

@@ -17,7 +17,8 @@ function thinned(outline: Outline): Outline {
 }
 
 /** Without its setup, a stroke in a new drawing shows once that is saved. */
-const ifSmall = (setup: Op | undefined) => (setup && JSON.stringify(setup).length <= LONGEST_SETUP ? setup : undefined);
+const ifSmall = (setup: Op | undefined) =>
+  setup && JSON.stringify(setup).length <= LONGEST_SETUP ? setup : undefined;
 
 interface StreamParts {
   readonly replica: ShotReplica;
