@@ -11,6 +11,7 @@ export * from './timing.ts';
 
 export * from './ops/apply-op.ts';
 export { picturesSeenIn, type Outcome } from './ops/checks.ts';
+export * from './ops/invariants.ts';
 export * from './ops/merge-op.ts';
 export * from './ops/op.ts';
 export * from './ops/refusal.ts';

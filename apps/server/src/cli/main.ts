@@ -1,6 +1,9 @@
 import { Command } from 'commander';
 import manifest from '../../package.json' with { type: 'json' };
 import { OperatorError } from '../platform/errors.ts';
+import { backupCommand } from './backup.ts';
+import { checkCommand } from './check.ts';
+import { restoreCommand } from './restore.ts';
 import { serveCommand } from './serve.ts';
 import { tokenCommand } from './token.ts';
 
@@ -8,7 +11,10 @@ const program = new Command('pegbar')
   .description('A frame-by-frame 2D animation studio for teams.')
   .version(manifest.version)
   .addCommand(serveCommand)
-  .addCommand(tokenCommand);
+  .addCommand(tokenCommand)
+  .addCommand(backupCommand)
+  .addCommand(restoreCommand)
+  .addCommand(checkCommand);
 
 try {
   await program.parseAsync();

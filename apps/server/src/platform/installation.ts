@@ -1,5 +1,5 @@
 import { randomBytes, randomUUID } from 'node:crypto';
-import type { Database } from './database/database.ts';
+import type { Database, Queries } from './database/database.ts';
 
 /** What the first run generates. It lives in the database, so every process on that database agrees on it. */
 export interface Installation {
@@ -18,4 +18,8 @@ export function loadInstallation(database: Database): Promise<Installation> {
       .execute();
     return db.selectFrom('installation').select(['secret', 'epoch']).executeTakeFirstOrThrow();
   });
+}
+
+export async function startNewEpoch(db: Queries): Promise<void> {
+  await db.updateTable('installation').set({ epoch: randomUUID() }).execute();
 }

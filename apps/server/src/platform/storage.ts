@@ -1,8 +1,10 @@
+import { existsSync } from 'node:fs';
 import { mkdir } from 'node:fs/promises';
 import { join } from 'node:path';
 import { localBus, type Bus } from './bus.ts';
 import type { Database } from './database/database.ts';
 import { migrate } from './database/migrate.ts';
+import { isDamagedDatabase } from './database/sqlite-file.ts';
 import { openSqlite } from './database/sqlite.ts';
 import { codeOf, isStorageFull, OperatorError } from './errors.ts';
 import { openDiskStore, type FileStore } from './file-store.ts';
@@ -16,10 +18,21 @@ export interface Storage {
   readonly installation: Installation;
 }
 
-function explained(error: unknown, dataDir: string): unknown {
+export const DATABASE_NAME = 'pegbar.sqlite';
+/** The folder, inside the data folder, into which a restore unpacks. It is there until the restore has ended. */
+export const RESTORING_NAME = '.restoring';
+
+export function refuseUnfinishedRestore(dataDir: string): void {
+  if (!existsSync(join(dataDir, RESTORING_NAME))) return;
+  throw new OperatorError(
+    `A restore into ${dataDir} has not finished; if it is no longer running, empty that folder and restore again.`,
+  );
+}
+
+export function explainStorageError(error: unknown, dataDir: string): unknown {
   const code = codeOf(error) ?? '';
   if (isStorageFull(error)) return new OperatorError(`The disk that holds ${dataDir} is full.`);
-  if (/^SQLITE_(NOTADB|CORRUPT)/.test(code)) {
+  if (isDamagedDatabase(error)) {
     return new OperatorError(`The database in ${dataDir} is damaged; restore it from a backup.`);
   }
   if (/^(E(ACCES|PERM|ROFS|NOTDIR|ISDIR|EXIST|NOENT)$|SQLITE_(CANTOPEN|READONLY))/.test(code)) {
@@ -30,16 +43,17 @@ function explained(error: unknown, dataDir: string): unknown {
 
 /** Creates or upgrades the data folder as needed. Several processes may do so at once. */
 export async function openStorage(dataDir: string): Promise<Storage> {
+  refuseUnfinishedRestore(dataDir);
   let database: Database | undefined;
   try {
     await mkdir(dataDir, { recursive: true, mode: 0o700 });
     const files = await openDiskStore(dataDir);
     const bus = localBus();
-    database = await openSqlite(join(dataDir, 'pegbar.sqlite'), bus);
+    database = await openSqlite(join(dataDir, DATABASE_NAME), bus);
     await migrate(database);
     return { database, bus, files, installation: await loadInstallation(database) };
   } catch (error) {
     await database?.close();
-    throw explained(error, dataDir);
+    throw explainStorageError(error, dataDir);
   }
 }

@@ -67,3 +67,15 @@ export async function openSqlite(path: string, bus = localBus()): Promise<Databa
     close: () => kysely.destroy(),
   };
 }
+
+export async function withSqlite<Result>(
+  path: string,
+  use: (database: Database) => Promise<Result>,
+): Promise<Result> {
+  const database = await openSqlite(path);
+  try {
+    return await use(database);
+  } finally {
+    await database.close();
+  }
+}

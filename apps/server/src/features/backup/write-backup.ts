@@ -1,0 +1,106 @@
+import { createHash } from 'node:crypto';
+import { createReadStream } from 'node:fs';
+import { stat } from 'node:fs/promises';
+import { dirname, join } from 'node:path';
+import { pipeline } from 'node:stream/promises';
+import { timestamp } from '../../platform/clock.ts';
+import { copyDatabase, isDamagedDatabase } from '../../platform/database/sqlite-file.ts';
+import { withSqlite } from '../../platform/database/sqlite.ts';
+import { codeOf, isStorageFull, OperatorError } from '../../platform/errors.ts';
+import { explainStorageError } from '../../platform/storage.ts';
+import {
+  DATABASE_ENTRY,
+  FORMAT_VERSION,
+  leftOutEntry,
+  MANIFEST_ENTRY,
+  type Manifest,
+} from './archive-format.ts';
+import { writeArchive, type AddEntry } from './archive-writer.ts';
+import { writeThroughDraft } from './draft-file.ts';
+import { findDatabase } from './existing-data.ts';
+import { holdingFiles } from './hold-files.ts';
+import { readVerified, storedFiles, type Watcher } from './stored-files.ts';
+
+interface BackupOptions extends Watcher {
+  readonly replace?: boolean | undefined;
+  /** Given this, a stored file that is missing or damaged is left out. Otherwise the backup fails. */
+  readonly onDamaged?: ((problem: string) => void) | undefined;
+}
+
+interface BackupSummary {
+  readonly files: number;
+  readonly sizeBytes: number;
+}
+
+async function addDatabase(add: AddEntry, copy: string, createdAt: string): Promise<void> {
+  const hash = createHash('sha256');
+  await pipeline(createReadStream(copy), hash);
+  const database = { sizeBytes: (await stat(copy)).size, sha256: hash.digest('hex') };
+  const manifest: Manifest = { pegbarBackup: FORMAT_VERSION, createdAt, database };
+  const text = Buffer.from(JSON.stringify(manifest, null, 2));
+  await add(MANIFEST_ENTRY, text.length, [text]);
+  await add(DATABASE_ENTRY, database.sizeBytes, createReadStream(copy));
+}
+
+function refuseDamage(problem: string): never {
+  throw new OperatorError(
+    `${problem.slice(0, -1)}; run "pegbar check" to list all damage, or add --skip-damaged to back up the rest.`,
+  );
+}
+
+function addFiles(add: AddEntry, copy: string, dataDir: string, options: BackupOptions): Promise<number> {
+  return withSqlite(copy, async (database) => {
+    let files = 0;
+    for await (const file of storedFiles(database, options)) {
+      const found = readVerified(dataDir, file);
+      if (typeof found === 'string') {
+        (options.onDamaged ?? refuseDamage)(found);
+        await add(leftOutEntry(file.key), 0, []);
+      } else {
+        await add(file.key, found.length, [found]);
+        files++;
+      }
+    }
+    return files;
+  });
+}
+
+function explainWriteError(error: unknown, file: string): unknown {
+  const code = codeOf(error);
+  if (isStorageFull(error)) return new OperatorError(`There is no room for ${file} on its disk.`);
+  if (code === 'ENOENT') return new OperatorError(`There is no folder ${dirname(file)}.`);
+  return code && !isDamagedDatabase(error) ? new OperatorError(`Cannot write ${file} (${code}).`) : error;
+}
+
+/** Writes one committed state of the database, and every file that it records. Servers may be running meanwhile. */
+export async function writeBackup(
+  dataDir: string,
+  file: string,
+  options: BackupOptions = {},
+): Promise<BackupSummary> {
+  async function write(databasePath: string, draft: string, copy: string): Promise<BackupSummary> {
+    const createdAt = timestamp(Date.now());
+    copyDatabase(databasePath, copy);
+    let files = 0;
+    const sizeBytes = await writeArchive(draft, async (add) => {
+      await addDatabase(add, copy, createdAt);
+      files = await addFiles(add, copy, dataDir, options);
+    });
+    options.signal?.throwIfAborted();
+    return { files, sizeBytes };
+  }
+
+  try {
+    const { path } = findDatabase(dataDir);
+    // The hold comes before the copy, so no file that the copy records can have been removed.
+    return await withSqlite(path, (database) =>
+      holdingFiles(database, () =>
+        writeThroughDraft(file, options.replace ?? false, (draft, scratch) =>
+          write(path, draft, join(scratch, DATABASE_ENTRY)),
+        ).catch((error: unknown) => Promise.reject(explainWriteError(error, file))),
+      ),
+    );
+  } catch (error) {
+    throw explainStorageError(error, dataDir);
+  }
+}
