@@ -7,7 +7,8 @@ import { filmSchema, roleSchema } from '../records/people.ts';
 export const memberFilmSchema = filmSchema.extend({
   role: roleSchema,
   shotCount: z.int().min(0),
-  /** Its first shot, whose picture stands for the film. */
+  memberCount: z.int().min(1),
+  /** The shot whose picture stands for the film: the first that has been drawn in, or else the first. */
   cover: z.object({ shotId: idSchema, revision: z.int() }).nullable(),
 });
 export type MemberFilm = z.infer<typeof memberFilmSchema>;

@@ -29,11 +29,20 @@ test("a film's creator is its admin, and nobody else sees it", async () => {
 
   server.advanceClock(MINUTE_MS);
   await server.addMember(film.id, ub.user.id, 'artist');
-  expect(await ub.json('GET', `/films/${film.id}`)).toEqual({ ...film, role: 'artist' });
+  expect(await ub.json('GET', `/films/${film.id}`)).toEqual({ ...film, role: 'artist', memberCount: 2 });
   expect(await ub.json('GET', `/films/${film.id}/members`)).toMatchObject([
     { userId: mary.user.id, role: 'admin', displayName: 'Mary', email: 'mary@example.com' },
     { userId: ub.user.id, role: 'artist' },
   ]);
+});
+
+test("a film's cover is its first shot that has been drawn in", async () => {
+  const { filmId } = await newShot(admin);
+  const [second, third] = [await newShot(admin, filmId), await newShot(admin, filmId)];
+  for (const shot of [third, second]) {
+    await shot.send({ ops: [shot.paint(await shot.upload(1))] });
+    expect(await admin.json('GET', `/films/${filmId}`)).toMatchObject({ cover: { shotId: shot.id } });
+  }
 });
 
 test('drawing in a film brings it to the top of the list, with its first shot as its cover', async () => {

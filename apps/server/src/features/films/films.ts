@@ -4,15 +4,34 @@ import type { Queries } from '../../platform/database/database.ts';
 import { notFound } from '../../platform/http/problem.ts';
 import { addMember } from '../team/members.ts';
 
+/** Matches a layer's JSON. A name cannot pass for it, since its quotes are escaped. */
+const HAS_PIXELS = '%"bitmapKey":"%';
+
 async function filmsOf(db: Queries, userId: string, onlyId?: string): Promise<MemberFilm[]> {
   const rows = await db
     .selectFrom('members')
     .innerJoin('films', 'films.id', 'members.filmId')
-    .leftJoin('shots as first', (join) =>
-      join.onRef('first.filmId', '=', 'films.id').on('first.position', '=', 0),
+    .leftJoin('shots as cover', (join) =>
+      join.on((outer) => {
+        const firstShot = outer
+          .selectFrom('shots')
+          .select('shots.id')
+          .whereRef('shots.filmId', '=', 'films.id')
+          .orderBy('shots.position')
+          .limit(1);
+        const firstDrawn = firstShot.where(({ exists, selectFrom }) =>
+          exists(
+            selectFrom('layers')
+              .select('layers.id')
+              .whereRef('layers.shotId', '=', 'shots.id')
+              .where('layers.record', 'like', HAS_PIXELS),
+          ),
+        );
+        return outer('cover.id', '=', outer.fn.coalesce(firstDrawn, firstShot));
+      }),
     )
     .selectAll('films')
-    .select(['members.role', 'first.id as shotId', 'first.revision'])
+    .select(['members.role', 'cover.id as shotId', 'cover.revision'])
     .select((outer) =>
       outer
         .selectFrom('shots')
@@ -20,14 +39,22 @@ async function filmsOf(db: Queries, userId: string, onlyId?: string): Promise<Me
         .whereRef('shots.filmId', '=', 'films.id')
         .as('shotCount'),
     )
+    .select((outer) =>
+      outer
+        .selectFrom('members as team')
+        .select(outer.fn.countAll().as('count'))
+        .whereRef('team.filmId', '=', 'films.id')
+        .as('memberCount'),
+    )
     .where('members.userId', '=', userId)
     .$if(onlyId !== undefined, (query) => query.where('members.filmId', '=', onlyId!))
     .orderBy('films.updatedAt', 'desc')
     .orderBy('films.id')
     .execute();
-  return rows.map(({ shotId, revision, shotCount, ...film }) => ({
+  return rows.map(({ shotId, revision, shotCount, memberCount, ...film }) => ({
     ...film,
     shotCount: Number(shotCount),
+    memberCount: Number(memberCount),
     cover: shotId === null || revision === null ? null : { shotId, revision },
   }));
 }

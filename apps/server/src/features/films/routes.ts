@@ -6,11 +6,14 @@ import type { Services } from '../../services.ts';
 import { adminsOf, membersOf } from '../access/access.ts';
 import { callerOf } from '../access/guard.ts';
 import { announceFilmChange } from '../live/announce.ts';
+import { finishRemovals } from '../media/collector.ts';
 import { requireAdmin } from '../team/members.ts';
 import { deleteFilm } from './delete-film.ts';
 import { createFilm, listFilms, requireFilm, updateFilm } from './films.ts';
 
-export function filmRoutes(app: Routes, { database, clock }: Pick<Services, 'database' | 'clock'>): void {
+type Needs = Pick<Services, 'database' | 'chores' | 'clock'>;
+
+export function filmRoutes(app: Routes, { database, chores, clock }: Needs): void {
   app.get(
     '/films',
     {
@@ -79,6 +82,7 @@ export function filmRoutes(app: Routes, { database, clock }: Pick<Services, 'dat
         await requireAdmin(db, request.params.id, callerOf(request).id);
         await deleteFilm(db, request.params.id);
       });
+      await finishRemovals({ chores });
       reply.code(204);
     },
   );

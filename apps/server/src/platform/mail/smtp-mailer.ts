@@ -18,7 +18,7 @@ import { createMailSeal } from './mail-seal.ts';
 import type { Mailer } from './mailer.ts';
 import { isRefusedForGood, sendBySmtp } from './smtp.ts';
 
-const CHORE = 'send mail';
+export const SEND_MAIL = 'send mail';
 const QUEUED = 'mail:queued';
 const LOOK_EVERY_MS = 2_000;
 /** Mail services allow few connections at once. */
@@ -82,7 +82,7 @@ export function smtpMailer(smtp: SmtpSettings, parts: SmtpMailerParts): Mailer {
       .finally(() => {
         clearTimeout(limit);
         sends.delete(queued.recipient);
-        void chores.run(CHORE);
+        void chores.run(SEND_MAIL);
       });
     sends.set(queued.recipient, { startedMs: clock(), abort, ended });
   }
@@ -94,7 +94,7 @@ export function smtpMailer(smtp: SmtpSettings, parts: SmtpMailerParts): Mailer {
 
   const nextMail = (db: Queries) => nextDueMail(db, clock(), [...sends.keys()]);
 
-  chores.add(CHORE, LOOK_EVERY_MS, async () => {
+  chores.add(SEND_MAIL, LOOK_EVERY_MS, async () => {
     // Reading first spares an idle server a write every few seconds.
     while (hasRoom() && (await database.read(nextMail))) {
       const claimed = await database.write(async (db) => {
@@ -108,8 +108,8 @@ export function smtpMailer(smtp: SmtpSettings, parts: SmtpMailerParts): Mailer {
   chores.add('forget expired mail', 10 * MINUTE_MS, () =>
     database.write((db) => forgetExpiredMail(db, clock())),
   );
-  const stopListening = bus.subscribe(QUEUED, () => void chores.run(CHORE));
-  void chores.run(CHORE);
+  const stopListening = bus.subscribe(QUEUED, () => void chores.run(SEND_MAIL));
+  void chores.run(SEND_MAIL);
 
   return {
     kind: 'smtp',
@@ -121,7 +121,7 @@ export function smtpMailer(smtp: SmtpSettings, parts: SmtpMailerParts): Mailer {
       isClosed = true;
       stopListening();
       // A run that is under way may still start one more.
-      await chores.run(CHORE);
+      await chores.run(SEND_MAIL);
       const cutOff = setTimeout(() => sends.forEach(({ abort }) => abort.abort()), STOP_GRACE_MS);
       await Promise.all([...sends.values()].map(({ ended }) => ended));
       clearTimeout(cutOff);

@@ -1,6 +1,7 @@
 import { durationLabel, type MemberFilm, type Shot } from '@pegbar/model';
 import { router } from 'expo-router';
 import { useState } from 'react';
+import { useFilmChannel } from '@/features/live/film-channel';
 import { useResource } from '@/features/server-data/resource';
 import { NewShotButton } from '@/features/shots/new-shot-button';
 import { ShotsTab } from '@/features/shots/shots-tab';
@@ -9,6 +10,7 @@ import { Page, PageSection } from '@/ui/page';
 import { ErrorState, LoadingState } from '@/ui/states';
 import { Tabs } from '@/ui/tabs';
 import { counted } from '@/ui/wording';
+import { FilmMenuButton } from './film-menu-button';
 
 const TABS = ['Shots', 'Team'] as const;
 
@@ -27,6 +29,7 @@ export function FilmScreen({ filmId }: { filmId: string }) {
   const { value: film, error, retry } = useResource<MemberFilm>(path);
   const shots = useResource<Shot[]>(`${path}/shots`);
   const [tab, setTab] = useState<(typeof TABS)[number]>('Shots');
+  useFilmChannel(filmId);
 
   if (!film) {
     return (
@@ -41,12 +44,12 @@ export function FilmScreen({ filmId }: { filmId: string }) {
       title={film.title}
       subtitle={shots.value && summary(shots.value)}
       onBack={backToFilms}
-      actions={canAddShot && shots.value && <NewShotButton filmId={film.id} shots={shots.value} />}
+      actions={<>{canAddShot && shots.value && <NewShotButton filmId={film.id} shots={shots.value} />}<FilmMenuButton film={film} onGone={backToFilms} /></>}
     >
       <PageSection>
         <Tabs tabs={TABS} selected={tab} onSelect={setTab} />
       </PageSection>
-      {tab === 'Shots' ? <ShotsTab film={film} shots={shots} /> : <TeamTab filmId={film.id} />}
+      {tab === 'Shots' ? <ShotsTab film={film} shots={shots} /> : <TeamTab film={film} />}
     </Page>
   );
 }

@@ -1,39 +1,34 @@
-import type { FilmInput, MemberFilm } from '@pegbar/model';
+import type { FilmInput, MemberFilm, NamedInvitation } from '@pegbar/model';
 import { router } from 'expo-router';
 import { useState } from 'react';
 import { AccountButton } from '@/features/account/account-button';
 import { NameOffer } from '@/features/account/name-offer';
 import { useResource } from '@/features/server-data/resource';
 import { ResourceView } from '@/features/server-data/resource-view';
-import { ShotPicture } from '@/features/shots/shot-picture';
 import { useSession } from '@/features/sign-in/session';
-import { ROLE_NAMES } from '@/features/team/role-names';
 import { Button } from '@/ui/button';
-import { Card } from '@/ui/card';
 import { CardGrid } from '@/ui/card-grid';
 import { Film, Plus } from '@/ui/icons';
 import { Page } from '@/ui/page';
 import { EmptyState } from '@/ui/states';
-import { counted, timeAgo } from '@/ui/wording';
+import { counted } from '@/ui/wording';
+import { FilmCard } from './film-card';
 import { NewFilmDialog } from './new-film-dialog';
+import { useRefreshEvery } from './use-refresh-every';
+import { YourInvitations } from './your-invitations';
+
+const REFRESH_MS = 15_000;
 
 const openFilm = (filmId: string) => router.navigate(`/film/${filmId}`);
 
-function filmCard(film: MemberFilm) {
-  return (
-    <Card
-      title={film.title}
-      detail={`${ROLE_NAMES[film.role]} · Changed ${timeAgo(film.updatedAt)}`}
-      picture={film.cover && <ShotPicture {...film.cover} />}
-      badge={counted(film.shotCount, 'shot')}
-      onOpen={() => openFilm(film.id)}
-    />
-  );
-}
+const filmCard = (film: MemberFilm) => <FilmCard film={film} onOpen={() => openFilm(film.id)} />;
 
 export function FilmsScreen() {
   const { api } = useSession();
   const films = useResource<MemberFilm[]>('/films');
+  const invitations = useResource<NamedInvitation[]>('/invitations');
+  useRefreshEvery(REFRESH_MS, films);
+  useRefreshEvery(REFRESH_MS, invitations);
   const [naming, setNaming] = useState(false);
   const count = films.value?.length ?? 0;
   const newFilm = <Button label="New film" kind="primary" icon={Plus} onPress={() => setNaming(true)} />;
@@ -55,6 +50,7 @@ export function FilmsScreen() {
       }
     >
       <NameOffer />
+<YourInvitations invitations={invitations.value ?? []} />
       <ResourceView resource={films} loadingLabel="Loading your films">
         {(list) =>
           list.length > 0 ? (

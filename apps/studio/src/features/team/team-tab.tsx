@@ -1,62 +1,65 @@
-import type { TeamMember } from '@pegbar/model';
+import type { MemberFilm, SentInvitation, TeamMember } from '@pegbar/model';
 import { ScrollView, StyleSheet, View } from 'react-native';
+import { useRefreshEvery } from '@/features/films/use-refresh-every';
+import { ListStatus } from '@/features/server-data/list-status';
 import { useResource } from '@/features/server-data/resource';
 import { ResourceView } from '@/features/server-data/resource-view';
-import { useSession } from '@/features/sign-in/session';
-import { Avatar } from '@/ui/avatar';
 import { PageSection } from '@/ui/page';
-import { Text } from '@/ui/text';
-import { colors, radius, space } from '@/ui/tokens';
-import { ROLE_NAMES } from './role-names';
+import { space } from '@/ui/tokens';
+import { counted } from '@/ui/wording';
+import { InvitationRow } from './invitation-row';
+import { InviteForm } from './invite-form';
+import { MemberRow } from './member-row';
+import { TeamList } from './team-row';
 
-export function TeamTab({ filmId }: { filmId: string }) {
-  const members = useResource<TeamMember[]>(`/films/${filmId}/members`);
+const MAIL_CHECK_MS = 3_000;
+
+export function TeamTab({ film }: { film: MemberFilm }) {
+  const members = useResource<TeamMember[]>(`/films/${film.id}/members`);
+  const isAdmin = film.role === 'admin';
   return (
     <ResourceView resource={members} loadingLabel="Loading the team">
-      {(list) => (
-        <ScrollView>
-          <PageSection>
-            <View role="list" aria-label="Team" style={styles.list}>
-              {list.map((member) => (
-                <MemberRow key={member.userId} member={member} />
-              ))}
-            </View>
-          </PageSection>
-        </ScrollView>
-      )}
+      {(list) => {
+        const adminCount = list.filter(({ role }) => role === 'admin').length;
+        return (
+          <ScrollView keyboardShouldPersistTaps="handled" automaticallyAdjustKeyboardInsets>
+            <PageSection>
+              <View style={styles.column}>
+                {isAdmin && <InviteForm filmId={film.id} />}
+                {isAdmin && <PendingInvitations filmId={film.id} />}
+                <TeamList label="Team" heading={counted(list.length, 'member')}>
+                  {list.map((member) => (
+                    <MemberRow
+                      key={member.userId}
+                      member={member}
+                      canManage={isAdmin && (member.role !== 'admin' || adminCount > 1)}
+                    />
+                  ))}
+                </TeamList>
+              </View>
+            </PageSection>
+          </ScrollView>
+        );
+      }}
     </ResourceView>
   );
 }
 
-function MemberRow({ member }: { member: TeamMember }) {
-  const isYou = useSession().user.id === member.userId;
+function PendingInvitations({ filmId }: { filmId: string }) {
+  const invitations = useResource<SentInvitation[]>(`/films/${filmId}/invitations`);
+  const { value: list = [], error } = invitations;
+  useRefreshEvery(list.some(({ mail }) => mail === 'waiting') && MAIL_CHECK_MS, invitations);
+  if (error && !invitations.value) return <ListStatus list={invitations} whenEmpty="" />;
+  if (list.length === 0) return null;
   return (
-    <View role="listitem" style={styles.row}>
-      <Avatar userId={member.userId} name={member.displayName} size={36} />
-      <View style={styles.names}>
-        <Text strong numberOfLines={1}>
-          {member.displayName}
-          {isYou && <Text secondary> (you)</Text>}
-        </Text>
-        <Text size="small" secondary numberOfLines={1}>
-          {member.email}
-        </Text>
-      </View>
-      <Text secondary>{ROLE_NAMES[member.role]}</Text>
-    </View>
+    <TeamList label="Pending invitations" heading={counted(list.length, 'pending invitation')}>
+      {list.map((invitation) => (
+        <InvitationRow key={invitation.id} invitation={invitation} />
+      ))}
+    </TeamList>
   );
 }
 
 const styles = StyleSheet.create({
-  list: { maxWidth: 720, gap: space.sm, paddingTop: space.xs, paddingBottom: space.xl },
-  row: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: space.md,
-    paddingVertical: space.md,
-    paddingHorizontal: space.lg,
-    borderRadius: radius.panel,
-    backgroundColor: colors.bar,
-  },
-  names: { flex: 1, gap: 2 },
+  column: { maxWidth: 720, gap: space.xl, paddingTop: space.xs, paddingBottom: space.xl },
 });

@@ -1,0 +1,74 @@
+import type { NamedInvitation } from '@pegbar/model';
+import { useMutation } from '@tanstack/react-query';
+import { router } from 'expo-router';
+import { refreshResources } from '@/features/server-data/query-client';
+import { signOut, useSession } from '@/features/sign-in/session';
+import { SignInFrame } from '@/features/sign-in/sign-in-frame';
+import { Button } from '@/ui/button';
+import { errorMessage } from '@/ui/error-message';
+import { Text } from '@/ui/text';
+import { colors } from '@/ui/tokens';
+import { invitedAs } from './role-names';
+
+interface InviteAnswerProps {
+  invitation: NamedInvitation;
+  token: string;
+  isMember: boolean;
+  onRefused: () => void;
+}
+
+/** An invitation's page, for someone who is signed in. */
+export function InviteAnswer({ invitation, token, isMember, onRefused }: InviteAnswerProps) {
+  const { api, user } = useSession();
+  const openFilm = () => router.replace(`/film/${invitation.filmId}`);
+  const answer = useMutation({
+    mutationFn: (action: 'accept' | 'decline') =>
+      api.json('POST', `/invitations/${invitation.id}/${action}`, { token }),
+    onSuccess(_invitation, action) {
+      void refreshResources();
+      if (action === 'accept') openFilm();
+      else router.replace('/');
+    },
+    onError: onRefused,
+  });
+  const answerButton = (action: 'accept' | 'decline') => ({
+    busy: answer.isPending && answer.variables === action,
+    onPress() {
+      if (!answer.isPending) answer.mutate(action);
+    },
+  });
+
+  const isForAnother = invitation.email !== user.email;
+  const switchAccount = isForAnother && (
+    <Button label={`Sign in as ${invitation.email}`} kind="quiet" onPress={() => void signOut()} />
+  );
+
+  if (isMember) {
+    return (
+      <SignInFrame
+        title={`You are already in ${invitation.filmTitle}`}
+        message={`This invitation is for ${invitation.email}, and it is still open.`}
+      >
+        <Button label="Open the film" kind="primary" onPress={openFilm} />
+        {switchAccount}
+      </SignInFrame>
+    );
+  }
+  return (
+    <SignInFrame title={`Join ${invitation.filmTitle}`} message={invitedAs(invitation)}>
+      {isForAnother && (
+        <Text secondary>
+          It was sent to {invitation.email}. You will join as {user.displayName} ({user.email}).
+        </Text>
+      )}
+      {answer.error && (
+        <Text role="alert" color={colors.danger}>
+          {errorMessage(answer.error)}
+        </Text>
+      )}
+      <Button label="Accept" kind="primary" {...answerButton('accept')} />
+      <Button label="Decline" {...answerButton('decline')} />
+      {switchAccount}
+    </SignInFrame>
+  );
+}
