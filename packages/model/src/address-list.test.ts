@@ -30,19 +30,26 @@ test('keeps the rarer characters of an address', () => {
   ]);
 });
 
-test.each(['josé.ada@example.com', 'ada@example', 'ada@@example.com', 'ada.example.com', 'a@x.org/b@y.org', '@ada'])(
-  'never makes an address of a part of %s',
-  (word) => {
-    expect(readAddressList(`${word}, bo@studio.test`)).toEqual({
-      addresses: ['bo@studio.test'],
-      mistyped: [word],
-      skipped: [],
-    });
-  },
-);
+test.each([
+  'josé.ada@example.com',
+  'ada@example',
+  'ada@@example.com',
+  'ada.example.com',
+  'a@x.org/b@y.org',
+  '@ada',
+])('never makes an address of a part of %s', (word) => {
+  expect(readAddressList(`${word}, bo@studio.test`)).toEqual({
+    addresses: ['bo@studio.test'],
+    mistyped: [word],
+    skipped: [],
+  });
+});
 
 test('names the lines that hold no address', () => {
-  expect(readAddressList('Name\tEmail\nAda\tada@example.com\nBo\t\n\t\n---').skipped).toEqual(['Name\tEmail', 'Bo']);
+  expect(readAddressList('Name\tEmail\nAda\tada@example.com\nBo\t\n\t\n---').skipped).toEqual([
+    'Name\tEmail',
+    'Bo',
+  ]);
 });
 
 test.each(['"', 'a.', '-', 'mailto:', '@', '"a" '])('gets through a long run of %s', (piece) => {

@@ -1,4 +1,11 @@
-import type { InvitationLink, MemberFilm, NamedInvitation, Role, SentInvitation, TeamMember } from '@pegbar/model';
+import type {
+  InvitationLink,
+  MemberFilm,
+  NamedInvitation,
+  Role,
+  SentInvitation,
+  TeamMember,
+} from '@pegbar/model';
 import { randomUUID } from 'node:crypto';
 import { clientOf, signedIn, type Client, type Person } from './client.ts';
 import type { TestServer } from './test-server.ts';

@@ -10,7 +10,13 @@ export function MenuButton({ label, items }: { label: string; items: readonly Me
   const [open, setOpen] = useState(false);
   return (
     <>
-      <IconButton ref={button} label={label} icon={EllipsisVertical} open={open} onPress={() => setOpen(true)} />
+      <IconButton
+        ref={button}
+        label={label}
+        icon={EllipsisVertical}
+        open={open}
+        onPress={() => setOpen(true)}
+      />
       {open && <Menu label={label} anchor={button} items={items} onClose={() => setOpen(false)} />}
     </>
   );

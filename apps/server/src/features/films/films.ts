@@ -19,9 +19,10 @@ async function filmsOf(db: Queries, userId: string, onlyId?: string): Promise<Me
           .whereRef('shots.filmId', '=', 'films.id')
           .orderBy('shots.position')
           .limit(1);
-        const firstDrawn = firstShot.where(({ exists, selectFrom }) =>
-          exists(
-            selectFrom('layers')
+        const firstDrawn = firstShot.where((shot) =>
+          shot.exists(
+            shot
+              .selectFrom('layers')
               .select('layers.id')
               .whereRef('layers.shotId', '=', 'shots.id')
               .where('layers.record', 'like', HAS_PIXELS),

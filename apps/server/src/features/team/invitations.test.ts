@@ -28,9 +28,13 @@ describe('inviting', () => {
       { filmTitle: 'Pilot', invitedByName: team.admin.user.displayName, role: 'artist', status: 'pending' },
     ]);
     expect(await bo.json('POST', `${path}/accept`)).toMatchObject({ status: 'accepted' });
-    expect(await team.members()).toContainEqual(expect.objectContaining({ userId: bo.user.id, role: 'artist' }));
+    expect(await team.members()).toContainEqual(
+      expect.objectContaining({ userId: bo.user.id, role: 'artist' }),
+    );
     expect([await bo.json('GET', '/invitations'), await team.pending()]).toEqual([[], []]);
-    expect(await team.admin.problem('POST', '/invitations', { filmId: team.filmId, email: 'BO@example.com' })).toMatchObject({
+    expect(
+      await team.admin.problem('POST', '/invitations', { filmId: team.filmId, email: 'BO@example.com' }),
+    ).toMatchObject({
       status: 409,
       errors: [{ field: 'email' }],
     });
@@ -38,16 +42,31 @@ describe('inviting', () => {
 
   test('only admins invite, and nobody else learns of an invitation or its link', async () => {
     const team = await newTeam(server);
-    const [artist, outsider, invited] = [await team.member('artist'), await team.person(), await team.person()];
+    const [artist, outsider, invited] = [
+      await team.member('artist'),
+      await team.person(),
+      await team.person(),
+    ];
     const { path, token } = await team.invite(invited.user.email);
     const body = { filmId: team.filmId, email: newAddress() };
-    for (const [person, status] of [[artist, 403], [outsider, 404]] as const) {
-      const requests = [person.send('POST', '/invitations', body), person.send('GET', path), person.send('GET', `${path}/link`)];
+    for (const [person, status] of [
+      [artist, 403],
+      [outsider, 404],
+    ] as const) {
+      const requests = [
+        person.send('POST', '/invitations', body),
+        person.send('GET', path),
+        person.send('GET', `${path}/link`),
+      ];
       expect(await statusesOf(requests)).toEqual([status, status, status]);
     }
     expect((await invited.problem('GET', `${path}/link`)).status).toBe(404);
     expect((await invited.problem('PATCH', path, { role: 'admin' })).status).toBe(404);
-    const answers = [await invited.json('GET', path), await invited.json('GET', '/invitations'), await team.pending()];
+    const answers = [
+      await invited.json('GET', path),
+      await invited.json('GET', '/invitations'),
+      await team.pending(),
+    ];
     expect(JSON.stringify(answers)).not.toMatch(new RegExp(`${token}|linkSeed|linkHash`));
   });
 
@@ -76,7 +95,7 @@ describe('inviting', () => {
     expect(await team.invite()).toMatchObject({ status: 'pending' });
   });
 
-  test("mail to one address is limited for its sender, and not for a colleague", async () => {
+  test('mail to one address is limited for its sender, and not for a colleague', async () => {
     const team = await newTeam(server);
     const { path, email } = await team.invite();
     const resend = () => team.admin.send('POST', `${path}/resend`);
@@ -96,7 +115,9 @@ describe('a link', () => {
     for (const body of [undefined, { token: other.token }]) {
       expect((await ada.problem('POST', `${path}/accept`, body)).status).toBe(404);
     }
-    expect(await statusesOf([ada, bo].map((each) => each.send('POST', `${path}/accept`, { token })))).toEqual([200, 410]);
+    expect(await statusesOf([ada, bo].map((each) => each.send('POST', `${path}/accept`, { token })))).toEqual(
+      [200, 410],
+    );
     expect(await team.members()).toHaveLength(2);
   });
 
@@ -109,7 +130,11 @@ describe('a link', () => {
     const { database, clock } = server.services;
     const linkHash = hashOfLink(token);
     const admits = (claim: object) => database.read((db) => invitationAdmits(db, claim, timestamp(clock())));
-    expect([await admits({ linkHash }), await admits({ email: newAddress() }), await admits({})]).toEqual([true, false, false]);
+    expect([await admits({ linkHash }), await admits({ email: newAddress() }), await admits({})]).toEqual([
+      true,
+      false,
+      false,
+    ]);
     await database.write((db) => noteAdmission(db, linkHash, timestamp(clock())));
     expect([await admits({ linkHash }), await admits({ email })]).toEqual([false, true]);
     await team.admin.send('DELETE', path);
@@ -148,11 +173,18 @@ describe('a link', () => {
     for (const end of [
       (path: string) => invited.send('POST', `${path}/decline`),
       (path: string) => team.admin.send('DELETE', path),
-      (path: string) => invited.send('POST', `${path}/accept`).then(() => team.admin.send('DELETE', team.memberPath(invited))),
+      (path: string) =>
+        invited
+          .send('POST', `${path}/accept`)
+          .then(() => team.admin.send('DELETE', team.memberPath(invited))),
     ]) {
       const { path, token } = await team.invite(invited.user.email);
       await end(path);
-      const tries = [team.lookUp(token), invited.send('POST', `${path}/accept`, { token }), team.admin.send('POST', `${path}/resend`)];
+      const tries = [
+        team.lookUp(token),
+        invited.send('POST', `${path}/accept`, { token }),
+        team.admin.send('POST', `${path}/resend`),
+      ];
       expect(await statusesOf(tries)).toEqual([410, 410, 410]);
     }
     expect(await team.members()).toHaveLength(1);
@@ -168,7 +200,10 @@ describe('a link', () => {
     const ours = await team.invite(undefined, { role: 'admin' });
     await team.admin.send(method, team.memberPath(former), body);
 
-    for (const [{ token, email }, role] of [[theirs, 'artist'], [ours, 'admin']] as const) {
+    for (const [{ token, email }, role] of [
+      [theirs, 'artist'],
+      [ours, 'admin'],
+    ] as const) {
       expect((await team.lookUp(token)).status).toBe(404);
       const newToken = /\/invite\/(\S+)/.exec(mailsTo(email)[1]!)![1]!;
       expect(await (await team.lookUp(newToken)).json()).toMatchObject({ email, role });

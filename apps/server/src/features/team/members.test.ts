@@ -26,7 +26,9 @@ test('an artist may leave, but not change or remove anyone', async () => {
   expect((await artist.problem('DELETE', team.memberPath(other))).status).toBe(403);
   expect((await artist.send('DELETE', team.memberPath(artist))).status).toBe(204);
   expect((await team.admin.problem('GET', team.memberPath(artist))).status).toBe(404);
-  expect(await team.admin.json('PATCH', team.memberPath(other), { role: 'admin' })).toMatchObject({ role: 'admin' });
+  expect(await team.admin.json('PATCH', team.memberPath(other), { role: 'admin' })).toMatchObject({
+    role: 'admin',
+  });
   expect(await other.json('GET', `/films/${team.filmId}`)).toMatchObject({ role: 'admin', memberCount: 2 });
 });
 
@@ -39,7 +41,9 @@ test.each([
   const team = await newTeam(server);
   const [admins, artist] = [[team.admin, await team.member('admin')], await team.member('artist')];
   const answers = await Promise.all(
-    admins.map((admin, index) => admin.send(method, team.memberPath(whom === 'self' ? admin : admins[1 - index]!), body)),
+    admins.map((admin, index) =>
+      admin.send(method, team.memberPath(whom === 'self' ? admin : admins[1 - index]!), body),
+    ),
   );
   expect(answers.filter(({ ok }) => ok)).toHaveLength(1);
   expect((await team.members(artist)).filter(({ role }) => role === 'admin')).toHaveLength(1);
@@ -90,7 +94,8 @@ test('leaving all films is refused whole while one needs an admin, and takes alo
   const team = await newTeam(server, 'Shared');
   const heir = await team.member('artist');
   await team.admin.json('POST', '/films', { title: 'Solo' });
-  const leave = () => server.services.database.write((db) => leaveAllFilms(db, server.services, team.admin.user.id));
+  const leave = () =>
+    server.services.database.write((db) => leaveAllFilms(db, server.services, team.admin.user.id));
 
   await expect(leave()).rejects.toThrow('You are the last admin of “Shared”.');
   expect(await team.admin.json('GET', '/films')).toHaveLength(2);

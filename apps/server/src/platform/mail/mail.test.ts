@@ -12,15 +12,22 @@ const refusal = (responseCode: number, message = 'No') => Object.assign(new Erro
 
 async function studio(options?: SMTPServerOptions, settings = (env: Record<string, string>) => env) {
   const post = await startMailServer(options);
-  const server = await startTestServer(settings({ ...post.env, PEGBAR_PUBLIC_URL: 'https://pegbar.studio.test' }));
+  const server = await startTestServer(
+    settings({ ...post.env, PEGBAR_PUBLIC_URL: 'https://pegbar.studio.test' }),
+  );
   onTestFinished(() => server.close().then(() => post.stop()));
-  const queue = () => server.services.database.read((db) => db.selectFrom('queuedMails').selectAll().execute());
+  const queue = () =>
+    server.services.database.read((db) => db.selectFrom('queuedMails').selectAll().execute());
   return {
     post,
     server,
     queue,
     failures: (count: number) =>
-      eventually(() => expect(server.log.filter((line) => line.includes('was not sent')).length).toBeGreaterThanOrEqual(count)),
+      eventually(() =>
+        expect(server.log.filter((line) => line.includes('was not sent')).length).toBeGreaterThanOrEqual(
+          count,
+        ),
+      ),
     later(ms: number) {
       server.advanceClock(ms);
       return server.services.chores.run(SEND_MAIL);
@@ -36,7 +43,11 @@ test('an invitation arrives as text and HTML, in which titles and names stay tex
   const { url, email } = await team.invite();
 
   const mail = await post.take(email);
-  expect(mail).toMatchObject({ recipients: [email], link: url, subject: `Join “${title.replace('\u2028', ' ')}” on Pegbar` });
+  expect(mail).toMatchObject({
+    recipients: [email],
+    link: url,
+    subject: `Join “${title.replace('\u2028', ' ')}” on Pegbar`,
+  });
   expect(mail.from?.value).toEqual([{ name: 'Pegbar', address: 'pegbar@studio.test' }]);
   expect(mail.text).toContain('invited by <img src=x> Ada to work on the film “<a href="//x.test">Ü</a> &');
   expect(String(mail.html).match(/<(a|img) [^>]*?"[^"]*"/g)).toEqual([`<a href="${url}"`]);
@@ -46,7 +57,12 @@ test('an invitation arrives as text and HTML, in which titles and names stay tex
 
 test('a subject that looks like an encoded word arrives as it was written', async () => {
   const { post, server } = await studio();
-  const mail = { to: 'ada@example.com', subject: '=?utf-8?Q?Other?=', paragraphs: [], expiresAt: timestamp(Date.now() + DAY_MS) };
+  const mail = {
+    to: 'ada@example.com',
+    subject: '=?utf-8?Q?Other?=',
+    paragraphs: [],
+    expiresAt: timestamp(Date.now() + DAY_MS),
+  };
   await server.services.database.write((db) => server.services.mailer.send(db, mail));
   expect((await post.take(mail.to)).subject).toBe(mail.subject);
 });
@@ -63,7 +79,11 @@ test('mail waits, sealed, through an outage and a restart, unless it is withdraw
   expect(await team.pending()).toMatchObject([{ mail: 'waiting' }]);
   const rows = await queue();
   expect(rows).toHaveLength(2);
-  const stored = [JSON.stringify(rows), ...rows.map(({ sealed }) => Buffer.from(sealed!, 'base64')), ...server.log].join();
+  const stored = [
+    JSON.stringify(rows),
+    ...rows.map(({ sealed }) => Buffer.from(sealed!, 'base64')),
+    ...server.log,
+  ].join();
   expect(stored).not.toMatch(new RegExp(`${kept.token}|pegbar\\.studio\\.test|"code"`));
 
   await server.stop();
@@ -91,7 +111,9 @@ test('"try later" is tried later, and "no such user" is not', async () => {
   await failures(1);
   await later(MINUTE_MS);
   await post.take('busy@example.com');
-  await eventually(async () => expect(await team.pending()).toMatchObject([{ mail: 'sent' }, { mail: 'refused' }]));
+  await eventually(async () =>
+    expect(await team.pending()).toMatchObject([{ mail: 'sent' }, { mail: 'refused' }]),
+  );
   await later(DAY_MS);
   expect(tries.filter((address) => address === 'gone@example.com')).toHaveLength(1);
 });
@@ -100,7 +122,8 @@ test('recipients that never answer hold up no reply, no other mail and no stop',
   const hanging = new EventEmitter();
   let isSlow = true;
   const { post, server, later } = await studio({
-    onRcptTo: ({ address }, _session, done) => (isSlow && address.startsWith('slow') ? hanging.emit(address) : done()),
+    onRcptTo: ({ address }, _session, done) =>
+      isSlow && address.startsWith('slow') ? hanging.emit(address) : done(),
   });
   const team = await newTeam(server);
   const slow = ['slow1@example.com', 'slow2@example.com', 'slow3@example.com'];
@@ -113,6 +136,7 @@ test('recipients that never answer hold up no reply, no other mail and no stop',
   isSlow = false;
   await server.start();
   await Promise.all(slow.map((address) => post.take(address)));
+  expect(post.received.flatMap(({ recipients }) => recipients).toSorted()).toEqual([email, ...slow]);
 });
 
 describe('a connection', () => {
@@ -121,12 +145,15 @@ describe('a connection', () => {
     ['whose certificate is not trusted', {}, 'smtp', /certificate/],
     ['on smtps whose certificate is not trusted', { secure: true }, 'smtps', /certificate/],
   ])('%s gets neither the password nor the mail', async (_what, options, scheme, reason) => {
-    const onAuth = vi.fn();
-    const { post, server, failures } = await studio({ ...options, allowInsecureAuth: true, onAuth }, (env) => ({
-      ...env,
-      PEGBAR_SMTP_URL: env['PEGBAR_SMTP_URL']!.replace('smtp://', `${scheme}://ada:secret@`),
-      PEGBAR_SMTP_TLS: 'required',
-    }));
+    const onAuth = vi.fn<() => void>();
+    const { post, server, failures } = await studio(
+      { ...options, allowInsecureAuth: true, onAuth },
+      (env) => ({
+        ...env,
+        PEGBAR_SMTP_URL: env['PEGBAR_SMTP_URL']!.replace('smtp://', `${scheme}://ada:secret@`),
+        PEGBAR_SMTP_TLS: 'required',
+      }),
+    );
     await (await newTeam(server)).invite();
     await failures(1);
     expect(server.log.join()).toMatch(reason);
@@ -140,9 +167,15 @@ describe('a connection', () => {
         authOptional: false,
         allowInsecureAuth: true,
         onAuth: (auth, _session, done) =>
-          auth.username === 'a@b' && auth.password === password ? done(null, { user: 1 }) : done(refusal(535)),
+          auth.username === 'a@b' && auth.password === password
+            ? done(null, { user: 1 })
+            : done(refusal(535)),
       },
-      (env) => ({ ...env, PEGBAR_SMTP_URL: env['PEGBAR_SMTP_URL']!.replace('//', '//a%40b@'), PEGBAR_SMTP_PASSWORD: 'p/a%ss#' }),
+      (env) => ({
+        ...env,
+        PEGBAR_SMTP_URL: env['PEGBAR_SMTP_URL']!.replace('//', '//a%40b@'),
+        PEGBAR_SMTP_PASSWORD: 'p/a%ss#',
+      }),
     );
     const { email } = await (await newTeam(server)).invite();
     await failures(1);
@@ -157,9 +190,19 @@ test('the console prints a mail only if its write commits, and no text can add a
   const server = await startTestServer();
   onTestFinished(() => server.close());
   const { database, mailer } = server.services;
-  const mail = { to: 'ada@example.com', subject: 'A\nB', paragraphs: ['\x1b[2J\u2028Code: 1'], expiresAt: '' };
-  const undone = database.write((db) => mailer.send(db, mail).then(() => Promise.reject(new Error('Undone'))));
-  await Promise.all([expect(undone).rejects.toThrow('Undone'), database.write((db) => mailer.send(db, mail))]);
+  const mail = {
+    to: 'ada@example.com',
+    subject: 'A\nB',
+    paragraphs: ['\x1b[2J\u2028Code: 1'],
+    expiresAt: '',
+  };
+  const undone = database.write((db) =>
+    mailer.send(db, mail).then(() => Promise.reject(new Error('Undone'))),
+  );
+  await Promise.all([
+    expect(undone).rejects.toThrow('Undone'),
+    database.write((db) => mailer.send(db, mail)),
+  ]);
   expect(server.mail).toEqual(['\nMail to ada@example.com: A B\n   [2J Code: 1\n']);
 });
 

@@ -34,7 +34,7 @@ const STOP_GRACE_MS = 1_000;
 export interface SmtpMailerParts extends Storage {
   readonly chores: Chores;
   readonly clock: Clock;
-  readonly log?: Pick<FastifyBaseLogger, 'warn' | 'error'>;
+  readonly log: Pick<FastifyBaseLogger, 'warn' | 'error'>;
 }
 
 interface Send {
@@ -63,11 +63,11 @@ export function smtpMailer(smtp: SmtpSettings, parts: SmtpMailerParts): Mailer {
       // A spam filter may quote the link that it objects to.
       const reason = String(error instanceof Error ? error.message : error).replace(/[\w-]{32,}/g, '…');
       if (isRefusedForGood(error)) {
-        log?.error({ to: queued.recipient, reason }, 'The mail server refused a mail.');
+        log.error({ to: queued.recipient, reason }, 'The mail server refused a mail.');
         return database.write((db) => markMailRefused(db, queued.id));
       }
       if (!isClosed)
-        log?.warn({ to: queued.recipient, reason }, 'A mail was not sent. It will be tried again.');
+        log.warn({ to: queued.recipient, reason }, 'A mail was not sent. It will be tried again.');
       const delayMs = isClosed ? 0 : retryDelayMs(clock() - Date.parse(queued.queuedAt));
       return database.write((db) => postponeMail(db, queued.id, clock() + delayMs));
     }
@@ -78,7 +78,7 @@ export function smtpMailer(smtp: SmtpSettings, parts: SmtpMailerParts): Mailer {
     const abort = new AbortController();
     const limit = setTimeout(() => abort.abort(), SEND_LIMIT_MS);
     const ended = deliver(queued, abort.signal)
-      .catch((err: unknown) => log?.error({ err }, 'The mail queue could not be updated.'))
+      .catch((err: unknown) => log.error({ err }, 'The mail queue could not be updated.'))
       .finally(() => {
         clearTimeout(limit);
         sends.delete(queued.recipient);

@@ -44,7 +44,12 @@ export function FilmScreen({ filmId }: { filmId: string }) {
       title={film.title}
       subtitle={shots.value && summary(shots.value)}
       onBack={backToFilms}
-      actions={<>{canAddShot && shots.value && <NewShotButton filmId={film.id} shots={shots.value} />}<FilmMenuButton film={film} onGone={backToFilms} /></>}
+      actions={
+        <>
+          {canAddShot && shots.value && <NewShotButton filmId={film.id} shots={shots.value} />}
+          <FilmMenuButton film={film} onGone={backToFilms} />
+        </>
+      }
     >
       <PageSection>
         <Tabs tabs={TABS} selected={tab} onSelect={setTab} />

@@ -50,7 +50,7 @@ export function FilmsScreen() {
       }
     >
       <NameOffer />
-<YourInvitations invitations={invitations.value ?? []} />
+      <YourInvitations invitations={invitations.value ?? []} />
       <ResourceView resource={films} loadingLabel="Loading your films">
         {(list) =>
           list.length > 0 ? (

@@ -60,7 +60,12 @@ function InvitationOffer({ invitation }: { invitation: NamedInvitation }) {
         </Text>
       </View>
       <View style={styles.answers}>
-        <Button label="Decline" kind="quiet" busy={answering === 'decline'} onPress={() => void answer('decline')} />
+        <Button
+          label="Decline"
+          kind="quiet"
+          busy={answering === 'decline'}
+          onPress={() => void answer('decline')}
+        />
         <Button label="Accept" busy={answering === 'accept'} onPress={() => void answer('accept')} />
       </View>
     </View>

@@ -75,7 +75,11 @@ export function InvitationRow({ invitation }: { invitation: SentInvitation }) {
       }
     >
       {!hasExpired(invitation) && (
-        <IconButton label={`Copy link for ${email}`} icon={Link} onPress={() => void changeResource(copyLink)} />
+        <IconButton
+          label={`Copy link for ${email}`}
+          icon={Link}
+          onPress={() => void changeResource(copyLink)}
+        />
       )}
       <MenuButton label={`Menu for ${email}`} items={items} />
       {shownLink && <LinkDialog url={shownLink} onClose={() => setShownLink(undefined)} />}

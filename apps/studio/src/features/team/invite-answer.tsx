@@ -1,4 +1,4 @@
-import type { NamedInvitation } from '@pegbar/model';
+import { provenEmail, type NamedInvitation } from '@pegbar/model';
 import { useMutation } from '@tanstack/react-query';
 import { router } from 'expo-router';
 import { refreshResources } from '@/features/server-data/query-client';
@@ -58,7 +58,7 @@ export function InviteAnswer({ invitation, token, isMember, onRefused }: InviteA
     <SignInFrame title={`Join ${invitation.filmTitle}`} message={invitedAs(invitation)}>
       {isForAnother && (
         <Text secondary>
-          It was sent to {invitation.email}. You will join as {user.displayName} ({user.email}).
+          It was sent to {invitation.email}. You will join as {provenEmail(user.email) ?? user.displayName}.
         </Text>
       )}
       {answer.error && (

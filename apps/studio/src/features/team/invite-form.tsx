@@ -42,9 +42,12 @@ export function InviteForm({ filmId }: { filmId: string }) {
 
   function submit() {
     if (inviting.isPending) return;
-    if (addresses.length + mistyped.length === 0) setError('Enter an email address, such as name@example.com.');
+    if (addresses.length + mistyped.length === 0)
+      setError('Enter an email address, such as name@example.com.');
     else if (addresses.length > LIMITS.membersInFilm) {
-      setError(`A film has at most ${LIMITS.membersInFilm} members, and this list has ${addresses.length} addresses.`);
+      setError(
+        `A film has at most ${LIMITS.membersInFilm} members, and this list has ${addresses.length} addresses.`,
+      );
     } else inviting.mutate();
   }
 

@@ -16,7 +16,13 @@ const MARKS = {
 /** Every address, and some of the other lines of a long paste. */
 const MOST_SHOWN = 2 * LIMITS.membersInFilm;
 
-export function InviteResults({ results, onDismiss }: { results: readonly InviteResult[]; onDismiss: () => void }) {
+export function InviteResults({
+  results,
+  onDismiss,
+}: {
+  results: readonly InviteResult[];
+  onDismiss: () => void;
+}) {
   return (
     <View style={styles.box}>
       <View role="status" aria-live="polite" aria-label="Results" style={styles.lines}>

@@ -22,7 +22,9 @@ export function InviteScreen({ token }: { token: string }) {
     gcTime: 0,
     async queryFn() {
       const api = createServerApi({ address, fetch });
-      const invitation = namedInvitationSchema.parse(await api.json('POST', '/invitations/look-up', { token }));
+      const invitation = namedInvitationSchema.parse(
+        await api.json('POST', '/invitations/look-up', { token }),
+      );
       const isMember = await session?.api.json('GET', `/films/${invitation.filmId}`).then(
         () => true,
         () => false,
@@ -34,7 +36,11 @@ export function InviteScreen({ token }: { token: string }) {
 
   const params = { next: `/invite/${token}`, ...(data && { email: data.invitation.email }) };
   const signIn = (
-    <Button label="Sign in to accept" kind="primary" onPress={() => router.replace({ pathname: '/sign-in', params })} />
+    <Button
+      label="Sign in to accept"
+      kind="primary"
+      onPress={() => router.replace({ pathname: '/sign-in', params })}
+    />
   );
 
   if (address === '') {
@@ -50,7 +56,11 @@ export function InviteScreen({ token }: { token: string }) {
         title="This link no longer works"
         message={`${error.message} Your films and invitations show on the Films page. If this one is not there, ask its admin to invite you again.`}
       >
-        <Button label={session ? 'Go to Films' : 'Sign in'} kind="primary" onPress={() => router.replace('/')} />
+        <Button
+          label={session ? 'Go to Films' : 'Sign in'}
+          kind="primary"
+          onPress={() => router.replace('/')}
+        />
       </SignInFrame>
     );
   }

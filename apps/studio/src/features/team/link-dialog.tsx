@@ -12,7 +12,8 @@ export function LinkDialog({ url, onClose }: { url: string; onClose: () => void 
   const [error, setError] = useState<string>();
 
   async function copy() {
-    if (!(await copyText(url))) return setError('This browser would not copy it. Select the link, and copy it yourself.');
+    if (!(await copyText(url)))
+      return setError('This browser would not copy it. Select the link, and copy it yourself.');
     showToast(LINK_COPIED);
     onClose();
   }

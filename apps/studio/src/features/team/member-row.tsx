@@ -1,4 +1,4 @@
-import type { Role, TeamMember } from '@pegbar/model';
+import { provenEmail, type Role, type TeamMember } from '@pegbar/model';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { changeResource } from '@/features/server-data/change-resource';
@@ -37,11 +37,15 @@ export function MemberRow({ member, canManage }: MemberRowProps) {
           {isYou && <Text secondary> (you)</Text>}
         </>
       }
-      detail={member.email}
+      detail={provenEmail(member.email) ?? 'No confirmed address'}
     >
       {canManage ? (
         <>
-          <RoleButton name={name} value={member.role} onChange={isYou ? () => setAsking('step down') : setRole} />
+          <RoleButton
+            name={name}
+            value={member.role}
+            onChange={isYou ? () => setAsking('step down') : setRole}
+          />
           {isYou ? (
             <View style={styles.gap} />
           ) : (

@@ -5,7 +5,15 @@ import { colors, radius, sizes, space } from '@/ui/tokens';
 
 export const PORTRAIT_SIZE = 36;
 
-export function TeamList({ label, heading, children }: { label: string; heading: string; children: ReactNode }) {
+export function TeamList({
+  label,
+  heading,
+  children,
+}: {
+  label: string;
+  heading: string;
+  children: ReactNode;
+}) {
   return (
     <View style={styles.list}>
       <Text size="small" strong secondary tabular role="heading" aria-level={2}>
