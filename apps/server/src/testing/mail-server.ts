@@ -32,6 +32,7 @@ export async function startMailServer(options: SMTPServerOptions = {}): Promise<
       authOptional: true,
       disableReverseLookup: true,
       closeTimeout: 1,
+      disabledCommands: ['STARTTLS'],
       onData(stream, { envelope }, done) {
         const recipients = envelope.rcptTo.map(({ address }) => address);
         simpleParser(stream, (error: unknown, mail) => {
