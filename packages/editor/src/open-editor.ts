@@ -33,10 +33,10 @@ import type { Workspace } from './workspace.ts';
 export type Editor = Awaited<ReturnType<typeof openEditor>>;
 
 /** Only wiring: each part is given the few others that it uses. */
-export async function openEditor(workspace: Workspace, shotId: string) {
+export async function openEditor(workspace: Workspace, shotId: string, options: { watch?: boolean } = {}) {
   const { platform, settings, brushes, fillSettings, preferences, images, strokes, shots } = workspace;
   const { graphics, clock, requestFrame, newId, random, notify } = platform;
-  const held = await shots.hold(shotId);
+  const held = await shots.hold(shotId, options);
   const { replica } = held;
   const { width, height, fps } = replica.state.getState().shot;
   const canvasSize = { width, height };

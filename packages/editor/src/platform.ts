@@ -6,6 +6,8 @@ import type { AudioOutput } from './sound/audio-output.ts';
 export interface Platform {
   readonly graphics: Graphics;
   readonly audio: AudioOutput;
+  /** Whose store and sign-in these are. */
+  readonly userId: string;
   readonly store: DeviceStore;
   readonly api: ServerApi;
   /** Without it, nobody else is shown. */

@@ -84,7 +84,10 @@ test('with the server stopped the icon fails at once, and it recovers by itself'
 test('a busy server gets three retries before the icon fails', async () => {
   const shot = await openShot();
   const statusAtEachTry = [];
-  shot.network.intercept = async () => (statusAtEachTry.push(shot.saveState().status), problem(503, 'Busy.'));
+  shot.network.intercept = async (request) => {
+    if (isOps(request)) statusAtEachTry.push(shot.saveState().status);
+    return problem(503, 'Busy.');
+  };
   shot.timeline.addDrawing();
   await until(
     () => statusAtEachTry.length === 5,
@@ -353,6 +356,7 @@ test('once a shot is closed and saved, the device keeps only the files that it s
   }
   const { bitmapKey } = shot.layers()[0];
   shot.editor.close();
-  const files = async () => (await shot.store.keys('')).filter((key) => key.endsWith('.png'));
+  const files = async () =>
+    (await shot.store.keys('')).filter((key) => /^(png|journal|patch|unsent)\//.test(key));
   await expect.poll(files).toEqual([`png/${bitmapKey}`]);
 });

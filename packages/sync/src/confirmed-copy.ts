@@ -1,10 +1,4 @@
-import {
-  withChanges,
-  type OpBatchAnswer,
-  type Shot,
-  type ShotContent,
-  type ShotSnapshot,
-} from '@pegbar/model';
+import { withChanges, type Shot, type ShotContent, type ShotSnapshot, type ShotUpdate } from '@pegbar/model';
 import { parseStored, sortable, type DeviceStore, type StoreWrite } from './device-store.ts';
 
 /** A shot as the server last confirmed it. It is stored as one snapshot and the changes since. */
@@ -22,49 +16,47 @@ export interface CopyChange {
   readonly write: StoreWrite;
 }
 
-type Update = Pick<OpBatchAnswer, 'shot' | 'changes'>;
+type Update = Pick<ShotUpdate, 'shot' | 'changes'>;
 
 /** Rewriting a long shot after every save would stall the pen; replaying many updates would slow its opening. */
 const MOST_UPDATES = 100;
 
-const partKey = (shotId: string, part: number) => `shot/${shotId}/${sortable(part)}`;
+const COPIES = 'shot/';
+export const copyPrefix = (shotId: string) => `${COPIES}${shotId}/`;
+const partKey = (shotId: string, part: number) => copyPrefix(shotId) + sortable(part);
 
 function updated(copy: ConfirmedCopy, { shot, changes }: Update): ConfirmedCopy {
-  return { shot, epoch: copy.epoch, content: withChanges(copy.content, changes), updates: copy.updates + 1 };
+  const content = { ...withChanges(copy.content, changes), cutFrames: shot.cutFrames };
+  return { shot, epoch: copy.epoch, content, updates: copy.updates + 1 };
 }
 
-function asSnapshot(next: ConfirmedCopy, previous: ConfirmedCopy | undefined): CopyChange {
+export function asSnapshot(next: ConfirmedCopy, previous: ConfirmedCopy | undefined): CopyChange {
   const copy = { ...next, updates: 0 };
   const remove = Array.from({ length: previous?.updates ?? 0 }, (_, i) => partKey(copy.shot.id, i + 1));
   return { copy, write: { remove, put: [[partKey(copy.shot.id, 0), JSON.stringify(copy)]] } };
 }
 
+export async function shotsWithCopies(store: DeviceStore): Promise<string[]> {
+  return [...new Set((await store.keys(COPIES)).map((key) => key.split('/')[1]!))];
+}
+
 export async function loadCopy(store: DeviceStore, shotId: string): Promise<ConfirmedCopy | undefined> {
-  const [snapshot, ...updates] = (await store.entries(`shot/${shotId}/`)).map(([, value]) => value);
+  const [snapshot, ...updates] = (await store.entries(copyPrefix(shotId))).map(([, value]) => value);
   if (snapshot === undefined) return undefined;
   return updates.map(parseStored<Update>).reduce(updated, parseStored<ConfirmedCopy>(snapshot));
 }
 
 export function copyFromSnapshot(previous: ConfirmedCopy | undefined, snapshot: ShotSnapshot): CopyChange {
   const { shot, epoch, sequences, soundClips, soundtrackUse } = snapshot;
-  if (previous?.epoch === epoch && previous.shot.revision === shot.revision)
-    return { copy: previous, write: {} };
-  return asSnapshot(
-    {
-      shot,
-      epoch,
-      content: { filmId: shot.filmId, cutFrames: shot.cutFrames, sequences, soundClips, soundtrackUse },
-      updates: 0,
-    },
-    previous,
-  );
+  const isSame = previous?.shot.revision === shot.revision && previous.shot.updatedAt === shot.updatedAt;
+  if (isSame && previous.epoch === epoch) return { copy: previous, write: {} };
+  const content = { filmId: shot.filmId, cutFrames: shot.cutFrames, sequences, soundClips, soundtrackUse };
+  return asSnapshot({ shot, epoch, content, updates: 0 }, previous);
 }
 
-/** Undefined if the answer does not lead on from the copy, which must then be fetched again. */
-export function copyAfterAnswer(previous: ConfirmedCopy, answer: OpBatchAnswer): CopyChange | undefined {
-  if (answer.epoch !== previous.epoch || answer.baseRevision !== previous.shot.revision) return undefined;
-  const update = { shot: answer.shot, changes: answer.changes };
-  const copy = updated(previous, update);
+/** For an update that leads on from the copy's revision. */
+export function copyAfterUpdate(previous: ConfirmedCopy, { shot, changes }: Update): CopyChange {
+  const copy = updated(previous, { shot, changes });
   if (copy.updates > MOST_UPDATES) return asSnapshot(copy, previous);
-  return { copy, write: { put: [[partKey(copy.shot.id, copy.updates), JSON.stringify(update)]] } };
+  return { copy, write: { put: [[partKey(shot.id, copy.updates), JSON.stringify({ shot, changes })]] } };
 }

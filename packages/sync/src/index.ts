@@ -7,3 +7,8 @@ export * from './open-shots.ts';
 export type { SaveState } from './save-machine.ts';
 export * from './server-api.ts';
 export * from './shot-replica.ts';
+export { forgetShot } from './forget-shot.ts';
+export { GONE } from './refusals.ts';
+export type { StrandedWork } from './rescue/stranded-work.ts';
+export type { LockState } from './shot-lock.ts';
+export type { SyncParts } from './sync-parts.ts';

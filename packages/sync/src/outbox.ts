@@ -2,6 +2,7 @@ import { LIMITS, stepsOf, type Op, type OpBatch } from '@pegbar/model';
 import { collapseSaves } from './collapse.ts';
 import { parseStored, sortable, type DeviceStore, type StorePut, type StoreWrite } from './device-store.ts';
 import { Lease } from './lease.ts';
+import { oneAtATime } from './one-at-a-time.ts';
 
 interface Head {
   readonly id: string;
@@ -11,13 +12,14 @@ interface Head {
 interface Entry {
   readonly key: string;
   readonly op: Op;
+  /** The revision on which it was made. */
+  readonly baseRevision: number;
   /** Given when the op is first sent. From then on the server may hold it, so it is never joined with another. */
   readonly number?: number;
 }
 
 /** An op that the device's store has not taken yet, with the journal entries that it needs. */
-export interface Unstored {
-  readonly op: Op;
+export interface Unstored extends Pick<Entry, 'op' | 'baseRevision'> {
   readonly journal: readonly StorePut[];
 }
 
@@ -29,10 +31,12 @@ export async function shotsWithWaitingWork(store: DeviceStore): Promise<string[]
   return [...new Set((await store.keys(OPS)).map((key) => key.split('/')[1]!))];
 }
 
-/** The durable queue of one shot's ops. `append` may be called at any time; the other writes, one at a time. */
+/** The durable queue of one shot's ops. */
 export class Outbox {
   readonly #shotId: string;
   readonly #lease: Lease;
+  /** Every write but `append`, which never waits. */
+  readonly #inTurn = oneAtATime();
   readonly #unstored = new Map<Entry, Unstored>();
   /**
    * Each opening numbers its ops under a new id. A store can be copied, by a device's backup say, and the server
@@ -76,55 +80,93 @@ export class Outbox {
     return [...this.#unstored.values()];
   }
 
+  opsAfter(applied: number): Op[] {
+    return this.#entries.filter(({ number }) => (number ?? Infinity) > applied).map(({ op }) => op);
+  }
+
+  hasDroppedThrough(applied: number): boolean {
+    return (this.#entries[0]?.number ?? Infinity) > applied;
+  }
+
+  /** Stands for the ops that are queued now, whatever is joined or added later. */
+  mark(): string {
+    return this.#entries.at(-1)?.key ?? '';
+  }
+
   /** The op is queued at once; the promise says whether it would survive a crash. */
-  async append({ op, journal }: Unstored): Promise<void> {
-    const entry = { key: `${OPS}${this.#shotId}/${sortable(this.#nextIndex++)}`, op };
+  async append(work: Unstored): Promise<void> {
+    const { journal, ...fields } = work;
+    const entry = { key: `${OPS}${this.#shotId}/${sortable(this.#nextIndex++)}`, ...fields };
     this.#entries.push(entry);
-    this.#unstored.set(entry, { op, journal });
+    this.#unstored.set(entry, work);
     await this.#lease.write({ put: [...journal, toPut(entry)] });
     this.#unstored.delete(entry);
   }
 
   /** Stores what earlier writes could not, and fails if the lease is lost. */
-  async secure(): Promise<void> {
-    // Writes are ordered, so after this one the appends that were under way have ended.
-    const earlier = new Set(this.#unstored.keys());
-    await this.#lease.write({});
-    for (const [entry, { journal }] of this.#unstored) {
-      if (!earlier.has(entry)) break;
-      await this.#lease.write({ put: [...journal, toPut(entry)] });
-      this.#unstored.delete(entry);
-    }
+  secure(): Promise<void> {
+    return this.#inTurn(async () => {
+      // Writes are ordered, so after this one the appends that were under way have ended.
+      const earlier = new Set(this.#unstored.keys());
+      await this.#lease.write({});
+      for (const [entry, { journal }] of this.#unstored) {
+        if (!earlier.has(entry)) break;
+        await this.#lease.write({ put: [...journal, toPut(entry)] });
+        this.#unstored.delete(entry);
+      }
+    });
   }
 
-  async collapse(): Promise<void> {
-    const open = this.#stored().filter(({ number }) => number === undefined);
-    const ops = collapseSaves(open.map(({ op }) => op));
-    const changed = open.map((entry, i) => [entry, ops[i]] as const).filter(([entry, op]) => op !== entry.op);
-    await this.#replace(new Map(changed.map(([entry, op]) => [entry, op && { ...entry, op }])));
+  collapse(): Promise<void> {
+    return this.#inTurn(async () => {
+      const open = this.#stored().filter(({ number }) => number === undefined);
+      const ops = collapseSaves(open.map(({ op }) => op));
+      const changed = open
+        .map((entry, i) => [entry, ops[i]] as const)
+        .filter(([entry, op]) => op !== entry.op);
+      await this.#replace(new Map(changed.map(([entry, op]) => [entry, op && { ...entry, op }])));
+    });
   }
 
   /** The ops to send now. Until the server takes them, these same ops are given again, under the same numbers. */
-  async nextBatch(): Promise<Required<OpBatch> | undefined> {
-    if (this.#entries[0]?.number === undefined) await this.#numberBatch();
-    const numbered = this.#entries.filter(({ number }) => number !== undefined);
-    const firstNumber = numbered[0]?.number;
-    if (firstNumber === undefined) return undefined;
-    return { outbox: { id: this.id, firstNumber }, ops: numbered.map(({ op }) => op) };
+  nextBatch(): Promise<Required<OpBatch> | undefined> {
+    return this.#inTurn(async () => {
+      if (this.#entries[0]?.number === undefined) await this.#numberBatch();
+      const numbered = this.#entries.filter(({ number }) => number !== undefined);
+      const [first] = numbered;
+      if (!first) return undefined;
+      return {
+        outbox: { id: this.id, firstNumber: first.number!, baseRevision: first.baseRevision },
+        ops: numbered.map(({ op }) => op),
+      };
+    });
   }
 
   /** Drops what the server has taken, in one transaction with the copy of the shot that now holds it. */
-  async dropThrough(applied: number, copy: StoreWrite): Promise<void> {
-    const taken = this.#entries.filter(({ number }) => number !== undefined && number <= applied);
-    await this.#replace(new Map(taken.map((entry) => [entry, undefined])), copy);
+  dropThrough(applied: number, copy: StoreWrite): Promise<void> {
+    return this.#inTurn(async () => {
+      const taken = this.#entries.filter(({ number }) => number !== undefined && number <= applied);
+      await this.#replace(new Map(taken.map((entry) => [entry, undefined])), copy);
+    });
+  }
+
+  /** Drops ops that the server may never have had. A request that is under way can still deliver them. */
+  discardThrough(mark: string): Promise<void> {
+    return this.#inTurn(async () => {
+      const discarded = this.#entries.filter(({ key }) => key <= mark);
+      await this.#replace(new Map(discarded.map((entry) => [entry, undefined])));
+      for (const entry of discarded) this.#unstored.delete(entry);
+    });
   }
 
   /** Rewrites ops in place, keeping their numbers. Only for ops that the server cannot have taken. */
-  async rewrite(change: (op: Op) => Op, also: StoreWrite = {}): Promise<void> {
-    await this.#replace(
-      new Map(this.#stored().map((entry) => [entry, { ...entry, op: change(entry.op) }])),
-      also,
-    );
+  rewrite(change: (op: Op) => Op, also: StoreWrite = {}): Promise<void> {
+    return this.#inTurn(async () => {
+      await this.#replace(
+        new Map(this.#stored().map((entry) => [entry, { ...entry, op: change(entry.op) }])),
+        also,
+      );
+    });
   }
 
   /** The entries up to the first that is not in the store yet. */

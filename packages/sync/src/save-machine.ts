@@ -1,5 +1,6 @@
 import { assign, fromPromise, setup, type SnapshotFrom } from 'xstate';
 import { LeaseLostError } from './lease.ts';
+import { GONE, obstacleIn, type Obstacle } from './refusals.ts';
 import { ProblemError } from './server-api.ts';
 
 /** Quick strokes gather for this long from the first, so they share a file and still upload within 2 s. */
@@ -14,6 +15,7 @@ export interface SaveState {
   readonly pendingOps: number;
   /** Why it failed, for a person. */
   readonly reason?: string | undefined;
+  readonly obstacle?: Obstacle | undefined;
 }
 
 interface Saver {
@@ -37,15 +39,12 @@ const noteFailure = {
 export const saveMachine = setup({
   types: {
     input: {} as Saver,
-    context: {} as { saver: Saver; failures: number; reason?: string | undefined },
-    events: {} as { type: 'edited' } | { type: 'retry' } | { type: 'storeFailed'; error: unknown },
+    context: {} as { saver: Saver; failures: number; error?: unknown },
+    events: {} as { type: 'edited' | 'retry' | 'emptied' } | { type: 'storeFailed'; error: unknown },
   },
   actors: { save: fromPromise<void, Saver>(({ input }) => input.save()) },
   actions: {
-    noteFailure: assign(({ context }, error: unknown) => ({
-      failures: context.failures + 1,
-      reason: error instanceof Error ? error.message : String(error),
-    })),
+    noteFailure: assign(({ context }, error: unknown) => ({ failures: context.failures + 1, error })),
   },
   guards: { hasWaitingWork: ({ context }) => context.saver.hasWaitingWork() },
   delays: {
@@ -55,9 +54,10 @@ export const saveMachine = setup({
   id: 'save',
   context: ({ input }) => ({ saver: input, failures: 0 }),
   initial: 'settling',
+  on: { emptied: '.settling' },
   states: {
     settling: {
-      entry: assign({ failures: 0, reason: undefined }),
+      entry: assign({ failures: 0, error: undefined }),
       always: [{ guard: 'hasWaitingWork', target: 'saving' }, { target: 'saved' }],
     },
     saved: { on: { edited: 'saving' } },
@@ -117,6 +117,10 @@ export const saveMachine = setup({
 });
 
 export function saveStateOf(snapshot: SnapshotFrom<typeof saveMachine>, pendingOps: number): SaveState {
-  if (snapshot.matches('failed')) return { status: 'failed', pendingOps, reason: snapshot.context.reason };
-  return { status: snapshot.matches('saved') ? 'saved' : 'saving', pendingOps };
+  if (!snapshot.matches('failed'))
+    return { status: snapshot.matches('saved') ? 'saved' : 'saving', pendingOps };
+  const { error } = snapshot.context;
+  const obstacle = obstacleIn(error);
+  const reason = obstacle === 'gone' ? GONE : error instanceof Error ? error.message : String(error);
+  return { status: 'failed', pendingOps, reason, obstacle };
 }

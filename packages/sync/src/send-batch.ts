@@ -5,6 +5,7 @@ import {
   parseBitmapKey,
   together,
   type Op,
+  type OpBatch,
   type OpBatchAnswer,
 } from '@pegbar/model';
 import type { BitmapFiles } from './bitmap-files.ts';
@@ -14,6 +15,9 @@ import { ProblemError, type ServerApi } from './server-api.ts';
 export interface Sending {
   readonly shotId: string;
   readonly outbox: Outbox;
+  readonly batch: OpBatch;
+  /** False once the batch has been discarded, or while uploads are held. */
+  readonly isWanted: () => boolean;
   readonly api: ServerApi;
   readonly files: BitmapFiles;
   readonly encode: (key: string) => Promise<Uint8Array>;
@@ -45,14 +49,16 @@ function giveUpFile({ outbox }: Sending, key: string): Promise<void> {
   return outbox.rewrite(withoutFile);
 }
 
-/** False if the outbox had to be rewritten, so that its batch must be read again. */
+/** False if the batch must be read again, as when the outbox had to be rewritten. */
 async function uploadAll(sending: Sending, keys: readonly string[]): Promise<boolean> {
   const { files, encode } = sending;
   for (let i = 0; i < keys.length; i += UPLOADS_AT_ONCE) {
+    if (!sending.isWanted()) return false;
     const some = keys.slice(i, i + UPLOADS_AT_ONCE);
     const results = await Promise.all(
       some.map((key) => files.settle(key, encode).then(() => files.upload(key, some.length))),
     );
+    if (!sending.isWanted()) return false;
     for (const [at, result] of results.entries()) {
       if (result === 'sent') continue;
       await (result === 'taken' ? pickAnotherKey : giveUpFile)(sending, some[at]!);
@@ -60,14 +66,12 @@ async function uploadAll(sending: Sending, keys: readonly string[]): Promise<boo
       return false;
     }
   }
-  return true;
+  return sending.isWanted();
 }
 
-/** Uploads the next batch's files, and then its ops. Undefined if nothing was sent. */
+/** Uploads a batch's files, and then its ops. Undefined if nothing was sent. */
 export async function sendBatch(sending: Sending): Promise<OpBatchAnswer | undefined> {
-  const { shotId, outbox, api, files } = sending;
-  const batch = await outbox.nextBatch();
-  if (!batch) return undefined;
+  const { shotId, batch, api, files } = sending;
   const post = () => api.json<OpBatchAnswer>('POST', `/shots/${shotId}/ops`, batch);
 
   if (!(await uploadAll(sending, await files.unsentAmong(bitmapKeysNeededBy(batch.ops))))) return undefined;

@@ -1,153 +1,150 @@
 import {
   applyOp,
   bitmapKeysNeededBy,
-  layersIn,
-  mergeOp,
   opSchema,
   Refusal,
+  withPaintSigned,
   type Op,
   type Outcome,
+  type Painter,
   type Shot,
   type ShotContent,
-  type ShotSnapshot,
+  type ShotUpdate,
 } from '@pegbar/model';
 import { createActor } from 'xstate';
 import { createStore, type StoreApi } from 'zustand/vanilla';
-import type { BitmapFiles, JournalEntry } from './bitmap-files.ts';
-import type { Clock } from './clock.ts';
-import {
-  copyAfterAnswer,
-  copyFromSnapshot,
-  loadCopy,
-  type ConfirmedCopy,
-  type CopyChange,
-} from './confirmed-copy.ts';
-import { describeRescue } from './describe-rescue.ts';
-import type { DeviceStore } from './device-store.ts';
-import { LeaseLostError } from './lease.ts';
-import { Outbox } from './outbox.ts';
+import type { JournalEntry } from './bitmap-files.ts';
+import { loadDeviceId } from './device-id.ts';
+import { LocalShot } from './local-shot.ts';
+import { bitmapKeysShownIn, MadeFiles } from './made-files.ts';
+import { oneAtATime } from './one-at-a-time.ts';
+import type { Outbox } from './outbox.ts';
+import { GONE, obstacleIn } from './refusals.ts';
 import { saveMachine, saveStateOf, type SaveState } from './save-machine.ts';
 import { sendBatch } from './send-batch.ts';
-import type { ServerApi } from './server-api.ts';
-
-export interface SyncParts {
-  readonly store: DeviceStore;
-  readonly api: ServerApi;
-  readonly files: BitmapFiles;
-  readonly clock: Clock;
-  readonly newId: () => string;
-  readonly random: () => number;
-  /** Turns a journalled bitmap into a PNG. */
-  readonly encode: (key: string) => Promise<Uint8Array>;
-  /** Pixels held in memory for this key are not the server's. */
-  readonly forget: (key: string) => void;
-  /** Tells the user about work that did not land as it was made. */
-  readonly notify: (message: string) => void;
-}
+import { ShotLock } from './shot-lock.ts';
+import type { SyncParts } from './sync-parts.ts';
 
 export interface ReplicaState {
   readonly shot: Shot;
   /** The last confirmed shot, plus the outbox. */
   readonly content: ShotContent;
   readonly save: SaveState;
-}
-
-function fetchSnapshot(api: ServerApi, shotId: string, outbox: Outbox): Promise<ShotSnapshot> {
-  return api.json('GET', `/shots/${shotId}/content?outboxId=${outbox.id}`);
-}
-
-function replay(content: ShotContent, ops: readonly Op[]): ShotContent {
-  return ops.reduce((current, op) => mergeOp(current, op).content, content);
+  /** The server no longer has it for this person. */
+  readonly isGone: boolean;
+  /** Counts the times that waiting work was discarded, after which no earlier step can be undone. */
+  readonly discards: number;
 }
 
 /** This device's copy of a shot: it changes at once, and keeps each change until the server has it. */
 export class ShotReplica {
   readonly state: StoreApi<ReplicaState>;
+  readonly lock: ShotLock;
+  readonly painter: Painter;
+  /** Otherwise it was opened from the device's own copy, which may be old: see `refresh`. */
+  readonly fromServer: boolean;
 
   readonly #parts: SyncParts;
+  readonly #local: LocalShot;
+  readonly #made: MadeFiles;
   readonly #saver;
-  /** Files made here, which are removed once nothing names them. */
-  readonly #made = new Set<string>();
-  /** Files that another tab found in the outbox. Its undo history may name them, so they stay. */
-  readonly #shared = new Set<string>();
-  readonly #histories = new Set<() => readonly Op[]>();
-  #outbox: Outbox;
-  #confirmed: ConfirmedCopy;
-  #lastTask: Promise<unknown> = Promise.resolve();
-  #retaking: Promise<void> | undefined;
+  readonly #inTurn = oneAtATime();
+  readonly #uploadHolds = new Set<Promise<void>>();
+  #nextRefresh: Promise<void> | undefined;
 
-  private constructor(parts: SyncParts, outbox: Outbox, confirmed: ConfirmedCopy) {
+  private constructor(
+    parts: SyncParts,
+    stored: Awaited<ReturnType<typeof LocalShot.load>>,
+    deviceId: string,
+    onKept: () => void,
+  ) {
+    const { shot } = stored.copy;
+    this.fromServer = stored.fromServer;
+    this.painter = { userId: parts.userId, deviceId };
     this.#parts = parts;
-    this.#outbox = outbox;
-    this.#confirmed = confirmed;
+    this.#made = new MadeFiles(parts.files);
+    this.#local = new LocalShot(parts, stored, {
+      onChange: () => this.#show(),
+      onUnstored: (error) => this.#saver.send({ type: 'storeFailed', error }),
+      onRetaken: (lost) => this.#afterRetaking(lost),
+      onKept: ({ content }) => (this.#made.spare(bitmapKeysShownIn(content)), onKept()),
+    });
+    this.lock = new ShotLock(parts, shot.id, {
+      isBusy: () => this.#local.outbox.size > 0,
+      onFree: () => this.saveNow(),
+      onGone: () => this.state.setState({ isGone: true }),
+    });
     this.#saver = createActor(saveMachine, {
       clock: parts.clock,
-      input: {
-        save: () => this.#inTurn((current) => this.#save(current)),
-        hasWaitingWork: () => this.#outbox.size > 0,
-      },
+      input: { save: () => this.#save(), hasWaitingWork: () => this.#local.outbox.size > 0 },
     }).start();
-    const content = replay(confirmed.content, outbox.ops);
-    this.state = createStore(() => ({ shot: confirmed.shot, content, save: this.#saveState() }));
+    const content = this.#local.content();
+    this.state = createStore<ReplicaState>(() => ({
+      shot,
+      content,
+      save: this.#saveState(),
+      isGone: false,
+      discards: 0,
+    }));
     this.#saver.subscribe(() => this.state.setState({ save: this.#saveState() }));
   }
 
-  /** From the device's own copy if it has one, which may be old: see `refresh`. */
-  static async open(
-    parts: SyncParts,
-    shotId: string,
-  ): Promise<{ replica: ShotReplica; fromServer: boolean }> {
-    const outbox = await Outbox.open(parts.store, shotId, parts.newId);
-    const stored = await loadCopy(parts.store, shotId);
-    if (stored) return { replica: new ShotReplica(parts, outbox, stored), fromServer: false };
-    const snapshot = await fetchSnapshot(parts.api, shotId, outbox);
-    const { copy, write } = copyFromSnapshot(undefined, snapshot);
-    try {
-      await outbox.dropThrough(snapshot.applied, write);
-    } catch (error) {
-      if (error instanceof LeaseLostError) return ShotReplica.open(parts, shotId);
-      throw error;
-    }
-    return { replica: new ShotReplica(parts, outbox, copy), fromServer: true };
+  /** `onKept` is called when a restored server has made the device set its own copy aside. */
+  static async open(parts: SyncParts, shotId: string, onKept: () => void): Promise<ShotReplica> {
+    const [stored, deviceId] = await Promise.all([LocalShot.load(parts, shotId), loadDeviceId(parts)]);
+    return new ShotReplica(parts, stored, deviceId, onKept);
+  }
+
+  /** Why nothing can be changed here at present, if so. */
+  get reasonReadOnly(): string | undefined {
+    return this.state.getState().isGone ? GONE : this.lock.reasonReadOnly;
+  }
+
+  get waitingOps(): Op[] {
+    return this.#local.outbox.ops;
   }
 
   /** Applies an op and queues it, with the journal entries of the new bitmaps that it names. */
-  submit(unchecked: Op, journal: ReadonlyMap<string, JournalEntry> = new Map()): Outcome | Refusal {
-    // Checked here, since the server would refuse its whole batch.
-    const { data: op, error } = opSchema.safeParse(unchecked);
-    if (!op) return new Refusal('invalid', error.issues[0]!.message);
-    const outcome = applyOp(this.state.getState().content, op);
-    if (outcome instanceof Refusal) return outcome;
+  submit(op: Op, journal: ReadonlyMap<string, JournalEntry> = new Map()): Outcome | Refusal {
+    return this.#queue(withPaintSigned(this.state.getState().content, op, this.painter), journal);
+  }
 
-    const { files } = this.#parts;
-    const puts = [...journal].flatMap(([key, entry]) => files.stage(key, entry));
-    const outbox = this.#outbox;
-    outbox
-      .append({ op, journal: puts })
-      .then(
-        () => journal.forEach((_, key) => files.unstage(key)),
-        // Not in turn, or a stroke would be only in memory for as long as a request hangs.
-        (failure: unknown) => this.#recover(outbox, failure),
-      )
-      .catch((failure: unknown) => this.#noteUnstored(failure));
-    for (const key of journal.keys()) this.#made.add(key);
-    this.#saver.send({ type: 'edited' });
-    this.state.setState({ content: outcome.content, save: this.#saveState() });
-    return outcome;
+  /** The same for an undo or a redo, which brings back pictures with the painters that they had. */
+  revert(inverse: Op): Outcome | Refusal {
+    return this.#queue(inverse, new Map());
+  }
+
+  /** Brings the outbox to this tab, and the lock to this device, so that the coming edit is stored without delay. */
+  expectEdit(): void {
+    this.lock.noteEdit();
+    // The edit itself reports a store that fails.
+    this.#local.withOutbox((outbox) => outbox.secure()).catch(() => undefined);
   }
 
   /** Keeps on the device the files that an undo history names, until the returned function is called. */
   keepFilesOf(history: () => readonly Op[]): () => void {
-    this.#histories.add(history);
-    return () => void this.#histories.delete(history);
+    return this.#made.keepFor(history);
   }
 
-  /** Fetches the shot, to see what others have saved. */
-  refresh(): Promise<void> {
-    return this.#inTurn(async (outbox) => {
+  /** Takes a revision that the socket has brought. They may come late, twice or not at all. */
+  receive(update: ShotUpdate): void {
+    this.#local
+      .takeUpdate(update)
+      .then((hasCaughtUp) => (hasCaughtUp ? undefined : this.refresh(update.shot.revision)))
+      // The next update finds the same gap.
+      .catch(() => undefined);
+  }
+
+  /** Fetches the shot, to see what others have saved, unless `revision` has arrived by the time that its turn comes. */
+  refresh(revision = Infinity): Promise<void> {
+    const fetch = async (outbox: Outbox) => {
+      if (this.#local.confirmed.shot.revision >= revision) return;
       await outbox.secure();
-      await this.#fetch(outbox);
-    });
+      await this.#local.fetch(outbox);
+    };
+    if (revision < Infinity) return this.#talk(fetch);
+    // Calls that come before the request has left share it.
+    return (this.#nextRefresh ??= this.#talk((outbox) => ((this.#nextRefresh = undefined), fetch(outbox))));
   }
 
   /** Sends waiting work now, without sitting out a back-off. */
@@ -155,66 +152,130 @@ export class ShotReplica {
     this.#saver.send({ type: 'retry' });
   }
 
+  /** Sends waiting work now, and gives the state in which that ends: saved, or failed. */
+  flush(): Promise<SaveState> {
+    const { failures } = this.#saver.getSnapshot().context;
+    this.saveNow();
+    return new Promise((resolve) => {
+      const end = () => (following.unsubscribe(), resolve(this.#saveState()));
+      const endIfSettled = () => {
+        const snapshot = this.#saver.getSnapshot();
+        const hasFailed = snapshot.matches({ failed: 'pausing' }) && snapshot.context.failures !== failures;
+        if (hasFailed || snapshot.matches('saved')) end();
+      };
+      const following = this.#saver.subscribe({
+        next: endIfSettled,
+        complete: () => resolve(this.#saveState()),
+      });
+      endIfSettled();
+    });
+  }
+
+  /** No further op leaves the device until the returned function is called. */
+  holdUploads(): () => void {
+    let letGo!: () => void;
+    const hold = new Promise<void>((resolve) => (letGo = resolve));
+    this.#uploadHolds.add(hold);
+    return () => (this.#uploadHolds.delete(hold), letGo());
+  }
+
+  /** Discards the waiting work, and shows the server's copy: offline, the last that it confirmed. */
+  async reload(): Promise<void> {
+    await this.#discarding((outbox) => this.#local.discard(outbox));
+    await this.refresh();
+  }
+
+  /** Has `keep` put the shot as it stands somewhere else, and then drops the waiting work that this took along. */
+  async moveWork<Result>(keep: (state: ReplicaState) => Promise<Result>): Promise<Result> {
+    const letGo = this.holdUploads();
+    try {
+      const outbox = await this.#local.withOutbox((own) => own.secure().then(() => own));
+      const mark = outbox.mark();
+      const result = await keep(this.state.getState());
+      // If another tab has the outbox by now, the work stays in it too.
+      await this.#discarding(async (own) => (own === outbox ? this.#local.discard(own, mark) : undefined));
+      return result;
+    } finally {
+      letGo();
+    }
+  }
+
   /** Waiting work stays in the outbox. */
   async close(): Promise<void> {
     this.#saver.stop();
-    await Promise.allSettled([this.#lastTask, this.#retaking]);
-    await this.#outbox
-      .secure()
-      .then(() => this.#sweep())
-      .catch(() => undefined);
+    void this.lock.release();
+    await this.#inTurn(() => this.#local.settle().then(() => this.#sweep())).catch(() => undefined);
+  }
+
+  #queue(unchecked: Op, journal: ReadonlyMap<string, JournalEntry>): Outcome | Refusal {
+    const { shot, content } = this.state.getState();
+    // Checked here, since the server would refuse its whole batch.
+    const { data: op, error } = opSchema.safeParse(unchecked);
+    if (!op) return new Refusal('invalid', error.issues[0]!.message);
+    const outcome = applyOp(content, op);
+    if (outcome instanceof Refusal) return outcome;
+
+    const { files } = this.#parts;
+    const puts = [...journal].flatMap(([key, entry]) => files.stage(key, entry));
+    void this.#local
+      .append({ op, baseRevision: shot.revision, journal: puts })
+      .then((isStored) => isStored && journal.forEach((_, key) => files.unstage(key)));
+    this.#made.add(journal.keys());
+    this.#saver.send({ type: 'edited' });
+    this.state.setState({ content: outcome.content, save: this.#saveState() });
+    this.lock.noteEdit();
+    return outcome;
+  }
+
+  async #discarding(discard: (outbox: Outbox) => Promise<void>): Promise<void> {
+    const keys = bitmapKeysNeededBy(this.waitingOps);
+    await this.#local.withOutbox(discard);
+    this.state.setState(({ discards }) => ({ discards: discards + 1 }));
+    this.#made.add(await this.#parts.files.unsentAmong(keys));
+    await this.#sweep();
   }
 
   #saveState(): SaveState {
-    return saveStateOf(this.#saver.getSnapshot(), this.#outbox.size);
+    return saveStateOf(this.#saver.getSnapshot(), this.#local.outbox.size);
   }
 
-  /** The outbox holds the op in memory, and the next save stores it first. */
-  #noteUnstored(error: unknown): void {
-    if (!(error instanceof LeaseLostError)) this.#saver.send({ type: 'storeFailed', error });
+  #show(): void {
+    const { confirmed, outbox } = this.#local;
+    this.state.setState({ shot: confirmed.shot, content: this.#local.content(), save: this.#saveState() });
+    // A fetch or the socket can show that the server has it all, though its answer was lost.
+    if (outbox.size === 0) this.#saver.send({ type: 'emptied' });
   }
 
-  /**
-   * Runs tasks one at a time, and once more from the store's state if another tab has taken the lease.
-   * Only once, or two tabs could each take it during the other's every request, and neither would finish.
-   */
-  #inTurn(task: (outbox: Outbox) => Promise<void>): Promise<void> {
-    const run = () => {
-      // A task keeps to the outbox that it began with, whose writes fail once another has replaced it.
-      const outbox = this.#outbox;
-      return task(outbox).catch((error: unknown) =>
-        this.#recover(outbox, error).then(() => task(this.#outbox)),
-      );
-    };
-    const result = this.#lastTask.then(run);
-    this.#lastTask = result.catch(() => undefined);
-    return result;
+  #afterRetaking(lost: Outbox): void {
+    const unstored = new Set(lost.unstored.map(({ op }) => op));
+    // The other tab found these in the outbox, so its undo history may name their files.
+    this.#made.spare(bitmapKeysNeededBy(lost.ops.filter((op) => !unstored.has(op))));
+    if (this.#local.outbox.size > 0) this.#saver.send({ type: 'edited' });
+    // What this tab only watched is not in the store.
+    this.refresh(this.state.getState().shot.revision).catch(() => undefined);
   }
 
-  /** Takes back a lost lease, once for all who find it gone. Any other error is thrown again. */
-  async #recover(outbox: Outbox, error: unknown): Promise<void> {
-    if (!(error instanceof LeaseLostError)) throw error;
-    if (outbox !== this.#outbox) return;
-    this.#retaking ??= this.#retakeLease().finally(() => (this.#retaking = undefined));
-    await this.#retaking;
+  /** Runs tasks that use the network one at a time, and notes what their answers say of the shot. */
+  #talk(task: (outbox: Outbox) => Promise<void>): Promise<void> {
+    return this.#inTurn(async () => {
+      try {
+        await this.#local.withOutbox(task);
+        if (this.state.getState().isGone) this.state.setState({ isGone: false });
+      } catch (error) {
+        if (obstacleIn(error) === 'gone') this.state.setState({ isGone: true });
+        if (obstacleIn(error) === 'locked') void this.lock.check();
+        throw error;
+      }
+    });
   }
 
-  async #retakeLease(): Promise<void> {
-    const { store, newId } = this.#parts;
-    const shotId = this.#confirmed.shot.id;
-    const outbox = await Outbox.open(store, shotId, newId);
-    this.#confirmed = (await loadCopy(store, shotId)) ?? this.#confirmed;
-    const { ops, unstored } = this.#outbox;
-    const stored = ops.filter((op) => !unstored.some((work) => work.op === op));
-    for (const key of bitmapKeysNeededBy(stored)) this.#shared.add(key);
-    this.#outbox = outbox;
-    for (const work of unstored) outbox.append(work).catch((error: unknown) => this.#noteUnstored(error));
-    if (outbox.size > 0) this.#saver.send({ type: 'edited' });
-    this.#show();
+  async #save(): Promise<void> {
+    while (this.#uploadHolds.size > 0) await Promise.all(this.#uploadHolds);
+    await this.#talk((outbox) => this.#send(outbox));
   }
 
-  async #save(outbox: Outbox): Promise<void> {
-    const { api, files, encode, random, forget, notify } = this.#parts;
+  async #send(outbox: Outbox): Promise<void> {
+    const { files, encode, forget, notify } = this.#parts;
     // The local steps come first, so that the journal stays short while there is no connection.
     await outbox.secure();
     await outbox.collapse();
@@ -222,61 +283,29 @@ export class ShotReplica {
       await files.settle(key, encode);
     await this.#sweep();
 
-    const onRewrite = (key: string, cause: 'absent' | 'taken') => {
-      if (cause === 'absent')
-        notify('A change was left out, because neither this device nor the server has its file.');
-      forget(key);
-      this.#show();
-    };
+    const batch = await outbox.nextBatch();
+    if (!batch) return;
     const answer = await sendBatch({
-      shotId: this.#confirmed.shot.id,
+      ...this.#parts,
+      shotId: this.#local.confirmed.shot.id,
       outbox,
-      api,
-      files,
-      encode,
-      random,
-      onRewrite,
+      batch,
+      isWanted: () => this.#uploadHolds.size === 0 && !outbox.hasDroppedThrough(batch.outbox.firstNumber),
+      onRewrite: (key, cause) => {
+        if (cause === 'absent')
+          notify('A change was left out, because neither this device nor the server has its file.');
+        forget(key);
+        this.#show();
+      },
     });
     if (!answer) return;
     const skipped = answer.notices.filter(({ rescued }) => !rescued);
     for (const message of new Set(skipped.map((notice) => notice.message)))
       notify(`A change was skipped. ${message}`);
-    const change = copyAfterAnswer(this.#confirmed, answer);
-    await (change ? this.#confirm(outbox, change, answer.applied) : this.#fetch(outbox));
+    if (!(await this.#local.takeAnswer(outbox, batch.outbox.id, answer))) await this.#local.fetch(outbox);
   }
 
-  async #fetch(outbox: Outbox): Promise<void> {
-    const snapshot = await fetchSnapshot(this.#parts.api, this.#confirmed.shot.id, outbox);
-    await this.#confirm(outbox, copyFromSnapshot(this.#confirmed, snapshot), snapshot.applied);
-  }
-
-  async #confirm(outbox: Outbox, { copy, write }: CopyChange, applied: number): Promise<void> {
-    await outbox.dropThrough(applied, write);
-    if (outbox !== this.#outbox) return;
-    const rescue = describeRescue(this.#confirmed.content, copy.content);
-    if (rescue) this.#parts.notify(rescue);
-    this.#confirmed = copy;
-    this.#show();
-  }
-
-  #show(): void {
-    const { shot, content } = this.#confirmed;
-    this.state.setState({ shot, content: replay(content, this.#outbox.ops), save: this.#saveState() });
-  }
-
-  async #sweep(): Promise<void> {
-    if (this.#made.size === 0) return;
-    const layers = layersIn([
-      ...this.#confirmed.content.sequences,
-      ...this.state.getState().content.sequences,
-    ]);
-    const needed = [
-      ...this.#shared,
-      ...layers.flatMap(({ bitmapKey }) =>
-        bitmapKey !== null && this.#made.has(bitmapKey) ? bitmapKey : [],
-      ),
-      ...bitmapKeysNeededBy([...this.#outbox.ops, ...[...this.#histories].flatMap((ops) => ops())]),
-    ];
-    for (const key of await this.#parts.files.sweep([...this.#made], needed)) this.#made.delete(key);
+  #sweep(): Promise<void> {
+    return this.#made.sweep([this.#local.confirmed.content, this.state.getState().content], this.waitingOps);
   }
 }

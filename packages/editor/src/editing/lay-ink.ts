@@ -12,7 +12,7 @@ import {
 import { applyInk, BitmapTooLargeError, type Ink } from '@pegbar/paint';
 import { inkInside } from '../selection/selection.ts';
 import type { Editing } from './editing.ts';
-import { paintTarget, type PaintTarget } from './paint-target.ts';
+import { targetAtCursor, type PaintTarget } from './paint-target.ts';
 import { pixelEdit } from './pixel-edit.ts';
 import { unusedName } from './unused-name.ts';
 
@@ -48,7 +48,7 @@ function dry(editing: Editing, { drawingId, layer, setup, at }: PaintTarget, ink
   if (!painted) return undefined;
   const { journal, repaint } = pixelEdit(editing);
   const step = repaint(drawingId, layer, painted.bitmap, painted.changed);
-  const isDone = history.commit(setup ? together([setup, step]) : step, { journal, at });
+  const isDone = history.commit(setup ? together([setup, step]) : step, { journal, at, isWetInk: true });
   return isDone ? { drawingId, layerId: layer.id, under: pictureOf(layer) } : undefined;
 }
 
@@ -76,7 +76,7 @@ function dryAbove(editing: Editing, { drawingId, layer: below, at }: PaintTarget
 
 function dryWhereItCan(editing: Editing, target: PaintTarget | undefined, ink: Ink): Landing | undefined {
   // Someone else deleted the layer under the pen: the ink goes to what is there now.
-  const found = target ?? paintTarget(editing);
+  const found = target ?? targetAtCursor(editing);
   if (typeof found === 'string') {
     editing.notify(found);
     return undefined;
@@ -95,6 +95,7 @@ function dryWhereItCan(editing: Editing, target: PaintTarget | undefined, ink: I
 /** With a lasso selection, only the part inside it counts. */
 export function layInk(editing: Editing, target: PaintTarget, wholeInk: Ink): WetInk {
   const { graphics, previews, queue, selection } = editing;
+  editing.history.expectEdit();
   const { outline } = selection.getState();
   const ink = inkInside(graphics.skia, outline, wholeInk);
   const preview = previews.show({

@@ -120,7 +120,16 @@ function findTarget({
 }
 
 /** The layer under the cursor, or the reason why it cannot be painted on. */
-export function paintTarget(editing: Pick<Editing, 'cursor' | 'previews' | 'newId'>): PaintTarget | string {
+export function paintTarget(
+  editing: Pick<Editing, 'cursor' | 'previews' | 'newId' | 'history'>,
+): PaintTarget | string {
+  return editing.history.reasonReadOnly ?? targetAtCursor(editing);
+}
+
+/** The same for ink that is wet already, which does not ask who holds the shot. */
+export function targetAtCursor(
+  editing: Pick<Editing, 'cursor' | 'previews' | 'newId'>,
+): PaintTarget | string {
   try {
     return findTarget(editing);
   } catch (error) {

@@ -21,10 +21,10 @@ export async function until(isDone: () => boolean, meanwhile: () => void = () =>
   }
 }
 
-async function drive(server: TestServer, token: string, shotId: string, options?: DeviceOptions) {
+export async function drive(server: TestServer, token: string, shotId: string, options?: DeviceOptions) {
   const device = await testDevice(server, token, options);
   const { images } = device.workspace;
-  const editor = await openEditor(device.workspace, shotId);
+  const editor = await openEditor(device.workspace, shotId, options);
   const display = graphics.makeSurface(SIZE.width, SIZE.height);
   onTestFinished(() => display.dispose());
   editor.screen.showOn({
@@ -91,6 +91,13 @@ async function drive(server: TestServer, token: string, shotId: string, options?
 
     /** The same shot on another device, or with `store` in another tab or after a crash. */
     openElsewhere: (otherOptions?: DeviceOptions) => drive(server, token, shotId, otherOptions),
+
+    /** The same shot as another member of its film. */
+    async openAs(email: string, otherOptions?: DeviceOptions) {
+      const session = await server.signIn(email);
+      await server.addMember(content().filmId, session.user.id, 'artist');
+      return drive(server, session.token, shotId, otherOptions);
+    },
   };
 }
 

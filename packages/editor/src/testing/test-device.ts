@@ -20,6 +20,8 @@ export interface DeviceOptions {
   readonly random?: () => number;
   /** Gives it real sockets. Without them it hears of nobody else. */
   readonly live?: boolean;
+  /** Opens the shot without taking its lock. */
+  readonly watch?: boolean;
 }
 
 let devices = 0;
@@ -28,6 +30,9 @@ function seeded(seed: number): () => number {
   let state = seed;
   return () => (state = (Math.imul(state, 1_664_525) + 1_013_904_223) >>> 0) / 2 ** 32;
 }
+
+const userIdIn = (token: string) =>
+  (JSON.parse(Buffer.from(token.split('.')[1]!, 'base64url').toString()) as { sub: string }).sub;
 
 /** The app without its screens: real pixels and a real server, with time moved by hand. */
 export async function testDevice(server: TestServer, token: string, options: DeviceOptions = {}) {
@@ -57,6 +62,7 @@ export async function testDevice(server: TestServer, token: string, options: Dev
   const workspace = await openWorkspace({
     graphics,
     audio,
+    userId: userIdIn(token),
     store,
     api: { ...api, download },
     clock,

@@ -16,10 +16,6 @@ export const heldLockSchema = shotLockSchema.extend({
 });
 export type HeldLock = z.infer<typeof heldLockSchema>;
 
-/** The same, as one person sees it. */
-export const lockViewSchema = heldLockSchema.extend({ yours: z.boolean(), askedByYou: z.boolean() });
-export type LockView = z.infer<typeof lockViewSchema>;
-
 export const deviceIdSchema = z.string().min(1).max(64);
 
 /** `POST /shots/{id}/lock` */

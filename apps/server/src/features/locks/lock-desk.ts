@@ -1,28 +1,23 @@
-import { LOCK_LIFE_MS, type LockInput, type LockView } from '@pegbar/model';
+import { LOCK_LIFE_MS, type LockInput } from '@pegbar/model';
 import { MINUTE_MS, timestamp } from '../../platform/clock.ts';
 import type { Queries } from '../../platform/database/database.ts';
 import { HttpProblem } from '../../platform/http/problem.ts';
-import type { ContentStore } from '../shots/content-store.ts';
 import { requireShot } from '../shots/shot-rows.ts';
 import { roleIn } from '../team/members.ts';
+import { keepVersionIfChanged } from '../versions/keep-version.ts';
 import { currentLock, findLockRow, lockedOut, writeLock, type LockRow } from './lock-rows.ts';
 
 /** A holder who has done nothing for this long, with nothing unsent, is not asked. */
 const IDLE_MS = 5 * MINUTE_MS;
 
-export interface Visit {
+interface Visit {
   readonly shotId: string;
   readonly userId: string;
   readonly nowMs: number;
 }
 
-export async function viewOfLock(db: Queries, { shotId, userId, nowMs }: Visit): Promise<LockView | null> {
-  const lock = await currentLock(db, shotId, timestamp(nowMs));
-  return lock && { ...lock, yours: lock.userId === userId, askedByYou: lock.asker?.userId === userId };
-}
-
 /** What one person can do with one shot's lock, in one write. */
-export async function lockDesk(db: Queries, contents: ContentStore, { shotId, userId, nowMs }: Visit) {
+export async function lockDesk(db: Queries, { shotId, userId, nowMs }: Visit) {
   const [now, expiresAt] = [timestamp(nowMs), timestamp(nowMs + LOCK_LIFE_MS)];
   const shot = await requireShot(db, shotId);
   const last = await findLockRow(db, shotId);
@@ -32,12 +27,8 @@ export async function lockDesk(db: Queries, contents: ContentStore, { shotId, us
   const write = (row: LockRow) => writeLock(db, row, now);
   const isIdle = ({ activeAt }: LockRow) => activeAt <= timestamp(nowMs - IDLE_MS);
 
-  async function keepVersion(): Promise<void> {
-    void [contents, shot];
-  }
-
   async function giveTo(holderId: string, deviceId: string | null = null): Promise<void> {
-    await keepVersion();
+    await keepVersionIfChanged(db, shot, { at: now });
     const togetherUntil = isTogether ? expiresAt : null;
     const times = { acquiredAt: now, activeAt: now, expiresAt, togetherUntil };
     await write({ shotId, userId: holderId, deviceId, askerId: null, ...times });
@@ -79,7 +70,7 @@ export async function lockDesk(db: Queries, contents: ContentStore, { shotId, us
       if (held?.askerId === userId) return write({ ...held, askerId: null });
       if (held?.userId !== userId || (deviceId && held.deviceId && deviceId !== held.deviceId)) return;
       if (held.askerId !== null) return giveTo(held.askerId);
-      await keepVersion();
+      await keepVersionIfChanged(db, shot, { at: now });
       await write({ ...held, expiresAt: now });
     },
 

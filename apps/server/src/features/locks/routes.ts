@@ -1,46 +1,42 @@
 import {
   deviceIdSchema,
+  heldLockSchema,
   lockAnswerSchema,
   lockInputSchema,
   lockPatchSchema,
-  lockViewSchema,
 } from '@pegbar/model';
 import type { FastifyRequest } from 'fastify';
 import { z } from 'zod';
+import { timestamp } from '../../platform/clock.ts';
 import type { Routes } from '../../platform/http/create-http-app.ts';
 import { idParamsSchema, NO_CONTENT } from '../../platform/http/schemas.ts';
 import type { Services } from '../../services.ts';
 import { membersOf } from '../access/access.ts';
 import { callerOf } from '../access/guard.ts';
-import { lockDesk, viewOfLock, type Visit } from './lock-desk.ts';
+import { lockDesk } from './lock-desk.ts';
+import { currentLock } from './lock-rows.ts';
 
-type Needs = Pick<Services, 'database' | 'contents' | 'clock'>;
+type Needs = Pick<Services, 'database' | 'clock'>;
 type ShotRequest = FastifyRequest<{ Params: { id: string } }>;
 type Desk = Awaited<ReturnType<typeof lockDesk>>;
 
 const config = { access: membersOf('shot') };
 const params = idParamsSchema;
-const response = { 200: lockViewSchema.nullable() };
+const response = { 200: heldLockSchema.nullable() };
 
-export function lockRoutes(app: Routes, { database, contents, clock }: Needs): void {
-  const visitOf = (request: ShotRequest): Visit => ({
-    shotId: request.params.id,
-    userId: callerOf(request).id,
-    nowMs: clock(),
-  });
-
+export function lockRoutes(app: Routes, { database, clock }: Needs): void {
   /** Gives the lock as the change leaves it. */
   const change = (request: ShotRequest, act: (desk: Desk) => Promise<void>) =>
     database.write(async (db) => {
-      const visit = visitOf(request);
-      await act(await lockDesk(db, contents, visit));
-      return viewOfLock(db, visit);
+      const visit = { shotId: request.params.id, userId: callerOf(request).id, nowMs: clock() };
+      await act(await lockDesk(db, visit));
+      return currentLock(db, visit.shotId, timestamp(visit.nowMs));
     });
 
   app.get(
     '/shots/:id/lock',
     { config, schema: { summary: "A shot's lock, or null while nobody holds it", params, response } },
-    (request) => database.read((db) => viewOfLock(db, visitOf(request))),
+    (request) => database.read((db) => currentLock(db, request.params.id, timestamp(clock()))),
   );
 
   app.post(

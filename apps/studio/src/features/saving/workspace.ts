@@ -1,5 +1,6 @@
 import { openWorkspace, type Workspace } from '@pegbar/editor';
-import { systemClock } from '@pegbar/sync';
+import { systemClock, type ServerApi } from '@pegbar/sync';
+import { realtimeFor } from '@/features/live/realtime';
 import { useSignInState, type Session } from '@/features/sign-in/session';
 import { audio } from '@/platform/audio/audio';
 import { prepareDisplay } from '@/platform/display/prepare-display';
@@ -10,12 +11,14 @@ import { onReconnect } from '@/platform/reconnect';
 import { showToast } from '@/ui/toast';
 
 /** Sends the session's waiting work: now, and whenever the network or the app comes back. */
-async function start({ api, store }: Session) {
+async function start({ user, api, store }: Session) {
   const workspace = await openWorkspace({
     graphics,
     audio,
+    userId: user.id,
     store,
     api,
+    realtime: realtimeFor(api),
     clock: systemClock,
     requestFrame: (run) => requestAnimationFrame(run),
     newId,
@@ -35,18 +38,25 @@ async function start({ api, store }: Session) {
   };
 }
 
-let current: { readonly token: string; readonly started: ReturnType<typeof start> } | undefined;
+let current: { readonly api: ServerApi; readonly started: ReturnType<typeof start> } | undefined;
+
+let lastStop: Promise<void> = Promise.resolve();
 
 function stopCurrent(): void {
-  current?.started.then((started) => started.stop()).catch(console.error);
+  if (current) lastStop = current.started.then((started) => started.stop()).catch(console.error);
   current = undefined;
+}
+
+/** Resolves once the workspace of the last sign-in has let go of the device's store. */
+export function workspaceClosed(): Promise<void> {
+  return lastStop;
 }
 
 /** One for each sign-in. It outlives the editor's screen, so that saving goes on behind the other screens. */
 export async function workspaceFor(session: Session): Promise<Workspace> {
-  if (current?.token !== session.token) {
+  if (current?.api !== session.api) {
     stopCurrent();
-    current = { token: session.token, started: start(session) };
+    current = { api: session.api, started: start(session) };
   }
   const opening = current;
   try {

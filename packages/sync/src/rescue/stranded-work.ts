@@ -1,0 +1,64 @@
+import { nameWithSuffix, picturesWrittenBy, type Shot, type ShotContent } from '@pegbar/model';
+import { writeTo } from '../device-store.ts';
+import type { Obstacle } from '../refusals.ts';
+import type { ShotReplica } from '../shot-replica.ts';
+import type { SyncParts } from '../sync-parts.ts';
+import type { KeptCopy } from './kept-copies.ts';
+import { saveAsNewShot } from './save-as-new-shot.ts';
+
+/** Work on this device that will not reach its shot by itself, or not for now. */
+export interface StrandedWork {
+  readonly id: string;
+  readonly shot: Shot;
+  readonly cause: Obstacle | 'restored';
+  /** The shot as this device has it, and the drawings that waiting work has painted on; all, for a restore. */
+  artwork(): { content: ShotContent; isWanted: (drawingId: string) => boolean };
+  /** Afterwards the work is no longer stranded. */
+  saveAsNewShot(): Promise<Shot>;
+  discard(): Promise<void>;
+}
+
+const rescuedName = ({ name }: Shot) => nameWithSuffix(name, '(rescued)');
+
+export function strandedOutbox(parts: SyncParts, replica: ShotReplica, cause: Obstacle): StrandedWork {
+  const { shot } = replica.state.getState();
+  return {
+    id: shot.id,
+    shot,
+    cause,
+    artwork() {
+      const { content } = replica.state.getState();
+      const keys = new Set(
+        replica.waitingOps.flatMap(picturesWrittenBy).map(({ picture }) => picture.bitmapKey),
+      );
+      keys.delete(null);
+      const painted = content.sequences
+        .flatMap(({ drawings }) => drawings)
+        .filter(({ layers }) => layers.some(({ bitmapKey }) => keys.has(bitmapKey)));
+      const ids = new Set(painted.map(({ id }) => id));
+      return { content, isWanted: (drawingId) => ids.has(drawingId) };
+    },
+    saveAsNewShot: () => replica.moveWork((state) => saveAsNewShot(parts, state, rescuedName(state.shot))),
+    discard: () => replica.moveWork(() => Promise.resolve()),
+  };
+}
+
+export function strandedCopy(
+  parts: SyncParts,
+  copy: KeptCopy & { readonly key: string },
+  onRemoved: () => Promise<void>,
+): StrandedWork {
+  const discard = () => writeTo(parts.store, { remove: [copy.key] }).then(onRemoved);
+  return {
+    id: copy.key,
+    shot: copy.shot,
+    cause: 'restored',
+    artwork: () => ({ content: copy.content, isWanted: () => true }),
+    async saveAsNewShot() {
+      const shot = await saveAsNewShot(parts, copy, rescuedName(copy.shot));
+      await discard();
+      return shot;
+    },
+    discard,
+  };
+}
