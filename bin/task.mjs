@@ -6,6 +6,7 @@ import { run, stopWithParent } from './launcher/processes.mjs';
 import { exitWith } from './launcher/report.mjs';
 import { develop } from './tasks/dev.mjs';
 import { ensureChromium } from './tasks/chromium.mjs';
+import { runProofs } from './tasks/prove.mjs';
 import { runTests } from './tasks/test.mjs';
 
 // npm moves to the root before it runs a script, but paths in the arguments start where the user was.
@@ -15,6 +16,7 @@ const TASKS = {
   start: (args) => runPegbar(['serve', ...args], cwd),
   dev: (args) => develop(args, cwd),
   test: runTests,
+  prove: runProofs,
   format: async () => run((await prepareCheckout()).tool('prettier', '--write', '--log-level=warn', '.')),
   bench: async (args) => {
     const tools = await prepareCheckout();
