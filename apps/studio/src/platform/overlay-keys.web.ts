@@ -2,6 +2,8 @@ import { useEffect, useEffectEvent, useLayoutEffect, useState, type RefObject } 
 import type { View } from 'react-native';
 
 const openOverlays: symbol[] = [];
+/** A dialog may open above another, and then only the last keeps the focus. */
+const trappingLayers: HTMLElement[] = [];
 
 export function useDismissKey(onDismiss: () => void): void {
   const dismiss = useEffectEvent(onDismiss);
@@ -41,7 +43,7 @@ export function useFocusTrap(layerRef: RefObject<View | null>): void {
 
     const onKeyDown = (event: KeyboardEvent) => {
       const step = focusStep(event, layer);
-      if (step === 0) return;
+      if (step === 0 || trappingLayers.at(-1) !== layer) return;
       event.preventDefault();
       const all = controls();
       const index = all.findIndex((control) => control === document.activeElement);
@@ -49,9 +51,11 @@ export function useFocusTrap(layerRef: RefObject<View | null>): void {
     };
     // The screen's own shortcuts listen on the window, and must not act behind the layer.
     const keepFromScreen = (event: KeyboardEvent) => event.stopPropagation();
+    trappingLayers.push(layer);
     document.addEventListener('keydown', onKeyDown, true);
     document.addEventListener('keydown', keepFromScreen);
     return () => {
+      trappingLayers.splice(trappingLayers.indexOf(layer), 1);
       document.removeEventListener('keydown', onKeyDown, true);
       document.removeEventListener('keydown', keepFromScreen);
     };

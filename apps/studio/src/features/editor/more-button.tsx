@@ -2,12 +2,14 @@ import { useRef, useState } from 'react';
 import type { View } from 'react-native';
 import { useStore } from 'zustand';
 import { useClipboardItems } from '@/features/canvas/clipboard-menu';
+import { useOpenHistory } from '@/features/versions/history-host';
 import { useHardwareKeys } from '@/platform/hardware-keys';
 import { IconButton } from '@/ui/icon-button';
 import {
   Ellipsis,
   FlipVertical2,
   Hand,
+  History,
   Keyboard,
   PanelLeft,
   PanelRight,
@@ -46,7 +48,8 @@ export function MoreButton() {
   const [showing, setShowing] = useState<'menu' | 'shortcuts'>();
   const close = () => setShowing(undefined);
   const help = { label: 'Gestures and keys', icon: Keyboard, onPress: () => setShowing('shortcuts') };
-  const items = [...useClipboardItems(), ...useViewItems(), help];
+  const history = { label: 'Version history', icon: History, onPress: useOpenHistory() };
+  const items = [history, ...useClipboardItems(), ...useViewItems(), help];
   useHardwareKeys(({ combo, down }) => {
     if (combo === '?' && down) help.onPress();
     return combo === '?';

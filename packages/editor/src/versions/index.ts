@@ -1,0 +1,2 @@
+export * from './version-commands.ts';
+export * from './version-player.ts';
