@@ -11,3 +11,4 @@ export * from './light-table/index.ts';
 export * from './sound/index.ts';
 export * from './timeline/index.ts';
 export * from './across/index.ts';
+export * from './rescue/drawing-files.ts';

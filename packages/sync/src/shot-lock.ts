@@ -15,6 +15,8 @@ export interface LockState {
    * this person's devices, and follows them here if they draw. `locked` out by someone else, or `watching` by choice.
    */
   readonly standing: 'editing' | 'elsewhere' | 'locked' | 'watching';
+  /** The holder has answered this person's last request with no. */
+  readonly wasDeclined: boolean;
 }
 
 interface LockListener {
@@ -26,7 +28,7 @@ interface LockListener {
 
 /** This device's dealings with a shot's lock. They go over HTTP, so they work without the socket. */
 export class ShotLock {
-  readonly state = createStore<LockState>(() => ({ lock: null, standing: 'watching' }));
+  readonly state = createStore<LockState>(() => ({ lock: null, standing: 'watching', wasDeclined: false }));
 
   readonly #parts: SyncParts;
   readonly #listener: LockListener;
@@ -35,6 +37,7 @@ export class ShotLock {
   readonly #deviceId: string;
   readonly #inTurn = oneAtATime();
   #wantsToEdit = false;
+  #isAsking = false;
   #isMoving = false;
   #editedSinceBeat = false;
   #heardAtMs = 0;
@@ -91,10 +94,11 @@ export class ShotLock {
 
   ask(): Promise<void> {
     this.#wantsToEdit = true;
-    return this.#send('POST', '/request').then(() => this.check());
+    return this.#send('POST', '/request', undefined, () => (this.#isAsking = true)).then(() => this.check());
   }
 
   withdraw(): Promise<void> {
+    this.#isAsking = false;
     return this.#send('DELETE', `?deviceId=${this.#deviceId}`).then(() => this.check());
   }
 
@@ -178,7 +182,10 @@ export class ShotLock {
   #show(lock: HeldLock | null): void {
     const barred = (by: HeldLock | null) => by !== null && by.userId !== this.#parts.userId && !by.together;
     const before = this.state.getState();
-    const next = { lock, standing: this.#standingWith(lock) };
+    const hasEnded = lock?.asker?.userId !== this.#parts.userId;
+    const wasDeclined = barred(lock) && hasEnded && (this.#isAsking || before.wasDeclined);
+    if (hasEnded) this.#isAsking = false;
+    const next = { lock, standing: this.#standingWith(lock), wasDeclined };
     if (JSON.stringify(next) !== JSON.stringify(before)) this.state.setState(next);
     if (barred(before.lock) && !barred(lock)) this.#listener.onFree();
   }

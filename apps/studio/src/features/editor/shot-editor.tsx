@@ -1,4 +1,4 @@
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 import { Stage } from '@/features/canvas/stage';
 import { useImageDrop } from '@/features/image-import/use-image-drop';
@@ -6,6 +6,7 @@ import { Timeline } from '@/features/timeline/timeline';
 import { colors } from '@/ui/tokens';
 import { OnePanelAtATime } from './panel-button';
 import { useShortcuts } from './shortcuts';
+import { ShotNotices } from './shot-notices';
 import { TopBar } from './top-bar';
 
 export function ShotEditor() {
@@ -15,11 +16,17 @@ export function ShotEditor() {
     <SafeAreaView style={styles.editor}>
       <OnePanelAtATime>
         <TopBar />
-        <Stage />
+        <View style={styles.middle}>
+          <Stage />
+          <ShotNotices />
+        </View>
         <Timeline />
       </OnePanelAtATime>
     </SafeAreaView>
   );
 }
 
-const styles = StyleSheet.create({ editor: { flex: 1, backgroundColor: colors.bar, userSelect: 'none' } });
+const styles = StyleSheet.create({
+  editor: { flex: 1, backgroundColor: colors.bar, userSelect: 'none' },
+  middle: { flex: 1 },
+});

@@ -7,8 +7,14 @@ import { EditorContext } from './editor-context';
 import { ShotEditor } from './shot-editor';
 import { useOpenEditor } from './use-open-editor';
 
-function OpenShot({ shotId, onRetry }: { shotId: string; onRetry: () => void }) {
-  const opening = useOpenEditor(shotId);
+interface ShotScreenProps {
+  shotId: string;
+  /** Opens it without taking its lock. */
+  watch: boolean;
+}
+
+function OpenShot({ shotId, watch, onRetry }: ShotScreenProps & { onRetry: () => void }) {
+  const opening = useOpenEditor(shotId, watch);
   if (!opening) return <LoadingState label="Opening the shot" />;
   if ('error' in opening) {
     return (
@@ -26,7 +32,7 @@ function OpenShot({ shotId, onRetry }: { shotId: string; onRetry: () => void }) 
   );
 }
 
-export function ShotScreen({ shotId }: { shotId: string }) {
+export function ShotScreen(props: ShotScreenProps) {
   const [attempt, setAttempt] = useState(0);
-  return <OpenShot key={attempt} shotId={shotId} onRetry={() => setAttempt(attempt + 1)} />;
+  return <OpenShot key={attempt} {...props} onRetry={() => setAttempt(attempt + 1)} />;
 }

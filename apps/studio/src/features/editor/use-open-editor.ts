@@ -7,10 +7,10 @@ import { warnBeforeLeaving } from '@/platform/leave-warning';
 type Opening = { readonly editor: Editor } | { readonly error: unknown } | undefined;
 
 /** Keeps a shot open while the component is mounted. Undefined while it opens. */
-export function useOpenEditor(shotId: string): Opening {
+export function useOpenEditor(shotId: string, watch: boolean): Opening {
   const session = useSession();
   const [opening, setOpening] = useState<Opening>();
-  const open = useEffectEvent(async (id: string) => openEditor(await workspaceFor(session), id));
+  const open = useEffectEvent(async (id: string) => openEditor(await workspaceFor(session), id, { watch }));
 
   useEffect(() => {
     let mounted = true;

@@ -1,12 +1,14 @@
 import { openWorkspace, type Workspace } from '@pegbar/editor';
 import { systemClock, type ServerApi } from '@pegbar/sync';
 import { realtimeFor } from '@/features/live/realtime';
+import { releaseLocksInParting } from '@/features/locks/release-locks';
 import { useSignInState, type Session } from '@/features/sign-in/session';
 import { audio } from '@/platform/audio/audio';
 import { prepareDisplay } from '@/platform/display/prepare-display';
 import { graphics } from '@/platform/graphics/graphics';
 import { warnBeforeLeaving } from '@/platform/leave-warning';
 import { newId } from '@/platform/new-id';
+import { onPageClose } from '@/platform/page-close';
 import { onReconnect } from '@/platform/reconnect';
 import { showToast } from '@/ui/toast';
 
@@ -28,7 +30,11 @@ async function start({ user, api, store }: Session) {
   const resume = () => void workspace.shots.resume().catch(console.error);
   resume();
   prepareDisplay();
-  const stops = [onReconnect(resume), warnBeforeLeaving(() => workspace.shots.hasWaitingWork)];
+  const stops = [
+    onReconnect(resume),
+    warnBeforeLeaving(() => workspace.shots.hasWaitingWork),
+    onPageClose(() => releaseLocksInParting(api, workspace.shots)),
+  ];
   return {
     workspace,
     stop() {

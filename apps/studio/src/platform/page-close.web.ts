@@ -1,0 +1,4 @@
+export function onPageClose(listener: () => void): () => void {
+  window.addEventListener('pagehide', listener);
+  return () => window.removeEventListener('pagehide', listener);
+}

@@ -1,0 +1,47 @@
+import { descendantsOf, startFrames, type LayerNode } from '@pegbar/model';
+import { drawToImage, drawWithSkia, rectOfSize } from '@pegbar/render';
+import type { StrandedWork } from '@pegbar/sync';
+import { stepsOfPicture } from '../editing/flatten.ts';
+import type { Workspace } from '../workspace.ts';
+
+/** A name that every system takes as one part of a path, whatever was typed. */
+export function asFileName(typed: string): string {
+  return typed.replace(/[\p{Cc}\\/:*?"<>|]|^\.|[. ]$/gu, '_');
+}
+
+const numbered = (number: number, digits: number, name: string) =>
+  asFileName(`${String(number).padStart(digits, '0')} ${name}`);
+
+/** Each painted layer as a PNG the size of the shot, by its path: sequence, frame, then layer from the bottom. */
+export async function drawingFiles({ images, platform: { graphics } }: Workspace, work: StrandedWork) {
+  const { content, isWanted } = work.artwork();
+  const files: Record<string, Uint8Array> = {};
+  /** Layers whose files were never on this device. */
+  let missing = 0;
+
+  async function add(path: string, layer: LayerNode): Promise<void> {
+    if (layer.bitmapKey === null) return;
+    const png = await images.encodePng(layer.bitmapKey).catch(() => undefined);
+    if (!png) {
+ missing++;
+ return;
+}
+    const bitmap = await graphics.decodeImage(png);
+    const placed = drawToImage(graphics, rectOfSize(work.shot), (canvas) =>
+      drawWithSkia(graphics.skia, canvas, stepsOfPicture(layer), { imageOf: () => bitmap }),
+    );
+    bitmap.dispose();
+    files[path] = await graphics.encodePng(placed).finally(() => placed.dispose());
+  }
+
+  for (const [row, sequence] of content.sequences.entries()) {
+    const frames = startFrames(sequence);
+    for (const [index, { id, layers }] of sequence.drawings.entries()) {
+      if (!isWanted(id)) continue;
+      const folder = `${numbered(row + 1, 2, sequence.name)}/frame ${String(frames[index]).padStart(4, '0')}`;
+      for (const [level, layer] of descendantsOf(layers, null).entries())
+        await add(`${folder}/${numbered(level + 1, 2, layer.name)}.png`, layer);
+    }
+  }
+  return { files, missing };
+}
