@@ -23,9 +23,9 @@ export async function drawingFiles({ images, platform: { graphics } }: Workspace
     if (layer.bitmapKey === null) return;
     const png = await images.encodePng(layer.bitmapKey).catch(() => undefined);
     if (!png) {
- missing++;
- return;
-}
+      missing++;
+      return;
+    }
     const bitmap = await graphics.decodeImage(png);
     const placed = drawToImage(graphics, rectOfSize(work.shot), (canvas) =>
       drawWithSkia(graphics.skia, canvas, stepsOfPicture(layer), { imageOf: () => bitmap }),

@@ -3,6 +3,7 @@ import { SafeAreaView } from 'react-native-safe-area-context';
 import { Stage } from '@/features/canvas/stage';
 import { useImageDrop } from '@/features/image-import/use-image-drop';
 import { Timeline } from '@/features/timeline/timeline';
+import { HistoryHost } from '@/features/versions/history-host';
 import { colors } from '@/ui/tokens';
 import { OnePanelAtATime } from './panel-button';
 import { useShortcuts } from './shortcuts';
@@ -15,11 +16,18 @@ export function ShotEditor() {
   return (
     <SafeAreaView style={styles.editor}>
       <OnePanelAtATime>
+<<<<<<< ours
         <TopBar />
         <View style={styles.middle}>
           <Stage />
           <ShotNotices />
         </View>
+=======
+        <HistoryHost>
+          <TopBar />
+        </HistoryHost>
+        <Stage />
+>>>>>>> theirs
         <Timeline />
       </OnePanelAtATime>
     </SafeAreaView>
