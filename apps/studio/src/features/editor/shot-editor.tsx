@@ -16,18 +16,13 @@ export function ShotEditor() {
   return (
     <SafeAreaView style={styles.editor}>
       <OnePanelAtATime>
-<<<<<<< ours
-        <TopBar />
+        <HistoryHost>
+          <TopBar />
+        </HistoryHost>
         <View style={styles.middle}>
           <Stage />
           <ShotNotices />
         </View>
-=======
-        <HistoryHost>
-          <TopBar />
-        </HistoryHost>
-        <Stage />
->>>>>>> theirs
         <Timeline />
       </OnePanelAtATime>
     </SafeAreaView>
