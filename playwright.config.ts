@@ -41,6 +41,8 @@ export default defineConfig({
     // An 11-inch tablet, held in landscape.
     viewport: { width: 1194, height: 834 },
     hasTouch: true,
+    // Each test has a new browser, which would store the whole app. Those about the worker allow it.
+    serviceWorkers: 'block',
     actionTimeout: 20_000,
     screenshot: 'only-on-failure',
     launchOptions: {

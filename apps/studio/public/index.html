@@ -10,6 +10,8 @@
     <meta name="theme-color" content="#141517" />
     <title>Pegbar</title>
     <link rel="icon" href="/icon.svg" type="image/svg+xml" />
+    <link rel="apple-touch-icon" href="/icon-192.png" />
+    <link rel="manifest" href="/manifest.webmanifest" />
     <link rel="preload" href="/canvaskit.wasm" as="fetch" crossorigin />
     <!-- This shows before any script runs, so it repeats a few values from src/ui/tokens.ts. -->
     <style>

@@ -1,4 +1,13 @@
-import { expo, publishCanvasKit } from './expo.mjs';
+import { resolve } from 'node:path';
+import { parseArgs } from 'node:util';
+import { expo, publishCanvasKit, studioFolder } from './expo.mjs';
+import { addServiceWorker } from './service-worker.mjs';
+
+const { values } = parseArgs({
+  options: { 'output-dir': { type: 'string', default: 'dist' } },
+  strict: false,
+});
 
 publishCanvasKit();
 expo(['export', '--platform', 'web', ...process.argv.slice(2)]);
+await addServiceWorker(resolve(studioFolder, String(values['output-dir'])));

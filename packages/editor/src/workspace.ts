@@ -1,17 +1,20 @@
 import { createStrokeEngine } from '@pegbar/paint';
-import { BitmapFiles, OpenShots } from '@pegbar/sync';
+import { BitmapFiles, DeviceCache, OfflineShots, OpenShots } from '@pegbar/sync';
 import { BitmapImages } from './bitmaps/bitmap-images.ts';
 import { openBrushLibrary } from './brushes/index.ts';
 import { loadFillSettings } from './fill/index.ts';
 import type { Platform } from './platform.ts';
 import { loadPreferences } from './preferences.ts';
 import { createClipboard } from './selection/clipboard.ts';
+import { soundFilesOf } from './sound/sound-files-of.ts';
 import { ToolSettings } from './tools/tool-settings.ts';
 
 export type Workspace = Awaited<ReturnType<typeof openWorkspace>>;
 
 /** What a signed-in person's shots share, and what goes on when none is open. */
-export async function openWorkspace(platform: Platform) {
+export async function openWorkspace(device: Platform) {
+  const cache = new DeviceCache(device);
+  const platform: Platform = { ...device, store: cache.store };
   const { graphics, store, api, clock } = platform;
   const settings = await ToolSettings.load(platform);
   const files = new BitmapFiles(store, api);
@@ -25,7 +28,9 @@ export async function openWorkspace(platform: Platform) {
     files,
     encode: (key) => images.encodePng(key),
     forget: (key) => images.forget(key),
+    holdFiles: cache.holdFiles,
   });
+  const offline = new OfflineShots({ ...platform, cache, shots, soundFilesOf });
   return {
     platform,
     settings,
@@ -36,8 +41,12 @@ export async function openWorkspace(platform: Platform) {
     images,
     strokes,
     shots,
+    cache,
+    offline,
     async close(): Promise<void> {
+      offline.stop();
       await shots.close();
+      await cache.close();
       brushes.dispose();
       images.dispose();
       strokes.dispose();

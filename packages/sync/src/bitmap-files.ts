@@ -1,3 +1,4 @@
+import { JOURNAL, PATCHES, PNGS, UNSENT } from './cache/store-keys.ts';
 import { parseStored, writeTo, type DeviceStore, type StorePut, type StoreWrite } from './device-store.ts';
 import { ProblemError, type ServerApi } from './server-api.ts';
 
@@ -28,11 +29,11 @@ export class MissingFileError extends Error {
   }
 }
 
-const pngKey = (key: string) => `png/${key}`;
-const headerKey = (key: string) => `journal/${key}`;
-const patchKey = (key: string) => `patch/${key}`;
+const pngKey = (key: string) => PNGS + key;
+const headerKey = (key: string) => JOURNAL + key;
+const patchKey = (key: string) => PATCHES + key;
 /** Marks a file that was made on this device, until the server has it. */
-const unsentKey = (key: string) => `unsent/${key}`;
+const unsentKey = (key: string) => UNSENT + key;
 
 /** Layer bitmaps on this device, by `bitmapKey`. They never change, so a stored one is never stale. */
 export class BitmapFiles {

@@ -6,6 +6,15 @@ export interface StoreWrite {
   readonly remove?: readonly string[];
   /** If this key exists, nothing is written. It is how a tab finds that another took its lease. */
   readonly unless?: string;
+  /** Nothing is written unless this key still has this value. It waits for a read, so it is not for strokes. */
+  readonly onlyIf?: readonly [key: string, value: string | undefined];
+}
+
+/** The runs of the app, such as tabs, that are using a store now. */
+export interface Runs {
+  /** The run counts until the returned function is called, or it crashes. */
+  join(runId: string): () => void;
+  living(): Promise<string[]>;
 }
 
 /** Durable storage for one person on one server. Calls take effect in the order in which they were made. */
@@ -14,8 +23,10 @@ export interface DeviceStore {
   /** Keys are ASCII, and come back in order. */
   keys(prefix: string): Promise<string[]>;
   entries(prefix: string): Promise<[key: string, value: StoredValue][]>;
-  /** Resolves once the write would survive a crash; with false if `unless` stopped it. */
+  /** Resolves once the write would survive a crash; with false if `unless` or `onlyIf` stopped it. */
   write(write: StoreWrite): Promise<boolean>;
+  /** Absent where the platform cannot tell. */
+  readonly runs?: Runs | undefined;
 }
 
 export type StorePut = NonNullable<StoreWrite['put']>[number];

@@ -123,7 +123,11 @@ export class ShotReplica {
 
   /** Keeps on the device the files that an undo history names, until the returned function is called. */
   keepFilesOf(history: () => readonly Op[]): () => void {
-    return this.#made.keepFor(history);
+    const releases = [
+      this.#made.keepFor(history),
+      this.#parts.holdFiles?.(this.state.getState().shot.id, history),
+    ];
+    return () => releases.forEach((release) => release?.());
   }
 
   /** Takes a revision that the socket has brought. They may come late, twice or not at all. */

@@ -1,4 +1,4 @@
-import type { DeviceStore, StoredValue, StoreWrite } from '@pegbar/sync';
+import { runsInThisProcess, type DeviceStore, type StoredValue, type StoreWrite } from '@pegbar/sync';
 import { openDatabaseAsync, type SQLiteDatabase } from 'expo-sqlite';
 
 const SET_UP = `
@@ -20,13 +20,13 @@ async function open(name: string): Promise<SQLiteDatabase> {
   return database;
 }
 
-async function commit(database: SQLiteDatabase, { put = [], remove = [], unless }: StoreWrite) {
-  if (
-    unless !== undefined &&
-    (await database.getFirstAsync('SELECT 1 FROM entries WHERE key = ?', [unless]))
-  ) {
-    return false;
-  }
+async function valueAt(database: SQLiteDatabase, key: string): Promise<StoredValue | undefined> {
+  return (await database.getFirstAsync<Row>('SELECT value FROM entries WHERE key = ?', [key]))?.value;
+}
+
+async function commit(database: SQLiteDatabase, { put = [], remove = [], unless, onlyIf }: StoreWrite) {
+  if (unless !== undefined && (await valueAt(database, unless)) !== undefined) return false;
+  if (onlyIf && (await valueAt(database, onlyIf[0])) !== onlyIf[1]) return false;
   await database.execAsync('BEGIN IMMEDIATE');
   try {
     for (const key of remove) await database.runAsync('DELETE FROM entries WHERE key = ?', [key]);
@@ -52,10 +52,8 @@ export function openDeviceStore(name: string): DeviceStore {
   }
 
   return {
-    get: (key) =>
-      inTurn(
-        async (db) => (await db.getFirstAsync<Row>('SELECT value FROM entries WHERE key = ?', [key]))?.value,
-      ),
+    runs: runsInThisProcess(),
+    get: (key) => inTurn((db) => valueAt(db, key)),
     keys: (prefix) =>
       inTurn(async (db) =>
         (await db.getAllAsync<Row>(`SELECT key ${IN_RANGE}`, rangeOf(prefix))).map((row) => row.key),

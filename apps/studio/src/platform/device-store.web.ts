@@ -11,32 +11,53 @@ function compact(value: StoredValue): StoredValue {
   return typeof value === 'string' || value.byteLength === value.buffer.byteLength ? value : value.slice();
 }
 
-/** Waits for nothing before `commit()`, so that the write survives even if the page crashes in its next task. */
-function commit(database: Database, { put = [], remove = [], unless }: StoreWrite): Promise<boolean> {
+/** Without `onlyIf` it waits for nothing before `commit()`, so the write survives a crash in the page's next task. */
+function commit(database: Database, { put = [], remove = [], unless, onlyIf }: StoreWrite): Promise<boolean> {
   return new Promise((resolve, reject) => {
     const transaction = unwrap(database).transaction(ENTRIES, 'readwrite', { durability: 'strict' });
     const entries = transaction.objectStore(ENTRIES);
     let guard: IDBRequest | undefined;
-    transaction.addEventListener('complete', () => resolve(true));
+    let isWritten = false;
+    transaction.addEventListener('complete', () => resolve(isWritten));
     transaction.addEventListener('abort', () => {
       if (guard?.error?.name === 'ConstraintError') resolve(false);
       else reject(transaction.error ?? new Error('The browser did not store the change.'));
     });
-    try {
-      if (unless !== undefined) {
-        // Adding a key that exists aborts the transaction, with no read to wait for.
-        guard = entries.add('', unless);
-        entries.delete(unless);
+    function change(): void {
+      try {
+        if (unless !== undefined) {
+          // Adding a key that exists aborts the transaction, with no read to wait for.
+          guard = entries.add('', unless);
+          entries.delete(unless);
+        }
+        for (const key of remove) entries.delete(key);
+        for (const [key, value] of put) entries.put(compact(value), key);
+        transaction.commit();
+        isWritten = true;
+      } catch (error) {
+        transaction.abort();
+        reject(error);
       }
-      for (const key of remove) entries.delete(key);
-      for (const [key, value] of put) entries.put(compact(value), key);
-      transaction.commit();
-    } catch (error) {
-      transaction.abort();
-      throw error;
     }
+    if (!onlyIf) return change();
+    const read = entries.get(onlyIf[0]);
+    read.addEventListener('success', () => read.result === onlyIf[1] && change());
   });
 }
+
+/** The browser lets go of a tab's locks when it closes or crashes. Only secure pages have them. */
+const tabs: DeviceStore['runs'] = {
+  join(runId) {
+    let leave!: () => void;
+    const left = new Promise<void>((resolve) => (leave = resolve));
+    navigator.locks.request(runId, () => left).catch(() => undefined);
+    return leave;
+  },
+  async living() {
+    const { held = [], pending = [] } = await navigator.locks.query();
+    return [...held, ...pending].flatMap(({ name }) => name ?? []);
+  },
+};
 
 export function openDeviceStore(name: string): DeviceStore {
   let database: Database | undefined;
@@ -75,6 +96,7 @@ export function openDeviceStore(name: string): DeviceStore {
   if (isSecureContext) navigator.storage.persist().catch(() => false);
 
   return {
+    runs: 'locks' in navigator ? tabs : undefined,
     get: (key) => inTurn(async (db) => db.get(ENTRIES, key)),
     keys: (prefix) => inTurn(async (db) => db.getAllKeys(ENTRIES, rangeOf(prefix))),
     entries: (prefix) =>

@@ -1,5 +1,5 @@
 import { shotSoundtrackSchema, type ShotSoundtrack, type Soundtrack } from '@pegbar/model';
-import type { ShotReplica } from '@pegbar/sync';
+import { soundtrackKey, type ShotReplica } from '@pegbar/sync';
 import { createStore } from 'zustand/vanilla';
 import type { Platform } from '../platform.ts';
 
@@ -7,7 +7,7 @@ import type { Platform } from '../platform.ts';
 export function openFilmSoundtrack({ api, store }: Pick<Platform, 'api' | 'store'>, replica: ShotReplica) {
   const { id: shotId, filmId } = replica.state.getState().shot;
   const state = createStore<ShotSoundtrack | undefined>(() => undefined);
-  const storeKey = `soundtrack/${shotId}`;
+  const storeKey = soundtrackKey(shotId);
 
   async function fetchFromServer(): Promise<void> {
     const answer = await api.json<ShotSoundtrack>('GET', `/shots/${shotId}/soundtrack`);

@@ -1,8 +1,7 @@
-import { peaksKey, shotLength } from '@pegbar/model';
+import { shotLength } from '@pegbar/model';
 import type { ShotReplica } from '@pegbar/sync';
 import { createStore } from 'zustand/vanilla';
 import type { Editing } from '../editing/editing.ts';
-import { FRAMES_PAST_THE_END } from '../timeline/cursor.ts';
 import type { Playback } from '../timeline/playback.ts';
 import type { Workspace } from '../workspace.ts';
 import { openFilmSoundtrack } from './film-soundtrack.ts';
@@ -10,7 +9,8 @@ import { soundImports } from './import-sound.ts';
 import { Player } from './player.ts';
 import { soundCommands } from './sound-commands.ts';
 import { SoundFiles } from './sound-files.ts';
-import { piecesWithin, SOUNDTRACK_ID, spanOf, tracksOf, type SoundTrack } from './tracks.ts';
+import { soundFilesOf } from './sound-files-of.ts';
+import { spanOf, tracksOf, type SoundTrack } from './tracks.ts';
 
 export type { AudioOutput } from './audio-output.ts';
 export type { SoundFile } from './import-sound.ts';
@@ -18,9 +18,6 @@ export type { LiveChange } from './sound-commands.ts';
 export type { TrackGrip } from './track-drag.ts';
 export { SOUNDTRACK_ID, spanOf, type SoundTrack } from './tracks.ts';
 export { waveformBars } from './waveform.ts';
-
-/** So that a shot can grow a little while offline. A clip is kept as far as the playhead can go. */
-const SOUNDTRACK_KEPT_PAST_THE_END_SECONDS = 10;
 
 interface SoundParts {
   readonly editing: Editing;
@@ -45,17 +42,12 @@ export function openSound({ editing, playback, replica, workspace: { platform } 
   const player: Player = new Player({ ...platform, playback, cursor, files, tracks, fps });
 
   function keepFiles(): void {
-    const { content } = replica.state.getState();
-    const made = tracksOf(content, soundtrack.state.getState(), fps);
-    const pieces = made.flatMap((track) => {
-      const past =
-        track.id === SOUNDTRACK_ID ? SOUNDTRACK_KEPT_PAST_THE_END_SECONDS * fps : FRAMES_PAST_THE_END;
-      return piecesWithin(track, { first: 1, last: shotLength(content) + past }, fps);
-    });
-    files.keep(
-      made.map(({ sound }) => peaksKey(sound.key)),
-      pieces,
+    const { peaks, pieces } = soundFilesOf(
+      replica.state.getState().content,
+      soundtrack.state.getState(),
+      fps,
     );
+    files.keep(peaks, pieces);
   }
 
   function showTracks(): void {

@@ -1,5 +1,5 @@
 import { readPiece, type Piece } from '@pegbar/model';
-import { ProblemError } from '@pegbar/sync';
+import { ProblemError, SOUNDS } from '@pegbar/sync';
 import { LRUCache } from 'lru-cache';
 import { createStore } from 'zustand/vanilla';
 import type { Platform } from '../platform.ts';
@@ -8,7 +8,6 @@ import { waveformOf, type Waveform } from './waveform.ts';
 /** Nearly three minutes of stereo. */
 const MEMORY_BYTES = 32 * 2 ** 20;
 const RETRY_MS = 5_000;
-const STORED = 'sound/';
 
 /** The files of the open shot's sounds: in memory, on the device, or on the server. They never change. */
 export class SoundFiles {
@@ -71,10 +70,10 @@ export class SoundFiles {
     const kept = this.#kept;
     clock.clearTimeout(this.#retryTimer);
     if (!kept || kept.peaks.length === 0) return;
-    const stored = new Set(await store.keys(STORED).catch(() => []));
+    const stored = new Set(await store.keys(SOUNDS).catch(() => []));
     const lacking = [
       ...kept.peaks.filter((key) => !this.state.getState().waveforms.has(key)),
-      ...kept.pieces.filter((key) => !stored.has(STORED + key)),
+      ...kept.pieces.filter((key) => !stored.has(SOUNDS + key)),
     ];
     let isComplete = true;
     for (const key of lacking) {
@@ -111,11 +110,11 @@ export class SoundFiles {
 
   async #fromDeviceOrServer(key: string): Promise<Uint8Array> {
     const { store, api } = this.#platform;
-    const stored = (await store.get(STORED + key)) as Uint8Array | undefined;
+    const stored = (await store.get(SOUNDS + key)) as Uint8Array | undefined;
     if (stored) return stored;
     const bytes = await api.download(`/media/${key}`);
     // Only a cache: a full device can still play the sound.
-    store.write({ put: [[STORED + key, bytes]] }).catch(() => undefined);
+    store.write({ put: [[SOUNDS + key, bytes]] }).catch(() => undefined);
     return bytes;
   }
 }

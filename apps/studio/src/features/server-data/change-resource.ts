@@ -1,10 +1,7 @@
-import { ProblemError, UnreachableError } from '@pegbar/sync';
 import { errorMessage } from '@/ui/error-message';
 import { showToast } from '@/ui/toast';
 import { refreshResources } from './query-client';
-
-const mayPass = (error: unknown) =>
-  error instanceof UnreachableError || (error instanceof ProblemError && error.problem.status >= 500);
+import { mayPass } from './resource';
 
 /** Makes a change that has no dialog of its own. A failure is shown, and one that may pass can be tried again. */
 export async function changeResource(change: () => Promise<unknown>): Promise<void> {

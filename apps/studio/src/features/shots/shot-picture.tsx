@@ -1,8 +1,11 @@
+import { fetchThumbnail, isGone, storedThumbnail, type ServerApi } from '@pegbar/sync';
 import { keepPreviousData, useQuery } from '@tanstack/react-query';
+import { useIsFocused } from 'expo-router';
 import { Image, StyleSheet } from 'react-native';
+import { useDevice } from '@/features/offline/keep-for-offline';
 import { useSession } from '@/features/sign-in/session';
 
-const WIDTH_PX = 480;
+const STILL_MS = 120;
 const KEPT_OUT_OF_VIEW_MS = 60_000;
 const BYTES_A_CALL = 8_192;
 
@@ -15,17 +18,40 @@ function dataUri(png: Uint8Array): string {
   return `data:image/png;base64,${btoa(binary)}`;
 }
 
-/** A shot's first frame, filling its parent. It shows nothing until it has arrived. */
+/** Cards that only fly past, as the scrollbar is dragged, ask the server for nothing. */
+function onceStill(api: ServerApi, signal: AbortSignal): ServerApi {
+  async function download(path: string): Promise<Uint8Array> {
+    await new Promise((resolve) => setTimeout(resolve, STILL_MS));
+    if (signal.aborted) throw new Error('The card has left the screen.');
+    return api.download(path);
+  }
+  return { ...api, download };
+}
+
+/** A shot's first frame, filling its parent. Until that arrives, it shows the one that the device has, if any. */
 export function ShotPicture({ shotId, revision }: { shotId: string; revision: number }) {
-  const { api } = useSession();
-  const { data: uri } = useQuery({
+  const session = useSession();
+  const store = useDevice(({ workspace }) => workspace?.platform.store) ?? session.store;
+  const subscribed = useIsFocused();
+  const fresh = useQuery({
     queryKey: ['shot picture', shotId, revision],
-    queryFn: async () =>
-      dataUri(await api.download(`/shots/${shotId}/frames/1.png?width=${WIDTH_PX}&guides`)),
+    queryFn: async ({ signal }) =>
+      dataUri(await fetchThumbnail({ store, api: onceStill(session.api, signal) }, shotId, revision)),
+    subscribed,
     staleTime: Infinity,
     gcTime: KEPT_OUT_OF_VIEW_MS,
-    retry: 3,
+    retry: (_failures, error) => !isGone(error),
     placeholderData: keepPreviousData,
   });
+  const earlier = useQuery({
+    queryKey: ['earlier shot picture', shotId],
+    async queryFn() {
+      const png = await storedThumbnail(store, shotId);
+      return png ? dataUri(png) : null;
+    },
+    enabled: fresh.data === undefined,
+    gcTime: 0,
+  });
+  const uri = fresh.data ?? earlier.data;
   return uri && <Image aria-hidden source={{ uri }} resizeMode="contain" style={StyleSheet.absoluteFill} />;
 }

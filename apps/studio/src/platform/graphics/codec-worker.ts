@@ -2,6 +2,7 @@ import { skiaCodec, type Codec, type Pixels, type SkiaApi } from '@pegbar/render
 import { JsiSkApi } from '@shopify/react-native-skia/lib/module/skia/web';
 import CanvasKitInit from 'canvaskit-wasm/bin/full/canvaskit';
 import { expose, transfer } from 'comlink';
+import { CANVASKIT_URL } from './canvaskit-url';
 
 const BUFFER_STEP_BYTES = 512 * 1024;
 
@@ -27,7 +28,7 @@ function serve(codec: Codec) {
 export type CodecWorker = ReturnType<typeof serve>;
 
 // The browser's own decoders colour-manage and round, so they would not give back the pixels that were saved.
-CanvasKitInit({ locateFile: () => '/canvaskit.wasm' }).then((canvasKit) => {
+CanvasKitInit({ locateFile: () => CANVASKIT_URL }).then((canvasKit) => {
   // The library ships two copies of its types, whose enums do not match each other.
   expose(serve(skiaCodec(JsiSkApi(canvasKit) as unknown as SkiaApi)));
   self.postMessage('ready');
