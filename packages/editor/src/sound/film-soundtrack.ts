@@ -19,13 +19,13 @@ export function openFilmSoundtrack({ api, store }: Pick<Platform, 'api' | 'store
   /** Without the server, the device's copy stands. */
   const refresh = () => fetchFromServer().catch(() => undefined);
 
-  async function open(): Promise<void> {
+  async function showStored(): Promise<void> {
     const stored = await store.get(storeKey).catch(() => undefined);
-    if (typeof stored === 'string')
+    if (typeof stored === 'string' && state.getState() === undefined)
       state.setState(shotSoundtrackSchema.safeParse(JSON.parse(stored)).data, true);
-    await refresh();
   }
-  void open();
+  void showStored();
+  void refresh();
 
   return {
     state,
