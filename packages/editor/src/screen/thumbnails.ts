@@ -16,6 +16,7 @@ import { boundsOfSteps } from '../editing/flatten.ts';
 import { drawFrame } from './draw-frame.ts';
 
 const HEIGHT_PX = 66;
+const LARGE_SIDE_PX = 704;
 const BUDGET_BYTES = 8 * 1024 * 1024;
 /** They are drawn on the JS thread, so they wait for a pause of this long in drawing, stepping and playback. */
 const PAUSE_MS = 200;
@@ -23,8 +24,14 @@ const PAUSE_MS = 200;
 const MOST_ZOOM = 2;
 const SHAPE = 4 / 3;
 
+/** A large one shows the whole canvas, so that two can be compared. */
+type ThumbnailSize = 'small' | 'large';
+
+const fingerprintOf = (steps: readonly DrawStep[], size: ThumbnailSize) => size + stepsFingerprint(steps);
+
 interface Request {
   readonly steps: readonly DrawStep[];
+  readonly size: ThumbnailSize;
   readonly listeners: Set<(uri: string) => void>;
 }
 
@@ -66,14 +73,18 @@ export class Thumbnails {
     parts.previews.state.subscribe(noteActivity);
   }
 
-  peek(steps: readonly DrawStep[]): string | undefined {
-    return this.#made.get(stepsFingerprint(steps));
+  peek(steps: readonly DrawStep[], size: ThumbnailSize = 'small'): string | undefined {
+    return this.#made.get(fingerprintOf(steps, size));
   }
 
   /** Calls `listener` once the picture exists, unless the returned function is called first. */
-  request(steps: readonly DrawStep[], listener: (uri: string) => void): () => void {
-    const fingerprint = stepsFingerprint(steps);
-    const request = this.#requests.get(fingerprint) ?? { steps, listeners: new Set() };
+  request(
+    steps: readonly DrawStep[],
+    listener: (uri: string) => void,
+    size: ThumbnailSize = 'small',
+  ): () => void {
+    const fingerprint = fingerprintOf(steps, size);
+    const request = this.#requests.get(fingerprint) ?? { steps, size, listeners: new Set() };
     this.#requests.set(fingerprint, request);
     request.listeners.add(listener);
     this.#schedule(PAUSE_MS / 4);
@@ -102,12 +113,12 @@ export class Thumbnails {
     const isBusy = previews.isShowing || clock.now() < this.#busyUntilMs;
     if (isBusy && this.#requests.size > 0) return this.#schedule(PAUSE_MS / 2);
     const wanted: string[] = [];
-    for (const [fingerprint, { steps, listeners }] of this.#requests) {
+    for (const [fingerprint, { steps, size, listeners }] of this.#requests) {
       const made = this.#made.get(fingerprint);
       const keys = made ? [] : bitmapKeysIn(steps);
       const status = images.statusOf(keys);
       if (status === 'loaded') {
-        const uri = made ?? this.#draw(steps);
+        const uri = made ?? this.#draw(steps, size);
         this.#made.set(fingerprint, uri);
         this.#requests.delete(fingerprint);
         for (const listener of listeners) listener(uri);
@@ -120,10 +131,12 @@ export class Thumbnails {
     this.#claim.want(wanted);
   }
 
-  #draw(steps: readonly DrawStep[]): string {
+  #draw(steps: readonly DrawStep[], size: ThumbnailSize): string {
     const { graphics, images, canvasSize } = this.#parts;
-    const shown = framing(canvasSize, boundsOfSteps(this.#parts, steps));
-    const scale = Math.min((HEIGHT_PX * SHAPE) / shown.width, HEIGHT_PX / shown.height);
+    const isLarge = size === 'large';
+    const shown = isLarge ? rectOfSize(canvasSize) : framing(canvasSize, boundsOfSteps(this.#parts, steps));
+    const [mostWidth, mostHeight] = isLarge ? [LARGE_SIDE_PX, LARGE_SIDE_PX] : [HEIGHT_PX * SHAPE, HEIGHT_PX];
+    const scale = Math.min(mostWidth / shown.width, mostHeight / shown.height);
     const [width, height] = [
       Math.max(1, Math.floor(shown.width * scale)),
       Math.max(1, Math.floor(shown.height * scale)),

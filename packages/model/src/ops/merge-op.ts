@@ -5,9 +5,8 @@ import { copyHolding, layerAt, withoutCopiesSeenBy } from './conflict-copies.ts'
 import { stepsOf, type Op, type Step, type StepOf } from './op.ts';
 import { Refusal } from './refusal.ts';
 import { rescue } from './rescue.ts';
-import { picturesWrittenBy, type WrittenPicture } from './written-pictures.ts';
+import { picturesWrittenBy } from './written-pictures.ts';
 
-export { CONFLICT_SUFFIX } from './rescue.ts';
 export { withPaintSigned } from './sign-paint.ts';
 
 export interface Merged {
@@ -65,12 +64,6 @@ function landSingly(before: ShotContent, saves: readonly Save[], refusal: Refusa
   return { content, refusal, rescued };
 }
 
-/** A layer that the op itself adds has no note in its save. */
-function withNotes(written: readonly WrittenPicture[]): WrittenPicture[] {
-  const notes = new Map(written.flatMap(({ layerId, note }) => (note ? [[layerId, note] as const] : [])));
-  return written.map((each) => ({ ...each, note: each.note ?? notes.get(each.layerId) }));
-}
-
 /**
  * Applies an op that may be late. What no longer fits is skipped, so it cannot jam its outbox,
  * but its pixels are always kept, and no limit applies to them.
@@ -91,6 +84,6 @@ export function mergeOp(before: ShotContent, op: Op): Merged {
   const rest = replacesLayers || refusal.reason !== 'missing' ? undefined : applyWhatMatters(content, steps);
   if (rest) return { content: rest, refusal: PARTLY_MOOT, rescued: false };
 
-  const kept = withNotes(written).reduce((current, late) => rescue(current, late, replacesLayers), content);
+  const kept = written.reduce((current, late) => rescue(current, late, replacesLayers), content);
   return { content: kept, refusal, rescued: kept !== content };
 }

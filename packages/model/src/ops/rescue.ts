@@ -17,8 +17,6 @@ import { isIdInUse } from './checks.ts';
 import { copyHolding, layerAt, withCopyRepainted } from './conflict-copies.ts';
 import type { WrittenPicture } from './written-pictures.ts';
 
-export const CONFLICT_SUFFIX = '(conflict copy)';
-
 const RESCUE_NAMESPACE = 'b7a1c3de-52f0-4c8e-9a46-7d0e61f3a2b9';
 
 /** Derived from its cause, so that the device and the server give a rescued record the same id. */
@@ -35,7 +33,7 @@ function lastOrder(siblings: readonly Ordered[]): string {
 
 /** On top of the drawing, where it is the base of no clipped layer and parts no mask from its layer. */
 function withHiddenCopy(content: ShotContent, { sequence, drawing }: DrawingLocation, copy: LayerFields) {
-  const name = nameWithSuffix(copy.name, CONFLICT_SUFFIX);
+  const name = nameWithSuffix(copy.name, '(conflict copy)');
   const order = lastOrder(childrenOf(drawing.layers, null));
   const layers = withInserted(drawing.layers, { ...copy, name, visible: false, order });
   return withDrawing(content, sequence, { ...drawing, layers });

@@ -1,9 +1,11 @@
 import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
+import { ConflictBanner } from '@/features/conflicts/conflict-banner';
+import { useConflicts } from '@/features/conflicts/use-conflicts';
 import { useEditor } from '@/features/editor/editor-context';
 import { useCommand } from '@/features/editor/shortcuts';
 import { IconButton } from '@/ui/icon-button';
-import { FlipVertical2, Scan } from '@/ui/icons';
+import { FlipVertical2, GitCompareArrows, Scan } from '@/ui/icons';
 import { Text } from '@/ui/text';
 import { colors, radius, space } from '@/ui/tokens';
 
@@ -12,23 +14,40 @@ const MESSAGES = {
   failed: 'Some layers of this frame could not be loaded. Trying again.',
 };
 
-/** The way back from a moved or mirrored view, and word of a frame that is not all there. */
+/** The way back from a moved or mirrored view, word of a frame that is not all there, and conflicts. */
 export function StageNotices({ side }: { side: 'left' | 'right' }) {
   const { screen, view } = useEditor();
   const images = useStore(screen.state, (state) => state.images);
   const fitted = useStore(view.state, (state) => state.fitted);
   const mirrored = useStore(view.state, (state) => state.mirrored);
   const [resetView, mirrorView] = [useCommand('Reset view'), useCommand('Mirror view')];
+  const { conflicts, isOpen, open, putAway } = useConflicts();
   return (
-    <View style={[styles.corner, { [side]: space.sm }]}>
-      {!fitted && <IconButton {...resetView} icon={Scan} style={styles.button} />}
-      {mirrored && <IconButton {...mirrorView} icon={FlipVertical2} selected />}
-      {images !== 'loaded' && (
-        <Text role="status" size="small" style={styles.message}>
-          {MESSAGES[images]}
-        </Text>
+    <>
+      <View style={[styles.corner, { [side]: space.sm }]}>
+        {conflicts.length > 0 && !isOpen && (
+          <IconButton
+            label="Show conflicts"
+            icon={GitCompareArrows}
+            tint={colors.information}
+            onPress={open}
+            style={styles.button}
+          />
+        )}
+        {!fitted && <IconButton {...resetView} icon={Scan} style={styles.button} />}
+        {mirrored && <IconButton {...mirrorView} icon={FlipVertical2} selected />}
+        {images !== 'loaded' && (
+          <Text role="status" size="small" style={styles.message}>
+            {MESSAGES[images]}
+          </Text>
+        )}
+      </View>
+      {isOpen && (
+        <View style={styles.foot}>
+          <ConflictBanner conflicts={conflicts} onPutAway={putAway} />
+        </View>
       )}
-    </View>
+    </>
   );
 }
 
@@ -40,6 +59,15 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     gap: space.sm,
+    pointerEvents: 'box-none',
+  },
+  foot: {
+    position: 'absolute',
+    left: space.sm,
+    right: space.sm,
+    bottom: space.sm,
+    zIndex: 1,
+    alignItems: 'center',
     pointerEvents: 'box-none',
   },
   button: { backgroundColor: colors.panel },

@@ -5,12 +5,18 @@ import { Image, StyleSheet, View, type StyleProp, type ViewStyle } from 'react-n
 import { useEditor } from '@/features/editor/editor-context';
 import { colors } from '@/ui/tokens';
 
+interface ThumbnailProps {
+  layers: readonly LayerNode[];
+  size?: 'small' | 'large';
+  style: StyleProp<ViewStyle>;
+}
+
 /** A small picture of some layers. The old picture stays until the new one is ready. */
-export function Thumbnail({ layers, style }: { layers: readonly LayerNode[]; style: StyleProp<ViewStyle> }) {
+export function Thumbnail({ layers, size, style }: ThumbnailProps) {
   const { thumbnails } = useEditor();
   const steps = useMemo(() => layerSteps(layers), [layers]);
-  const [uri, setUri] = useState(() => thumbnails.peek(steps));
-  useEffect(() => thumbnails.request(steps, setUri), [thumbnails, steps]);
+  const [uri, setUri] = useState(() => thumbnails.peek(steps, size));
+  useEffect(() => thumbnails.request(steps, setUri, size), [thumbnails, steps, size]);
   return (
     <View aria-hidden style={[styles.paper, style]}>
       {uri !== undefined && (

@@ -1,0 +1,101 @@
+import { goToConflict, settleConflict, type Choice, type Conflict } from '@pegbar/editor/conflicts';
+import type { TeamMember } from '@pegbar/model';
+import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useStore } from 'zustand';
+import { useEditor } from '@/features/editor/editor-context';
+import { useResource } from '@/features/server-data/resource';
+import { Button } from '@/ui/button';
+import { IconButton } from '@/ui/icon-button';
+import { ChevronRight, GitCompareArrows, LifeBuoy, X } from '@/ui/icons';
+import { Notice } from '@/ui/notice';
+import { floatingSurface, space } from '@/ui/tokens';
+import { CompareDialog } from './compare-dialog';
+import { wordsFor } from './conflict-words';
+
+interface BannerProps {
+  conflicts: readonly Conflict[];
+  onPutAway: () => void;
+}
+
+/** One conflict at a time. Only its buttons take a press, so a stroke that starts under it reaches the canvas. */
+export function ConflictBanner({ conflicts, onPutAway }: BannerProps) {
+  const editor = useEditor();
+  const { replica } = editor;
+  const filmId = useStore(replica.state, ({ shot }) => shot.filmId);
+  const isGone = useStore(replica.state, (state) => state.isGone);
+  const mayEdit = useStore(replica.lock.state, () => replica.lock.reasonReadOnly === undefined) && !isGone;
+  const members = useResource<TeamMember[]>(`/films/${filmId}/members`).value ?? [];
+  // By id, so that a conflict which arrives meanwhile cannot slip under the pointer.
+  const [chosenId, setChosenId] = useState(conflicts[0]!.copy.id);
+  const [comparedId, setComparedId] = useState<string>();
+  const index = Math.max(
+    0,
+    conflicts.findIndex(({ copy }) => copy.id === chosenId),
+  );
+  const conflict = conflicts[index]!;
+  if (conflict.copy.id !== chosenId) setChosenId(conflict.copy.id);
+  const { message, options } = wordsFor(conflict, replica.painter, members);
+
+  function look(): void {
+    goToConflict(editor, conflict);
+    setComparedId(conflict.copy.id);
+  }
+
+  function next(): void {
+    const following = conflicts[(index + 1) % conflicts.length]!;
+    goToConflict(editor, following);
+    setChosenId(following.copy.id);
+  }
+
+  function choose(choice: Choice): void {
+    setComparedId(undefined);
+    settleConflict(editor, conflict, choice);
+  }
+
+  const choices =
+    mayEdit &&
+    options.map(({ choice, label }) => (
+      <Button key={choice} label={label} onPress={() => choose(choice)} style={styles.choice} />
+    ));
+  const isRecovered = conflict.kind === 'recovered';
+  return (
+    <View role="region" aria-label="Conflict" style={styles.banner}>
+      <Notice icon={isRecovered ? LifeBuoy : GitCompareArrows} message={message} style={styles.notice}>
+        <IconButton label="Decide later" icon={X} onPress={onPutAway} />
+      </Notice>
+      <View style={styles.buttons}>
+        {conflicts.length > 1 && (
+          <Button
+            kind="quiet"
+            icon={ChevronRight}
+            label={`Next (${index + 1} of ${conflicts.length})`}
+            onPress={next}
+          />
+        )}
+        <Button kind="quiet" label={isRecovered ? 'Look' : 'Compare'} onPress={look} style={styles.choice} />
+        {choices}
+      </View>
+      {comparedId === conflict.copy.id && (
+        <CompareDialog conflict={conflict} options={options} onClose={() => setComparedId(undefined)}>
+          {choices}
+        </CompareDialog>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  banner: { ...floatingSurface, width: '100%', maxWidth: 560, pointerEvents: 'box-none' },
+  notice: { paddingBottom: 0, backgroundColor: 'transparent', pointerEvents: 'box-none' },
+  buttons: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'flex-end',
+    gap: space.xs,
+    padding: space.sm,
+    paddingTop: 0,
+    pointerEvents: 'box-none',
+  },
+  choice: { maxWidth: 200, paddingHorizontal: space.sm },
+});
