@@ -1,0 +1,54 @@
+import { afterAll, beforeAll, expect, test } from 'vitest';
+import { runSeed } from './run-seed.ts';
+import { runSeeds, seedsFrom, totalOf } from './run-seeds.ts';
+import type { Sabotage } from './sabotage.ts';
+import { SimulatedServer } from './simulated-server.ts';
+
+const SLOW = { timeout: 180_000 };
+
+/** Each of these once found a fault. Add any that `long-run.ts` reports. */
+const KEPT_SEEDS: number[] = [];
+
+let server: SimulatedServer;
+beforeAll(async () => void (server = await SimulatedServer.create()));
+afterAll(() => server.close());
+
+test('devices converge and keep every journalled stroke, whatever goes wrong', SLOW, async () => {
+  const results = [];
+  for (const seed of [...seedsFrom(1, 12), ...KEPT_SEEDS]) results.push(await runSeed(server, seed));
+  expect(results.flatMap(({ seed, problems }) => problems.map((each) => `Seed ${seed}: ${each}`))).toEqual(
+    [],
+  );
+  expect(Object.keys(totalOf(results))).toEqual(
+    expect.arrayContaining([
+      'lost request',
+      'lost answer',
+      'repeated request',
+      'delayed request',
+      'dropped push',
+      'write refused by a lock',
+      'take-over',
+      'holder away until the lock expired',
+      'Draw together on',
+      'crash between writes',
+      'server restart',
+      'conflict copy',
+      'recovered layer',
+      'undo',
+    ]),
+  );
+});
+
+test('a seed tells the same story each time', SLOW, async () => {
+  const [first, second] = [await runSeed(server, 3), await runSeed(server, 3)];
+  expect(first.story.length).toBeGreaterThan(50);
+  expect(second.story).toEqual(first.story);
+});
+
+test.each<[Sabotage, string]>([
+  ['resend-check', 'An op was applied twice.'],
+  ['conflict-check', 'Strokes were lost'],
+])('it fails when the %s is broken', SLOW, async (sabotage, problem) => {
+  const results = await runSeeds({ seeds: seedsFrom(1, 100), sabotage });
+  expect(results.flatMap(({ problems }) => problems)).toContainEqual(expect.stringContaining(problem));
+});
