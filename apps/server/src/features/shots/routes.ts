@@ -21,6 +21,7 @@ import { finishRemovals } from '../media/collector.ts';
 import { discardFilesOf } from '../media/references.ts';
 import { firstLineUp } from '../sound/soundtracks.ts';
 import { shotCopyRoutes } from './copy-routes.ts';
+import { recordRoutes } from './records/routes.ts';
 import { moveShot, positionOnceAfter, reorderShots } from './shot-order.ts';
 import {
   appendEmptyShot,
@@ -38,6 +39,7 @@ type Needs = Pick<Services, 'database' | 'contents' | 'chores' | 'clock'>;
 export function shotRoutes(app: Routes, services: Needs): void {
   const { database, contents, clock } = services;
   shotCopyRoutes(app, services);
+  recordRoutes(app, services);
 
   app.get(
     '/films/:id/shots',

@@ -4,7 +4,7 @@ import type { Queries } from '../../platform/database/database.ts';
 import type { Tables } from '../../platform/database/tables.ts';
 import { HttpProblem, notFound } from '../../platform/http/problem.ts';
 import { updateFilm } from '../films/films.ts';
-import { announceFilmChange } from '../live/announce.ts';
+import { announceFilmChange, announceShotRevised } from '../live/announce.ts';
 import { requireLivingFilm } from '../media/discard.ts';
 
 export type ShotRow = Tables['shots'];
@@ -80,6 +80,7 @@ export async function appendEmptyShot(
     .select(['width', 'height'])
     .where('id', '=', filmId)
     .executeTakeFirstOrThrow();
+  announceFilmChange(db, filmId, 'shots');
   return db
     .insertInto('shots')
     .values({
@@ -115,6 +116,7 @@ export async function reviseShot(
 ): Promise<ShotRow> {
   const revised = { ...fields, revision: row.revision + 1, updatedAt: edit.at, updatedBy: edit.userId };
   await db.updateTable('shots').set(revised).where('id', '=', row.id).execute();
-  await noteShotListChange(db, row.filmId, edit.at);
+  await updateFilm(db, row.filmId, { updatedAt: edit.at });
+  announceShotRevised(db, shotOf({ ...row, ...revised }));
   return { ...row, ...revised };
 }

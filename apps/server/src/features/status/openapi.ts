@@ -12,7 +12,11 @@ const problemAnswer = {
 };
 
 function audienceOf(access: Access | undefined): string {
-  if (typeof access === 'object') return `For the film's ${access.role}s.`;
+  if (typeof access === 'object') {
+    return access.role === 'owner'
+      ? 'Only for the person that it belongs to.'
+      : `For the film's ${access.role}s.`;
+  }
   return access === 'public' ? 'Needs no token.' : 'For anyone who is signed in.';
 }
 
