@@ -1,6 +1,8 @@
-import { useRef, useState, type ReactNode } from 'react';
+import { use, useRef, useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { CardDragging } from './card-grid';
 import { useContextPress } from './context-press';
+import { HoldDragArea } from './hold-drag/hold-drag-area';
 import { IconButton } from './icon-button';
 import { EllipsisVertical } from './icons';
 import { Menu, type MenuItem } from './menu';
@@ -10,35 +12,60 @@ import { colors, radius, sizes, space } from './tokens';
 import { Touchable } from './touchable';
 
 interface CardProps {
+  /** Of its item, in a grid whose cards can be dragged. */
+  id?: string;
   title: string;
   detail: string;
   picture: ReactNode;
   /** A short fact on the picture's corner. */
   badge: string;
+  /** Beside the words, such as who is in it. */
+  aside?: ReactNode;
   onOpen: () => void;
+  /** Alt with an arrow key, which moves it without a drag. */
+  onStep?: ((direction: 'earlier' | 'later') => void) | undefined;
   menu?: readonly MenuItem[] | undefined;
 }
 
-export function Card({ title, detail, picture, badge, onOpen, menu }: CardProps) {
+const STEP_KEYS: Partial<Record<string, 'earlier' | 'later'>> = {
+  ArrowLeft: 'earlier',
+  ArrowUp: 'earlier',
+  ArrowRight: 'later',
+  ArrowDown: 'later',
+};
+
+export function Card({ id, title, detail, picture, badge, aside, onOpen, onStep, menu }: CardProps) {
   const menuButton = useRef<View>(null);
   const [menuAt, setMenuAt] = useState<Anchor>();
   const contextPress = useContextPress(setMenuAt);
-  return (
-    <View>
-      <Touchable
-        aria-label={title}
-        accessibilityHint={`${badge}, ${detail}`}
-        onPress={onOpen}
-        {...(menu && contextPress)}
-        style={styles.card}
-      >
-        <View style={styles.picture}>
-          {picture}
-          <Text size="small" strong tabular style={styles.badge}>
-            {badge}
-          </Text>
-        </View>
-        <View style={[styles.words, menu && styles.besideMenu]}>
+  const dragging = use(CardDragging);
+  const canDrag = dragging !== undefined && id !== undefined;
+  const inBrowser = {
+    onKeyDown(event: Pick<KeyboardEvent, 'key' | 'altKey' | 'preventDefault'>) {
+      const direction = STEP_KEYS[event.key];
+      if (!onStep || !event.altKey || !direction) return;
+      event.preventDefault();
+      onStep(direction);
+    },
+  };
+
+  const face = (
+    <Touchable
+      {...inBrowser}
+      aria-label={title}
+      accessibilityHint={`${badge}, ${detail}`}
+      onPress={onOpen}
+      {...(menu && !canDrag && contextPress)}
+      style={styles.card}
+    >
+      <View style={styles.picture}>
+        {picture}
+        <Text size="small" strong tabular style={styles.badge}>
+          {badge}
+        </Text>
+      </View>
+      <View style={[styles.below, menu && styles.besideMenu]}>
+        <View style={styles.words}>
           <Text strong numberOfLines={1}>
             {title}
           </Text>
@@ -46,7 +73,26 @@ export function Card({ title, detail, picture, badge, onOpen, menu }: CardProps)
             {detail}
           </Text>
         </View>
-      </Touchable>
+        {aside}
+      </View>
+    </Touchable>
+  );
+  return (
+    <View>
+      {canDrag ? (
+        <HoldDragArea
+          testID={`card of ${title}`}
+          onLift={(grip) => dragging.current.lift(id, grip)}
+          onDrag={(offset) => dragging.current.dragBy(id, offset)}
+          onDrop={() => dragging.current.letGo(id, 'drop')}
+          onCancel={() => dragging.current.letGo(id, 'cancel')}
+          onMenu={setMenuAt}
+        >
+          {face}
+        </HoldDragArea>
+      ) : (
+        face
+      )}
       {menu && (
         <IconButton
           ref={menuButton}
@@ -58,7 +104,13 @@ export function Card({ title, detail, picture, badge, onOpen, menu }: CardProps)
         />
       )}
       {menu && menuAt && (
-        <Menu label={title} anchor={menuAt} items={menu} onClose={() => setMenuAt(undefined)} />
+        <Menu
+          label={title}
+          caption={title}
+          anchor={menuAt}
+          items={menu}
+          onClose={() => setMenuAt(undefined)}
+        />
       )}
     </View>
   );
@@ -77,7 +129,14 @@ const styles = StyleSheet.create({
     overflow: 'hidden',
     backgroundColor: colors.scrim,
   },
-  words: { gap: 2, paddingVertical: space.md, paddingHorizontal: space.lg },
+  words: { flex: 1, gap: 2 },
+  below: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.sm,
+    paddingVertical: space.md,
+    paddingHorizontal: space.lg,
+  },
   besideMenu: { paddingRight: sizes.target + space.sm },
   menuButton: { position: 'absolute', right: space.xs, bottom: space.sm },
 });

@@ -1,10 +1,11 @@
 import { carriedWith, dropAt, type LayerDrop, type LayerRow } from '@pegbar/editor';
 import type { LayerNode } from '@pegbar/model';
 import type { Point } from '@pegbar/render';
-import { useEffect, useEffectEvent, useRef, useState } from 'react';
+import { useRef, useState } from 'react';
 import { edgeScrollSpeed } from '@/ui/hold-drag/edge-scroll';
+import type { ListScroll } from '@/ui/hold-drag/list-scroll';
+import { useEachFrame } from '@/ui/hold-drag/use-each-frame';
 import { INDENT, ROW_HEIGHT, type ListLayout } from './list-layout';
-import type { ListScroll } from './list-scroll';
 
 interface Held {
   readonly row: LayerRow;
@@ -39,23 +40,12 @@ export function useRowDrag({ layers, rows, layout, scroll }: List) {
   const latest = useRef(held);
   const setHeld = (next: Held | undefined) => showHeld((latest.current = next));
 
-  const scrollFor = useEffectEvent((elapsedMs: number) => {
+  useEachFrame(held !== undefined, (elapsedMs) => {
     if (!held?.offset) return;
     const speed = edgeScrollSpeed(held.fromY + held.offset.y, scroll.viewHeight);
     if (speed !== 0) scroll.moveTo(scroll.y + (speed * elapsedMs) / 1000, layout.height);
     if (scroll.y !== held.scrollY) setHeld(latest.current && { ...latest.current, scrollY: scroll.y });
   });
-  const isHeld = held !== undefined;
-  useEffect(() => {
-    if (!isHeld) return undefined;
-    let lastMs: number | undefined;
-    let frame = requestAnimationFrame(function step(nowMs) {
-      scrollFor(nowMs - (lastMs ?? nowMs));
-      lastMs = nowMs;
-      frame = requestAnimationFrame(step);
-    });
-    return () => cancelAnimationFrame(frame);
-  }, [isHeld]);
 
   function dragOf({ row, ids, carried, gripY, fromY, offset, scrollY }: Held): RowDrag {
     const y = scrollY + Math.max(0, Math.min(fromY + (offset?.y ?? 0), scroll.viewHeight));

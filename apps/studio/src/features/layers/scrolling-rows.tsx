@@ -4,11 +4,11 @@ import { useEffect, useEffectEvent, useLayoutEffect, useMemo, useRef, useState }
 import { ScrollView, View } from 'react-native';
 import { useStore } from 'zustand';
 import { useEditor } from '@/features/editor/editor-context';
+import { useListScroll } from '@/ui/hold-drag/list-scroll';
 import { chooseRows, idsWith } from './choose-rows';
 import { DragMarks } from './drag-marks';
 import { LayerRow, type RowActions } from './layer-row';
-import { listLayout } from './list-layout';
-import { useListScroll } from './list-scroll';
+import { listLayout, ROW_HEIGHT } from './list-layout';
 import { useRowDrag } from './row-drag';
 
 /** An object that never changes, and calls the actions of the latest render. */
@@ -42,7 +42,7 @@ export function ScrollingRows({ drawing: { layers }, current, selected, onMenu }
   const rows = useMemo(() => layerRows(layers, collapsedIds), [layers, collapsedIds]);
   const openIndex = rows.findIndex(({ layer }) => layer === current);
   const layout = listLayout(rows.length, openIndex);
-  const { scroll, shown } = useListScroll();
+  const { scroll, shown } = useListScroll(ROW_HEIGHT);
   const dragging = useRowDrag({ layers, rows, layout, scroll });
   const { drag } = dragging;
 

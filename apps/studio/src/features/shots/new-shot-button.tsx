@@ -6,13 +6,14 @@ import { Button } from '@/ui/button';
 import { Plus } from '@/ui/icons';
 import { PromptDialog } from '@/ui/prompt-dialog';
 import { nextShotName } from './next-shot-name';
+import { revealShot } from './shot-to-reveal';
 
 export function NewShotButton({ filmId, shots }: { filmId: string; shots: readonly Shot[] }) {
   const { api } = useSession();
   const [asking, setAsking] = useState(false);
 
   async function create(name: string) {
-    await api.json('POST', `/films/${filmId}/shots`, { name });
+    revealShot((await api.json<Shot>('POST', `/films/${filmId}/shots`, { name })).id);
     await refreshResources();
   }
 

@@ -1,10 +1,9 @@
 import type { MemberFilm, Shot } from '@pegbar/model';
 import type { Resource } from '@/features/server-data/resource';
 import { ResourceView } from '@/features/server-data/resource-view';
-import { CardGrid } from '@/ui/card-grid';
 import { Clapperboard } from '@/ui/icons';
 import { EmptyState } from '@/ui/states';
-import { ShotCard } from './shot-card';
+import { ShotGrid } from './shot-grid';
 
 export function ShotsTab({ film, shots }: { film: MemberFilm; shots: Resource<Shot[]> }) {
   const isAdmin = film.role === 'admin';
@@ -12,7 +11,7 @@ export function ShotsTab({ film, shots }: { film: MemberFilm; shots: Resource<Sh
     <ResourceView resource={shots} loadingLabel="Loading shots">
       {(list) =>
         list.length > 0 ? (
-          <CardGrid items={list} renderCard={(shot) => <ShotCard shot={shot} canManage={isAdmin} />} />
+          <ShotGrid confirmed={list} canManage={isAdmin} />
         ) : (
           <EmptyState
             icon={Clapperboard}

@@ -1,6 +1,5 @@
 import { useState } from 'react';
 import type { LayoutChangeEvent, NativeScrollEvent, NativeSyntheticEvent, ScrollView } from 'react-native';
-import { ROW_HEIGHT } from './list-layout';
 
 /** Where a list is scrolled to, exactly and without a render. `onRowChange` follows it a row at a time. */
 export class ListScroll {
@@ -9,13 +8,13 @@ export class ListScroll {
   #view: ScrollView | null = null;
   readonly viewProps;
 
-  constructor(onRowChange: (y: number) => void, onResize: (height: number) => void) {
+  constructor(rowHeight: number, onRowChange: (y: number) => void, onResize: (height: number) => void) {
     this.viewProps = {
       ref: (view: ScrollView | null) => void (this.#view = view),
       scrollEventThrottle: 16,
       onScroll: ({ nativeEvent }: NativeSyntheticEvent<NativeScrollEvent>) => {
         this.y = nativeEvent.contentOffset.y;
-        onRowChange(Math.floor(this.y / ROW_HEIGHT) * ROW_HEIGHT);
+        onRowChange(Math.floor(this.y / rowHeight) * rowHeight);
       },
       onLayout: ({ nativeEvent }: LayoutChangeEvent) => {
         this.viewHeight = nativeEvent.layout.height;
@@ -31,9 +30,9 @@ export class ListScroll {
 }
 
 /** `shown` chooses which rows to draw. */
-export function useListScroll() {
+export function useListScroll(rowHeight: number) {
   const [y, setY] = useState(0);
   const [height, setHeight] = useState(0);
-  const [scroll] = useState(() => new ListScroll(setY, setHeight));
+  const [scroll] = useState(() => new ListScroll(rowHeight, setY, setHeight));
   return { scroll, shown: { y, height } };
 }

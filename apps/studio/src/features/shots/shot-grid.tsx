@@ -1,0 +1,73 @@
+import type { Shot } from '@pegbar/model';
+import { useCallback, useLayoutEffect, useRef, useState } from 'react';
+import { changeResource } from '@/features/server-data/change-resource';
+import { useSession } from '@/features/sign-in/session';
+import { CardGrid } from '@/ui/card-grid';
+import { ShotCard, type ShotAction } from './shot-card';
+import { DeleteShotDialog, PlaceShotDialog, RenameShotDialog } from './shot-dialogs';
+import { revealShot, useShotToReveal } from './shot-to-reveal';
+import { useShotOrder } from './use-shot-order';
+
+export function ShotGrid({ confirmed, canManage }: { confirmed: readonly Shot[]; canManage: boolean }) {
+  const session = useSession();
+  const { shots, moveAfter } = useShotOrder(confirmed);
+  // Kept here, since someone else's change can take a card out of sight while its dialog is open.
+  const [dialog, setDialog] = useState<{ action: ShotAction; shot: Shot }>();
+  const closeDialog = () => setDialog(undefined);
+
+  function place({ id }: Shot, position: number): void {
+    if (position < 0 || position >= shots.length || shots[position]?.id === id) return;
+    moveAfter(id, shots.filter((each) => each.id !== id)[position - 1]?.id ?? null);
+    revealShot(id);
+  }
+
+  async function duplicate({ id }: Shot): Promise<void> {
+    revealShot((await session.api.json<Shot>('POST', `/shots/${id}/duplicate`)).id);
+  }
+
+  function act(action: ShotAction, shot: Shot): void {
+    if (action === 'duplicate') void changeResource(() => duplicate(shot));
+    else if (action === 'earlier') place(shot, shot.position - 1);
+    else if (action === 'later') place(shot, shot.position + 1);
+    else setDialog({ action, shot });
+  }
+
+  // A steady function, so that a change to one shot renders one card.
+  const latestAct = useRef(act);
+  useLayoutEffect(() => {
+    latestAct.current = act;
+  });
+  const shotCount = shots.length;
+  const renderCard = useCallback(
+    (shot: Shot) => (
+      <ShotCard
+        shot={shot}
+        shotCount={shotCount}
+        onAction={canManage ? (...given) => latestAct.current(...given) : undefined}
+      />
+    ),
+    [shotCount, canManage],
+  );
+
+  return (
+    <>
+      <CardGrid
+        items={shots}
+        renderCard={renderCard}
+        onMove={canManage ? moveAfter : undefined}
+        revealId={useShotToReveal(({ id }) => id)}
+        onRevealed={() => revealShot(undefined)}
+      />
+      {dialog?.action === 'rename' && <RenameShotDialog shot={dialog.shot} onClose={closeDialog} />}
+      {dialog?.action === 'delete' && <DeleteShotDialog shot={dialog.shot} onClose={closeDialog} />}
+      {dialog?.action === 'place' && (
+        <PlaceShotDialog
+          shot={dialog.shot}
+          shotCount={shotCount}
+          onPlace={(position) => place(dialog.shot, position)}
+          onClose={closeDialog}
+        />
+      )}
+    </>
+  );
+}
