@@ -104,7 +104,7 @@ test("a drag scrolls a long list, and keeps other people's changes", async ({ pa
   await api.json('DELETE', `/shots/${shots[31]!.id}`);
   await api.json('PATCH', `/shots/${shots[2]!.id}`, { position: 0 });
   await expect(page.getByText('31 shots ·')).toBeVisible();
-  await expect(button(page, 'S29')).toBeInViewport({ ratio: 1 });
+  await expect(button(page, 'S30')).toBeInViewport({ ratio: 1 });
   await page.mouse.up();
 
   await expect.poll(saved).toEqual(['S3', 'S2', ...names.slice(3, 31), 'S1']);

@@ -109,7 +109,12 @@ async function heldByDevice() {
   const { sequences, soundClips, soundtrackUse } = await shot.snapshot();
   const [sequence] = sequences;
   const body = (layers: Parameters<typeof newLayer>[0][]): ShotFromContent => ({
-    id: randomUUID(), name: 'Rescued', afterShotId: shot.id, width: 640, height: 480, cutFrames: null,
+    id: randomUUID(),
+    name: 'Rescued',
+    afterShotId: shot.id,
+    width: 640,
+    height: 480,
+    cutFrames: null,
     sequences: [
       { ...sequence!, drawings: [{ ...sequence!.drawings[0]!, layers: withOrders(layers.map(newLayer)) }] },
     ],
