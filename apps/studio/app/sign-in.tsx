@@ -1,7 +1,8 @@
 import { useLocalSearchParams } from 'expo-router';
+import { readArrival } from '@/features/sign-in/arrival';
 import { SignInScreen } from '@/features/sign-in/sign-in-screen';
 
 export default function SignInRoute() {
-  const { token, next } = useLocalSearchParams<{ token?: string; next?: string }>();
-  return <SignInScreen token={token} next={next} />;
+  const arrival = readArrival(useLocalSearchParams());
+  return <SignInScreen key={JSON.stringify(arrival)} arrival={arrival} />;
 }

@@ -70,4 +70,5 @@ test('signing out removes the token from the keychain, and keeps the address for
   await press('Sign out', 'menuitem');
   await waitFor(() => expect(screen.getByLabelText('Server address')).toHaveDisplayValue(server.url));
   expect(savedTokens()).toEqual([]);
+  await screen.findByText(/can switch on Apple and Google/);
 });

@@ -1,4 +1,4 @@
-import { problemSchema, type Problem, type Sound } from '@pegbar/model';
+import { problemSchema, PROTOCOL, PROTOCOL_HEADER, type Problem, type Sound } from '@pegbar/model';
 
 const TIMEOUT_MS = 10_000;
 /** A request gets this much longer for each of its bytes, so that a large one gets through a link of 80 kbit/s. */
@@ -28,7 +28,8 @@ export class UnreachableError extends Error {
 export interface ServerAccess {
   /** Such as `http://localhost:4024`, with no slash at its end. */
   readonly address: string;
-  readonly token?: string | undefined;
+  /** A function, where the token is renewed while the API is in use. */
+  readonly token?: string | (() => string) | undefined;
   readonly fetch: typeof fetch;
 }
 
@@ -64,6 +65,8 @@ async function problemIn(response: Response): Promise<Problem> {
 }
 
 export function createServerApi({ address, token, fetch }: ServerAccess): ServerApi {
+  const currentToken = typeof token === 'function' ? token : () => token;
+
   async function send<Answer>(
     path: string,
     init: {
@@ -80,7 +83,12 @@ export function createServerApi({ address, token, fetch }: ServerAccess): Server
     let timer = setTimeout(stop, timeoutMs);
     if (init.signal?.aborted) stop();
     init.signal?.addEventListener('abort', stop);
-    const headers = { ...init.headers, ...(token && { authorization: `Bearer ${token}` }) };
+    const bearer = currentToken();
+    const headers = {
+      ...init.headers,
+      [PROTOCOL_HEADER]: String(PROTOCOL),
+      ...(bearer && { authorization: `Bearer ${bearer}` }),
+    };
     try {
       const response = await fetch(address + path, { ...init, headers, signal: abort.signal });
       if (!response.ok) throw new ProblemError(await problemIn(response));
@@ -98,7 +106,7 @@ export function createServerApi({ address, token, fetch }: ServerAccess): Server
 
   return {
     address,
-    token: () => token,
+    token: currentToken,
     json<Answer>(method: string, path: string, value?: unknown) {
       const body = value === undefined ? '' : JSON.stringify(value);
       return send(

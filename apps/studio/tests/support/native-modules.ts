@@ -15,7 +15,15 @@ jest.mock('../../../../node_modules/expo-secure-store/build/ExpoSecureStore', ()
 
 jest.mock('../../../../node_modules/expo-crypto/build/ExpoCrypto', () => ({
   getRandomValues: (array: Uint8Array) => require('node:crypto').randomFillSync(array),
+  digestStringAsync: async (algorithm: string, text: string) => require('node:crypto').hash(algorithm, text),
 }));
+
+jest.mock('../../../../node_modules/expo-apple-authentication/build/ExpoAppleAuthentication', () => ({
+  ...require('./native-sign-in').nativeApple,
+}));
+
+// The whole library is replaced, since on Android it waits for the system to bring the app back.
+jest.mock('expo-web-browser', () => require('./native-sign-in').webBrowser);
 
 // The network is always up.
 jest.mock('../../../../node_modules/expo-network/build/ExpoNetwork', () => ({

@@ -29,6 +29,17 @@ test.each([
   ['PEGBAR_PUBLIC_URL', 'https://example.com/pegbar'],
   ['PEGBAR_ALLOWED_ORIGINS', '*'],
   ['PEGBAR_LOG_LEVEL', 'loud'],
+  ['PEGBAR_TRUSTED_PROXIES', 'true'],
+  ['PEGBAR_SIGN_UP', 'yes'],
+  ['PEGBAR_SIGN_UP_DOMAINS', 'studio.test,'],
+  ['PEGBAR_SIGN_IN_STAND_IN', 'http://keys.test:80'],
+  ['PEGBAR_ANDROID_FINGERPRINTS', 'AB:CD'],
 ])('%s=%s is refused by name', (name, value) => {
   expect(() => readSettings({ [name]: value }, {})).toThrow(`${name} must be`);
+});
+
+test('Apple needs the key that revokes its tokens', () => {
+  const env = { PEGBAR_APPLE_BUNDLE_ID: 'a.b', PEGBAR_APPLE_TEAM_ID: 'TEAM', PEGBAR_APPLE_KEY_ID: 'KEY' };
+  expect(() => readSettings(env, {})).toThrow('PEGBAR_APPLE_KEY_FILE must be set');
+  expect(() => readSettings({ ...env, PEGBAR_APPLE_KEY_FILE: import.meta.filename }, {})).toThrow('.p8 key');
 });

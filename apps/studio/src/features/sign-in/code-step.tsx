@@ -3,12 +3,12 @@ import { useMutation } from '@tanstack/react-query';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Button } from '@/ui/button';
+import { Text } from '@/ui/text';
 import { TextField } from '@/ui/text-field';
 import { hideToast, showToast } from '@/ui/toast';
 import { ConsoleMailNote } from './console-mail-note';
-import type { Attempt } from './saved-sign-in';
 import { SignInFrame } from './sign-in-frame';
-import { fieldError, offerRetry, requestCode, signInWith } from './sign-in-requests';
+import { fieldError, offerRetry, requestCode, signInWith, type Attempt } from './sign-in-requests';
 
 interface CodeStepProps {
   attempt: Attempt;
@@ -62,7 +62,13 @@ export function CodeStep({ attempt, options, onChangeAddress }: CodeStepProps) {
         style={styles.code}
       />
       <Button label="Sign in" kind="primary" busy={verifying.isPending} onPress={verify} />
-      {options.mail === 'console' && <ConsoleMailNote />}
+      {options.mail === 'console' ? (
+        <ConsoleMailNote />
+      ) : (
+        <Text size="small" secondary>
+          If this address needs an invitation, the mail says so. No mail? Look in your spam folder.
+        </Text>
+      )}
       <View style={styles.otherWays}>
         <Button label="Resend" kind="quiet" busy={resending.isPending} onPress={resend} />
         <Button label="Change address" kind="quiet" onPress={onChangeAddress} />

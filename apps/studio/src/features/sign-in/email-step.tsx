@@ -1,6 +1,6 @@
 import { emailSchema, type SignInOptions } from '@pegbar/model';
-import { useMutation, useQuery, skipToken } from '@tanstack/react-query';
-import { useState } from 'react';
+import { useMutation } from '@tanstack/react-query';
+import { useState, type ReactNode } from 'react';
 import { ownServerAddress } from '@/platform/own-server';
 import { Button } from '@/ui/button';
 import { Info } from '@/ui/icons';
@@ -8,30 +8,36 @@ import { Notice } from '@/ui/notice';
 import { TextField } from '@/ui/text-field';
 import { hideToast } from '@/ui/toast';
 import { ConsoleMailNote } from './console-mail-note';
-import type { Attempt } from './saved-sign-in';
+import { ProviderButtons } from './provider-buttons';
 import { serverAddressSchema } from './server-address';
 import { SignInFrame } from './sign-in-frame';
-import { fetchSignInOptions, fieldError, offerRetry, requestCode } from './sign-in-requests';
+import { fieldError, offerRetry, requestCode, type Attempt } from './sign-in-requests';
+import { useSignInOptions } from './use-sign-in-options';
 
 interface EmailStepProps {
   initial: Attempt;
   /** Why they are here again. */
   notice: string | undefined;
   onSent: (attempt: Attempt, options: SignInOptions) => void;
+  children?: ReactNode;
 }
 
-export function EmailStep({ initial, notice, onSent }: EmailStepProps) {
+export function EmailStep({ initial, notice, onSent, children }: EmailStepProps) {
   const [typedAddress, setTypedAddress] = useState(initial.address);
   const [typedEmail, setTypedEmail] = useState(initial.email);
   const [submitted, setSubmitted] = useState(false);
   const address = serverAddressSchema.safeParse(typedAddress);
   const email = emailSchema.safeParse(typedEmail);
 
-  const options = useQuery({
-    queryKey: ['sign-in options'],
-    queryFn: ownServerAddress === undefined ? skipToken : () => fetchSignInOptions(initial.address),
-  });
+  // Not while it is typed: half an address is another machine's.
+  const [settledAddress, setSettledAddress] = useState(initial.address);
+  const options = useSignInOptions(settledAddress);
   const sending = useMutation({ mutationFn: requestCode });
+
+  function attemptAt(server: string): Attempt {
+    const isElsewhere = server !== initial.address && initial.invitation !== undefined;
+    return { ...initial, address: server, ...(isElsewhere && { invitation: undefined, next: '/' }) };
+  }
 
   function send(attempt: Attempt) {
     hideToast();
@@ -44,8 +50,7 @@ export function EmailStep({ initial, notice, onSent }: EmailStepProps) {
   function submit() {
     setSubmitted(true);
     const server = ownServerAddress ?? address.data;
-    if (server && email.success && !sending.isPending)
-      send({ ...initial, address: server, email: email.data });
+    if (server && email.success && !sending.isPending) send({ ...attemptAt(server), email: email.data });
   }
 
   return (
@@ -59,7 +64,11 @@ export function EmailStep({ initial, notice, onSent }: EmailStepProps) {
           autoCapitalize="none"
           autoCorrect={false}
           value={typedAddress}
-          onChangeText={setTypedAddress}
+          onChangeText={(text) => {
+            setTypedAddress(text);
+            setSettledAddress('');
+          }}
+          onBlur={() => setSettledAddress(address.data ?? '')}
           onSubmit={submit}
           error={submitted ? fieldError(address.error) : undefined}
         />
@@ -78,7 +87,9 @@ export function EmailStep({ initial, notice, onSent }: EmailStepProps) {
         error={submitted ? fieldError(email.error ?? sending.error) : undefined}
       />
       <Button label="Continue" kind="primary" busy={sending.isPending} onPress={submit} />
-      {options.data?.mail === 'console' && <ConsoleMailNote />}
+      {options?.mail === 'console' && <ConsoleMailNote />}
+      {options && <ProviderButtons attempt={attemptAt(settledAddress)} options={options} />}
+      {children}
     </SignInFrame>
   );
 }

@@ -1,33 +1,53 @@
-import { UnreachableError } from '@pegbar/sync';
-import { useMutation } from '@tanstack/react-query';
-import { useEffect, useEffectEvent, useRef } from 'react';
-import { errorMessage } from '@/ui/error-message';
-import { ErrorState, LoadingState } from '@/ui/states';
+import { router } from 'expo-router';
+import { useState } from 'react';
+import { openInApp } from '@/platform/open-in-app';
+import { Button } from '@/ui/button';
+import { appLink } from './app-links';
+import type { Arrival } from './arrival';
+import { ProvingStep } from './proving-step';
+import { SignInFrame } from './sign-in-frame';
 import { signInWith } from './sign-in-requests';
 
 interface LinkStepProps {
-  address: string;
+  arrival: Arrival;
+  server: string;
   token: string;
-  /** With the reason, if the link was refused. */
+  /** The link is from the server that this device last asked. */
+  isExpected: boolean;
   onFinished: (refusal?: string) => void;
 }
 
-/** A link works once, and only this POST spends it, so a mail scanner that fetches the page does not. */
-export function LinkStep({ address, token, onFinished }: LinkStepProps) {
-  const { mutate, error } = useMutation({
-    mutationFn: () => signInWith(address, { token }),
-    onSuccess: () => onFinished(),
-    onError: (failure) => {
-      if (!(failure instanceof UnreachableError)) onFinished(errorMessage(failure));
-    },
-  });
-  const sent = useRef(false);
-  const sendOnce = useEffectEvent(() => {
-    if (!sent.current) mutate();
-    sent.current = true;
-  });
-  useEffect(() => sendOnce(), []);
+/** A link works once, and only a POST from here spends it, so a mail scanner that fetches the page does not. */
+export function LinkStep({ arrival, server, token, isExpected, onFinished }: LinkStepProps) {
+  const [isAgreed, setAgreed] = useState(false);
+  const agree = () => setAgreed(true);
+  const open = arrival.app ? openInApp : undefined;
 
-  if (error instanceof UnreachableError) return <ErrorState error={error} onRetry={() => mutate()} />;
-  return <LoadingState label="Signing you in" />;
+  if (!isAgreed && open) {
+    return (
+      <SignInFrame
+        title="Where do you want to sign in?"
+        message="You asked for this link in the Pegbar app. It works once."
+      >
+        <Button
+          label="Open in the app"
+          kind="primary"
+          onPress={() => open(appLink(server, token, arrival.next))}
+        />
+        <Button label="Sign in here" onPress={agree} />
+      </SignInFrame>
+    );
+  }
+  if (!isAgreed && !isExpected) {
+    return (
+      <SignInFrame
+        title="Sign in to this server?"
+        message={`This link is from ${server}. Go on only if you asked for it: what you draw will be saved there.`}
+      >
+        <Button label="Sign in" kind="primary" onPress={agree} />
+        <Button label="Cancel" onPress={() => router.replace('/')} />
+      </SignInFrame>
+    );
+  }
+  return <ProvingStep prove={() => signInWith(server, { token })} onFinished={onFinished} />;
 }

@@ -8,7 +8,7 @@ export function RequireSession({ children }: { children: ReactNode }) {
   const next = usePathname();
   if (!session) return <Redirect href={{ pathname: '/sign-in', params: next === '/' ? {} : { next } }} />;
   return (
-    <SessionContext key={session.token} value={session}>
+    <SessionContext key={`${session.user.id} ${session.address}`} value={session}>
       {children}
     </SessionContext>
   );

@@ -1,4 +1,4 @@
-import { sessionSchema } from '@pegbar/model';
+import { providerSchema, sessionSchema } from '@pegbar/model';
 import { z } from 'zod';
 import { secrets } from '@/platform/secrets';
 
@@ -18,13 +18,28 @@ function savedValue<Value>(key: string, schema: z.ZodType<Value>) {
   };
 }
 
-const credentialsSchema = sessionSchema.extend({ address: z.string() });
+const credentialsSchema = sessionSchema.extend({
+  address: z.string(),
+  /** By this device's clock, which may not agree with the server's. */
+  issuedMs: z.number().default(0),
+});
 export type Credentials = z.infer<typeof credentialsSchema>;
 
 export const savedCredentials = savedValue('pegbar.credentials', credentialsSchema);
 
-const attemptSchema = z.object({ address: z.string(), email: z.string(), next: z.string() });
-export type Attempt = z.infer<typeof attemptSchema>;
+/** It fills the form next time, and says which server's links this device is expecting. */
+export const savedAttempt = savedValue(
+  'pegbar.sign-in',
+  z.object({ address: z.string(), email: z.string() }),
+);
 
-/** The last request for a code. It fills the form next time, and tells a link which server and page it is for. */
-export const savedAttempt = savedValue('pegbar.sign-in', attemptSchema);
+/** What a browser needs when it comes back from a provider's page. */
+export const savedProviderVisit = savedValue(
+  'pegbar.provider-visit',
+  z.object({
+    provider: providerSchema,
+    nonceSecret: z.string(),
+    next: z.string(),
+    invitation: z.string().optional(),
+  }),
+);

@@ -1,19 +1,21 @@
-import type { User } from '@pegbar/model';
+import { provenEmail, sessionSchema, type User } from '@pegbar/model';
 import { createServerApi, type DeviceStore, type ServerApi } from '@pegbar/sync';
 import { createContext, use } from 'react';
 import { create } from 'zustand';
 import { queryClient } from '@/features/server-data/query-client';
-import { openDeviceStore } from '@/platform/device-store';
-import { savedCredentials, type Credentials } from './saved-sign-in';
+import { storeFor } from './device-stores';
+import { savedAttempt, savedCredentials, type Credentials } from './saved-sign-in';
 
 /** A sign-in this soon after the account was made is taken for its first. */
 const NEW_ACCOUNT_MS = 2 * 60_000;
+/** A token lasts 90 days, so a device that goes offline has at least 89 of them left. */
+const RENEW_AFTER_MS = 24 * 60 * 60_000;
+const RENEW_AGAIN_MS = 10 * 60_000;
 
 /** One person on one server. It changes only with their name, and `api` and `store` stay the same even then. */
 export interface Session {
   readonly user: User;
   readonly address: string;
-  readonly token: string;
   readonly api: ServerApi;
   readonly store: DeviceStore;
 }
@@ -43,43 +45,73 @@ export function useSession(): Session {
   return session;
 }
 
-const openStores = new Map<string, DeviceStore>();
-
-function storeFor({ address, user }: Credentials): DeviceStore {
-  const escape = (character: string) => `_${character.charCodeAt(0).toString(16)}_`;
-  const name = `pegbar-${`${user.id} ${address}`.replace(/[^a-z0-9.-]/g, escape)}`;
-  const store = openStores.get(name) ?? openDeviceStore(name);
-  openStores.set(name, store);
-  return store;
-}
+/** Of the present session. Its token changes with each renewal, which no screen needs to hear of. */
+let held: { credentials: Credentials; renewing: boolean } | undefined;
 
 function sessionFor(credentials: Credentials): Session {
-  const { address, token } = credentials;
+  const own = { credentials, renewing: false };
+  held = own;
+  const { address, user } = credentials;
   const api = createServerApi({
     address,
-    token,
+    token: () => own.credentials.token,
     // On a device the global fetch is Expo's, which sends and receives bytes.
     async fetch(url, init) {
+      const { token } = own.credentials;
       const response = await fetch(url, init);
-      if (response.status === 401 && useSignInState.getState().session?.token === token)
-        await endSession(true);
+      if (held !== own) return response;
+      if (response.status === 401 && own.credentials.token === token) await endSession({ expired: true });
+      else if (response.ok) void renewIfDue(own, api);
       return response;
     },
   });
-  return { ...credentials, api, store: storeFor(credentials) };
+  return { user, address, api, store: storeFor(credentials) };
 }
 
-function show(session: Session | undefined, { expired = false, offersName = false } = {}): void {
+/** Rides on any answer from the server. If it fails, the token in hand still has months to run. */
+async function renewIfDue(own: NonNullable<typeof held>, api: ServerApi): Promise<void> {
+  if (own.renewing || Math.abs(Date.now() - own.credentials.issuedMs) < RENEW_AFTER_MS) return;
+  own.renewing = true;
+  try {
+    await amend(own, { ...sessionSchema.parse(await api.json('POST', '/auth/renew')), issuedMs: Date.now() });
+  } catch {
+    own.credentials = { ...own.credentials, issuedMs: Date.now() - RENEW_AFTER_MS + RENEW_AGAIN_MS };
+  }
+  own.renewing = false;
+}
+
+/** Another tab may have signed out, or in as someone else, while the server was answering. */
+async function amend(own: typeof held, change: Partial<Credentials>): Promise<void> {
+  const saved = await savedCredentials.read();
+  if (!own || !saved || held !== own || !isSamePerson(saved, own.credentials)) return;
+  await savedCredentials.write({ ...saved, ...change });
+  if (held === own) adopt({ ...saved, ...change });
+}
+
+function isSamePerson(a: Credentials, b: Credentials): boolean {
+  return a.address === b.address && a.user.id === b.user.id;
+}
+
+function adopt(credentials: Credentials | undefined, { expired = false, offersName = false } = {}): void {
+  const { session } = useSignInState.getState();
+  if (session && held && credentials && isSamePerson(credentials, held.credentials)) {
+    held.credentials = credentials;
+    const isRenamed = credentials.user.displayName !== session.user.displayName;
+    if (isRenamed) useSignInState.setState({ session: { ...session, user: credentials.user } });
+    return;
+  }
+  held = undefined;
   queryClient.getQueryCache().clear();
-  useSignInState.setState({ restored: true, session, expired, offersName });
+  useSignInState.setState({
+    restored: true,
+    session: credentials && sessionFor(credentials),
+    expired,
+    offersName,
+  });
 }
 
 async function restoreSession(): Promise<void> {
-  const credentials = await savedCredentials.read();
-  const { restored, session } = useSignInState.getState();
-  if (restored && session?.token === credentials?.token) {
-    if (session && credentials) useSignInState.setState({ session: { ...session, user: credentials.user } });
-  } else show(credentials && sessionFor(credentials));
+  adopt(await savedCredentials.read());
 }
 
 /** Needs no network. Signing in or out in one tab does so in all, so none goes on showing the last person's films. */
@@ -88,31 +120,36 @@ export function followSavedSession(): () => void {
   return savedCredentials.watch(() => void restoreSession());
 }
 
-export async function beginSession(credentials: Credentials): Promise<void> {
+export async function beginSession(address: string, answer: unknown): Promise<void> {
+  const credentials = { ...sessionSchema.parse(answer), address, issuedMs: Date.now() };
   await savedCredentials.write(credentials);
-  const offersName = Date.now() - Date.parse(credentials.user.createdAt) < NEW_ACCOUNT_MS;
-  show(sessionFor(credentials), { offersName });
+  await savedAttempt.write({ address, email: provenEmail(credentials.user.email) ?? '' });
+  adopt(credentials, { offersName: Date.now() - Date.parse(credentials.user.createdAt) < NEW_ACCOUNT_MS });
 }
 
-/** The device keeps the person's shots and unsent work for when they sign in again. */
-async function endSession(expired: boolean): Promise<void> {
-  const token = useSignInState.getState().session?.token;
-  // Another tab may have signed in since.
-  if ((await savedCredentials.read())?.token === token) await savedCredentials.remove();
-  show(undefined, { expired });
+/** On this device only, which keeps the person's shots and unsent work for when they sign in again. */
+export async function endSession({ expired = false } = {}): Promise<void> {
+  const own = held;
+  const saved = await savedCredentials.read();
+  // If the server's refusal got here first, it was no surprise.
+  if (!held && !expired) useSignInState.setState({ expired });
+  if (!own || held !== own) return;
+  // Another tab may have signed in since, or renewed the token that was refused.
+  const isOurs =
+    saved && (expired ? saved.token === own.credentials.token : isSamePerson(saved, own.credentials));
+  if (saved && !isOurs) return adopt(saved);
+  await savedCredentials.remove();
+  adopt(undefined, { expired });
 }
 
-export function signOut(): Promise<void> {
-  return endSession(false);
-}
-
-export async function changeName(session: Session, displayName: string): Promise<void> {
-  const user = await session.api.json<User>('PATCH', '/me', { displayName });
-  if (useSignInState.getState().session?.token !== session.token) return;
-  await savedCredentials.write({ address: session.address, token: session.token, user });
-  useSignInState.setState({ session: { ...session, user }, offersName: false });
+export async function changeName({ api }: Session, displayName: string): Promise<void> {
+  const own = held;
+  await amend(own, { user: await api.json<User>('PATCH', '/me', { displayName }) });
+  dismissNameOffer();
 }
 
 export function dismissNameOffer(): void {
   useSignInState.setState({ offersName: false });
 }
+
+export const signOut = () => endSession();

@@ -1,11 +1,21 @@
-import { sessionSchema, signInOptionsSchema, type EmailProof, type SignInOptions } from '@pegbar/model';
+import { signInOptionsSchema, type EmailProof, type SignInOptions } from '@pegbar/model';
 import { createServerApi, ProblemError, UnreachableError } from '@pegbar/sync';
+import { ownServerAddress } from '@/platform/own-server';
 import { errorMessage } from '@/ui/error-message';
 import { showToast } from '@/ui/toast';
-import { savedAttempt, type Attempt } from './saved-sign-in';
+import { savedAttempt } from './saved-sign-in';
 import { beginSession } from './session';
 
-const serverAt = (address: string) => createServerApi({ address, fetch });
+export interface Attempt {
+  readonly address: string;
+  readonly email: string;
+  /** The page that was wanted. */
+  readonly next: string;
+  /** From a link of the server at `address`, and for that server alone. */
+  readonly invitation: string | undefined;
+}
+
+export const serverAt = (address: string) => createServerApi({ address, fetch });
 
 export async function fetchSignInOptions(address: string): Promise<SignInOptions> {
   const answer = await serverAt(address)
@@ -20,16 +30,15 @@ export async function fetchSignInOptions(address: string): Promise<SignInOptions
 }
 
 /** Asks for the options first, so that nobody's email goes to something that is not a Pegbar server. */
-export async function requestCode(attempt: Attempt): Promise<SignInOptions> {
-  const options = await fetchSignInOptions(attempt.address);
-  await serverAt(attempt.address).json('POST', '/auth/email', { email: attempt.email });
-  await savedAttempt.write(attempt);
+export async function requestCode({ address, ...request }: Attempt): Promise<SignInOptions> {
+  const options = await fetchSignInOptions(address);
+  await serverAt(address).json('POST', '/auth/email', { ...request, app: ownServerAddress === undefined });
+  await savedAttempt.write({ address, email: request.email });
   return options;
 }
 
 export async function signInWith(address: string, proof: EmailProof): Promise<void> {
-  const answer = await serverAt(address).json('POST', '/auth/email/verify', proof);
-  await beginSession({ ...sessionSchema.parse(answer), address });
+  await beginSession(address, await serverAt(address).json('POST', '/auth/email/verify', proof));
 }
 
 /** An unreachable server is no fault of what was typed, so it gets a toast. */

@@ -1,60 +1,79 @@
 import type { SignInOptions } from '@pegbar/model';
-import { Redirect } from 'expo-router';
+import { Redirect, router } from 'expo-router';
 import { useEffect, useState } from 'react';
 import { ownServerAddress } from '@/platform/own-server';
+import { takeProviderAnswer } from '@/platform/provider-page';
+import { Button } from '@/ui/button';
+import type { Arrival } from './arrival';
 import { CodeStep } from './code-step';
 import { EmailStep } from './email-step';
 import { LinkStep } from './link-step';
-import { savedAttempt, type Attempt } from './saved-sign-in';
+import { finishProviderVisit } from './provider-sign-in';
+import { ProvingStep } from './proving-step';
+import { savedAttempt, savedProviderVisit } from './saved-sign-in';
 import { useSignInState } from './session';
+import type { Attempt } from './sign-in-requests';
 
 const EXPIRED = 'Your sign-in has ended. Sign in again: the work on this device is safe.';
 
-/** A page of this app, and never another site. */
-const OWN_PAGE = /^(\/[\w-]+)+$/;
-
-interface SignInScreenProps {
-  /** From a sign-in link. */
-  token?: string | undefined;
-  /** The page that was wanted. */
-  next?: string | undefined;
+/** A browser that is back from a provider carries on with the page and the invitation that it left with. */
+async function startingPoint({ server, email, next, invitation }: Arrival, isReturning: boolean) {
+  const last = await savedAttempt.read();
+  const visit = isReturning ? await savedProviderVisit.read() : undefined;
+  const attempt: Attempt = {
+    address: server ?? last?.address ?? '',
+    email: email ?? last?.email ?? '',
+    next: visit?.next ?? next,
+    invitation: visit?.invitation ?? invitation,
+  };
+  return { attempt, isExpected: attempt.address === (ownServerAddress ?? last?.address) };
 }
 
-export function SignInScreen({ token, next }: SignInScreenProps) {
+/** One arrival for each mounting. */
+export function SignInScreen(props: { arrival: Arrival }) {
+  const [arrival] = useState(props.arrival);
   const { session, expired } = useSignInState();
-  const [last, setLast] = useState<Attempt>();
+  const { token, server } = arrival;
+  const [providerAnswer] = useState(takeProviderAnswer);
+  const [apiOnArrival] = useState(session?.api);
+  const [start, setStart] = useState<Awaited<ReturnType<typeof startingPoint>>>();
   const [sentWith, setSentWith] = useState<SignInOptions>();
-  const [spentLink, setSpentLink] = useState<{ token: string; refusal: string | undefined }>();
-
+  const [proof, setProof] = useState<{ refusal: string | undefined }>();
   useEffect(() => {
-    void savedAttempt.read().then((saved) => setLast(saved ?? { address: '', email: '', next: '/' }));
-  }, []);
-  if (!last) return null;
+    void startingPoint(arrival, providerAnswer !== undefined).then(setStart);
+  }, [arrival, providerAnswer]);
+  if (!start) return null;
 
-  // A link opens in a tab of its own, which knows the wanted page only from the saved attempt.
-  const wanted = next ?? (token ? last.next : '/');
-  const attempt = {
-    email: last.email,
-    address: ownServerAddress ?? last.address,
-    next: OWN_PAGE.test(wanted) ? wanted : '/',
-  };
-
-  if (token && token !== spentLink?.token && attempt.address !== '') {
-    const finish = (refusal?: string) => setSpentLink({ token, refusal });
-    return <LinkStep key={token} address={attempt.address} token={token} onFinished={finish} />;
+  const { attempt, isExpected } = start;
+  const finish = (refusal?: string) => setProof({ refusal });
+  if (!proof && token && server) {
+    return <LinkStep {...{ arrival, server, token, isExpected }} onFinished={finish} />;
   }
-  if (session) return <Redirect href={attempt.next} />;
+  if (!proof && providerAnswer) {
+    return (
+      <ProvingStep prove={() => finishProviderVisit(attempt.address, providerAnswer)} onFinished={finish} />
+    );
+  }
+
+  // The wanted page may hold an invitation's token, which is for its own server alone.
+  if (session?.address === attempt.address) return <Redirect href={attempt.next} />;
+  if (session && (session.api !== apiOnArrival || !server)) return <Redirect href="/" />;
   if (sentWith) {
     return <CodeStep attempt={attempt} options={sentWith} onChangeAddress={() => setSentWith(undefined)} />;
   }
+  const elsewhere =
+    session &&
+    `This link is for another server. Signing in there leaves ${session.address}, whose work stays on this device.`;
   return (
     <EmailStep
       initial={attempt}
-      notice={spentLink?.refusal ?? (expired ? EXPIRED : undefined)}
+      notice={proof?.refusal ?? elsewhere ?? (expired ? EXPIRED : undefined)}
       onSent={(sent, options) => {
-        setLast(sent);
+        setStart({ attempt: sent, isExpected: true });
         setSentWith(options);
       }}
-    />
+    >
+      {session && <Button label="Cancel" kind="quiet" onPress={() => router.replace('/')} />}
+    </EmailStep>
   );
 }

@@ -1,0 +1,3 @@
+import type { AppleSheet } from './apple-sheet';
+
+export const appleSheet: AppleSheet | undefined = undefined;

@@ -1,0 +1,1 @@
+export const openInApp: ((link: string) => void) | undefined = (link) => location.assign(link);
