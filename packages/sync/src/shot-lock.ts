@@ -187,6 +187,6 @@ export class ShotLock {
     if (hasEnded) this.#isAsking = false;
     const next = { lock, standing: this.#standingWith(lock), wasDeclined };
     if (JSON.stringify(next) !== JSON.stringify(before)) this.state.setState(next);
-    if (barred(before.lock) && !barred(lock)) this.#listener.onFree();
+    if (this.#isBeating && barred(before.lock) && !barred(lock)) this.#listener.onFree();
   }
 }

@@ -120,6 +120,7 @@ export function testStudio() {
       const setup = await drive(server, token, id);
       for (let i = 1; i < drawings; i++) setup.timeline.addDrawing();
       await setup.save();
+      await setup.editor.replica.lock.release();
     }
     return drive(server, token, id, options);
   }

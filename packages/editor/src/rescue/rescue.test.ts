@@ -1,0 +1,159 @@
+import { graphics, pixelAt, TRANSPARENT } from '@pegbar/render/testing';
+import { backUp } from '@pegbar/server/testing';
+import { expect, test } from 'vitest';
+import { drive, INK, OFFLINE, testStudio, until } from '../testing/index.ts';
+import { drawingFiles } from './drawing-files.ts';
+
+const { openShot, server } = testStudio();
+const strandedOn = (device) => device.workspace.shots.stranded.getState();
+const flush = (shot) => shot.editor.replica.flush();
+const shotNames = async ({ api, content }) => (await api.json('GET', `/films/${content().filmId}/shots`)).map(({ name }) => name);
+const open = (device, { id }) => drive(server(), device.api.token(), id, { watch: true });
+const isOps = (request) => request.endsWith('/ops');
+
+/** Mary has drawn offline, and the admin has had the shot since. */
+async function lockedOut() {
+  const admin = await openShot({ watch: true });
+  const mary = await admin.openAs('mary@example.com');
+  mary.pen.stroke([100, 100]);
+  await admin.editor.replica.lock.takeOver();
+  await flush(mary);
+  return { admin, mary };
+}
+
+test('Reload discards the outbox, the journal and undo, and shows what others have saved', async () => {
+  const shot = await openShot();
+  const other = await shot.openElsewhere();
+  other.pen.stroke([300, 100]);
+  await other.save();
+  shot.pen.stroke([100, 100]);
+  shot.timeline.addDrawing();
+  await shot.editor.replica.reload();
+  expect([shot.content(), shot.saveState().status]).toEqual([other.content(), 'saved']);
+  expect(shot.editor.history.state.getState().canUndo).toBe(false);
+  expect((await shot.store.keys('')).filter((key) => /^(outbox|journal|patch|unsent)\//.test(key))).toEqual([]);
+  expect(shot.requests.filter(isOps)).toEqual([]);
+});
+
+test('offline, Reload returns to the last confirmed copy, and later work is still taken', async () => {
+  const shot = await openShot();
+  shot.pen.stroke([100, 100]);
+  await shot.save();
+  shot.network.intercept = OFFLINE;
+  shot.pen.stroke([200, 100]);
+  await flush(shot);
+  await expect(shot.editor.replica.reload()).rejects.toThrow('cannot be reached');
+  expect([await shot.pixel(100, 100), await shot.pixel(200, 100)]).toEqual([INK, TRANSPARENT]);
+  shot.network.intercept = undefined;
+  shot.pen.stroke([300, 100]);
+  await shot.save();
+  expect((await shot.openElsewhere()).content()).toEqual(shot.content());
+  expect(await shot.pixel(300, 100)).toEqual(INK);
+});
+
+test('held uploads send no op, even from a save that was under way', async () => {
+  const shot = await openShot();
+  const upload = Promise.withResolvers();
+  shot.network.intercept = async (request, send) => (request.startsWith('PUT /media') && (await upload.promise), send());
+  shot.pen.stroke([100, 100]);
+  shot.editor.replica.saveNow();
+  await until(() => shot.requests.some((request) => request.startsWith('PUT /media')));
+  const letGo = shot.editor.replica.holdUploads();
+  upload.resolve();
+  await shot.editor.replica.refresh();
+  shot.wait(5_000);
+  await shot.editor.replica.refresh();
+  expect([shot.requests.filter(isOps), shot.saveState().pendingOps]).toEqual([[], 1]);
+  letGo();
+  expect(await shot.save()).toBe('saved');
+});
+
+test('an artist saves locked-out work as a new shot, once though the answer is lost', async () => {
+  const { admin, mary } = await lockedOut();
+  const [work] = strandedOn(mary);
+  mary.network.intercept = (request, send) => (request.endsWith('from-content') ? send().then(OFFLINE) : send());
+  await expect(work.saveAsNewShot()).rejects.toThrow('cannot be reached');
+  expect(mary.saveState().pendingOps).toBe(1);
+  mary.network.intercept = undefined;
+  const rescued = await work.saveAsNewShot();
+  expect(await shotNames(admin)).toEqual(['010', '010 (rescued)']);
+  expect(await (await open(admin, rescued)).pixel(100, 100)).toEqual(INK);
+  expect([mary.saveState().status, strandedOn(mary), await mary.pixel(100, 100)]).toEqual(['saved', [], TRANSPARENT]);
+});
+
+test('work on a deleted shot becomes a new shot, with the pixels that the server dropped', async () => {
+  const shot = await openShot({ drawings: 2 });
+  shot.pen.stroke([100, 100]);
+  await shot.save();
+  await shot.api.json('DELETE', `/shots/${shot.id}`);
+  shot.timeline.seek(3);
+  shot.pen.stroke([200, 100]);
+  expect(await flush(shot)).toMatchObject({ status: 'failed', obstacle: 'gone' });
+  const rescued = await open(shot, await strandedOn(shot)[0].saveAsNewShot());
+  expect([await rescued.pixel(100, 100, 1), await rescued.pixel(200, 100, 3)]).toEqual([INK, INK]);
+});
+
+test('a removed member gets the drawings that they painted as files, and no others', async () => {
+  const admin = await openShot({ drawings: 2, watch: true });
+  const mary = await admin.openAs('mary@example.com');
+  mary.pen.stroke([100, 100]);
+  mary.timeline.updateSequence(mary.content().sequences[0].id, { name: '../a:b.' });
+  await mary.save();
+  await admin.api.json('DELETE', `/films/${admin.content().filmId}/members/${mary.editor.replica.painter.userId}`);
+  mary.timeline.seek(3);
+  mary.pen.stroke([200, 100]);
+  await flush(mary);
+  const { files, missing } = await drawingFiles(mary.workspace, strandedOn(mary)[0]);
+  expect([Object.keys(files), missing]).toEqual([['01 .._a_b_/frame 0003/01 Layer 1.png'], 0]);
+  const image = await graphics.decodeImage(Object.values(files)[0]);
+  expect([image.width(), pixelAt(image, 200, 100)]).toEqual([1280, INK]);
+  image.dispose();
+});
+
+test.each([false, true])('a duplicate includes unsent work (someone else has the lock: %s)', async (isLocked) => {
+  const shot = await openShot();
+  shot.pen.stroke([100, 100]);
+  if (isLocked) {
+    await shot.editor.replica.lock.release();
+    await shot.openAs('mary@example.com');
+  }
+  const copy = await shot.workspace.shots.duplicate(shot.id);
+  expect([copy.name, await (await open(shot, copy)).pixel(100, 100)]).toEqual(['010 copy', INK]);
+  expect(shot.saveState().pendingOps).toBe(isLocked ? 1 : 0);
+});
+
+test('after a restore the device keeps each shot that differs or is missing, open or not', async () => {
+  const shot = await openShot();
+  const { shots } = shot.workspace;
+  const addShot = async (name) => {
+    const made = await shot.api.json('POST', `/films/${shot.content().filmId}/shots`, { name });
+    await shots.visit(made.id, async () => {});
+  };
+  await addShot('Same');
+  const restore = await backUp(server());
+  await addShot('Younger');
+  shot.pen.stroke([100, 100]);
+  await shot.save();
+  await restore();
+
+  await shot.editor.replica.refresh();
+  await shots.checkEpoch();
+  expect(await shot.pixel(100, 100)).toEqual(TRANSPARENT);
+  const relaunched = await shot.openElsewhere({ store: shot.store });
+  await relaunched.workspace.shots.resume();
+  const kept = strandedOn(relaunched).toSorted((a, b) => a.shot.name.localeCompare(b.shot.name));
+  expect(kept.map(({ shot, cause }) => [shot.name, cause])).toEqual([['010', 'restored'], ['Younger', 'restored']]);
+  expect(await (await open(shot, await kept[0].saveAsNewShot())).pixel(100, 100)).toEqual(INK);
+  await kept[1].discard();
+  expect(strandedOn(relaunched)).toEqual([]);
+});
+
+test('unsent work that meets a restored server is merged, and nothing is set aside if nothing was lost', async () => {
+  const shot = await openShot();
+  const restore = await backUp(server());
+  shot.pen.stroke([100, 100]);
+  await restore();
+  expect(await shot.save()).toBe('saved');
+  await shot.workspace.shots.checkEpoch();
+  expect([strandedOn(shot), await (await shot.openElsewhere()).pixel(100, 100)]).toEqual([[], INK]);
+});
