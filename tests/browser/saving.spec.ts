@@ -1,3 +1,4 @@
+import { addArtists } from './support/api.ts';
 import { expect, test } from './support/fixtures.ts';
 import { line } from './support/paths.ts';
 import { expectSaved, INK, openNewShot, PAPER, ShotCanvas } from './support/shot-canvas.ts';
@@ -30,7 +31,7 @@ test('acceptance 10: Reload discards unsent edits once it is confirmed, and clos
 
 test('a viewer asks to edit and is handed the shot; taken over, their unsent stroke becomes a new shot', async ({ page, server, openDevice }) => {
   const canvas = await openNewShot(page, server, 'ub@example.com');
-  await server.addMember(page.url(), 'ub@example.com', 'mary@example.com');
+  await addArtists(server, page.url(), 'ub@example.com', 'mary@example.com');
   const mary = await openDevice();
   await signIn(mary.page, server, 'mary@example.com', page.url());
   const hers = await ShotCanvas.on(mary.page);
@@ -40,9 +41,9 @@ test('a viewer asks to edit and is handed the shot; taken over, their unsent str
   await expect(mary.page.getByText('You can edit now.')).toBeVisible();
 
   await mary.pen.down(hers.at(300, 400));
-  await mary.pen.move(line(hers.at(300, 400), hers.at(500, 400)));
+  for (const point of line(hers.at(300, 400), hers.at(500, 400))) await mary.pen.move(point);
   await button(page, 'Take over').click();
-  await button(page.getByRole('dialog'), 'Take over').click();
+  await page.getByRole('dialog').getByRole('button', { name: 'Take over' }).click();
   await expect(mary.page.getByText('Ub has taken over.')).toBeVisible();
   await mary.pen.up();
   await button(mary.page, 'Save failed').click();

@@ -1,5 +1,6 @@
 import { graphics, pixelAt } from '@pegbar/render/testing';
 import { expect, type Page } from '@playwright/test';
+import { apiOf } from './api.ts';
 import type { Point } from './paths.ts';
 import type { ServerProcess } from './server-process.ts';
 import { button, signIn } from './studio.ts';
@@ -86,14 +87,10 @@ export async function expectSaved(page: Page): Promise<void> {
 
 /** Makes a film with one shot through the API, for tests that are about the editor. Gives the editor's address. */
 async function createShot(server: ServerProcess, email: string): Promise<string> {
-  const headers = {
-    authorization: `Bearer ${await server.token(email)}`,
-    'content-type': 'application/json',
-  };
-  const post = async (path: string, body: object) =>
-    (await fetch(server.url + path, { method: 'POST', headers, body: JSON.stringify(body) })).json();
-  const film = await post('/films', { title: 'Pilot' });
-  return `${server.url}/shot/${(await post(`/films/${film.id}/shots`, { name: '010' })).id}`;
+  const api = await apiOf(server, email);
+  const film = await api.json<{ id: string }>('POST', '/films', { title: 'Pilot' });
+  const shot = await api.json<{ id: string }>('POST', `/films/${film.id}/shots`, { name: '010' });
+  return `${server.url}/shot/${shot.id}`;
 }
 
 export async function openNewShot(
