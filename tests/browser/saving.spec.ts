@@ -4,7 +4,11 @@ import { line } from './support/paths.ts';
 import { expectSaved, INK, openNewShot, PAPER, ShotCanvas } from './support/shot-canvas.ts';
 import { button, signIn } from './support/studio.ts';
 
-test('acceptance 10: Reload discards unsent edits once it is confirmed, and closing the tab warns of them', async ({ page, server, pen }) => {
+test('acceptance 10: Reload discards unsent edits once it is confirmed, and closing the tab warns of them', async ({
+  page,
+  server,
+  pen,
+}) => {
   const canvas = await openNewShot(page, server);
   const stroke = (y: number) => pen.stroke(line(canvas.at(300, y), canvas.at(500, y)));
   await stroke(200);
@@ -29,7 +33,11 @@ test('acceptance 10: Reload discards unsent edits once it is confirmed, and clos
   await expect(button(page, 'Undo')).toBeDisabled();
 });
 
-test('a viewer asks to edit and is handed the shot; taken over, their unsent stroke becomes a new shot', async ({ page, server, openDevice }) => {
+test('a viewer asks to edit and is handed the shot; taken over, their unsent stroke becomes a new shot', async ({
+  page,
+  server,
+  openDevice,
+}) => {
   const canvas = await openNewShot(page, server, 'ub@example.com');
   await addArtists(server, page.url(), 'ub@example.com', 'mary@example.com');
   const mary = await openDevice();

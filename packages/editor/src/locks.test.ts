@@ -33,7 +33,10 @@ test('heartbeats keep the lock without a socket', async () => {
     const answered = Promise.withResolvers();
     shot.network.intercept = (_, send) => send().finally(answered.resolve);
     const before = shot.requests.length;
-    await until(() => shot.requests.length > before, () => shot.wait(1_000));
+    await until(
+      () => shot.requests.length > before,
+      () => shot.wait(1_000),
+    );
     await answered.promise;
   }
   expect(await holderOf(viewer)).toBe('Artist');
@@ -43,13 +46,19 @@ test('leaving frees the lock only once the outbox is sent, and whoever waited ge
   const shot = await openShot();
   const viewer = await shot.openAs('mary@example.com');
   const answer = Promise.withResolvers();
-  shot.network.intercept = async (request, send) => (request.endsWith('/ops') && (await answer.promise), send());
+  shot.network.intercept = async (request, send) => (
+    request.endsWith('/ops') && (await answer.promise),
+    send()
+  );
   shot.pen.stroke([100, 100]);
   shot.editor.close();
   await until(() => shot.requests.some((request) => request.endsWith('/ops')));
   expect(await holderOf(viewer)).toBe('Artist');
   answer.resolve();
-  await until(() => standingOf(viewer) === 'editing', () => viewer.wait(100));
+  await until(
+    () => standingOf(viewer) === 'editing',
+    () => viewer.wait(100),
+  );
   expect(await holderOf(viewer)).toBe('Mary');
 });
 
@@ -83,7 +92,10 @@ test('a stroke under way when an admin takes over is kept, waits on the device, 
   await lockOf(admin).takeOver();
   await lockOf(mary).check();
   mary.pen.up();
-  expect(await mary.editor.replica.flush()).toMatchObject({ status: 'failed', reason: 'Artist is editing this shot.' });
+  expect(await mary.editor.replica.flush()).toMatchObject({
+    status: 'failed',
+    reason: 'Artist is editing this shot.',
+  });
 
   await lockOf(admin).release();
   await lockOf(mary).check();

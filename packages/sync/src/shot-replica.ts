@@ -247,7 +247,9 @@ export class ShotReplica {
     const { confirmed, outbox } = this.#local;
     this.state.setState({ shot: confirmed.shot, content: this.#local.content(), save: this.#saveState() });
     // A fetch or the socket can show that the server has it all, though its answer was lost.
-    if (outbox.size === 0) this.#saver.send({ type: 'emptied' });
+    const saver = this.#saver.getSnapshot();
+    if (outbox.size === 0 && saver.status === 'active' && !saver.matches('saved'))
+      this.#saver.send({ type: 'emptied' });
   }
 
   #afterRetaking(lost: Outbox): void {

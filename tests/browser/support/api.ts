@@ -6,7 +6,12 @@ export async function apiOf(server: ServerProcess, email: string): Promise<Serve
 }
 
 /** Adds artists to the film of the shot at `shotUrl`, by invitations that they accept. */
-export async function addArtists(server: ServerProcess, shotUrl: string, admin: string, ...emails: string[]): Promise<void> {
+export async function addArtists(
+  server: ServerProcess,
+  shotUrl: string,
+  admin: string,
+  ...emails: string[]
+): Promise<void> {
   const api = await apiOf(server, admin);
   const { filmId } = await api.json<{ filmId: string }>('GET', `/shots/${shotUrl.split('/').at(-1)}`);
   for (const email of emails) {

@@ -7,7 +7,8 @@ import { drawingFiles } from './drawing-files.ts';
 const { openShot, server } = testStudio();
 const strandedOn = (device) => device.workspace.shots.stranded.getState();
 const flush = (shot) => shot.editor.replica.flush();
-const shotNames = async ({ api, content }) => (await api.json('GET', `/films/${content().filmId}/shots`)).map(({ name }) => name);
+const shotNames = async ({ api, content }) =>
+  (await api.json('GET', `/films/${content().filmId}/shots`)).map(({ name }) => name);
 const open = (device, { id }) => drive(server(), device.api.token(), id, { watch: true });
 const isOps = (request) => request.endsWith('/ops');
 
@@ -31,7 +32,9 @@ test('Reload discards the outbox, the journal and undo, and shows what others ha
   await shot.editor.replica.reload();
   expect([shot.content(), shot.saveState().status]).toEqual([other.content(), 'saved']);
   expect(shot.editor.history.state.getState().canUndo).toBe(false);
-  expect((await shot.store.keys('')).filter((key) => /^(outbox|journal|patch|unsent)\//.test(key))).toEqual([]);
+  expect((await shot.store.keys('')).filter((key) => /^(outbox|journal|patch|unsent)\//.test(key))).toEqual(
+    [],
+  );
   expect(shot.requests.filter(isOps)).toEqual([]);
 });
 
@@ -54,7 +57,10 @@ test('offline, Reload returns to the last confirmed copy, and later work is stil
 test('held uploads send no op, even from a save that was under way', async () => {
   const shot = await openShot();
   const upload = Promise.withResolvers();
-  shot.network.intercept = async (request, send) => (request.startsWith('PUT /media') && (await upload.promise), send());
+  shot.network.intercept = async (request, send) => (
+    request.startsWith('PUT /media') && (await upload.promise),
+    send()
+  );
   shot.pen.stroke([100, 100]);
   shot.editor.replica.saveNow();
   await until(() => shot.requests.some((request) => request.startsWith('PUT /media')));
@@ -71,14 +77,19 @@ test('held uploads send no op, even from a save that was under way', async () =>
 test('an artist saves locked-out work as a new shot, once though the answer is lost', async () => {
   const { admin, mary } = await lockedOut();
   const [work] = strandedOn(mary);
-  mary.network.intercept = (request, send) => (request.endsWith('from-content') ? send().then(OFFLINE) : send());
+  mary.network.intercept = (request, send) =>
+    request.endsWith('from-content') ? send().then(OFFLINE) : send();
   await expect(work.saveAsNewShot()).rejects.toThrow('cannot be reached');
   expect(mary.saveState().pendingOps).toBe(1);
   mary.network.intercept = undefined;
   const rescued = await work.saveAsNewShot();
   expect(await shotNames(admin)).toEqual(['010', '010 (rescued)']);
   expect(await (await open(admin, rescued)).pixel(100, 100)).toEqual(INK);
-  expect([mary.saveState().status, strandedOn(mary), await mary.pixel(100, 100)]).toEqual(['saved', [], TRANSPARENT]);
+  expect([mary.saveState().status, strandedOn(mary), await mary.pixel(100, 100)]).toEqual([
+    'saved',
+    [],
+    TRANSPARENT,
+  ]);
 });
 
 test('work on a deleted shot becomes a new shot, with the pixels that the server dropped', async () => {
@@ -99,7 +110,10 @@ test('a removed member gets the drawings that they painted as files, and no othe
   mary.pen.stroke([100, 100]);
   mary.timeline.updateSequence(mary.content().sequences[0].id, { name: '../a:b.' });
   await mary.save();
-  await admin.api.json('DELETE', `/films/${admin.content().filmId}/members/${mary.editor.replica.painter.userId}`);
+  await admin.api.json(
+    'DELETE',
+    `/films/${admin.content().filmId}/members/${mary.editor.replica.painter.userId}`,
+  );
   mary.timeline.seek(3);
   mary.pen.stroke([200, 100]);
   await flush(mary);
@@ -110,17 +124,20 @@ test('a removed member gets the drawings that they painted as files, and no othe
   image.dispose();
 });
 
-test.each([false, true])('a duplicate includes unsent work (someone else has the lock: %s)', async (isLocked) => {
-  const shot = await openShot();
-  shot.pen.stroke([100, 100]);
-  if (isLocked) {
-    await shot.editor.replica.lock.release();
-    await shot.openAs('mary@example.com');
-  }
-  const copy = await shot.workspace.shots.duplicate(shot.id);
-  expect([copy.name, await (await open(shot, copy)).pixel(100, 100)]).toEqual(['010 copy', INK]);
-  expect(shot.saveState().pendingOps).toBe(isLocked ? 1 : 0);
-});
+test.each([false, true])(
+  'a duplicate includes unsent work (someone else has the lock: %s)',
+  async (isLocked) => {
+    const shot = await openShot();
+    shot.pen.stroke([100, 100]);
+    if (isLocked) {
+      await shot.editor.replica.lock.release();
+      await shot.openAs('mary@example.com');
+    }
+    const copy = await shot.workspace.shots.duplicate(shot.id);
+    expect([copy.name, await (await open(shot, copy)).pixel(100, 100)]).toEqual(['010 copy', INK]);
+    expect(shot.saveState().pendingOps).toBe(isLocked ? 1 : 0);
+  },
+);
 
 test('after a restore the device keeps each shot that differs or is missing, open or not', async () => {
   const shot = await openShot();
@@ -142,7 +159,10 @@ test('after a restore the device keeps each shot that differs or is missing, ope
   const relaunched = await shot.openElsewhere({ store: shot.store });
   await relaunched.workspace.shots.resume();
   const kept = strandedOn(relaunched).toSorted((a, b) => a.shot.name.localeCompare(b.shot.name));
-  expect(kept.map(({ shot, cause }) => [shot.name, cause])).toEqual([['010', 'restored'], ['Younger', 'restored']]);
+  expect(kept.map(({ shot, cause }) => [shot.name, cause])).toEqual([
+    ['010', 'restored'],
+    ['Younger', 'restored'],
+  ]);
   expect(await (await open(shot, await kept[0].saveAsNewShot())).pixel(100, 100)).toEqual(INK);
   await kept[1].discard();
   expect(strandedOn(relaunched)).toEqual([]);

@@ -6,7 +6,9 @@ import { newShot } from '../../testing/new-shot.ts';
 let server, admin, mary, ub;
 beforeAll(async () => {
   server = await startTestServer();
-  [admin, mary, ub] = await Promise.all(['admin', 'mary', 'ub'].map((name) => signedIn(server, `${name}@example.com`)));
+  [admin, mary, ub] = await Promise.all(
+    ['admin', 'mary', 'ub'].map((name) => signedIn(server, `${name}@example.com`)),
+  );
 });
 afterAll(() => server.close());
 

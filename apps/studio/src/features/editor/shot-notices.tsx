@@ -41,5 +41,5 @@ const styles = StyleSheet.create({
     gap: space.sm,
     pointerEvents: 'box-none',
   },
-  notice: { ...floatingSurface, maxWidth: '100%', pointerEvents: 'box-none' },
+  notice: { ...floatingSurface, maxWidth: '100%', columnGap: 2, pointerEvents: 'box-none' },
 });

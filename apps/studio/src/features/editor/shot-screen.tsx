@@ -1,5 +1,7 @@
+import { UnreachableError } from '@pegbar/sync';
 import { router } from 'expo-router';
 import { useState } from 'react';
+import { ShotNotOnDevice } from '@/features/offline/not-on-device';
 import { Button } from '@/ui/button';
 import { OverlayHost } from '@/ui/overlay/overlay';
 import { ErrorState, LoadingState } from '@/ui/states';
@@ -17,6 +19,7 @@ function OpenShot({ shotId, watch, onRetry }: ShotScreenProps & { onRetry: () =>
   const opening = useOpenEditor(shotId, watch);
   if (!opening) return <LoadingState label="Opening the shot" />;
   if ('error' in opening) {
+    if (opening.error instanceof UnreachableError) return <ShotNotOnDevice onRetry={onRetry} />;
     return (
       <ErrorState error={opening.error} onRetry={onRetry}>
         <Button label="Go to Films" onPress={() => router.dismissTo('/')} />

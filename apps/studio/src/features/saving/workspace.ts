@@ -2,6 +2,7 @@ import { openWorkspace, type Workspace } from '@pegbar/editor';
 import { systemClock, type ServerApi } from '@pegbar/sync';
 import { realtimeFor } from '@/features/live/realtime';
 import { releaseLocksInParting } from '@/features/locks/release-locks';
+import { keepForOffline } from '@/features/offline/keep-for-offline';
 import { useSignInState, type Session } from '@/features/sign-in/session';
 import { audio } from '@/platform/audio/audio';
 import { prepareDisplay } from '@/platform/display/prepare-display';
@@ -32,6 +33,7 @@ async function start({ user, api, store }: Session) {
   prepareDisplay();
   const stops = [
     onReconnect(resume),
+    keepForOffline(workspace),
     warnBeforeLeaving(() => workspace.shots.hasWaitingWork),
     onPageClose(() => releaseLocksInParting(api, workspace.shots)),
   ];
