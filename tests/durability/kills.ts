@@ -21,7 +21,7 @@ async function badMoment(random: Random, dataFolder: string): Promise<void> {
 }
 
 /** Kills the real server under writes, again and again on one data folder. Throws at the first finding. */
-export async function proveKills(seed: number, kills: number) {
+export async function proveKills(seed: number, kills: number, onKill: () => void = () => undefined) {
   const random = new Random(seed);
   const server = await ServerProcess.create();
   try {
@@ -44,6 +44,7 @@ export async function proveKills(seed: number, kills: number) {
       await server.start();
       if (!checksFirst) await verifyFolder(server.dataFolder);
       storedUnanswered += await workload.verifyLatest();
+      onKill();
       workload.resume();
     }
     await workload.end();

@@ -4,8 +4,23 @@ import { proveBackups } from './backups.ts';
 import { proveFullDisks } from './full-disks.ts';
 import { proveKills } from './kills.ts';
 
+const KILLS = 200;
+/** Most of the time goes on starting the server again, so several share the kills, each with a data folder of its own. */
+const SERVERS = 4;
+
+async function proveManyKills(seed: number) {
+  let kills = 0;
+  const onKill = () => ++kills % 20 === 0 && console.error(`${kills} of ${KILLS} kills…`);
+  const runs = Array.from({ length: SERVERS }, (_, i) =>
+    proveKills(seed * SERVERS + i, KILLS / SERVERS, onKill),
+  );
+  // A finding is thrown only once every server has been stopped.
+  await Promise.allSettled(runs);
+  return Promise.all(runs);
+}
+
 const PROOFS: Record<string, (seed: number) => Promise<object>> = {
-  kills: (seed) => proveKills(seed, 200),
+  kills: proveManyKills,
   'full-disks': (seed) => proveFullDisks(seed, 200),
   backups: (seed) => proveBackups(seed, 20),
 };
