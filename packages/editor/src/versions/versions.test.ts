@@ -1,6 +1,7 @@
 import type { Version } from '@pegbar/model';
 import { graphics, pixelAt } from '@pegbar/render/testing';
 import { expect, onTestFinished, test } from 'vitest';
+import { countingSound, setLength, soundLoaded, STEP } from '../sound/testing/sounding-shot.ts';
 import { INK, testStudio, until } from '../testing/shot-driver.ts';
 import { OFFLINE } from '../testing/test-device.ts';
 import { openVersionPlayer, versionCommands } from './index.ts';
@@ -122,4 +123,26 @@ test("a version plays at the shot's speed, and leaves the open shot alone", asyn
   await player.show(undefined);
   player.scrub(1);
   expect(await shown()).toEqual([1, INK, INK]);
+});
+
+test('a version plays with the sound that it had, in step', async () => {
+  const shot = await openShot();
+  setLength(shot, 48);
+  await shot.editor.sound.importClip(countingSound(2));
+  const voiced = await versionCommands(shot.editor, shot.api).nameCurrent('Voiced');
+  shot.editor.history.undo();
+  await shot.save();
+  const player = openVersionPlayer(shot.editor, shot.workspace);
+  onTestFinished(() => player.close());
+  await player.show(voiced);
+  await soundLoaded(shot, 0);
+
+  player.playback.play('forward');
+  for (let ms = 0; ms < 1_200; ms += 10) {
+    shot.clock.advance(10);
+    player.playback.advance();
+  }
+  const { frame } = player.cursor.current;
+  expect(frame).toBeGreaterThan(24);
+  expect(shot.audio.valueAt(shot.audio.heard()) / STEP).toBe(frame);
 });
