@@ -119,7 +119,7 @@ test('the app works on a plain-HTTP host name, as a tablet on the network sees i
 });
 
 test('if the drawing engine cannot load, the page says what to do', async ({ page, pageErrors }) => {
-  await page.route('**/canvaskit.wasm', (route) => route.abort());
+  await page.route('**/canvaskit.wasm*', (route) => route.abort());
   await page.goto('/');
   await expect(page.getByRole('alert')).toContainText('could not load its drawing engine');
   // CanvasKit also throws the failure where nothing can catch it.

@@ -3,6 +3,7 @@ import { describe, expect, onTestFinished, test } from 'vitest';
 import { MINUTE_MS } from '../../platform/clock.ts';
 import { clientOf, signedIn } from '../../testing/client.ts';
 import { startTestServer } from '../../testing/index.ts';
+import { startMailServer } from '../../testing/mail-server.ts';
 import { signInAdvice } from './start-up-advice.ts';
 
 /** A provider closes sign-up, and leaves the mail on the console, where these tests read it. */
@@ -50,6 +51,23 @@ describe('a new account', () => {
     expect(await getsIn('stranger@example.com', afterRestart)).toBe(false);
     expect(await getsIn('owner@example.com')).toBe(true);
     expect(await advice()).not.toContain('invitation=');
+  });
+
+  test('needs an invitation once there is a mail server, and the refusal arrives by mail', async () => {
+    const inbox = await startMailServer();
+    onTestFinished(() => inbox.stop());
+    const { post, advice } = await studio(inbox.env);
+    const email = 'owner@example.com';
+    await post('/auth/email', { email });
+    expect(await inbox.take(email)).toMatchObject({
+      subject: expect.stringContaining('invitation'),
+      code: '',
+      link: '',
+    });
+    await post('/auth/email', { email, invitation: /invitation=(\S+)/.exec(await advice())![1] });
+    expect((await post('/auth/email/verify', { email, code: (await inbox.take(email)).code })).status).toBe(
+      200,
+    );
   });
 
   test('may have an allowed domain, or any once sign-up is open', async () => {

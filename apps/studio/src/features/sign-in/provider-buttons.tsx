@@ -35,7 +35,7 @@ export function ProviderButtons({ attempt, options }: { attempt: Attempt; option
   }
 
   if (!sheet && pages.length === 0) {
-    return <QuietLine>Whoever runs this server can switch on Apple and Google sign-in.</QuietLine>;
+    return <QuietLine>This server can switch on Apple and Google sign-in.</QuietLine>;
   }
   if (attempt.address !== options.publicUrl) {
     return <QuietLine>{`For other ways to sign in, use ${options.publicUrl}`}</QuietLine>;

@@ -1,4 +1,5 @@
 import { nonceSchema, PROVIDER_NAMES, type Provider, type ProviderProof } from '@pegbar/model';
+import { UnreachableError } from '@pegbar/sync';
 import type { AppleSheet } from '@/platform/apple-sheet';
 import { ownServerAddress } from '@/platform/own-server';
 import { visitProviderPage } from '@/platform/provider-page';
@@ -34,7 +35,7 @@ export async function signInAtPage(
 }
 
 /** Takes only the answer to a visit that this device began, and only to the server that it came through. */
-export async function finishProviderVisit(address: string, answer: string): Promise<void> {
+async function proveWithAnswer(address: string, answer: string): Promise<void> {
   const visit = await savedProviderVisit.read();
   const {
     provider,
@@ -50,5 +51,15 @@ export async function finishProviderVisit(address: string, answer: string): Prom
   if (!idToken) throw new Error(`${PROVIDER_NAMES[visit.provider]} did not sign you in. Try again.`);
   const { nonceSecret, invitation } = visit;
   await prove(address, visit.provider, { ...extras, idToken, nonceSecret, invitation });
+}
+
+/** The answer stays in a browser's history, so its secret is kept only for as long as there may be a retry. */
+export async function finishProviderVisit(address: string, answer: string): Promise<void> {
+  try {
+    await proveWithAnswer(address, answer);
+  } catch (error) {
+    if (!(error instanceof UnreachableError)) await savedProviderVisit.remove();
+    throw error;
+  }
   await savedProviderVisit.remove();
 }

@@ -1,11 +1,15 @@
 import { Redirect, usePathname } from 'expo-router';
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { SessionContext, useSignInState } from './session';
 
 /** Sends people to sign in, and back to this page afterwards. */
 export function RequireSession({ children }: { children: ReactNode }) {
   const session = useSignInState((state) => state.session);
-  const next = usePathname();
+  const expired = useSignInState((state) => state.expired);
+  const [wasSignedIn] = useState(session !== undefined);
+  const page = usePathname();
+  // After signing out, the next person has no business on this page.
+  const next = wasSignedIn && !expired ? '/' : page;
   if (!session) return <Redirect href={{ pathname: '/sign-in', params: next === '/' ? {} : { next } }} />;
   return (
     <SessionContext key={`${session.user.id} ${session.address}`} value={session}>

@@ -14,6 +14,7 @@ import { savedAttempt, savedProviderVisit } from './saved-sign-in';
 import { useSignInState } from './session';
 import type { Attempt } from './sign-in-requests';
 
+const FIRST_ACCOUNT = 'This link is for the first account on this server. Use any address of yours.';
 const EXPIRED = 'Your sign-in has ended. Sign in again: the work on this device is safe.';
 
 /** A browser that is back from a provider carries on with the page and the invitation that it left with. */
@@ -61,13 +62,15 @@ export function SignInScreen(props: { arrival: Arrival }) {
   if (sentWith) {
     return <CodeStep attempt={attempt} options={sentWith} onChangeAddress={() => setSentWith(undefined)} />;
   }
+  const isFirstAccount = attempt.invitation !== undefined && !attempt.next.startsWith('/invite/');
+  const reason = isFirstAccount ? FIRST_ACCOUNT : expired ? EXPIRED : undefined;
   const elsewhere =
     session &&
     `This link is for another server. Signing in there leaves ${session.address}, whose work stays on this device.`;
   return (
     <EmailStep
       initial={attempt}
-      notice={proof?.refusal ?? elsewhere ?? (expired ? EXPIRED : undefined)}
+      notice={proof?.refusal ?? elsewhere ?? reason}
       onSent={(sent, options) => {
         setStart({ attempt: sent, isExpected: true });
         setSentWith(options);
