@@ -47,7 +47,7 @@ export function InvitationRow({ invitation }: { invitation: SentInvitation }) {
 
   async function resend() {
     await api.json('POST', `${path}/resend`);
-    showToast(`Invited ${email} again.`);
+    showToast('Invitation sent again.');
   }
 
   const items = [

@@ -1,7 +1,8 @@
 import { namedInvitationSchema } from '@pegbar/model';
 import { createServerApi, ProblemError } from '@pegbar/sync';
 import { useQuery } from '@tanstack/react-query';
-import { router } from 'expo-router';
+import { Redirect, router } from 'expo-router';
+import { useState } from 'react';
 import { SessionContext, useSignInState } from '@/features/sign-in/session';
 import { SignInFrame } from '@/features/sign-in/sign-in-frame';
 import { ownServerAddress } from '@/platform/own-server';
@@ -16,6 +17,7 @@ const DEAD_LINK = [400, 404, 410];
 export function InviteScreen({ token }: { token: string }) {
   const session = useSignInState((state) => state.session);
   const address = ownServerAddress ?? session?.address ?? '';
+  const [switchingTo, setSwitchingTo] = useState<string>();
   const lookUp = useQuery({
     queryKey: ['invitation', address, token, session?.user.id],
     enabled: address !== '',
@@ -43,6 +45,9 @@ export function InviteScreen({ token }: { token: string }) {
     />
   );
 
+  if (!session && switchingTo) {
+ return <Redirect href={{ pathname: '/sign-in', params: { ...params, email: switchingTo } }} />;
+}
   if (address === '') {
     return (
       <SignInFrame title="You are invited" message="Sign in to your studio’s server to see the invitation.">
@@ -77,7 +82,7 @@ export function InviteScreen({ token }: { token: string }) {
   }
   return (
     <SessionContext value={session}>
-      <InviteAnswer {...data} token={token} onRefused={() => void lookUp.refetch()} />
+      <InviteAnswer {...data} token={token} onSwitch={() => setSwitchingTo(data.invitation.email)} onRefused={() => void lookUp.refetch()} />
     </SessionContext>
   );
 }

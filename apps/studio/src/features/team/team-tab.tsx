@@ -1,5 +1,5 @@
 import type { MemberFilm, SentInvitation, TeamMember } from '@pegbar/model';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useRefreshEvery } from '@/features/films/use-refresh-every';
 import { ListStatus } from '@/features/server-data/list-status';
 import { useResource } from '@/features/server-data/resource';
@@ -13,10 +13,12 @@ import { MemberRow } from './member-row';
 import { TeamList } from './team-row';
 
 const MAIL_CHECK_MS = 3_000;
+const TWO_COLUMNS_FROM = 960;
 
 export function TeamTab({ film }: { film: MemberFilm }) {
   const members = useResource<TeamMember[]>(`/films/${film.id}/members`);
   const isAdmin = film.role === 'admin';
+  const inColumns = useWindowDimensions().width >= TWO_COLUMNS_FROM && isAdmin;
   return (
     <ResourceView resource={members} loadingLabel="Loading the team">
       {(list) => {
@@ -24,19 +26,12 @@ export function TeamTab({ film }: { film: MemberFilm }) {
         return (
           <ScrollView keyboardShouldPersistTaps="handled" automaticallyAdjustKeyboardInsets>
             <PageSection>
-              <View style={styles.column}>
-                {isAdmin && <InviteForm filmId={film.id} />}
-                {isAdmin && <PendingInvitations filmId={film.id} />}
-                <TeamList label="Team" heading={counted(list.length, 'member')}>
-                  {list.map((member) => (
-                    <MemberRow
-                      key={member.userId}
-                      member={member}
-                      canManage={isAdmin && (member.role !== 'admin' || adminCount > 1)}
-                    />
-                  ))}
-                </TeamList>
-              </View>
+<View style={[styles.page, inColumns && styles.sideBySide]}>
+{isAdmin && (<View style={[styles.column, inColumns && styles.half]}><InviteForm filmId={film.id} /><PendingInvitations filmId={film.id} /></View>)}
+<View style={[styles.column, inColumns && styles.half]}>
+<TeamList label="Team" heading={counted(list.length, 'member')}>
+{list.map((member) => (<MemberRow key={member.userId} member={member} canManage={isAdmin && (member.role !== 'admin' || adminCount > 1)} />))}
+</TeamList></View></View>
             </PageSection>
           </ScrollView>
         );
@@ -61,5 +56,8 @@ function PendingInvitations({ filmId }: { filmId: string }) {
 }
 
 const styles = StyleSheet.create({
-  column: { maxWidth: 720, gap: space.xl, paddingTop: space.xs, paddingBottom: space.xl },
+  page: { gap: space.xl, paddingTop: space.xs, paddingBottom: space.xl },
+  sideBySide: { flexDirection: 'row', gap: space.xxl },
+  column: { maxWidth: 720, gap: space.xl },
+  half: { flex: 1 },
 });

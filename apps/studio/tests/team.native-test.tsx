@@ -1,0 +1,29 @@
+import { afterEach, beforeEach, expect, jest, test } from '@jest/globals';
+import { screen } from '@testing-library/react-native';
+import { setStringAsync } from 'expo-clipboard';
+import { startServer, type ServerProcess } from './support/server';
+import { createFilm, fill, launchApp, press, relaunchApp, signIn } from './support/studio';
+
+jest.mock('expo-clipboard', () => ({ setStringAsync: jest.fn(() => Promise.resolve(true)) }));
+
+let server: ServerProcess;
+beforeEach(async () => {
+  server = await startServer();
+});
+afterEach(() => server.dispose());
+
+test('an admin invites someone and copies the link, which tells them that they are a member already', async () => {
+  launchApp();
+  await signIn(server, 'ada@example.com');
+  await createFilm('Pilot');
+  await press('Team', 'tab');
+  await screen.findByText(/^This server sends no mail/);
+  await fill('Email addresses', 'bo@example.com', { submit: true });
+  await press('Copy link for bo@example.com');
+  await screen.findByText(/^Link copied/);
+
+  const [link] = jest.mocked(setStringAsync).mock.lastCall!;
+  expect(server.output).toContain(`Link: ${link}`);
+  relaunchApp(new URL(link).pathname);
+  expect(await screen.findByRole('heading', { name: 'You are already in Pilot' })).toBeOnTheScreen();
+});
