@@ -1,8 +1,9 @@
 import { provenEmail, type NamedInvitation } from '@pegbar/model';
 import { useMutation } from '@tanstack/react-query';
 import { router } from 'expo-router';
+import { useSignOut } from '@/features/account/use-sign-out';
 import { refreshResources } from '@/features/server-data/query-client';
-import { signOut, useSession } from '@/features/sign-in/session';
+import { useSession } from '@/features/sign-in/session';
 import { SignInFrame } from '@/features/sign-in/sign-in-frame';
 import { Button } from '@/ui/button';
 import { errorMessage } from '@/ui/error-message';
@@ -14,12 +15,16 @@ interface InviteAnswerProps {
   invitation: NamedInvitation;
   token: string;
   isMember: boolean;
+  /** They chose to sign out, and to sign in as the invited address. */
+  onSwitch: () => void;
   onRefused: () => void;
 }
 
 /** An invitation's page, for someone who is signed in. */
-export function InviteAnswer({ invitation, token, isMember, onRefused }: InviteAnswerProps) {
-  const { api, user } = useSession();
+export function InviteAnswer({ invitation, token, isMember, onSwitch, onRefused }: InviteAnswerProps) {
+  const session = useSession();
+  const { api, user } = session;
+  const { signOut, dialog } = useSignOut(session);
   const openFilm = () => router.replace(`/film/${invitation.filmId}`);
   const answer = useMutation({
     mutationFn: (action: 'accept' | 'decline') =>
@@ -40,7 +45,17 @@ export function InviteAnswer({ invitation, token, isMember, onRefused }: InviteA
 
   const isForAnother = invitation.email !== user.email;
   const switchAccount = isForAnother && (
-    <Button label={`Sign in as ${invitation.email}`} kind="quiet" onPress={() => void signOut()} />
+    <>
+      <Button
+        label={`Sign in as ${invitation.email}`}
+        kind="quiet"
+        onPress={() => {
+          onSwitch();
+          signOut();
+        }}
+      />
+      {dialog}
+    </>
   );
 
   if (isMember) {

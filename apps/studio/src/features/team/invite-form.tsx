@@ -1,10 +1,10 @@
-import { LIMITS, readAddressList, type SignInOptions } from '@pegbar/model';
+import { LIMITS, readAddressList } from '@pegbar/model';
 import { useMutation } from '@tanstack/react-query';
 import { useState } from 'react';
 import { Platform, StyleSheet, View, type TextInputKeyPressEvent } from 'react-native';
 import { refreshResources } from '@/features/server-data/query-client';
-import { useResource } from '@/features/server-data/resource';
 import { useSession } from '@/features/sign-in/session';
+import { useSignInOptions } from '@/features/sign-in/use-sign-in-options';
 import { Button } from '@/ui/button';
 import { Terminal, UserPlus } from '@/ui/icons';
 import { Notice } from '@/ui/notice';
@@ -26,7 +26,7 @@ function preview(addresses: readonly string[]): string {
 
 export function InviteForm({ filmId }: { filmId: string }) {
   const { api } = useSession();
-  const options = useResource<SignInOptions>('/auth/options').value;
+  const options = useSignInOptions(api.address);
   const [text, setText] = useState('');
   const [error, setError] = useState<string>();
   const { addresses, mistyped } = readAddressList(text);

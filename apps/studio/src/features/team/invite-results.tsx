@@ -28,7 +28,9 @@ export function InviteResults({
       <View role="status" aria-live="polite" aria-label="Results" style={styles.lines}>
         {results.slice(0, MOST_SHOWN).map(({ subject, outcome, message }) => (
           <View key={`${outcome} ${subject}`} style={styles.line}>
-            <View><Icon {...MARKS[outcome]} size={sizes.smallIcon} /></View>
+            <View>
+              <Icon {...MARKS[outcome]} size={sizes.smallIcon} />
+            </View>
             <Text numberOfLines={4} style={styles.words}>
               {subject} <Text secondary>· {message}</Text>
             </Text>

@@ -46,8 +46,8 @@ export function InviteScreen({ token }: { token: string }) {
   );
 
   if (!session && switchingTo) {
- return <Redirect href={{ pathname: '/sign-in', params: { ...params, email: switchingTo } }} />;
-}
+    return <Redirect href={{ pathname: '/sign-in', params: { ...params, email: switchingTo } }} />;
+  }
   if (address === '') {
     return (
       <SignInFrame title="You are invited" message="Sign in to your studio’s server to see the invitation.">
@@ -82,7 +82,12 @@ export function InviteScreen({ token }: { token: string }) {
   }
   return (
     <SessionContext value={session}>
-      <InviteAnswer {...data} token={token} onSwitch={() => setSwitchingTo(data.invitation.email)} onRefused={() => void lookUp.refetch()} />
+      <InviteAnswer
+        {...data}
+        token={token}
+        onSwitch={() => setSwitchingTo(data.invitation.email)}
+        onRefused={() => void lookUp.refetch()}
+      />
     </SessionContext>
   );
 }

@@ -26,12 +26,25 @@ export function TeamTab({ film }: { film: MemberFilm }) {
         return (
           <ScrollView keyboardShouldPersistTaps="handled" automaticallyAdjustKeyboardInsets>
             <PageSection>
-<View style={[styles.page, inColumns && styles.sideBySide]}>
-{isAdmin && (<View style={[styles.column, inColumns && styles.half]}><InviteForm filmId={film.id} /><PendingInvitations filmId={film.id} /></View>)}
-<View style={[styles.column, inColumns && styles.half]}>
-<TeamList label="Team" heading={counted(list.length, 'member')}>
-{list.map((member) => (<MemberRow key={member.userId} member={member} canManage={isAdmin && (member.role !== 'admin' || adminCount > 1)} />))}
-</TeamList></View></View>
+              <View style={[styles.page, inColumns && styles.sideBySide]}>
+                {isAdmin && (
+                  <View style={[styles.column, inColumns && styles.half]}>
+                    <InviteForm filmId={film.id} />
+                    <PendingInvitations filmId={film.id} />
+                  </View>
+                )}
+                <View style={[styles.column, inColumns && styles.half]}>
+                  <TeamList label="Team" heading={counted(list.length, 'member')}>
+                    {list.map((member) => (
+                      <MemberRow
+                        key={member.userId}
+                        member={member}
+                        canManage={isAdmin && (member.role !== 'admin' || adminCount > 1)}
+                      />
+                    ))}
+                  </TeamList>
+                </View>
+              </View>
             </PageSection>
           </ScrollView>
         );
