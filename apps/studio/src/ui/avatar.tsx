@@ -8,9 +8,13 @@ interface AvatarProps {
   size?: number;
 }
 
-export function Avatar({ userId, name, size = 24 }: AvatarProps) {
+export function personColor(userId: string): string {
   const sum = Array.from(userId).reduce((total, character) => total + character.charCodeAt(0), 0);
-  const backgroundColor = personColors[sum % personColors.length];
+  return personColors[sum % personColors.length]!;
+}
+
+export function Avatar({ userId, name, size = 24 }: AvatarProps) {
+  const backgroundColor = personColor(userId);
   return (
     <View
       accessible

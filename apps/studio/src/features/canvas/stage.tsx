@@ -4,6 +4,8 @@ import { StyleSheet, View, type LayoutRectangle } from 'react-native';
 import { useStore } from 'zustand';
 import { useEditor } from '@/features/editor/editor-context';
 import { LightTableControls } from '@/features/light-table/light-table-controls';
+import { FollowingNote } from '@/features/live/following-note';
+import { PenNames } from '@/features/live/pen-names';
 import { DisplayView } from '@/platform/display/display-view';
 import { PointerArea } from '@/platform/pointer/pointer-area';
 import { useIsShort, useLayoutClass } from '@/ui/layout-class';
@@ -66,6 +68,8 @@ export function Stage() {
       >
         {size && <DisplayView onDisplay={showOn} />}
       </PointerArea>
+      <PenNames />
+      <FollowingNote />
       <ToolOptions railSide={railSide} />
       <LightTableControls side={railSide === 'left' ? 'right' : 'left'} />
       <StageNotices side={railSide === 'left' ? 'right' : 'left'} />

@@ -6,6 +6,8 @@ import { BrushButton } from '@/features/brushes/brush-button';
 import { ColorButton } from '@/features/color/color-button';
 import { LayersButton } from '@/features/layers/layers-button';
 import { OnionButton } from '@/features/light-table/onion-button';
+import { PeopleButtons, PeopleOverTitle } from '@/features/live/people-buttons';
+import { useOthers } from '@/features/live/use-people';
 import { CloudButton } from '@/features/saving/cloud-button';
 import { useResource } from '@/features/server-data/resource';
 import { IconButton } from '@/ui/icon-button';
@@ -20,22 +22,26 @@ import { ToolButtons } from './tool-buttons';
 const END_WIDTH = 6 * sizes.target + space.sm;
 /** A small phone on its side just fits it all in one row, without the title. */
 const ONE_ROW_FROM_WIDTH = 650;
+/** Narrower than this, everyone else shares one button. */
+const THREE_PEOPLE_FROM_WIDTH = 1_050;
 
 function Title({ isPhone }: { isPhone: boolean }) {
   const { replica } = useEditor();
   const name = useStore(replica.state, ({ shot }) => shot.name);
   const filmId = useStore(replica.state, ({ shot }) => shot.filmId);
   const film = useResource<MemberFilm>(`/films/${filmId}`).value;
+  const [someone, ...more] = useOthers();
+  const showsPeople = isPhone && someone !== undefined;
   return (
     <View style={styles.side}>
       <IconButton label="Back" icon={ChevronLeft} onPress={() => router.dismissTo(`/film/${filmId}`)} />
-      <View style={styles.names}>
+      <View style={[styles.names, showsPeople && styles.namesWithPeople]}>
         <Text strong role="heading" numberOfLines={1}>
           {name}
         </Text>
-        <Text size="small" secondary numberOfLines={1}>
+        {showsPeople ? <PeopleOverTitle people={[someone, ...more]} /> : (<Text size="small" secondary numberOfLines={1}>
           {film?.title ?? ' '}
-        </Text>
+        </Text>)}
       </View>
       {!isPhone && <MoreButton />}
     </View>
@@ -44,7 +50,8 @@ function Title({ isPhone }: { isPhone: boolean }) {
 
 export function TopBar() {
   const isPhone = useLayoutClass() === 'phone';
-  const hasOneRow = useWindowDimensions().width >= ONE_ROW_FROM_WIDTH;
+  const { width } = useWindowDimensions();
+  const hasOneRow = width >= ONE_ROW_FROM_WIDTH;
   const tools = <ToolButtons>{isPhone && <BrushButton />}</ToolButtons>;
   return (
     <View style={styles.bar}>
@@ -56,7 +63,7 @@ export function TopBar() {
           {!isPhone && <BrushButton />}
           <LayersButton />
           <OnionButton />
-          {isPhone && <MoreButton />}
+          {isPhone ? <MoreButton /> : <PeopleButtons room={width >= THREE_PEOPLE_FROM_WIDTH ? 3 : 1} />}
           <CloudButton />
         </View>
       </View>
@@ -73,4 +80,5 @@ const styles = StyleSheet.create({
   end: { flexShrink: 0, justifyContent: 'flex-end' },
   snug: { flexGrow: 0, flexBasis: 'auto' },
   names: { flexShrink: 1 },
+  namesWithPeople: { flexGrow: 1, height: sizes.target, paddingTop: 2 },
 });

@@ -4,20 +4,27 @@ import { Avatar } from '@/ui/avatar';
 import { Text } from '@/ui/text';
 import { colors, radius } from '@/ui/tokens';
 
-const SIZE = 24;
+interface AvatarStackProps {
+  people: readonly Peer[];
+  most: number;
+  size?: number;
+}
+
+const RING = 2;
 
 /** Overlapping avatars. Where there are more than `most`, the last place counts the rest. */
-export function AvatarStack({ people, most }: { people: readonly Peer[]; most: number }) {
+export function AvatarStack({ people, most, size = 24 }: AvatarStackProps) {
+  const overlap = size / 2;
   const shown = people.length > most ? people.slice(0, most - 1) : people;
   return (
-    <View style={styles.stack}>
+    <View style={[styles.stack, { paddingLeft: overlap }]}>
       {shown.map(({ userId, name }) => (
-        <View key={userId} style={styles.ring}>
-          <Avatar userId={userId} name={name} size={SIZE} />
+        <View key={userId} style={[styles.ring, { marginLeft: -overlap }]}>
+          <Avatar userId={userId} name={name} size={size} />
         </View>
       ))}
       {shown.length < people.length && (
-        <View style={[styles.ring, styles.rest]}>
+        <View style={[styles.ring, styles.rest, { marginLeft: -overlap, minWidth: size + 2 * RING }]}>
           <Text strong size="small" allowFontScaling={false}>
             +{people.length - shown.length}
           </Text>
@@ -27,13 +34,10 @@ export function AvatarStack({ people, most }: { people: readonly Peer[]; most: n
   );
 }
 
-const OVERLAP = 12;
-
 const styles = StyleSheet.create({
-  stack: { flexDirection: 'row', paddingLeft: OVERLAP, pointerEvents: 'none' },
-  ring: { marginLeft: -OVERLAP, borderWidth: 2, borderColor: colors.bar, borderRadius: radius.round },
+  stack: { flexDirection: 'row', pointerEvents: 'none' },
+  ring: { borderWidth: RING, borderColor: colors.bar, borderRadius: radius.round },
   rest: {
-    minWidth: SIZE + 4,
     alignItems: 'center',
     justifyContent: 'center',
     backgroundColor: colors.control,

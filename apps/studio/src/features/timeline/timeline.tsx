@@ -3,6 +3,7 @@ import { useEffect, useLayoutEffect, useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 import { useEditor } from '@/features/editor/editor-context';
+import { RulerPeople } from '@/features/live/ruler-people';
 import { edgeScrollSpeed } from '@/ui/hold-drag/edge-scroll';
 import { Icon } from '@/ui/icon';
 import { Magnet } from '@/ui/icons';
@@ -72,6 +73,7 @@ export function Timeline() {
           </SurfaceArea>
           {layout === 'tablet' && <RowToggles namesWidth={namesWidth} height={height} />}
           {height > 0 && <SoundStrip namesWidth={namesWidth} />}
+          <RulerPeople left={namesWidth} />
           <OverTracks left={namesWidth} />
           <DragMarks />
           <SurfaceMenus />

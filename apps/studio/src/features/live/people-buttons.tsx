@@ -1,0 +1,98 @@
+import type { Peer } from '@pegbar/model';
+import { useRef, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Avatar } from '@/ui/avatar';
+import { IconButton } from '@/ui/icon-button';
+import { Menu } from '@/ui/menu';
+import { colors, radius, sizes } from '@/ui/tokens';
+import { Touchable } from '@/ui/touchable';
+import { AvatarStack } from './avatar-stack';
+import { followLabel, useFollowing, useOthers } from './use-people';
+
+function PersonButton({ person }: { person: Peer }) {
+  const { followedId, toggle } = useFollowing();
+  const isFollowed = followedId === person.userId;
+  return (
+    <IconButton
+      label={followLabel(person)}
+      selected={isFollowed}
+      tint={colors.accent}
+      onPress={() => toggle(person.userId)}
+    >
+      <View style={[styles.ring, isFollowed && styles.followed]}>
+        <Avatar {...person} size={26} />
+      </View>
+    </IconButton>
+  );
+}
+
+/** For people who have to share one button. */
+function usePeopleMenu(people: readonly Peer[]) {
+  const anchor = useRef<View>(null);
+  const [isOpen, setOpen] = useState(false);
+  const { followedId, toggle } = useFollowing();
+  const items = people.map(({ userId, name }, index) => ({
+    // Two people may have one name, and an item is known by its label.
+    label: people.findIndex((each) => each.name === name) === index ? name : `${name} (${index + 1})`,
+    checked: userId === followedId,
+    onPress: () => toggle(userId),
+  }));
+  const menu = isOpen && (
+    <Menu label="People" caption="Choose someone to follow" anchor={anchor} items={items} onClose={() => setOpen(false)} />
+  );
+  return { anchor, isOpen, open: () => setOpen(true), menu };
+}
+
+const CROWD_LABEL = 'People in this shot';
+
+function CrowdButton({ people }: { people: readonly Peer[] }) {
+  const { anchor, isOpen, open, menu } = usePeopleMenu(people);
+  return (
+    <>
+      <IconButton ref={anchor} label={CROWD_LABEL} open={isOpen} onPress={open}>
+        <AvatarStack people={people} most={2} />
+      </IconButton>
+      {menu}
+    </>
+  );
+}
+
+/** The others in the shot, in at most `room` buttons. */
+export function PeopleButtons({ room }: { room: number }) {
+  const others = useOthers();
+  const alone = others.length > room ? others.slice(0, room - 1) : others;
+  return (
+    <>
+      {alone.map((person) => (
+        <PersonButton key={person.userId} person={person} />
+      ))}
+      {alone.length < others.length && <CrowdButton people={others.slice(alone.length)} />}
+    </>
+  );
+}
+
+/** A phone has no room for another button, so this one lies over the title, and shows in place of its second line. */
+export function PeopleOverTitle({ people }: { people: readonly [Peer, ...Peer[]] }) {
+  const { anchor, open, menu } = usePeopleMenu(people);
+  const { toggle } = useFollowing();
+  const only = people.length === 1 ? people[0] : undefined;
+  return (
+    <>
+      <Touchable
+        ref={anchor}
+        aria-label={only ? followLabel(only) : CROWD_LABEL}
+        onPress={only ? () => toggle(only.userId) : open}
+        style={styles.overTitle}
+      >
+        <AvatarStack people={people} most={3} size={18} />
+      </Touchable>
+      {menu}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  ring: { padding: 2, borderWidth: 2, borderColor: 'transparent', borderRadius: radius.round },
+  followed: { borderColor: colors.accent },
+  overTitle: { position: 'absolute', inset: 0, minWidth: 0, height: sizes.target, justifyContent: 'flex-end', borderRadius: 0 },
+});
