@@ -39,9 +39,13 @@ function Title({ isPhone }: { isPhone: boolean }) {
         <Text strong role="heading" numberOfLines={1}>
           {name}
         </Text>
-        {showsPeople ? <PeopleOverTitle people={[someone, ...more]} /> : (<Text size="small" secondary numberOfLines={1}>
-          {film?.title ?? ' '}
-        </Text>)}
+        {showsPeople ? (
+          <PeopleOverTitle people={[someone, ...more]} />
+        ) : (
+          <Text size="small" secondary numberOfLines={1}>
+            {film?.title ?? ' '}
+          </Text>
+        )}
       </View>
       {!isPhone && <MoreButton />}
     </View>

@@ -53,5 +53,10 @@ export function PenNames() {
 const styles = StyleSheet.create({
   names: { position: 'absolute', inset: 0, pointerEvents: 'none' },
   atPen: { position: 'absolute', top: space.sm, left: space.sm, maxWidth: 160 },
-  tag: { paddingHorizontal: space.sm, paddingVertical: 2, borderRadius: radius.control, borderTopLeftRadius: 2 },
+  tag: {
+    paddingHorizontal: space.sm,
+    paddingVertical: 2,
+    borderRadius: radius.control,
+    borderTopLeftRadius: 2,
+  },
 });

@@ -38,7 +38,13 @@ function usePeopleMenu(people: readonly Peer[]) {
     onPress: () => toggle(userId),
   }));
   const menu = isOpen && (
-    <Menu label="People" caption="Choose someone to follow" anchor={anchor} items={items} onClose={() => setOpen(false)} />
+    <Menu
+      label="People"
+      caption="Choose someone to follow"
+      anchor={anchor}
+      items={items}
+      onClose={() => setOpen(false)}
+    />
   );
   return { anchor, isOpen, open: () => setOpen(true), menu };
 }
@@ -94,5 +100,12 @@ export function PeopleOverTitle({ people }: { people: readonly [Peer, ...Peer[]]
 const styles = StyleSheet.create({
   ring: { padding: 2, borderWidth: 2, borderColor: 'transparent', borderRadius: radius.round },
   followed: { borderColor: colors.accent },
-  overTitle: { position: 'absolute', inset: 0, minWidth: 0, height: sizes.target, justifyContent: 'flex-end', borderRadius: 0 },
+  overTitle: {
+    position: 'absolute',
+    inset: 0,
+    minWidth: 0,
+    height: sizes.target,
+    justifyContent: 'flex-end',
+    borderRadius: 0,
+  },
 });

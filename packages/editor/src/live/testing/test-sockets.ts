@@ -10,14 +10,13 @@ export function testSockets() {
   onTestFinished(closeAll);
 
   return {
-    /** The type of each message that has come. */
+    /** Each message that has come. */
     received,
+    send: (message: object) => opened.at(-1)?.send(JSON.stringify(message)),
     connect(this: void, url: string): WebSocket {
       if (isCut) throw new TypeError('There is no network.');
       const socket = new WebSocket(url);
-      socket.addEventListener('message', ({ data }: MessageEvent<string>) => {
-        received.push((JSON.parse(data) as { type: string }).type);
-      });
+      socket.addEventListener('message', ({ data }: MessageEvent<string>) => received.push(data));
       opened.push(socket);
       return socket;
     },
