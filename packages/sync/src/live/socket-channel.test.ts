@@ -1,8 +1,8 @@
 import { SOCKET_CLOSED } from '@pegbar/model';
 import { expect, test, vi } from 'vitest';
 import { manualClock } from '../testing/index.ts';
-import { followFilm } from './follow-film.ts';
-import { socketRealtime } from './socket-channel.ts';
+import { followFilm, type FilmFollower } from './follow-film.ts';
+import { socketRealtime, type SocketParts } from './socket-channel.ts';
 
 /** A socket that the test plays the server of, since these are the cases where a real one says nothing. */
 class ScriptedSocket extends EventTarget {
@@ -24,12 +24,18 @@ function followedFilm() {
   const sockets: ScriptedSocket[] = [];
   const api = {
     address: 'https://studio.example',
-    token: vi.fn(() => 'first'),
-    json: vi.fn().mockResolvedValue({}),
+    token: vi.fn<() => string>(() => 'first'),
+    json: vi.fn<() => Promise<never>>().mockRejectedValue(new Error('Signed out.')),
   };
-  const follower = { refetch: vi.fn(), reviseShots: vi.fn(), showPeople: vi.fn() };
-  const connect = vi.fn(() => sockets[sockets.push(new ScriptedSocket()) - 1] as unknown as WebSocket);
-  const onReconnect = vi.fn((_listener: () => void) => () => undefined);
+  const follower = {
+    refetch: vi.fn<FilmFollower['refetch']>(),
+    reviseShots: vi.fn<FilmFollower['reviseShots']>(),
+    showPeople: vi.fn<FilmFollower['showPeople']>(),
+  };
+  const connect = vi.fn<SocketParts['connect']>(
+    () => sockets[sockets.push(new ScriptedSocket()) - 1] as unknown as WebSocket,
+  );
+  const onReconnect = vi.fn<SocketParts['connect']>((_listener: () => void) => () => undefined);
   const realtime = socketRealtime({ api, clock, random: () => 1, connect, onReconnect });
   const stop = followFilm({ realtime, clock }, 'f', follower);
   const last = () => sockets.at(-1)!;
@@ -87,6 +93,6 @@ test("a busy film's changes are gathered: the first at once, and the last never 
     clock.advance(10);
   }
   clock.advance(3_000);
-  expect(follower.reviseShots.mock.calls.map(([shots]) => shots.get('s').revision)).toEqual([1, 100]);
+  expect(follower.reviseShots.mock.calls.map(([shots]) => shots.get('s')!.revision)).toEqual([1, 100]);
   expect(follower.refetch.mock.calls).toEqual(Array.from({ length: 3 }, () => [new Set(['team'])]));
 });
