@@ -1,56 +1,58 @@
-import type { ShotWelcome } from '@pegbar/model';
+import type { ShotUpdate, ShotWelcome } from '@pegbar/model';
 import type { Clock, ShotReplica } from '@pegbar/sync';
 
 const RETRY_MS = 3_000;
 
-/** Fetches the shot when the socket tells of revisions that it did not bring. One fetch at a time, until one works. */
+/** Brings the replica to the latest revision that the socket has told of, and keeps trying if a fetch fails. */
 export function catchUp(replica: ShotReplica, clock: Clock) {
+  /** Infinity asks for one fetch, whatever the revision here. */
   let wanted = 0;
-  let isFetching = false;
-  let isStopped = false;
   let epoch: string | undefined;
   let hasBeenDown = false;
-  let retry: unknown;
+  let timer: unknown;
 
-  const revision = () => replica.state.getState().shot.revision;
-
-  async function fetchShot(): Promise<void> {
-    if (isFetching || isStopped) return;
-    clock.clearTimeout(retry);
-    isFetching = true;
+  function check(): void {
+    if (wanted <= replica.state.getState().shot.revision) return;
     const asked = wanted;
-    const hasWorked = await replica.refresh().then(
-      () => true,
-      () => false,
+    replica.refresh(asked).then(
+      () => (wanted = wanted === asked ? 0 : wanted),
+      () => wanted > 0 && checkLater(),
     );
-    isFetching = false;
-    if (!hasWorked && !isStopped) retry = clock.setTimeout(() => void fetchShot(), RETRY_MS);
-    else if (wanted !== asked && wanted > revision()) await fetchShot();
   }
 
-  function reach(next: number): void {
-    wanted = next;
-    if (next > revision()) void fetchShot();
+  function checkLater(): void {
+    timer ??= clock.setTimeout(() => ((timer = undefined), check()), RETRY_MS);
   }
 
   function stop(): void {
-    isStopped = true;
-    clock.clearTimeout(retry);
+    wanted = 0;
+    clock.clearTimeout(timer);
+    timer = undefined;
   }
 
   return {
-    reach,
     onWelcome(welcome: ShotWelcome): void {
-      isStopped = false;
-      wanted = welcome.revision;
-      // After a backup was restored, the same revision is another shot.
-      if (wanted !== revision() || (hasBeenDown && welcome.epoch !== epoch)) void fetchShot();
-      if (hasBeenDown) replica.saveNow();
+      // After a backup was restored, a revision may be lower than ours, or the same and yet another shot.
+      const isLower = welcome.revision < replica.state.getState().shot.revision;
+      wanted = isLower || (hasBeenDown && welcome.epoch !== epoch) ? Infinity : welcome.revision;
       ({ epoch } = welcome);
+      check();
+      if (hasBeenDown) replica.saveNow();
     },
-    onDown(): void {
+    onUpdate(update: ShotUpdate): void {
+      wanted = Math.max(wanted, update.shot.revision);
+      replica.receive(update);
+      checkLater();
+    },
+    onRevised(revision: number): void {
+      wanted = Math.max(wanted, revision);
+      check();
+    },
+    onDown(isGone: boolean): void {
       hasBeenDown = true;
       stop();
+      // The refusal is how the replica learns it.
+      if (isGone) replica.refresh().catch(() => undefined);
     },
     dispose: stop,
   };

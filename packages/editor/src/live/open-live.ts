@@ -41,6 +41,7 @@ export function openLive({ editing, replica, screen, playback, workspace }: Live
   });
 
   function onLock(lock: HeldLock | null): void {
+    replica.lock.receive(lock);
     if (!lock || lock.together) return;
     guests.strokes.abandon((peerId) => people.peers.get(peerId)?.userId !== lock.userId);
   }
@@ -59,9 +60,9 @@ export function openLive({ editing, replica, screen, playback, workspace }: Live
         people.forget(message.peerId);
         return guests.strokes.abandon((peerId) => peerId === message.peerId);
       case 'update':
-        return saves.reach(message.shot.revision);
+        return saves.onUpdate(message);
       case 'revised':
-        return saves.reach(message.revision);
+        return saves.onRevised(message.revision);
       case 'lock':
         return onLock(message.lock);
       case 'layerSaved':
@@ -75,8 +76,7 @@ export function openLive({ editing, replica, screen, playback, workspace }: Live
   function onDown(isGone: boolean): void {
     guests.strokes.abandon(() => true);
     people.startAfresh(undefined);
-    saves.onDown();
-    if (isGone) editing.notify('This shot was deleted, or you are no longer in its film.');
+    saves.onDown(isGone);
   }
 
   return {
