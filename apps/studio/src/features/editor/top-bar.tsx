@@ -22,16 +22,16 @@ import { ToolButtons } from './tool-buttons';
 const END_WIDTH = 6 * sizes.target + space.sm;
 /** A small phone on its side just fits it all in one row, without the title. */
 const ONE_ROW_FROM_WIDTH = 650;
-/** Narrower than this, everyone else shares one button. */
-const THREE_PEOPLE_FROM_WIDTH = 1_050;
+/** How many buttons the bar has room for, for the others in the shot. With none, they show under the title. */
+const roomForPeople = (width: number) => Math.min(3, Math.max(0, Math.floor((width - 862) / (2 * sizes.target))));
 
-function Title({ isPhone }: { isPhone: boolean }) {
+function Title({ isPhone, holdsPeople }: { isPhone: boolean; holdsPeople: boolean }) {
   const { replica } = useEditor();
   const name = useStore(replica.state, ({ shot }) => shot.name);
   const filmId = useStore(replica.state, ({ shot }) => shot.filmId);
   const film = useResource<MemberFilm>(`/films/${filmId}`).value;
   const [someone, ...more] = useOthers();
-  const showsPeople = isPhone && someone !== undefined;
+  const showsPeople = holdsPeople && someone !== undefined;
   return (
     <View style={styles.side}>
       <IconButton label="Back" icon={ChevronLeft} onPress={() => router.dismissTo(`/film/${filmId}`)} />
@@ -56,18 +56,20 @@ export function TopBar() {
   const isPhone = useLayoutClass() === 'phone';
   const { width } = useWindowDimensions();
   const hasOneRow = width >= ONE_ROW_FROM_WIDTH;
+  const peopleRoom = roomForPeople(width);
   const tools = <ToolButtons>{isPhone && <BrushButton />}</ToolButtons>;
   return (
     <View style={styles.bar}>
       <View style={styles.row}>
-        <Title isPhone={isPhone} />
+        <Title isPhone={isPhone} holdsPeople={peopleRoom === 0} />
         {hasOneRow && tools}
         <View style={[styles.side, styles.end, isPhone && styles.snug]}>
           <ColorButton />
           {!isPhone && <BrushButton />}
           <LayersButton />
           <OnionButton />
-          {isPhone ? <MoreButton /> : <PeopleButtons room={width >= THREE_PEOPLE_FROM_WIDTH ? 3 : 1} />}
+          {isPhone && <MoreButton />}
+{peopleRoom > 0 && <PeopleButtons room={peopleRoom} />}
           <CloudButton />
         </View>
       </View>
@@ -84,5 +86,5 @@ const styles = StyleSheet.create({
   end: { flexShrink: 0, justifyContent: 'flex-end' },
   snug: { flexGrow: 0, flexBasis: 'auto' },
   names: { flexShrink: 1 },
-  namesWithPeople: { flexGrow: 1, height: sizes.target, paddingTop: 2 },
+  namesWithPeople: { height: sizes.target, paddingTop: 2 },
 });

@@ -77,20 +77,28 @@ export function PeopleButtons({ room }: { room: number }) {
   );
 }
 
-/** A phone has no room for another button, so this one lies over the title, and shows in place of its second line. */
+const SMALL = 18;
+/** Of one small avatar with its ring, and of what each further one adds. */
+const [FIRST_WIDTH, NEXT_WIDTH] = [22, 15];
+
+/** Where there is no room for another button, this one lies over the title, and shows in place of its second line. */
 export function PeopleOverTitle({ people }: { people: readonly [Peer, ...Peer[]] }) {
   const { anchor, open, menu } = usePeopleMenu(people);
   const { toggle } = useFollowing();
+  const [width, setWidth] = useState(0);
+  const most = Math.max(1, Math.min(3, 1 + Math.floor((width - FIRST_WIDTH) / NEXT_WIDTH)));
   const only = people.length === 1 ? people[0] : undefined;
   return (
     <>
+      <View style={styles.wantedRoom} />
       <Touchable
+        onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}
         ref={anchor}
         aria-label={only ? followLabel(only) : CROWD_LABEL}
         onPress={only ? () => toggle(only.userId) : open}
         style={styles.overTitle}
       >
-        <AvatarStack people={people} most={3} size={18} />
+        <AvatarStack people={people} most={most} size={SMALL} />
       </Touchable>
       {menu}
     </>
@@ -100,6 +108,7 @@ export function PeopleOverTitle({ people }: { people: readonly [Peer, ...Peer[]]
 const styles = StyleSheet.create({
   ring: { padding: 2, borderWidth: 2, borderColor: 'transparent', borderRadius: radius.round },
   followed: { borderColor: colors.accent },
+  wantedRoom: { width: FIRST_WIDTH + 2 * NEXT_WIDTH },
   overTitle: {
     position: 'absolute',
     inset: 0,
