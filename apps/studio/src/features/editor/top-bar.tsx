@@ -23,7 +23,8 @@ const END_WIDTH = 6 * sizes.target + space.sm;
 /** A small phone on its side just fits it all in one row, without the title. */
 const ONE_ROW_FROM_WIDTH = 650;
 /** How many buttons the bar has room for, for the others in the shot. With none, they show under the title. */
-const roomForPeople = (width: number) => Math.min(3, Math.max(0, Math.floor((width - 862) / (2 * sizes.target))));
+const roomForPeople = (width: number) =>
+  Math.min(3, Math.max(0, Math.floor((width - 862) / (2 * sizes.target))));
 
 function Title({ isPhone, holdsPeople }: { isPhone: boolean; holdsPeople: boolean }) {
   const { replica } = useEditor();
@@ -69,7 +70,7 @@ export function TopBar() {
           <LayersButton />
           <OnionButton />
           {isPhone && <MoreButton />}
-{peopleRoom > 0 && <PeopleButtons room={peopleRoom} />}
+          {peopleRoom > 0 && <PeopleButtons room={peopleRoom} />}
           <CloudButton />
         </View>
       </View>

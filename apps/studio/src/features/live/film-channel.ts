@@ -1,5 +1,6 @@
 import type { FilmPart, FilmPresence, Shot } from '@pegbar/model';
 import { followFilm, systemClock } from '@pegbar/sync';
+import type { QueryFilters } from '@tanstack/react-query';
 import { useIsFocused } from 'expo-router';
 import { useEffect } from 'react';
 import { create } from 'zustand';
@@ -19,15 +20,17 @@ function partsShownBy(path: string, filmId: string): readonly FilmPart[] {
 }
 
 function refetch(filmId: string, parts: ReadonlySet<FilmPart>): void {
-  void queryClient.invalidateQueries({
+  const filters: QueryFilters = {
     queryKey: [RESOURCE_KEY],
     predicate: ({ queryKey }) => partsShownBy(String(queryKey[1]), filmId).some((part) => parts.has(part)),
-  });
+  };
+  const fetchAgain = () => queryClient.invalidateQueries(filters, { cancelRefetch: false });
+  // An answer that is on its way may be from before the change. On a slow link, cancelling it would starve the list.
+  void (queryClient.isFetching(filters) > 0 ? fetchAgain().then(fetchAgain) : fetchAgain());
 }
 
 function reviseShots(filmId: string, revised: ReadonlyMap<string, Shot>): void {
   const queryKey = [RESOURCE_KEY, `/films/${filmId}/shots`];
-  // An answer that is on its way may be older than these.
   if (queryClient.isFetching({ queryKey }) > 0) return refetch(filmId, new Set(['shots']));
   queryClient.setQueryData<Shot[]>(queryKey, (shots) =>
     shots?.map((shot) => {
