@@ -1,5 +1,6 @@
 import { nameSchema, type Shot } from '@pegbar/model';
 import { z } from 'zod';
+import { useDevice } from '@/features/offline/keep-for-offline';
 import { changeResource } from '@/features/server-data/change-resource';
 import { refreshResources } from '@/features/server-data/query-client';
 import { useSession } from '@/features/sign-in/session';
@@ -47,11 +48,13 @@ export function PlaceShotDialog(
 
 export function DeleteShotDialog({ shot, onClose }: ShotDialogProps) {
   const { api } = useSession();
+  const hasUnsentWork = useDevice(({ waiting }) => waiting?.some((each) => each.shot.id === shot.id));
+  const unsent = hasUnsentWork ? ' This device also has work in it that is not saved yet.' : '';
   return (
     <ConfirmDialog
       danger
       title={`Delete ${shot.name}?`}
-      message="Its drawings and its history are deleted for the whole team. This cannot be undone."
+      message={`Its drawings and its history are deleted for the whole team. This cannot be undone.${unsent}`}
       confirmLabel="Delete"
       onConfirm={() => void changeResource(() => api.json('DELETE', `/shots/${shot.id}`))}
       onClose={onClose}

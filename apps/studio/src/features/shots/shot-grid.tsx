@@ -1,5 +1,6 @@
 import type { Shot } from '@pegbar/model';
 import { useCallback, useLayoutEffect, useRef, useState } from 'react';
+import { workspaceFor } from '@/features/saving/workspace';
 import { changeResource } from '@/features/server-data/change-resource';
 import { useSession } from '@/features/sign-in/session';
 import { CardGrid } from '@/ui/card-grid';
@@ -22,7 +23,8 @@ export function ShotGrid({ confirmed, canManage }: { confirmed: readonly Shot[];
   }
 
   async function duplicate({ id }: Shot): Promise<void> {
-    revealShot((await session.api.json<Shot>('POST', `/shots/${id}/duplicate`)).id);
+    const workspace = await workspaceFor(session);
+    revealShot((await workspace.shots.duplicate(id)).id);
   }
 
   function act(action: ShotAction, shot: Shot): void {
