@@ -27,22 +27,22 @@ function History({ player, onClose }: { player: VersionPlayer; onClose: () => vo
   const selected = versions.value?.find(({ id }) => id === selectedId);
   const { width, height } = useWindowDimensions();
   const isWide = width > height;
-  const actions = <VersionActions key={selectedId} commands={commands} version={selected} onDone={onClose} />;
   return (
-    <View style={[styles.fill, isWide && styles.row]}>
-      <View style={styles.fill}>
-        <VersionViewer player={player} onRetry={() => void player.show(selected)} />
-        {isWide && actions}
+    <>
+      <View style={[styles.fill, isWide && styles.row]}>
+        <View style={styles.fill}>
+          <VersionViewer player={player} onRetry={() => void player.show(selected)} />
+        </View>
+        <View style={isWide ? styles.beside : styles.below}>
+          <VersionList
+            versions={versions}
+            selectedId={selectedId}
+            onSelect={(next) => void player.show(next)}
+          />
+        </View>
       </View>
-      <View style={isWide ? styles.beside : styles.below}>
-        <VersionList
-          versions={versions}
-          selectedId={selectedId}
-          onSelect={(next) => void player.show(next)}
-        />
-        {!isWide && actions}
-      </View>
-    </View>
+      <VersionActions key={selectedId} commands={commands} version={selected} onDone={onClose} />
+    </>
   );
 }
 
@@ -95,5 +95,5 @@ const styles = StyleSheet.create({
     borderBottomColor: colors.border,
   },
   beside: { width: 320, maxWidth: '42%', borderLeftWidth: 1, borderLeftColor: colors.border },
-  below: { flex: 1.5, borderTopWidth: 1, borderTopColor: colors.border },
+  below: { flex: 1.25, borderTopWidth: 1, borderTopColor: colors.border },
 });
