@@ -22,6 +22,7 @@ import { openSound } from './sound/index.ts';
 import { Cursor } from './timeline/cursor.ts';
 import { Playback } from './timeline/playback.ts';
 import { timelineCommands } from './timeline/timeline-commands.ts';
+import { LayerClaims } from './together/layer-claims.ts';
 import { BrushOutline } from './tools/brush-outline.ts';
 import { eyedropperTool } from './tools/eyedropper-tool.ts';
 import { routeGestures } from './tools/route-gestures.ts';
@@ -46,7 +47,8 @@ export async function openEditor(workspace: Workspace, shotId: string, options: 
   const queue = new EditQueue(images, clock, notify);
   const selection = createSelection();
   const playback = new Playback({ cursor, previews, clock, fps });
-  const history = new History({ replica, cursor, queue, playback, notify });
+  const claims = new LayerClaims({ replica, cursor, clock, onAnswer: () => queue.wake() });
+  const history = new History({ replica, cursor, queue, playback, claims, notify });
   const releaseUndoFiles = replica.keepFilesOf(() => history.ops);
   const editing: Editing = {
     canvasSize,
@@ -57,6 +59,7 @@ export async function openEditor(workspace: Workspace, shotId: string, options: 
     selection,
     queue,
     history,
+    claims,
     newId,
     random,
     notify,
@@ -107,6 +110,7 @@ export async function openEditor(workspace: Workspace, shotId: string, options: 
     cursor,
     queue,
     history,
+    claims,
     playback,
     timeline: timelineCommands(editing, playback, { replica, workspace }),
     layers: layerCommands(editing),
@@ -134,6 +138,7 @@ export async function openEditor(workspace: Workspace, shotId: string, options: 
       playback.pause();
       for (const part of [
         live,
+        claims,
         across,
         sound,
         lightTable,

@@ -1,4 +1,5 @@
 export * from './changes.ts';
+export * from './claims.ts';
 export * from './content.ts';
 export * from './fields.ts';
 export * from './layer-tree.ts';

@@ -7,6 +7,7 @@ const LONGEST_WAIT_MS = 3_000;
 
 interface Task {
   readonly needs: () => readonly string[];
+  readonly isReady: () => boolean;
   readonly run: () => void;
 }
 
@@ -35,9 +36,14 @@ export class EditQueue {
   }
 
   /** Usually runs at once. It also runs if an image could not be had, so it must check. */
-  add(run: Task['run'], needs: Task['needs'] = () => []): void {
-    this.#tasks.push({ needs, run });
+  add(run: Task['run'], needs: Task['needs'] = () => [], isReady: Task['isReady'] = () => true): void {
+    this.#tasks.push({ needs, isReady, run });
     this.#advance();
+  }
+
+  /** Call it when a task may have become ready. */
+  wake(): void {
+    if (this.#tasks.length > 0) this.#advance();
   }
 
   /** Runs what is left without waiting any longer. */
@@ -63,8 +69,8 @@ export class EditQueue {
       for (let task = this.#tasks[0], late = overdue; task; task = this.#tasks[0], late = false) {
         const keys = task.needs();
         this.#claim.want(keys);
-        const status = this.#images.statusOf(keys);
-        if (status === 'loading' && !late) {
+        const mustWait = this.#images.statusOf(keys) === 'loading' || !task.isReady();
+        if (mustWait && !late) {
           this.#timer ??= this.#clock.setTimeout(() => this.#advance(true), LONGEST_WAIT_MS);
           return;
         }

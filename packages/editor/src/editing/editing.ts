@@ -2,6 +2,7 @@ import type { Graphics, Size } from '@pegbar/render';
 import type { BitmapImages } from '../bitmaps/bitmap-images.ts';
 import type { Selection } from '../selection/selection.ts';
 import type { Cursor } from '../timeline/cursor.ts';
+import type { LayerClaims } from '../together/layer-claims.ts';
 import type { EditQueue } from './edit-queue.ts';
 import type { History } from './history.ts';
 import type { Previews } from './previews.ts';
@@ -16,6 +17,7 @@ export interface Editing {
   readonly selection: Selection;
   readonly queue: EditQueue;
   readonly history: History;
+  readonly claims: LayerClaims;
   readonly newId: () => string;
   readonly random: () => number;
   readonly notify: (message: string) => void;

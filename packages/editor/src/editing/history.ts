@@ -1,9 +1,12 @@
-import { Refusal, type Op } from '@pegbar/model';
+import { applyOp, claimBrokenBy, Refusal, type Op, type ShotContent } from '@pegbar/model';
 import type { JournalEntry, ShotReplica } from '@pegbar/sync';
+import { dequal } from 'dequal/lite';
 import { createStore } from 'zustand/vanilla';
 import type { Cursor, CursorPlace } from '../timeline/cursor.ts';
 import type { Playback } from '../timeline/playback.ts';
+import type { LayerClaims } from '../together/layer-claims.ts';
 import type { EditQueue } from './edit-queue.ts';
+import { overwrittenBy } from './overwritten.ts';
 import { lockedAgainst } from './sequence-lock.ts';
 
 const MOST_STEPS = 50;
@@ -11,6 +14,8 @@ const MOST_STEPS = 50;
 /** An op, where the cursor goes once it is applied, and where the cursor goes if it is taken back again. */
 interface HistoryStep {
   readonly op: Op;
+  /** As this person left them. If they differ by the time that the op is used, someone else has been there. */
+  readonly overwrites: unknown;
   readonly show: CursorPlace;
   readonly showReversed: CursorPlace;
 }
@@ -20,6 +25,7 @@ interface HistoryParts {
   readonly cursor: Cursor;
   readonly queue: EditQueue;
   readonly playback: Playback;
+  readonly claims: LayerClaims;
   readonly notify: (message: string) => void;
 }
 
@@ -72,30 +78,29 @@ export class History {
    * Applies an op as one undo step, or says why not. Call it from a task of the edit queue.
    */
   commit(op: Op, options: CommitOptions = {}): boolean {
-    const { replica, cursor, queue, notify } = this.#parts;
+    const { replica, cursor, queue, claims, notify } = this.#parts;
     // Slow work can end after its shot has closed, and nothing would send it then.
     if (queue.isClosed) {
       notify('The shot was closed before that was finished.');
       return false;
     }
     const before = options.at ?? cursor.place();
-    const refusal = options.isWetInk
-      ? undefined
-      : (this.#readOnly() ?? lockedAgainst(replica.state.getState().content, op));
+    const refusal = options.isWetInk ? undefined : (this.#barred(op) ?? lockedAgainst(this.#content, op));
     const outcome = refusal ?? replica.submit(op, options.journal);
     if (outcome instanceof Refusal) {
       notify(outcome.message);
       return false;
     }
+    claims.noteEdit(op);
     options.select?.();
-    this.#add({ op: outcome.inverse, show: before, showReversed: options.at ?? cursor.place() });
+    this.#add(this.#step(outcome.inverse, before, options.at ?? cursor.place()));
     return true;
   }
 
   /** Makes an undo step of a change that the server made for this user. Gives a test of whether it is still the last. */
   adopt(inverse: Op): () => boolean {
     const place = this.#parts.cursor.place();
-    const step = { op: inverse, show: place, showReversed: place };
+    const step = this.#step(inverse, place, place);
     this.#add(step);
     return () => this.#undos.at(-1) === step;
   }
@@ -108,9 +113,21 @@ export class History {
     this.#parts.queue.add(() => this.#reverse(this.#redos, this.#undos, 'redone'));
   }
 
-  #readOnly(): Refusal | undefined {
-    const reason = this.reasonReadOnly;
-    return reason === undefined ? undefined : new Refusal('invalid', reason);
+  get #content(): ShotContent {
+    return this.#parts.replica.state.getState().content;
+  }
+
+  /** What keeps an op out for now: the shot's lock, or a layer that someone else holds. */
+  #barred(op: Op): Refusal | undefined {
+    if (this.reasonReadOnly !== undefined) return new Refusal('invalid', this.reasonReadOnly);
+    const claims = this.#parts.claims.ofOthers;
+    const outcome = claims.length > 0 && applyOp(this.#content, op);
+    if (!outcome || outcome instanceof Refusal) return undefined;
+    return claimBrokenBy(this.#content, outcome.content, claims);
+  }
+
+  #step(op: Op, show: CursorPlace, showReversed: CursorPlace): HistoryStep {
+    return { op, overwrites: overwrittenBy(this.#content, op), show, showReversed };
   }
 
   #add(step: HistoryStep): void {
@@ -121,17 +138,23 @@ export class History {
   }
 
   #reverse(from: HistoryStep[], to: HistoryStep[], verb: string): void {
-    const { replica, cursor, playback, notify } = this.#parts;
-    const readOnly = this.#readOnly();
-    if (readOnly) return notify(readOnly.message);
-    const step = from.pop();
+    const { replica, cursor, playback, claims, notify } = this.#parts;
+    const step = from.at(-1);
     if (!step) return;
+    const barred = this.#barred(step.op);
+    if (barred) return notify(barred.message);
+    from.pop();
     playback.pause();
-    const outcome = replica.revert(step.op);
+    const overwrites = overwrittenBy(this.#content, step.op);
+    const isBuiltOn = overwrites !== undefined && !dequal(overwrites, step.overwrites);
+    const outcome = isBuiltOn
+      ? new Refusal('repainted', 'Someone has changed it since.')
+      : replica.revert(step.op);
     if (outcome instanceof Refusal) {
       notify(`That step cannot be ${verb}. ${outcome.message}`);
     } else {
-      to.push({ op: outcome.inverse, show: step.showReversed, showReversed: step.show });
+      claims.noteEdit(step.op);
+      to.push(this.#step(outcome.inverse, step.showReversed, step.show));
       cursor.goTo(step.show);
     }
     this.#publish();

@@ -1,15 +1,6 @@
-import {
-  childrenOf,
-  findDrawing,
-  findLayer,
-  newLayer,
-  pictureOf,
-  placeAfter,
-  together,
-  type Op,
-  type Picture,
-} from '@pegbar/model';
+import { findDrawing, findLayer, newLayer, pictureOf, together, type Op, type Picture } from '@pegbar/model';
 import { applyInk, BitmapTooLargeError, type Ink } from '@pegbar/paint';
+import { placeAbove } from '../layers/place-above.ts';
 import { inkInside } from '../selection/selection.ts';
 import type { Editing } from './editing.ts';
 import { targetAtCursor, type PaintTarget } from './paint-target.ts';
@@ -59,11 +50,10 @@ function dryAbove(editing: Editing, { drawingId, layer: below, at }: PaintTarget
     notify(`“${below.name}” ${trouble}, so it cannot be changed.`);
     return undefined;
   }
-  const { layers } = findDrawing(previews.content, drawingId)!.drawing;
-  const { parentGroupId } = below;
-  const place = placeAfter(childrenOf(layers, parentGroupId), below.id);
+  const { drawing } = findDrawing(previews.content, drawingId)!;
+  const { parentGroupId, place } = placeAbove(drawing, below);
   const layer = {
-    ...newLayer({ id: newId(), name: unusedName('Layer', layers), parentGroupId }),
+    ...newLayer({ id: newId(), name: unusedName('Layer', drawing.layers), parentGroupId }),
     order: place.order!,
   };
   const setup: Op = { type: 'addLayer', drawingId, place, layer };
@@ -81,6 +71,8 @@ function dryWhereItCan(editing: Editing, target: PaintTarget | undefined, ink: I
     editing.notify(found);
     return undefined;
   }
+  const claim = editing.claims.holderOf(found.layer.id);
+  if (claim) return dryAbove(editing, found, ink, `is being painted by ${claim.name}`);
   const isEmpty = found.layer.bitmapKey === null;
   if (!isEmpty && !editing.images.bitmapOf(found.layer))
     return dryAbove(editing, found, ink, 'has not loaded yet');
@@ -94,7 +86,8 @@ function dryWhereItCan(editing: Editing, target: PaintTarget | undefined, ink: I
 
 /** With a lasso selection, only the part inside it counts. */
 export function layInk(editing: Editing, target: PaintTarget, wholeInk: Ink): WetInk {
-  const { graphics, previews, queue, selection } = editing;
+  const { graphics, previews, queue, selection, claims } = editing;
+  const endClaim = claims.beginStroke({ drawingId: target.drawingId, layerId: target.layer.id });
   editing.history.expectEdit();
   const { outline } = selection.getState();
   const ink = inkInside(graphics.skia, outline, wholeInk);
@@ -105,19 +98,29 @@ export function layInk(editing: Editing, target: PaintTarget, wholeInk: Ink): We
   return {
     redraw: () => preview.update(),
     showInstead: (other) => preview.swapInk(other ? inkInside(graphics.skia, outline, other) : ink),
-    discard: () => preview.remove(),
+    discard() {
+      preview.remove();
+      endClaim();
+    },
     commit(onDone) {
       const needs = () => [latest(editing, target)?.layer.bitmapKey ?? []].flat();
-      queue.add(() => {
-        const current = latest(editing, target);
-        preview.remove();
-        let landed: Landing | undefined;
-        try {
-          landed = dryWhereItCan(editing, current, ink);
-        } finally {
-          onDone(landed);
-        }
-      }, needs);
+      // The ink stays on show meanwhile. Only a stroke that is quicker than the network waits at all.
+      const isDecided = () => claims.isDecided(target.layer.id);
+      queue.add(
+        () => {
+          const current = latest(editing, target);
+          preview.remove();
+          let landed: Landing | undefined;
+          try {
+            landed = dryWhereItCan(editing, current, ink);
+          } finally {
+            endClaim();
+            onDone(landed);
+          }
+        },
+        needs,
+        isDecided,
+      );
     },
   };
 }

@@ -11,6 +11,7 @@ import {
   LIMITS,
   newLayer,
   placeLast,
+  reasonClaimed,
   Refusal,
   sequenceLength,
   together,
@@ -121,9 +122,12 @@ function findTarget({
 
 /** The layer under the cursor, or the reason why it cannot be painted on. */
 export function paintTarget(
-  editing: Pick<Editing, 'cursor' | 'previews' | 'newId' | 'history'>,
+  editing: Pick<Editing, 'cursor' | 'previews' | 'newId' | 'history' | 'claims'>,
 ): PaintTarget | string {
-  return editing.history.reasonReadOnly ?? targetAtCursor(editing);
+  const target = editing.history.reasonReadOnly ?? targetAtCursor(editing);
+  if (typeof target === 'string') return target;
+  const claim = editing.claims.holderOf(target.layer.id);
+  return claim ? `${reasonClaimed(claim, target.layer.name)} Add a layer above it to paint here.` : target;
 }
 
 /** The same for ink that is wet already, which does not ask who holds the shot. */

@@ -40,6 +40,11 @@ export class Previews {
     return this.state.getState().content;
   }
 
+  /** Rises with each change that comes from the server. */
+  get revision(): number {
+    return this.#replica.state.getState().shot.revision;
+  }
+
   get isShowing(): boolean {
     return this.#previews.size > 0;
   }

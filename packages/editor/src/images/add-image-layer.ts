@@ -1,15 +1,11 @@
 import {
   applyOp,
-  childrenOf,
   findDrawing,
   findLayer,
   newLayer,
   NO_PICTURE,
-  placeAfter,
   Refusal,
   together,
-  type DrawingNode,
-  type LayerNode,
   type Op,
   type Transform,
 } from '@pegbar/model';
@@ -18,6 +14,7 @@ import type { SkImage } from '@shopify/react-native-skia';
 import type { Editing } from '../editing/editing.ts';
 import { paintTarget, reasonHidden } from '../editing/paint-target.ts';
 import { pixelEdit } from '../editing/pixel-edit.ts';
+import { placeAbove } from '../layers/place-above.ts';
 import { Cursor, layerToWorkOn, type CursorPlace } from '../timeline/cursor.ts';
 
 function centred(image: SkImage, { width, height }: Size): Transform {
@@ -43,18 +40,6 @@ function drawingAt(editing: Editing, place: CursorPlace) {
     setup: [target.setup!],
     at: target.at,
   };
-}
-
-/** Above a layer, and above its mask and what is clipped to it, which a layer in between would take over. */
-function placeAbove({ layers }: DrawingNode, layer: LayerNode | undefined) {
-  const parentGroupId = layer?.parentGroupId ?? null;
-  const siblings = childrenOf(layers, parentGroupId);
-  let below = layer;
-  for (const above of siblings.slice(siblings.indexOf(layer!) + 1)) {
-    if (above.maskOf === null && !above.clipped) break;
-    below = above;
-  }
-  return { parentGroupId, place: placeAfter(siblings, below?.id ?? null) };
 }
 
 /** Adds an image, which it takes over, as one undo step. Gives the new layer's place, unless it was refused. */

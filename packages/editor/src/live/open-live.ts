@@ -52,6 +52,7 @@ export function openLive({ editing, replica, screen, playback, workspace }: Live
         guests.strokes.abandon(() => true);
         people.startAfresh(message);
         place.repeat();
+        editing.claims.connect({ peerId: message.peerId, send: (request) => channel.send(request) });
         saves.onWelcome(message);
         return onLock(message.lock);
       case 'presence':
@@ -65,6 +66,8 @@ export function openLive({ editing, replica, screen, playback, workspace }: Live
         return saves.onRevised(message.revision);
       case 'lock':
         return onLock(message.lock);
+      case 'claims':
+        return editing.claims.receive(message);
       case 'layerSaved':
       case 'pong':
         return;
@@ -76,6 +79,7 @@ export function openLive({ editing, replica, screen, playback, workspace }: Live
   function onDown(isGone: boolean): void {
     guests.strokes.abandon(() => true);
     people.startAfresh(undefined);
+    editing.claims.connect(undefined);
     saves.onDown(isGone);
   }
 

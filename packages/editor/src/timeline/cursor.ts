@@ -62,6 +62,7 @@ export class Cursor {
   readonly dispose: () => void;
 
   readonly #previews: Previews;
+  #revision: number;
   #frame = 1;
   #sequenceId: string | undefined;
   #chosenLayer: ChosenLayer | undefined;
@@ -72,9 +73,13 @@ export class Cursor {
   constructor(previews: Previews) {
     this.#previews = previews;
     this.state = createStore(() => this.#resolve(previews.content));
-    this.dispose = previews.state.subscribe(
-      ({ content }, before) => content !== before.content && this.#publish(),
-    );
+    this.#revision = previews.revision;
+    this.dispose = previews.state.subscribe(({ content }, before) => {
+      if (content === before.content) return;
+      if (previews.revision !== this.#revision) this.#stayOnDrawing(content);
+      this.#revision = previews.revision;
+      this.#publish();
+    });
   }
 
   get current(): CursorState {
@@ -140,6 +145,19 @@ export class Cursor {
   goTo({ frame, sequenceId, drawingId, layerId }: CursorPlace): void {
     if (drawingId === undefined || !this.showDrawing(drawingId)) this.seek(frame, sequenceId);
     if (layerId !== undefined) this.selectLayer(layerId);
+  }
+
+  /** Someone else's retiming or reordering moves the playhead along with its drawing. */
+  #stayOnDrawing(content: ShotContent): void {
+    const { sequence: was, drawing: worked, frame } = this.current;
+    const found = worked && findDrawing(content, worked.id);
+    if (!was || !found) return;
+    const { sequence, drawing } = found;
+    this.#sequenceId = sequence.id;
+    if (exposureAt(sequence, frame, shotLength(content))?.drawing === drawing) return;
+    const intoHold = (frame - startFrames(was)[was.drawings.indexOf(worked)]!) % sequenceLength(was);
+    this.#frame =
+      startFrames(sequence)[sequence.drawings.indexOf(drawing)]! + Math.min(intoHold, drawing.holdFrames - 1);
   }
 
   #publish(): void {

@@ -1,3 +1,4 @@
+import { claimBrokenBy, type Claim } from '../claims.ts';
 import { findDrawing, findSequence, type ShotContent } from '../content.ts';
 import { samePicture } from '../picture.ts';
 import { applyOp, namesOnlyOwnFiles } from './apply-op.ts';
@@ -64,11 +65,16 @@ function landSingly(before: ShotContent, saves: readonly Save[], refusal: Refusa
   return { content, refusal, rescued };
 }
 
-/**
- * Applies an op that may be late. What no longer fits is skipped, so it cannot jam its outbox,
- * but its pixels are always kept, and no limit applies to them.
- */
-export function mergeOp(before: ShotContent, op: Op): Merged {
+/** A merge of layers deletes some and paints another. Half of that would lose pixels, or double them. */
+const replacesLayers = (op: Op) => stepsOf(op).some(isDelete) && picturesWrittenBy(op).length > 0;
+
+function keepPixels(content: ShotContent, op: Op, refusal: Refusal): Merged {
+  const isReplacement = replacesLayers(op);
+  const kept = picturesWrittenBy(op).reduce((current, late) => rescue(current, late, isReplacement), content);
+  return { content: kept, refusal, rescued: kept !== content };
+}
+
+function mergeFreely(before: ShotContent, op: Op): Merged {
   const steps = stepsOf(op);
   const written = picturesWrittenBy(op);
   const content = written.length === 0 ? withoutCopiesSeenBy(before, op) : before;
@@ -79,11 +85,17 @@ export function mergeOp(before: ShotContent, op: Op): Merged {
 
   if (steps.every(isSave) && canLandSingly(content, steps)) return landSingly(content, steps, refusal);
 
-  // A merge of layers deletes some and paints another. Half of that would lose pixels, or double them.
-  const replacesLayers = steps.some(isDelete) && written.length > 0;
-  const rest = replacesLayers || refusal.reason !== 'missing' ? undefined : applyWhatMatters(content, steps);
-  if (rest) return { content: rest, refusal: PARTLY_MOOT, rescued: false };
+  const rest =
+    replacesLayers(op) || refusal.reason !== 'missing' ? undefined : applyWhatMatters(content, steps);
+  return rest ? { content: rest, refusal: PARTLY_MOOT, rescued: false } : keepPixels(content, op, refusal);
+}
 
-  const kept = written.reduce((current, late) => rescue(current, late, replacesLayers), content);
-  return { content: kept, refusal, rescued: kept !== content };
+/**
+ * Applies an op that may be late. What no longer fits, or would break one of other people's `claims`, is skipped,
+ * so it cannot jam its outbox. Its pixels are always kept, and no limit applies to them.
+ */
+export function mergeOp(before: ShotContent, op: Op, claims: readonly Claim[] = []): Merged {
+  const merged = mergeFreely(before, op);
+  const refusal = claimBrokenBy(before, merged.content, claims);
+  return refusal ? keepPixels(before, op, refusal) : merged;
 }

@@ -3,6 +3,8 @@ export type RefusalReason =
   | 'missing'
   /** A layer no longer holds the picture that the op's author saw. */
   | 'repainted'
+  /** Someone else is painting on a layer that the op would change. */
+  | 'claimed'
   | 'limit'
   | 'invalid';
 

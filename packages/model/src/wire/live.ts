@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import type { Claim } from '../claims.ts';
 import { fractionSchema, hexColorSchema, idSchema } from '../fields.ts';
 import { opSchema } from '../ops/op.ts';
 import { bitmapKeySchema } from '../picture.ts';
@@ -97,11 +98,30 @@ const strokeMessageSchema = z.discriminatedUnion('type', [
 ]);
 export type StrokeMessage = z.infer<typeof strokeMessageSchema>;
 
+/** A claim that is not sent again for this long has run out. */
+export const CLAIM_LIFE_MS = 30_000;
+export const MOST_CLAIMS = 32;
+
+/** All the layers that this socket wants to hold. */
+const claimRequestSchema = message('claim', {
+  serial: z.int().min(0),
+  layers: z.array(z.object({ drawingId: idSchema, layerId: idSchema })).max(MOST_CLAIMS),
+});
+export type ClaimRequest = z.infer<typeof claimRequestSchema>;
+
+/** All that is held in the shot, once a request has been dealt with. */
+export interface ClaimsAnswer {
+  readonly type: 'claims';
+  readonly claims: readonly Claim[];
+  readonly answers: { readonly peerId: string; readonly serial: number };
+}
+
 /** What a device may send after its hello. */
 export const toFilmSchema = pingSchema;
 export const toShotSchema = z.discriminatedUnion('type', [
   pingSchema,
   message('presence', placeSchema.shape),
+  claimRequestSchema,
   strokeMessageSchema,
 ]);
 export type ToFilm = z.infer<typeof toFilmSchema>;
@@ -141,6 +161,7 @@ export type FromShot =
   | FromEither
   | ShotPresence
   | ShotWelcome
+  | ClaimsAnswer
   | (StrokeMessage & Pick<Peer, 'peerId'>)
   | (ShotUpdate & { readonly type: 'update' })
   /** In place of an update that is too large for a message: fetch the shot. */

@@ -3,6 +3,8 @@ import {
   findDrawing,
   findLayer,
   SOCKET_MESSAGE_BYTES,
+  type Claim,
+  type ClaimsAnswer,
   type FilmPart,
   type HeldLock,
   type Shot,
@@ -51,6 +53,15 @@ export function announceShotDeleted(db: Queries, shotId: string): void {
 
 export function announceLock(db: Queries, shotId: string, lock: HeldLock | null): void {
   announce(db, shotTopic(shotId), { type: 'lock', lock });
+}
+
+export function announceClaims(
+  db: Queries,
+  shotId: string,
+  claims: readonly Claim[],
+  answers: ClaimsAnswer['answers'],
+): void {
+  announce(db, shotTopic(shotId), { type: 'claims', claims, answers });
 }
 
 /** The user's open sockets check their token and their membership again. */

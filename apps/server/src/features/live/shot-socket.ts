@@ -7,6 +7,7 @@ import {
   type ToShot,
 } from '@pegbar/model';
 import { timestamp } from '../../platform/clock.ts';
+import { followClaims } from '../claims/socket-claims.ts';
 import { currentLock } from '../locks/lock-rows.ts';
 import { requireShot } from '../shots/shot-rows.ts';
 import { filmTopic, shotTopic, type RoomMessage } from './topics.ts';
@@ -47,6 +48,8 @@ export async function enterShot(visit: Visit): Promise<void> {
     film.appear({ type: 'presence', ...peer(), shotId: id });
   }
 
+  const claim = followClaims(visit);
+
   function receive(message: ToShot): void {
     switch (message.type) {
       case 'ping':
@@ -54,6 +57,8 @@ export async function enterShot(visit: Visit): Promise<void> {
       case 'presence':
         place = message;
         return appearInShot();
+      case 'claim':
+        return claim(message);
       default:
         // Not an offence: the lock may have changed hands while the message was on its way.
         if (lock && !lock.together && lock.userId !== admission.user.id) return;

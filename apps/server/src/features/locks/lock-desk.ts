@@ -2,6 +2,7 @@ import { LOCK_LIFE_MS, type LockInput } from '@pegbar/model';
 import { MINUTE_MS, timestamp } from '../../platform/clock.ts';
 import type { Queries } from '../../platform/database/database.ts';
 import { HttpProblem } from '../../platform/http/problem.ts';
+import { dropClaimsIn } from '../claims/claim-rows.ts';
 import { requireShot } from '../shots/shot-rows.ts';
 import { roleIn } from '../team/members.ts';
 import { keepVersionIfChanged } from '../versions/keep-version.ts';
@@ -76,6 +77,7 @@ export async function lockDesk(db: Queries, { shotId, userId, nowMs }: Visit) {
 
     async setTogether(together: boolean): Promise<void> {
       const own = await requireHolder();
+      if (!together) await dropClaimsIn(db, shotId);
       const togetherUntil = together ? expiresAt : null;
       await write({ ...own, expiresAt, activeAt: now, togetherUntil, ...(together && { askerId: null }) });
     },

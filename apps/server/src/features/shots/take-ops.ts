@@ -2,12 +2,14 @@ import {
   applyOp,
   bitmapKeysNeededBy,
   changesBetween,
+  claimBrokenBy,
   mergeOp,
   namesOnlyOwnFiles,
   Refusal,
   stepsOf,
   UUID_PATTERN,
   withChanges,
+  type Claim,
   type Op,
   type OpBatch,
   type OpBatchAnswer,
@@ -15,6 +17,7 @@ import {
 } from '@pegbar/model';
 import type { Queries } from '../../platform/database/database.ts';
 import { fieldProblem, HttpProblem } from '../../platform/http/problem.ts';
+import { listClaims } from '../claims/claim-rows.ts';
 import { announceShotUpdate } from '../live/announce.ts';
 import { missingAmong } from '../media/file-rows.ts';
 import { requireSound } from '../sound/sound-rows.ts';
@@ -29,7 +32,7 @@ import { shotOf, type Edit, type ShotRow } from './shot-rows.ts';
 type Entry = readonly [index: number, op: Op];
 type Applied = NextContent & Pick<OpBatchAnswer, 'notices'>;
 
-const STATUS_FOR = { missing: 409, repainted: 409, limit: 422, invalid: 422 } as const;
+const STATUS_FOR = { missing: 409, repainted: 409, claimed: 423, limit: 422, invalid: 422 } as const;
 const ANY_ID = new RegExp(UUID_PATTERN, 'g');
 
 async function requireFiles(db: Queries, content: ShotContent, entries: readonly Entry[]): Promise<void> {
@@ -59,12 +62,16 @@ async function applyAll(
   shotId: string,
   before: ShotContent,
   entries: readonly Entry[],
+  claims: readonly Claim[],
 ): Promise<Applied> {
   let content = before;
   for (const [index, op] of entries) {
+    const refuse = ({ reason, message }: Refusal) =>
+      fieldProblem(STATUS_FOR[reason], `ops.${index}`, message);
     const outcome = applyOp(content, op);
-    if (outcome instanceof Refusal)
-      throw fieldProblem(STATUS_FOR[outcome.reason], `ops.${index}`, outcome.message);
+    if (outcome instanceof Refusal) throw refuse(outcome);
+    const claimed = claimBrokenBy(content, outcome.content, claims);
+    if (claimed) throw refuse(claimed);
     // An outbox is not held to this: its device has no sound to send, and a missing one is only silent.
     for (const step of stepsOf(op)) {
       if (step.type === 'addSoundClip')
@@ -85,11 +92,12 @@ async function mergeAll(
   shotId: string,
   before: ShotContent,
   entries: readonly Entry[],
+  claims: readonly Claim[],
 ): Promise<Applied> {
   let content = before;
   const notices: Applied['notices'] = [];
   for (const [index, op] of entries) {
-    const { refusal, rescued, content: merged } = mergeOp(content, op);
+    const { refusal, rescued, content: merged } = mergeOp(content, op, claims);
     if (refusal) notices.push({ index, message: refusal.message, rescued });
     content = merged;
   }
@@ -121,7 +129,8 @@ export async function takeOps(
 
   const before = await contents.load(db, row);
   await requireFiles(db, before, entries);
-  const next = await (outbox ? mergeAll : applyAll)(db, row.id, before, entries);
+  const claims = (await listClaims(db, row.id, edit.at)).filter(({ userId }) => userId !== edit.userId);
+  const next = await (outbox ? mergeAll : applyAll)(db, row.id, before, entries, claims);
   await trackWork(db, row, { ...next, before, outbox, hasCollided: next.notices.length > 0 }, edit);
   const saved = await contents.save(db, row, next, edit);
 

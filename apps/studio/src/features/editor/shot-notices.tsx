@@ -2,6 +2,7 @@ import { GONE } from '@pegbar/sync';
 import { router } from 'expo-router';
 import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
+import { ClaimNotice } from '@/features/live/claim-notice';
 import { LockNotice } from '@/features/locks/lock-notice';
 import { StrandedNotice } from '@/features/saving/stranded-notice';
 import { useStrandedWork } from '@/features/saving/use-stranded-work';
@@ -21,6 +22,7 @@ export function ShotNotices() {
   return (
     <View style={styles.top}>
       {!isGone && <LockNotice style={styles.notice} />}
+      <ClaimNotice style={styles.notice} />
       {stranded && <StrandedNotice work={stranded} style={styles.notice} />}
       {isGone && !stranded && (
         <Notice icon={CircleAlert} tint={colors.danger} message={GONE} style={styles.notice}>

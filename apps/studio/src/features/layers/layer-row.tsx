@@ -3,7 +3,9 @@ import type { LayerNode } from '@pegbar/model';
 import type { Point } from '@pegbar/render';
 import { memo, useId } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useStore } from 'zustand';
 import { useEditor } from '@/features/editor/editor-context';
+import { Avatar } from '@/ui/avatar';
 import { HoldDragArea } from '@/ui/hold-drag/hold-drag-area';
 import { Icon } from '@/ui/icon';
 import { IconButton } from '@/ui/icon-button';
@@ -56,7 +58,8 @@ function choiceBy({ shiftKey, ctrlKey, metaKey }: Modifiers) {
 
 export const LayerRow = memo(function LayerRow(props: LayerRowProps) {
   const { layer, depth, top, isCurrent, isSelected, holdsCurrent, isCollapsed, isCarried, actions } = props;
-  const { layers } = useEditor();
+  const { layers, claims } = useEditor();
+  const holder = useStore(claims.state, () => claims.holderOf(layer.id));
   const { id, name, visible } = layer;
   const isGroup = layer.kind === 'group';
   const descriptionId = useId();
@@ -108,6 +111,7 @@ export const LayerRow = memo(function LayerRow(props: LayerRowProps) {
             {describeLayer(layer)}
           </Text>
         </Touchable>
+        {holder && <Avatar userId={holder.userId} name={holder.name} />}
         <Touchable
           role="checkbox"
           aria-label={`Select ${name}`}

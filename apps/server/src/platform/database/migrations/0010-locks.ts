@@ -16,4 +16,16 @@ export async function up({ schema }: Kysely<unknown>): Promise<void> {
   for (const column of ['userId', 'askerId']) {
     await schema.createIndex(`shotLocks_${column}`).on('shotLocks').column(column).execute();
   }
+
+  await schema
+    .createTable('layerClaims')
+    .addColumn('shotId', 'text', childOf('shots'))
+    .addColumn('layerId', 'text', required)
+    .addColumn('drawingId', 'text', required)
+    .addColumn('userId', 'text', childOf('users'))
+    .addColumn('peerId', 'text', required)
+    .addColumn('expiresAt', 'text', required)
+    .addPrimaryKeyConstraint('layerClaims_key', ['shotId', 'layerId'])
+    .execute();
+  await schema.createIndex('layerClaims_userId').on('layerClaims').column('userId').execute();
 }

@@ -1,4 +1,4 @@
-import type { ShotLock } from '@pegbar/model';
+import type { LayerPlace, ShotLock } from '@pegbar/model';
 
 export interface LockTables {
   /** A row outlives its lock: nobody holds it from `expiresAt` on. */
@@ -11,4 +11,6 @@ export interface LockTables {
     togetherUntil: string | null;
     askerId: string | null;
   };
+  /** The layer may be so new that only its painter's device has it. */
+  layerClaims: LayerPlace & { shotId: string; userId: string; peerId: string; expiresAt: string };
 }
