@@ -8,6 +8,7 @@ import { IconButton } from '@/ui/icon-button';
 import { FlipVertical2, GitCompareArrows, Scan } from '@/ui/icons';
 import { Text } from '@/ui/text';
 import { colors, radius, space } from '@/ui/tokens';
+import { RAIL_ROOM } from './width-rail';
 
 const MESSAGES = {
   loading: 'Loading this frame',
@@ -43,7 +44,7 @@ export function StageNotices({ side }: { side: 'left' | 'right' }) {
         )}
       </View>
       {isOpen && (
-        <View style={styles.foot}>
+        <View style={[styles.foot, side === 'left' ? styles.railOnRight : styles.railOnLeft]}>
           <ConflictBanner conflicts={conflicts} onPutAway={putAway} />
         </View>
       )}
@@ -63,13 +64,14 @@ const styles = StyleSheet.create({
   },
   foot: {
     position: 'absolute',
-    left: space.sm,
-    right: space.sm,
     bottom: space.sm,
     zIndex: 1,
     alignItems: 'center',
     pointerEvents: 'box-none',
   },
+  // Undo is on the rail.
+  railOnRight: { left: space.sm, right: RAIL_ROOM },
+  railOnLeft: { left: RAIL_ROOM, right: space.sm },
   button: { backgroundColor: colors.panel },
   message: {
     flexShrink: 1,

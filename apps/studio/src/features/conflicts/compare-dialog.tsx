@@ -41,8 +41,8 @@ export function CompareDialog({ conflict, options, children, onClose }: CompareP
       onClose={onClose}
       actions={
         <>
-          <Button kind="quiet" label="Close" onPress={onClose} />
           {children}
+          <Button kind="quiet" label="Close" onPress={onClose} />
         </>
       }
     >

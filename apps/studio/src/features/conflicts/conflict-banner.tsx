@@ -7,8 +7,10 @@ import { useEditor } from '@/features/editor/editor-context';
 import { useResource } from '@/features/server-data/resource';
 import { Button } from '@/ui/button';
 import { IconButton } from '@/ui/icon-button';
-import { ChevronRight, GitCompareArrows, LifeBuoy, X } from '@/ui/icons';
+import { Eye, GitCompareArrows, LifeBuoy, X } from '@/ui/icons';
+import { useLayoutClass } from '@/ui/layout-class';
 import { Notice } from '@/ui/notice';
+import { hideToast } from '@/ui/toast';
 import { floatingSurface, space } from '@/ui/tokens';
 import { CompareDialog } from './compare-dialog';
 import { wordsFor } from './conflict-words';
@@ -22,6 +24,7 @@ interface BannerProps {
 export function ConflictBanner({ conflicts, onPutAway }: BannerProps) {
   const editor = useEditor();
   const { replica } = editor;
+  const isPhone = useLayoutClass() === 'phone';
   const filmId = useStore(replica.state, ({ shot }) => shot.filmId);
   const isGone = useStore(replica.state, (state) => state.isGone);
   const mayEdit = useStore(replica.lock.state, () => replica.lock.reasonReadOnly === undefined) && !isGone;
@@ -38,6 +41,7 @@ export function ConflictBanner({ conflicts, onPutAway }: BannerProps) {
   const { message, options } = wordsFor(conflict, replica.painter, members);
 
   function look(): void {
+    hideToast();
     goToConflict(editor, conflict);
     setComparedId(conflict.copy.id);
   }
@@ -53,27 +57,33 @@ export function ConflictBanner({ conflicts, onPutAway }: BannerProps) {
     settleConflict(editor, conflict, choice);
   }
 
-  const choices =
-    mayEdit &&
-    options.map(({ choice, label }) => (
-      <Button key={choice} label={label} onPress={() => choose(choice)} style={styles.choice} />
-    ));
+  const choices = mayEdit && (
+    <View style={styles.row}>
+      {options.map(({ choice, label }) => (
+        <Button key={choice} label={label} onPress={() => choose(choice)} style={styles.choice} />
+      ))}
+    </View>
+  );
   const isRecovered = conflict.kind === 'recovered';
+  const looking = { label: isRecovered ? 'Look' : 'Compare', onPress: look };
   return (
     <View role="region" aria-label="Conflict" style={styles.banner}>
       <Notice icon={isRecovered ? LifeBuoy : GitCompareArrows} message={message} style={styles.notice}>
-        <IconButton label="Decide later" icon={X} onPress={onPutAway} />
+        <View>
+          <IconButton label="Decide later" icon={X} onPress={onPutAway} />
+          {isPhone && <IconButton {...looking} icon={Eye} />}
+        </View>
       </Notice>
-      <View style={styles.buttons}>
+      <View style={[styles.row, styles.buttons]}>
         {conflicts.length > 1 && (
           <Button
             kind="quiet"
-            icon={ChevronRight}
             label={`Next (${index + 1} of ${conflicts.length})`}
             onPress={next}
+            style={styles.choice}
           />
         )}
-        <Button kind="quiet" label={isRecovered ? 'Look' : 'Compare'} onPress={look} style={styles.choice} />
+        {!isPhone && <Button kind="quiet" {...looking} style={styles.choice} />}
         {choices}
       </View>
       {comparedId === conflict.copy.id && (
@@ -88,14 +98,14 @@ export function ConflictBanner({ conflicts, onPutAway }: BannerProps) {
 const styles = StyleSheet.create({
   banner: { ...floatingSurface, width: '100%', maxWidth: 560, pointerEvents: 'box-none' },
   notice: { paddingBottom: 0, backgroundColor: 'transparent', pointerEvents: 'box-none' },
-  buttons: {
+  row: {
+    flexShrink: 1,
     flexDirection: 'row',
     flexWrap: 'wrap',
     justifyContent: 'flex-end',
     gap: space.xs,
-    padding: space.sm,
-    paddingTop: 0,
     pointerEvents: 'box-none',
   },
+  buttons: { padding: space.sm, paddingTop: 0 },
   choice: { maxWidth: 200, paddingHorizontal: space.sm },
 });
