@@ -57,6 +57,8 @@ export class SimulatedServer {
         log: (line) => this.errors.push(line),
       },
     );
+    // They run by the wall clock, so a seed would not repeat.
+    await this.#running.services.chores.close();
     this.#listen();
   }
 

@@ -2,7 +2,8 @@ import { TRANSPARENT } from '@pegbar/render/testing';
 import { expect, test } from 'vitest';
 import { INK, testStudio } from '../testing/shot-driver.ts';
 import { OFFLINE } from '../testing/test-device.ts';
-import { conflictsIn, layersAfter, mySide, settleConflict, type Choice } from './index.ts';
+import { mySide } from './find-conflicts.ts';
+import { conflictsIn, layersAfter, settleConflict, wordsFor, type Choice } from './index.ts';
 
 const { openShot } = testStudio();
 type Shot = Awaited<ReturnType<typeof openShot>>;
@@ -46,6 +47,19 @@ test('between two people, mine follows the person to another device, and a third
     await early.openAs('third@example.com'),
   ];
   expect([early, late, ...others].map(sideOf)).toEqual(['layer', 'copy', 'layer', 'copy', undefined]);
+
+  const members = [
+    { userId: early.editor.replica.painter.userId, displayName: 'Ana' },
+    { userId: late.editor.replica.painter.userId, displayName: 'Ben' },
+  ];
+  const buttonsOf = (shot: Shot, known = members) =>
+    wordsFor(rivalIn(shot), shot.editor.replica.painter, known).options.map(
+      ({ label, choice }) => `${label}: ${choice}`,
+    );
+  expect(buttonsOf(early)).toEqual(['Keep mine: layer', 'Keep theirs: copy', 'Keep both: both']);
+  expect(buttonsOf(late)).toEqual(['Keep mine: copy', 'Keep theirs: layer', 'Keep both: both']);
+  expect(buttonsOf(others[2]!)).toEqual(['Keep Ana’s: layer', 'Keep Ben’s: copy', 'Keep both: both']);
+  expect(buttonsOf(others[2]!, [])).toEqual(['Keep current: layer', 'Keep copy: copy', 'Keep both: both']);
 });
 
 test.each<[Choice, number[][], number]>([

@@ -1,2 +1,3 @@
-export { conflictsIn, mySide, type Conflict, type Side } from './find-conflicts.ts';
+export { wordsFor, type Option } from './conflict-words.ts';
+export { conflictsIn, type Conflict } from './find-conflicts.ts';
 export { goToConflict, layersAfter, settleConflict, type Choice } from './settle.ts';

@@ -1,4 +1,4 @@
-import { layersAfter, type Choice, type Conflict } from '@pegbar/editor/conflicts';
+import { layersAfter, type Choice, type Conflict, type Option } from '@pegbar/editor/conflicts';
 import { useMemo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
@@ -8,7 +8,6 @@ import { Button } from '@/ui/button';
 import { Dialog } from '@/ui/dialog';
 import { Text } from '@/ui/text';
 import { space } from '@/ui/tokens';
-import type { Option } from './conflict-words';
 
 function Version({ conflict, choice, caption }: { conflict: Conflict; choice: Choice; caption: string }) {
   const { replica } = useEditor();

@@ -1,4 +1,4 @@
-import { goToConflict, settleConflict, type Choice, type Conflict } from '@pegbar/editor/conflicts';
+import { goToConflict, settleConflict, wordsFor, type Choice, type Conflict } from '@pegbar/editor/conflicts';
 import type { TeamMember } from '@pegbar/model';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -13,7 +13,6 @@ import { Notice } from '@/ui/notice';
 import { hideToast } from '@/ui/toast';
 import { floatingSurface, space } from '@/ui/tokens';
 import { CompareDialog } from './compare-dialog';
-import { wordsFor } from './conflict-words';
 
 interface BannerProps {
   conflicts: readonly Conflict[];

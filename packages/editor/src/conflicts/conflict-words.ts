@@ -1,6 +1,8 @@
-import { mySide, type Choice, type Conflict } from '@pegbar/editor/conflicts';
 import type { LayerNode, Painter, TeamMember } from '@pegbar/model';
-import { counted } from '@/ui/wording';
+import { mySide, type Conflict } from './find-conflicts.ts';
+import type { Choice } from './settle.ts';
+
+type Members = readonly Pick<TeamMember, 'userId' | 'displayName'>[];
 
 export interface Option {
   readonly choice: Choice;
@@ -22,7 +24,7 @@ function rivalWords(
   conflict: Extract<Conflict, { kind: 'rival' }>,
   what: string,
   me: Painter,
-  members: readonly TeamMember[],
+  members: Members,
 ): ConflictWords {
   const nameOf = ({ paintedBy }: LayerNode) =>
     members.find(({ userId }) => userId === paintedBy?.userId)?.displayName;
@@ -56,7 +58,7 @@ function rivalWords(
   };
 }
 
-export function wordsFor(conflict: Conflict, me: Painter, members: readonly TeamMember[]): ConflictWords {
+export function wordsFor(conflict: Conflict, me: Painter, members: Members): ConflictWords {
   const { sequence, drawingNumber, copy } = conflict;
   const where = `in drawing ${drawingNumber} of “${sequence.name}”`;
   if (conflict.kind === 'rival')
@@ -70,8 +72,9 @@ export function wordsFor(conflict: Conflict, me: Painter, members: readonly Team
       ],
     };
   }
+  const layers = conflict.layerCount === 1 ? 'a deleted layer' : `${conflict.layerCount} deleted layers`;
   return {
-    message: `Paint arrived for ${counted(conflict.layerCount, 'deleted layer')}. It is kept in the hidden sequence “${sequence.name}”.`,
+    message: `Paint arrived for ${layers}. It is kept in the hidden sequence “${sequence.name}”.`,
     options: [
       { choice: 'layer', label: 'Leave hidden' },
       { choice: 'both', label: 'Show sequence', caption: `Drawing ${drawingNumber} of “${sequence.name}”` },
