@@ -32,8 +32,8 @@ async function rebuild(folder: string): Promise<string> {
 }
 
 const entryOf = (page: Page) => page.locator('script[src*="/index-"]').getAttribute('src');
-const canLoad = (page: Page, path: string) =>
-  page.evaluate(async (url) => (await fetch(url, { cache: 'no-store' })).ok, path);
+const isStored = (page: Page, path: string) =>
+  page.evaluate(async (url) => (await caches.match(url)) !== undefined, path);
 const hasWaitingWorker = (page: Page) =>
   page.evaluate(async () => (await navigator.serviceWorker.ready).waiting !== null);
 
@@ -53,10 +53,10 @@ test("a new tab gets the new build at once, and the old build's files stay until
   await expect.poll(() => hasWaitingWorker(newer)).toBe(true);
   await page.evaluate(() => dispatchEvent(new Event('online')));
   await expect(button(page, 'Restart')).toBeVisible();
-  expect(await canLoad(page, oldEntry)).toBe(true);
+  expect(await isStored(page, oldEntry)).toBe(true);
 
   await page.close();
-  await expect.poll(() => canLoad(newer, oldEntry)).toBe(false);
+  await expect.poll(() => isStored(newer, oldEntry)).toBe(false);
   await server.stop();
   await newer.reload();
   expect(await entryOf(newer)).toBe(`/${NEW_ENTRY}`);
