@@ -2,6 +2,7 @@ import { durationLabel, type MemberFilm, type Shot } from '@pegbar/model';
 import { router } from 'expo-router';
 import { useState } from 'react';
 import { useFilmChannel } from '@/features/live/film-channel';
+import { StrandedNotices } from '@/features/saving/stranded-notice';
 import { useResource } from '@/features/server-data/resource';
 import { NewShotButton } from '@/features/shots/new-shot-button';
 import { ShotsTab } from '@/features/shots/shots-tab';
@@ -34,6 +35,7 @@ export function FilmScreen({ filmId }: { filmId: string }) {
   if (!film) {
     return (
       <Page title="" onBack={backToFilms}>
+        <StrandedNotices filmId={filmId} />
         {error ? <ErrorState error={error} onRetry={retry} /> : <LoadingState label="Loading the film" />}
       </Page>
     );
@@ -51,6 +53,7 @@ export function FilmScreen({ filmId }: { filmId: string }) {
         </>
       }
     >
+      <StrandedNotices filmId={film.id} />
       <PageSection>
         <Tabs tabs={TABS} selected={tab} onSelect={setTab} />
       </PageSection>

@@ -3,6 +3,7 @@ import { router } from 'expo-router';
 import { useState } from 'react';
 import { AccountButton } from '@/features/account/account-button';
 import { NameOffer } from '@/features/account/name-offer';
+import { StrandedNotices } from '@/features/saving/stranded-notice';
 import { useResource } from '@/features/server-data/resource';
 import { ResourceView } from '@/features/server-data/resource-view';
 import { useSession } from '@/features/sign-in/session';
@@ -50,6 +51,7 @@ export function FilmsScreen() {
       }
     >
       <NameOffer />
+      <StrandedNotices />
       <YourInvitations invitations={invitations.value ?? []} />
       <ResourceView resource={films} loadingLabel="Loading your films">
         {(list) =>

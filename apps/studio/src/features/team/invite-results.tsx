@@ -52,5 +52,5 @@ const styles = StyleSheet.create({
   },
   lines: { flex: 1, gap: space.sm, paddingVertical: space.md },
   line: { flexDirection: 'row', gap: space.md },
-  words: { flex: 1 },
+  words: { flex: 1, minWidth: 0 },
 });
