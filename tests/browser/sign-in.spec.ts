@@ -13,9 +13,12 @@ test('a code signs in, a reload stays signed in, and signing out lasts, in every
   const otherTab = await page.context().newPage();
   await otherTab.goto('/');
   await expect(otherTab.getByText('Create your first film')).toBeVisible();
+  const { token } = await page.evaluate(() => JSON.parse(localStorage.getItem('pegbar.credentials')!));
 
   await button(page, 'Account').click();
   await page.getByRole('menuitem', { name: 'Sign out' }).click();
+  const headers = { authorization: `Bearer ${token}` };
+  await expect.poll(async () => (await fetch(`${server.url}/me`, { headers })).status).toBe(401);
   await expect(page.getByLabel('Email')).toBeVisible();
   await expect(otherTab.getByLabel('Email')).toBeVisible();
   await page.goto('/');
