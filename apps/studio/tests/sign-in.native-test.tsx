@@ -58,5 +58,6 @@ test("a provider signs in, and then a link is asked about if it is another serve
   expect(signedInAt()).toBe(studio.url);
   await press('Sign in');
   await screen.findByText('ub@example.com');
+  await screen.findByText('Recently used');
   expect(signedInAt()).toBe(other.url);
 });

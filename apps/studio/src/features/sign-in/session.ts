@@ -151,5 +151,3 @@ export async function changeName({ api }: Session, displayName: string): Promise
 export function dismissNameOffer(): void {
   useSignInState.setState({ offersName: false });
 }
-
-export const signOut = () => endSession();
