@@ -1,6 +1,6 @@
 import { expect, test } from './support/fixtures.ts';
 import type { ServerProcess } from './support/server-process.ts';
-import { expectSaved, INK, PAPER, ShotCanvas } from './support/shot-canvas.ts';
+import { expectSaved, INK, PAPER, screenColor, ShotCanvas } from './support/shot-canvas.ts';
 import { button, signIn } from './support/studio.ts';
 
 async function apiOf(server: ServerProcess, email: string) {
@@ -38,20 +38,21 @@ test("a film changes without a refresh, and a viewer has ink before the artist's
   ).toBeVisible();
 
   await button(viewer, 'Dawn').click();
-  const watched = await ShotCanvas.on(viewer);
+  // The two windows are the same size, so the paper lies at the same place.
+  const watchedColor = () => screenColor(viewer, drawn.at(300, 400));
   await expect(button(page, 'Follow Ben')).toBeVisible();
   await pen.down(drawn.at(200, 400));
   for (const x of [300, 400, 500, 600]) await pen.move(drawn.at(x, 400));
-  await watched.expectColor(300, 400, INK);
+  await expect.poll(watchedColor).toEqual(INK);
   await expect(viewer.getByTestId('pen-names')).toHaveText('Ana');
   await pen.up();
   await expectSaved(page);
   await expect(viewer.getByTestId('pen-names')).toBeEmpty();
-  await watched.expectColor(300, 400, INK);
+  await expect.poll(watchedColor).toEqual(INK);
 
   await button(viewer, 'Follow Ana').click();
   await button(page, 'Add drawing').click();
   await expect(button(viewer, 'Ana, on frame 3')).toBeVisible();
   await expect(viewer.getByText('frame 3 · 0s')).toBeVisible();
-  await watched.expectColor(300, 400, PAPER);
+  await expect.poll(watchedColor).toEqual(PAPER);
 });

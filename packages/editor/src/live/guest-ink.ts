@@ -12,6 +12,8 @@ import { HeldPictures } from './held-pictures.ts';
 
 /** How many strokes are stamped for one frame. They take turns, and this person's own pen comes first. */
 const TURNS = { whileWatching: 6, whileDrawing: 1 };
+/** Each wet stroke costs every frame. While this person draws, further ones wait for room, pen-up or their file. */
+const STROKES_WHILE_DRAWING = 4;
 
 type FrameOf = (sequence: SequenceNode) => number;
 
@@ -67,29 +69,40 @@ export class GuestInk {
   }
 
   #sceneAt(frameOf: FrameOf): GuestScene {
-    const isAlone = this.strokes.all.length === 0 && !this.#parts.hasCompany();
-    const drawings = isAlone ? [] : drawingsInSight(this.strokes.content, frameOf);
+    const drawings = drawingsInSight(this.strokes.content, frameOf);
     const layers = drawings.flatMap((drawing) => drawing.layers);
     this.#inSight = new Set(drawings.map(({ id }) => id));
-    const held = this.#held.among(layers);
+    const held = this.#held.among(layers, this.strokes.all.length > 0 || this.#parts.hasCompany());
     this.strokes.drop(({ isSaved, begin }) => isSaved && !held.has(begin.layerId));
 
     const inSight = this.strokes.all.filter(({ begin }) => this.#inSight.has(begin.drawingId));
-    const hasChanged = this.#takeTurns(inSight);
-    this.#showPens(inSight);
+    const showing = this.#showingAmong(inSight);
+    const hasChanged = this.#takeTurns(showing);
+    this.#showPens(showing);
     const live = new Map<string, LiveLayer>();
     for (const layer of layers) {
-      const inks: Ink[] = inSight.flatMap(({ begin, ink }) => (begin.layerId === layer.id && ink) || []);
+      const inks: Ink[] = showing.flatMap(({ begin, ink }) => (begin.layerId === layer.id && ink) || []);
       if (inks.length > 0 || held.has(layer.id))
-        live.set(layer.id, { layer: held.get(layer.id) ?? layer, inks });
+        live.set(layer.id, {
+          layer: held.get(layer.id) ?? layer,
+          inks,
+          onlyAdds: inks.every(({ mode }) => mode === 'paint'),
+        });
     }
-    const isBehind = inSight.some((stroke) => stroke.isBehind);
+    const isBehind = showing.some((stroke) => stroke.isBehind);
     return { content: this.strokes.content, live, hasChanged, isBehind };
   }
 
-  #takeTurns(inSight: readonly GuestStroke[]): boolean {
+  /** A stroke that is showing always stays, so nothing flickers when this person's pen lands. */
+  #showingAmong(inSight: readonly GuestStroke[]): readonly GuestStroke[] {
+    if (!this.#parts.previews.isShowing) return inSight;
+    let room = STROKES_WHILE_DRAWING - inSight.filter(({ ink }) => ink).length;
+    return inSight.filter(({ ink }) => ink !== undefined || room-- > 0);
+  }
+
+  #takeTurns(showing: readonly GuestStroke[]): boolean {
     const turns = this.#parts.previews.isShowing ? TURNS.whileDrawing : TURNS.whileWatching;
-    const due = inSight.filter((stroke) => stroke.isBehind).sort((a, b) => a.turn - b.turn);
+    const due = showing.filter((stroke) => stroke.isBehind).sort((a, b) => a.turn - b.turn);
     for (const stroke of due.slice(0, turns)) {
       stroke.turn = ++this.#turns;
       stroke.stamp(this.#stamping);

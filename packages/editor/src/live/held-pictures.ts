@@ -14,11 +14,11 @@ export class HeldPictures {
   }
 
   /** Call it for each frame, with the layers in sight. Gives those that must show an older picture, by id. */
-  among(layers: readonly LayerNode[]): Map<string, Picture> {
+  among(layers: readonly LayerNode[], mayHold: boolean): Map<string, Picture> {
     const statusOf = ({ bitmapKey }: Picture) => this.#images.statusOf(bitmapKey === null ? [] : [bitmapKey]);
     const held = new Map<string, Picture>();
     const wanted: string[] = [];
-    for (const layer of layers) {
+    for (const layer of mayHold ? layers : []) {
       const old = this.#shown.get(layer.id);
       if (!old || layer.bitmapKey === null || old.bitmapKey === layer.bitmapKey) continue;
       if (statusOf(layer) !== 'loading' || statusOf(old) !== 'loaded') continue;

@@ -189,3 +189,21 @@ test('the strokes of an artist who vanishes go too', async () => {
   viewer.clock.advance(2_000);
   expect(viewer.onScreen(200, 100)).toEqual(PAPER);
 });
+
+test('while I draw, only four strokes of others are started, and the rest show when my pen lifts', async () => {
+  const { artist, viewer, seen } = await watchedShot();
+  artist.editor.layers.add();
+  await artist.save();
+  await artist.editor.replica.lock.setTogether(true);
+  await viewer.editor.replica.lock.edit();
+  await until(() => viewer.layers().length === 2);
+  viewer.editor.cursor.selectLayer(viewer.layers()[0].id);
+  viewer.pen.down([900, 600]);
+
+  const spots = [100, 150, 200, 250, 300].map((y) => [150, y]);
+  for (const [, y] of spots) artist.pen.stroke([100, y], [200, y]);
+  // One is stamped for each frame, and each look is a frame.
+  expect(await seen(...spots)).toEqual([INK, INK, INK, INK, PAPER]);
+  viewer.pen.up();
+  expect(await seen(...spots)).toEqual([INK, INK, INK, INK, INK]);
+});

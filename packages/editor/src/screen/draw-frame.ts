@@ -16,6 +16,8 @@ import { stepsOfPicture } from '../editing/flatten.ts';
 export interface LiveLayer {
   readonly layer: Picture;
   readonly inks: readonly Ink[];
+  /** All its ink lies plainly on top, and may differ from the finished layer by rounding. */
+  readonly onlyAdds?: boolean;
 }
 
 /** Draws onion skins, in canvas pixels. */
@@ -45,12 +47,15 @@ export function drawFrame(canvas: SkCanvas, frame: Frame): void {
     for (const ink of inks) ink.draw(target, sampling);
   }
 
+  const liveOnlyAdds = (layerId: string) => live?.get(layerId)?.onlyAdds === true;
+
   const [a, b, c, d, e, f] = frame.transform;
   canvas.save();
   canvas.concat([a, c, e, b, d, f, 0, 0, 1]);
   // Only a turned canvas has slanted edges to smooth, and a plain clip is much cheaper.
   canvas.clipRect(rectOfSize(canvasSize), ClipOp.Intersect, b !== 0);
-  const drawSteps = (some: readonly DrawStep[]) => drawWithSkia(skia, canvas, some, { ...source, drawLive });
+  const drawSteps = (some: readonly DrawStep[]) =>
+    drawWithSkia(skia, canvas, some, { ...source, drawLive, liveOnlyAdds });
   if (skins?.stepsBelow) {
     drawSteps(steps.slice(0, skins.stepsBelow));
     skins.draw(canvas, { operator: 'normal', isReduced: skins.isReduced });

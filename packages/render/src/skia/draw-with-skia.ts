@@ -14,6 +14,8 @@ export interface SkiaSource {
   imageOf(key: string): SkImage | undefined;
   /** Draws a live layer's pixels, in canvas coordinates, on nothing. It may be called twice for one picture. */
   drawLive?(layerId: string, canvas: SkCanvas): void;
+  /** Whether a live layer neither erases nor cuts anything, and so needs no group of its own. */
+  readonly liveOnlyAdds?: ((layerId: string) => boolean) | undefined;
   /** `pixels` shows square pixels, for high zoom. A layer that is itself scaled or turned stays smooth. */
   readonly sampling?: 'smooth' | 'pixels';
   /** For a view near full size, where they only cost time and memory. A layer that is itself scaled keeps its own. */
@@ -69,6 +71,7 @@ function skiaStepCanvas(skia: SkiaApi, canvas: SkCanvas, source: SkiaSource): St
       else drawSmoothly(image, transform, paint);
     },
     drawLive: source.drawLive && ((layerId) => source.drawLive?.(layerId, canvas)),
+    liveOnlyAdds: source.liveOnlyAdds,
     beginGroup(group) {
       canvas.save();
       // A clip, and not `saveLayer`'s bounds: those are only a hint, which a backdrop filter overrules.

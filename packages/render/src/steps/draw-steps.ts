@@ -73,8 +73,11 @@ function drawStep(canvas: StepCanvas, step: DrawStep, backdropIsSolid = false, o
   switch (step.type) {
     case 'bitmap':
       return canvas.drawBitmap(step, group);
-    case 'live':
-      return inGroup(canvas, group, () => canvas.drawLive?.(step.layerId));
+    case 'live': {
+      const draw = () => canvas.drawLive?.(step.layerId);
+      const isPlain = group.operator === 'normal' && group.opacity === 1;
+      return isPlain && canvas.liveOnlyAdds?.(step.layerId) ? draw() : inGroup(canvas, group, draw);
+    }
     case 'flatten':
       return drawMasked(canvas, step, group);
     case 'clip':

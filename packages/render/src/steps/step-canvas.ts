@@ -27,6 +27,8 @@ export interface StepCanvas {
   boundsOf(bitmap: BitmapStep): Rect | undefined;
   drawBitmap(bitmap: BitmapStep, mix: Mix): void;
   drawLive?(layerId: string): void;
+  /** Whether a live layer neither erases nor cuts anything, and so needs no group of its own. */
+  readonly liveOnlyAdds?: ((layerId: string) => boolean) | undefined;
   /** Sends drawing to a buffer of its own, which `endGroup` mixes into the one before. */
   beginGroup(group: Group): void;
   endGroup(): void;

@@ -19,7 +19,8 @@ export async function delivered(from: Shot, to: Shot): Promise<void> {
 export async function watch(artist: Shot, email = 'viewer@example.com'): Promise<Shot> {
   const before = othersIn(artist).length;
   const viewer = await artist.openAs(email, { live: true, watch: true });
-  await until(() => othersIn(viewer).length > 0 && othersIn(artist).length > before);
+  // Its first frame is drawn before it knows of anyone else.
   viewer.drawFrame();
+  await until(() => othersIn(viewer).length > 0 && othersIn(artist).length > before);
   return viewer;
 }
