@@ -172,6 +172,18 @@ test('saves and undos of a delete, a clear and a merge still make one copy', () 
   expect(copiesIn(content)).toMatchObject([picture(3)]);
 });
 
+test('a late "Keep mine" and its undo leave the copy its pixels', () => {
+  const withCopy = merged(repainted, first);
+  const layerId = copiesIn(withCopy)[0]!.id;
+  const keepMine = together([
+    save(picture(100), picture(2)),
+    { type: 'deleteLayer', ...at('ink'), layerId, saw: { [layerId]: picture(2) } },
+  ]);
+  const content = merged(withCopy, save(picture(100), picture(101)), ...queued(withCopy, keepMine, 'undo'));
+  expect(layerIn(content, 'ink')).toMatchObject(picture(101));
+  expect(copiesIn(content)[0]).toMatchObject({ id: layerId, ...picture(2) });
+});
+
 const pair = shotOfLayers(layer('ink', picture(1)), layer('color', picture(5)));
 const colorRepainted = applied(pair, save(picture(5), picture(500), 'color'));
 

@@ -8,7 +8,7 @@ export interface WrittenPicture {
   readonly layerId: string;
   readonly picture: Picture;
   /** What it replaces; nothing for a new layer. */
-  readonly saw?: Picture;
+  readonly saw?: Picture | undefined;
   readonly paintedBy?: Painter | null | undefined;
   readonly note?: LayerNote | undefined;
 }
