@@ -2,13 +2,13 @@ import {
   findDrawing,
   picturesWrittenBy,
   Refusal,
-  stepsOf,
   together,
+  type LayerPlace,
   type Op,
   type Picture,
 } from '@pegbar/model';
 import type { JournalEntry, ShotReplica } from '@pegbar/sync';
-import { EDITS, freshStart } from './edits.ts';
+import { EDITS, freshStart, picturesSeenBy } from './edits.ts';
 import type { Strokes } from './stroke-files.ts';
 import type { Tab } from './tab.ts';
 import type { World } from './world.ts';
@@ -25,13 +25,6 @@ const DEEDS: [Deed, ...Deed[]] = [
   ...times(2, 'marker'),
   ...times(2, 'other edit'),
 ];
-
-function picturesSeenBy(op: Op): Picture[] {
-  return stepsOf(op).flatMap((step) => {
-    if (step.type === 'setBitmap') return step.saw;
-    return 'saw' in step ? Object.values(step.saw) : [];
-  });
-}
 
 /** Someone at an open shot, with their undo history. */
 export class Artist {
@@ -89,8 +82,18 @@ export class Artist {
     });
     const inverse = steps.length > 0 && this.#submit(deed, together(steps), journal);
     if (!inverse || deed === 'marker') return;
+    const [first] = steps;
+    if (deed === 'stroke' && first?.type === 'setBitmap') this.#claim(first);
     this.#undos.push(inverse);
     this.#redos.length = 0;
+  }
+
+  #claim(layer: LayerPlace): void {
+    const { timeline, server, shotId } = this.#world;
+    const { name, device } = this.#tab;
+    if (!device.isOnline || !this.#replica.lock.state.getState().lock?.together) return;
+    this.#world.note('claim of a layer', name);
+    timeline.after(10, () => server.claim({ shotId, userId: device.person.userId, peerId: name }, layer));
   }
 
   #reverse(deed: Deed, from: Op[], to: Op[]): void {

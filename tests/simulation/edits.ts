@@ -17,6 +17,7 @@ import {
   type DrawingLocation,
   type LayerFields,
   type LayerNode,
+  type Op,
   type Picture,
   type ShotContent,
   type Step,
@@ -147,4 +148,11 @@ export const EDITS = {
 /** For a shot that has no drawing left. */
 export function freshStart(random: Random): Step {
   return { type: 'addSequence', place: { after: null }, sequence: blankSequence('More', () => random.id()) };
+}
+
+export function picturesSeenBy(op: Op): Picture[] {
+  return stepsOf(op).flatMap((step) => {
+    if (step.type === 'setBitmap') return step.saw;
+    return 'saw' in step ? Object.values(step.saw) : [];
+  });
 }

@@ -1,9 +1,10 @@
-import type { MemberFilm, Shot } from '@pegbar/model';
+import type { LayerPlace, MemberFilm, Shot } from '@pegbar/model';
 import { existsSync } from 'node:fs';
 import { mkdtemp, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { accountFor } from '../../apps/server/src/features/account/users.ts';
+import { setClaims } from '../../apps/server/src/features/claims/claim-rows.ts';
 import { shotTopic, type RoomMessage } from '../../apps/server/src/features/live/topics.ts';
 import { addMember } from '../../apps/server/src/features/team/members.ts';
 import { timestamp } from '../../apps/server/src/platform/clock.ts';
@@ -118,6 +119,11 @@ export class SimulatedServer {
     this.#listener = { topic: shotTopic(shotId), hear: (text) => hear(JSON.parse(text) as RoomMessage) };
     this.#listen();
     return { filmId, shotId, people };
+  }
+
+  /** What a socket does for someone who paints during Draw together. */
+  async claim(claimant: Parameters<typeof setClaims>[1], layer: LayerPlace): Promise<void> {
+    await this.#running?.services.database.write((db) => setClaims(db, claimant, [layer], this.#nowMs()));
   }
 
   #nowMs(): number {

@@ -1,4 +1,5 @@
 import { afterAll, beforeAll, expect, test } from 'vitest';
+import { runMergeSeed } from './merge-only.ts';
 import { runSeed } from './run-seed.ts';
 import { runSeeds, seedsFrom, totalOf } from './run-seeds.ts';
 import type { Sabotage } from './sabotage.ts';
@@ -8,6 +9,7 @@ const SLOW = { timeout: 180_000 };
 
 /** Each of these once found a fault. Add any that `long-run.ts` reports. */
 const KEPT_SEEDS: number[] = [];
+const KEPT_MERGE_SEEDS = [807, 1_331, 2_034];
 
 let server: SimulatedServer;
 beforeAll(async () => void (server = await SimulatedServer.create()));
@@ -36,6 +38,12 @@ test('devices converge and keep every journalled stroke, whatever goes wrong', S
       'recovered layer',
       'undo',
     ]),
+  );
+});
+
+test('the merge rules keep every stroke, in many more runs of edits', SLOW, () => {
+  expect([...seedsFrom(1, 400), ...KEPT_MERGE_SEEDS].filter((seed) => runMergeSeed(seed).length > 0)).toEqual(
+    [],
   );
 });
 

@@ -72,7 +72,11 @@ function keepPixels(content: ShotContent, op: Op, refusal: Refusal): Merged {
   const isReplacement = replacesLayers(op);
   const written = picturesWrittenBy(op);
   // Undoing "Keep mine" hands a layer's picture back to its copy, so that save must not follow it there.
-  const handedBack = new Set(stepsOf(op).flatMap((step) => (step.type === 'addLayer' && step.layer.conflictOf !== null ? step.layer.bitmapKey ?? [] : [])));
+  const handedBack = new Set(
+    stepsOf(op).flatMap((step) =>
+      step.type === 'addLayer' && step.layer.conflictOf !== null ? (step.layer.bitmapKey ?? []) : [],
+    ),
+  );
   const kept = written
     .map((late) => (handedBack.has(late.saw?.bitmapKey ?? '') ? { ...late, saw: undefined } : late))
     .reduce((current, late) => rescue(current, late, isReplacement), content);
