@@ -69,6 +69,16 @@ export function CardGrid<Item extends { id: string }>(props: CardGridProps<Item>
   const items = drag?.items ?? props.items;
   const layout = layoutFor(items.length);
 
+  // When a tablet turns, the same cards stay in sight.
+  const lastLayout = useRef(layout);
+  useLayoutEffect(() => {
+    const { rowHeight, columns } = lastLayout.current;
+    lastLayout.current = layout;
+    if (scroll.y <= 0 || (rowHeight === layout.rowHeight && columns === layout.columns)) return;
+    const rowsAbove = ((scroll.y / rowHeight) * columns) / layout.columns;
+    scroll.moveTo(rowsAbove * layout.rowHeight, layout.height);
+  });
+
   const revealIndex = revealId === undefined || drag ? -1 : items.findIndex(({ id }) => id === revealId);
   const reveal = useEffectEvent(() => {
     const top = layout.cornerOf(revealIndex).y - CARD_GAP;

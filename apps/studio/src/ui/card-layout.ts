@@ -16,7 +16,7 @@ export function cardLayout(count: number, width: number, wordsHeight: number) {
   const rowHeight = Math.ceil((cardWidth * 9) / 16 + wordsHeight) + CARD_GAP;
   const rows = Math.ceil(count / columns);
   return {
-    width,
+    columns,
     cardWidth,
     rowHeight,
     height: rows * rowHeight + CARD_GAP,
