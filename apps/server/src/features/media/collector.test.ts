@@ -151,8 +151,9 @@ test('an upload that finds the old file, which is then removed, writes it again'
 
 test('a removal that stops halfway holds off uploads of its key, and is finished later', async () => {
   const [again, forgotten] = [await shot.upload(1), await shot.upload(2)];
-  vi.spyOn(server.services.files, 'remove').mockRejectedValueOnce(new Error('The power failed.'));
+  const remove = vi.spyOn(server.services.files, 'remove').mockRejectedValue(new Error('The power failed.'));
   await collectAfter(31 * DAY_MS);
+  remove.mockRestore();
   expect((await shot.refusal({ ops: [shot.paint(again)] })).status).toBe(409);
   expect((await admin.problem('PUT', `/media/${keyOf(again)}`, makePng())).status).toBe(503);
 
@@ -160,6 +161,13 @@ test('a removal that stops halfway holds off uploads of its key, and is finished
   await paint(1);
   await collectAfter(0);
   expect(await kept(keyOf(again), keyOf(forgotten))).toEqual([true, false]);
+});
+
+test('a file that will not go does not keep the others', async () => {
+  const keys = [await shot.upload(1), await shot.upload(2), await shot.upload(3)].map(keyOf);
+  vi.spyOn(server.services.files, 'remove').mockRejectedValueOnce(new Error('Not allowed.'));
+  await collectAfter(31 * DAY_MS);
+  expect(keys.filter(onDisk)).toHaveLength(1);
 });
 
 test('a file with no row goes after 30 days, unless its upload is repeated', async () => {

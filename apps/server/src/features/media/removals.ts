@@ -82,26 +82,28 @@ export async function removeSomeFiles({
   const [claimId, claimedMs] = [randomUUID(), clock()];
   const keys = await database.write((db) => claimRemovals(db, claimId, claimedMs));
   const removed: string[] = [];
-  try {
-    for (const key of keys) {
-      // Stops long before the claim ends, after which an upload may write the key again.
-      if (clock() > claimedMs + CLAIM_MS / 2) break;
-      await (key.includes('.') ? files.remove(key) : files.removeFolder(key));
-      removed.push(key);
-    }
-  } finally {
-    if (removed.length > 0) {
-      await database.write((db) =>
-        db
-          .updateTable('fileRemovals')
-          .set(over(timestamp(clock())))
-          .where('key', 'in', removed)
-          .where('claimId', '=', claimId)
-          .where('state', '=', 'claimed')
-          .execute(),
-      );
-    }
+  const failures: unknown[] = [];
+  for (const key of keys) {
+    // Stops long before the claim ends, after which an upload may write the key again.
+    if (clock() > claimedMs + CLAIM_MS / 2) break;
+    // One file that will not go must not keep the others.
+    await (key.includes('.') ? files.remove(key) : files.removeFolder(key)).then(
+      () => removed.push(key),
+      (error: unknown) => failures.push(error),
+    );
   }
+  if (removed.length > 0) {
+    await database.write((db) =>
+      db
+        .updateTable('fileRemovals')
+        .set(over(timestamp(clock())))
+        .where('key', 'in', removed)
+        .where('claimId', '=', claimId)
+        .where('state', '=', 'claimed')
+        .execute(),
+    );
+  }
+  if (failures.length > 0) throw failures[0];
   return keys.length > 0;
 }
 

@@ -6,7 +6,9 @@ export function withIdsReplaced(
   { sequences, drawings, layers, soundClips, ...others }: ShotChanges,
   ids: readonly string[],
 ): ShotChanges {
-  const fresh = new Map<string, string>(ids.map((id) => [id, randomUUID()]));
+  // A common start keeps them together in the tables' indexes, so a copy writes a few pages and not one a record.
+  const start = randomUUID().slice(0, 8);
+  const fresh = new Map(ids.map((id) => [id, start + randomUUID().slice(8)]));
   const follow = (id: string) => fresh.get(id) ?? id;
   return {
     ...others,
