@@ -26,13 +26,19 @@ export class Following {
   constructor(parts: FollowingParts) {
     const { cursor, previews, people, playback } = parts;
     const stopIfOwn = () => this.#isSteering || this.stop();
+    let { content } = previews;
     this.#parts = parts;
     const stops = [
       people.state.subscribe(() => this.#keepUp()),
       playback.state.subscribe(stopIfOwn),
-      cursor.state.subscribe(
-        ({ frame }, before) => frame !== before.frame && !playback.direction && stopIfOwn(),
-      ),
+      cursor.state.subscribe(({ frame }, before) => {
+        const isRetimed = content !== previews.content;
+        ({ content } = previews);
+        if (frame === before.frame || playback.direction) return;
+        // A change of timing moves the playhead along with its drawing, which was not this person's doing.
+        if (isRetimed) this.#steer();
+        else stopIfOwn();
+      }),
       previews.state.subscribe(() => previews.isShowing && this.stop()),
     ];
     this.dispose = () => stops.forEach((stop) => stop());
@@ -61,9 +67,14 @@ export class Following {
     if (!leader) return this.stop();
     if (leader === this.#leader) return;
     this.#leader = leader;
+    this.#steer();
+  }
+
+  #steer(): void {
+    if (!this.#leader) return;
     this.#isSteering = true;
     try {
-      this.#goTo(leader);
+      this.#goTo(this.#leader);
     } finally {
       this.#isSteering = false;
     }

@@ -79,3 +79,22 @@ test('after a restart of the server, devices find each other again by themselves
   await until(() => othersIn(viewer).length === 1);
   expect(othersIn(viewer)[0].name).toMatch(/artist/i);
 });
+
+test("a follower goes on following when the leader's retiming moves its drawing", async () => {
+  const { artist, viewer } = await longShot();
+  artist.timeline.addDrawing();
+  await artist.save();
+  await until(() => viewer.drawings().length === 2);
+  await delivered(artist, viewer);
+  viewer.editor.live.following.start(othersIn(viewer)[0].userId);
+  expect(viewer.editor.cursor.current.frame).toBe(49);
+
+  artist.timeline.setHold(artist.drawings()[0].id, 100);
+  artist.editor.cursor.seek(49);
+  await artist.save();
+  await until(() => viewer.holds()[0] === 100);
+  expect(viewer.editor.cursor.current.frame).toBe(49);
+  artist.editor.cursor.seek(5);
+  await delivered(artist, viewer);
+  expect(viewer.editor.cursor.current.frame).toBe(5);
+});

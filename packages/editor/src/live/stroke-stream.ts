@@ -1,6 +1,6 @@
 import { findDrawing, findLayer, STROKE_LIMITS, type Op, type StrokeMessage } from '@pegbar/model';
 import type { StrokeStyle } from '@pegbar/paint';
-import type { Clock, ShotReplica } from '@pegbar/sync';
+import { throttle, type Clock, type ShotReplica } from '@pegbar/sync';
 import type { Landing } from '../editing/lay-ink.ts';
 import type { PaintTarget } from '../editing/paint-target.ts';
 import type { Outline } from '../selection/selection.ts';
@@ -9,6 +9,8 @@ import { rounded } from './sample-numbers.ts';
 
 /** At three bytes a character it still fits a message, beside the longest outline. */
 const LONGEST_SETUP = 5_000;
+/** People often come together, after a restart say, and one repeat serves them all. */
+const REPEAT_GAP_MS = 250;
 const OUTLINE_POINTS = STROKE_LIMITS.outlinePoints / 2;
 
 function thinned(outline: Outline): Outline {
@@ -34,10 +36,14 @@ export class StrokeStream {
   readonly #open = new Set<OutgoingStroke>();
   /** The layers with strokes that are not saved yet, and the file that the others were last told of. */
   readonly #unsaved = new Map<string, { readonly drawingId: string; bitmapKey: string | null }>();
+  readonly #repeating;
   #strokes = 0;
 
   constructor(parts: StreamParts) {
     this.#parts = parts;
+    this.#repeating = throttle(parts.clock, REPEAT_GAP_MS, () =>
+      this.#open.forEach((stroke) => stroke.repeat()),
+    );
     this.dispose = parts.replica.state.subscribe(({ content, save }, before) => {
       if (content !== before.content) this.#reportRepaints();
       if (save.status === 'saved') this.#unsaved.clear();
@@ -71,7 +77,7 @@ export class StrokeStream {
   }
 
   repeat(): void {
-    for (const stroke of this.#open) stroke.repeat();
+    if (this.#open.size > 0) this.#repeating.request();
   }
 
   #keyOf(drawingId: string, layerId: string): string | null {

@@ -27,7 +27,8 @@ const message = <Type extends string, Shape extends z.ZodRawShape>(type: Type, s
   z.object({ type: z.literal(type), ...shape });
 
 const frame = z.int().min(1).max(10_000_000);
-const point = z.object({ x: z.number(), y: z.number() });
+const coordinate = z.number().min(-1e6).max(1e6);
+const point = z.object({ x: coordinate, y: coordinate });
 /** Counted by the device that draws. */
 const strokeId = z.int().min(0);
 const bitmapKey = bitmapKeySchema.nullable();

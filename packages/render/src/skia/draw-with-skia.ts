@@ -12,7 +12,7 @@ import { opaqueFilter, paintFor } from './paints.ts';
 export interface SkiaSource {
   /** An image that is not loaded is left out, along with whatever it masks or is the base of. */
   imageOf(key: string): SkImage | undefined;
-  /** Draws a live layer's pixels, in canvas coordinates, on nothing. It may be called twice for one picture. */
+  /** Draws a live layer's pixels, in canvas coordinates: on nothing, unless it only adds. It may be called twice for one picture. */
   drawLive?(layerId: string, canvas: SkCanvas): void;
   /** Whether a live layer neither erases nor cuts anything, and so needs no group of its own. */
   readonly liveOnlyAdds?: ((layerId: string) => boolean) | undefined;
