@@ -67,14 +67,18 @@ test("another connection's key stops a guarded write whole, and the guard leaves
     const keysBefore = await other.keys('');
     await other.write({ put: [['taken', 'by another tab']] });
     const after = await mine.write({ put: [['late', '']], remove: ['early'], unless: 'taken' });
-    return { before, keysBefore, after, entries: await mine.entries('') };
+    const stale = await mine.write({ remove: ['early'], onlyIf: ['taken', undefined] });
+    const current = await mine.write({ put: [['early', 'again']], onlyIf: ['taken', 'by another tab'] });
+    return { before, keysBefore, after, stale, current, entries: await mine.entries('') };
   });
   expect(answers).toEqual({
     before: true,
     keysBefore: ['early'],
     after: false,
+    stale: false,
+    current: true,
     entries: [
-      ['early', ''],
+      ['early', 'again'],
       ['taken', 'by another tab'],
     ],
   });

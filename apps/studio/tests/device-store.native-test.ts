@@ -41,6 +41,13 @@ test('a write is stopped whole by its `unless` key, and only while that exists',
   expect(await store.keys('')).toEqual(['taken']);
 });
 
+test('a write with `onlyIf` is made only while that key has that value', async () => {
+  const store = openDeviceStore(newId());
+  expect(await store.write({ put: [['version', '1']], onlyIf: ['version', undefined] })).toBe(true);
+  expect(await store.write({ remove: ['version'], onlyIf: ['version', '0'] })).toBe(false);
+  expect(await store.get('version')).toBe('1');
+});
+
 test('a full disk refuses the whole write with its reason, and the store still works', async () => {
   const store = openDeviceStore(newId());
   await store.write({ put: [['kept', 'yes']] });

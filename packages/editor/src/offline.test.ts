@@ -95,6 +95,17 @@ test('a download shows its progress, stops when cancelled, and goes on from ther
   expect(downloads(tablet)).toHaveLength(5);
 });
 
+test('a shot that the server fails on does not keep the rest of its film from the device', async () => {
+  const { shot, tablet, offline, filmId } = await drawnShot();
+  const added = await shot.api.json('POST', `/films/${filmId}/shots`, { name: '020' });
+  tablet.network.intercept = async (request, send) =>
+    request.includes(`${shot.id}/frames`) ? new Response('', { status: 503 }) : send();
+  await offline.keepFilm(filmId);
+  await offline.update();
+  expect(await offline.hasWhole(filmId, [shot.id, added.id])).toBe(true);
+  expect(offline.state.getState().failures[filmId]).toMatchObject({ problem: { status: 503 } });
+});
+
 test("another tab's clean-up spares unsent strokes, their base and the undo history", async () => {
   const shot = await openShot();
   const { workspace: other } = await testDevice(server(), shot.api.token(), { store: shot.store });

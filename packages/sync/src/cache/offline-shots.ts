@@ -2,6 +2,7 @@ import type { Shot, ShotSoundtrack } from '@pegbar/model';
 import { createStore } from 'zustand/vanilla';
 import type { Clock } from '../clock.ts';
 import { writeTo, type StoreWrite } from '../device-store.ts';
+import { ProblemError } from '../server-api.ts';
 import type { DeviceCache } from './device-cache.ts';
 import { downloadShot, type DownloadParts } from './download-shot.ts';
 import { forgetGone } from './forget-gone.ts';
@@ -142,6 +143,8 @@ export class OfflineShots {
     this.state.setState({ failures });
     if (this.#isStopped || clock.now() < this.#surveyAtMs) return;
     await forgetGone(this.#parts);
+    // Another tab may have let a kept shot go for a while, so the next update looks at the files again.
+    this.#downloaded.clear();
     this.#surveyAtMs = clock.now() + SURVEY_EVERY_MS;
     await this.#readChoices();
     this.#noteChange();
@@ -164,6 +167,7 @@ export class OfflineShots {
     if (due.length === 0) return;
 
     const stored = await storedFilesOfFilm(store, filmId);
+    let refusal: ProblemError | undefined;
     for (const [index, shot] of due.entries()) {
       if (!isKept(shot)) continue;
       const onProgress = (fraction: number) =>
@@ -172,11 +176,14 @@ export class OfflineShots {
       try {
         if (await downloadShot(this.#parts, download)) this.#downloaded.set(shot.id, stateOf(shot));
       } catch (error) {
-        // It was deleted since the list was made.
-        if (!isGone(error)) throw error;
+        if (!(error instanceof ProblemError)) throw error;
+        // What the server refuses of one shot must not keep the others from the device.
+        if (!isGone(error)) refusal ??= error;
+      } finally {
+        this.#noteChange();
       }
-      this.#noteChange();
     }
+    if (refusal) throw refusal;
   }
 
   /** Before any download, so that no tab evicts the files of a shot that is new to a kept film. */
