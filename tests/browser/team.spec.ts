@@ -80,4 +80,17 @@ test('acceptance checks 2 and 3: invite by mail, and what an artist cannot do', 
     await button(bo, 'Accept').click();
     await expect(button(bo, 'Pilot')).toContainText('Artist');
   });
+
+  await test.step('an artist leaves from the card, and the admin deletes the film', async () => {
+    await button(bo, 'Menu for Pilot').click();
+    await expect(bo.getByRole('menuitem')).toHaveText(['Keep on this device', 'Leave']);
+    await bo.getByRole('menuitem', { name: 'Leave' }).click();
+    await button(bo, 'Leave').click();
+    await expect(button(bo, 'Pilot')).toBeHidden();
+
+    await button(page, 'Film menu').click();
+    await page.getByRole('menuitem', { name: 'Delete' }).click();
+    await button(page, 'Delete').click();
+    await expect(page.getByRole('heading', { name: 'Create your first film' })).toBeVisible();
+  });
 });

@@ -62,14 +62,15 @@ export function smtpMailer(smtp: SmtpSettings, parts: SmtpMailerParts): Mailer {
     } catch (error) {
       // A spam filter may quote the link that it objects to.
       const reason = String(error instanceof Error ? error.message : error).replace(/[\w-]{32,}/g, '…');
+      const facts = { to: queued.recipient, reason };
       if (isRefusedForGood(error)) {
-        log.error({ to: queued.recipient, reason }, 'The mail server refused a mail.');
-        return database.write((db) => markMailRefused(db, queued.id));
+        await database.write((db) => markMailRefused(db, queued.id));
+        return log.error(facts, 'The mail server refused a mail.');
       }
-      if (!isClosed)
-        log.warn({ to: queued.recipient, reason }, 'A mail was not sent. It will be tried again.');
       const delayMs = isClosed ? 0 : retryDelayMs(clock() - Date.parse(queued.queuedAt));
-      return database.write((db) => postponeMail(db, queued.id, clock() + delayMs));
+      await database.write((db) => postponeMail(db, queued.id, clock() + delayMs));
+      if (!isClosed) log.warn(facts, 'A mail was not sent. It will be tried again.');
+      return;
     }
     await database.write((db) => forgetMail(db, queued.id));
   }
