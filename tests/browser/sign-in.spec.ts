@@ -80,13 +80,13 @@ test('a refused token leads to sign-in with the reason, and back to the same pag
 }) => {
   await signIn(page, server, ADA);
   await createFilm(page, 'Pilot');
-  const filmUrl = page.url();
+  const filmUrl = `${page.url()}?watch=1`;
   await page.evaluate(() => {
     const credentials = JSON.parse(localStorage.getItem('pegbar.credentials')!);
     localStorage.setItem('pegbar.credentials', JSON.stringify({ ...credentials, token: 'lapsed' }));
   });
 
-  await page.reload();
+  await page.goto(filmUrl);
   await expect(page.getByText('Your sign-in has ended.')).toBeVisible();
   await enter(page, 'Email', ADA);
   await enter(page, 'Code', (await server.signInMail(ADA)).code);

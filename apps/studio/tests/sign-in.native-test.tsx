@@ -15,6 +15,7 @@ test.each([
   ['https://studio.test/sign-in?token=abc&server=https://other.test', `/sign-in?token=abc&${STUDIO}`],
   ['https://studio.test/invite/abc?server=https://other.test', `/sign-in?${STUDIO}&next=%2Finvite%2Fabc`],
   [`pegbar://invite/abc?${STUDIO}`, `/sign-in?${STUDIO}&next=%2Finvite%2Fabc`],
+  ['https://studio.test/shot/1?watch=1', `/sign-in?${STUDIO}&next=%2Fshot%2F1%3Fwatch%3D1`],
   ['pegbar://invite/abc', '/'],
   ['pegbar:///sign-in?token=abc', '/'],
   ['pegbar://film/1', 'pegbar://film/1'],

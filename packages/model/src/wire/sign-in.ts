@@ -31,7 +31,7 @@ export type SignInOptions = z.infer<typeof signInOptionsSchema>;
 export const ownPageSchema = z
   .string()
   .max(300)
-  .regex(/^\/$|^(\/[\w-][\w.-]*)+$/, 'Use the path of a page, such as /account.');
+  .regex(/^\/$|^(\/[\w-][\w.-]*)+(\?[\w=&-]+)?$/, 'Use the path of a page, such as /account.');
 
 /** From an invitation's link, or from the first account's. It lets a new account in. */
 const invitationTokenSchema = z.string().min(1).max(200);

@@ -155,7 +155,7 @@ describe('the limits on signing in', () => {
 test("a mail's link leads on to a page of this app, and never to another site", async () => {
   const { server, post } = await studio({});
   const email = 'mary@example.com';
-  for (const next of ['//elsewhere.test', 'https://elsewhere.test', '/a/../b', '/a?b']) {
+  for (const next of ['//elsewhere.test', 'https://elsewhere.test', '/a/../b', '/a?b=//c']) {
     expect((await post('/auth/email', { email, next })).status).toBe(400);
   }
   await post('/auth/email', { email, next: '/invite/abc', app: true });

@@ -20,7 +20,8 @@ export function routeForLink({ path: link, initial }: { path: string; initial: b
   const query = new URLSearchParams(search);
   const server = origin ?? query.get('server');
   if (!server) return HOLDS_SECRET.test(page) ? '/' : link;
-  if (page !== 'sign-in') return `/sign-in?${new URLSearchParams({ server, next: `/${page}` }).toString()}`;
+  const next = `/${page}${query.get('watch') === '1' ? '?watch=1' : ''}`;
+  if (page !== 'sign-in') return `/sign-in?${new URLSearchParams({ server, next }).toString()}`;
   query.set('server', server);
   return `/sign-in?${query.toString()}`;
 }

@@ -28,6 +28,6 @@ export function readArrival(params: Record<string, unknown>): Arrival {
   return {
     ...arrival,
     server: ownServerAddress ?? arrival.server,
-    invitation: arrival.invitation ?? /^\/invite\/([^/]{1,200})$/.exec(arrival.next)?.[1],
+    invitation: arrival.invitation ?? /^\/invite\/([^/?]{1,200})/.exec(arrival.next)?.[1],
   };
 }

@@ -1,4 +1,4 @@
-import { Redirect, usePathname } from 'expo-router';
+import { Redirect, useGlobalSearchParams, usePathname } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 import { SessionContext, useSignInState } from './session';
 
@@ -7,7 +7,8 @@ export function RequireSession({ children }: { children: ReactNode }) {
   const session = useSignInState((state) => state.session);
   const expired = useSignInState((state) => state.expired);
   const [wasSignedIn] = useState(session !== undefined);
-  const page = usePathname();
+  // Without this, someone who came to watch would take the shot's lock.
+  const page = usePathname() + (useGlobalSearchParams()['watch'] === '1' ? '?watch=1' : '');
   // After signing out, the next person has no business on this page.
   const next = wasSignedIn && !expired ? '/' : page;
   if (!session) return <Redirect href={{ pathname: '/sign-in', params: next === '/' ? {} : { next } }} />;
