@@ -1,3 +1,4 @@
+export * from './address-list.ts';
 export * from './changes.ts';
 export * from './claims.ts';
 export * from './content.ts';

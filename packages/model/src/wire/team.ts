@@ -2,8 +2,6 @@ import { z } from 'zod';
 import { emailSchema, idSchema, timestampSchema } from '../fields.ts';
 import { invitationSchema, memberSchema, roleSchema } from '../records/people.ts';
 
-export * from '../address-list.ts';
-
 export const INVITATION_LINK_DAYS = 14;
 
 export const teamMemberSchema = memberSchema.extend({ displayName: z.string(), email: z.string() });
