@@ -4,7 +4,12 @@ import { createServerApi, ProblemError } from '@pegbar/sync';
 import assert from 'node:assert/strict';
 import { readdir } from 'node:fs/promises';
 import { join } from 'node:path';
-import { failFileStep, FILE_STEPS, fillDatabase, type Fault } from './disk-faults.ts';
+import {
+  failFileStep,
+  FILE_STEPS,
+  fillDatabase,
+  type Fault,
+} from '../../apps/server/src/testing/disk-faults.ts';
 import { now } from './ledger.ts';
 import { verifyFolder, verifyServer } from './verify.ts';
 import { startWorkload } from './workload.ts';

@@ -9,8 +9,6 @@ import { createWriter } from './writer.ts';
 const WRITERS = 4;
 const PATIENCE_MS = 120_000;
 
-export type Workload = Awaited<ReturnType<typeof startWorkload>>;
-
 /**
  * Writers that run at once. The seed fixes what each of them asks; how they interleave is the machine's choice.
  * One whose request fails in the way that `isExpected` allows waits for `resume`. Any other failure is a finding.

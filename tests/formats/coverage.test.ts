@@ -1,8 +1,8 @@
-import { sql } from 'kysely';
 import { cp, rm } from 'node:fs/promises';
 import { join } from 'node:path';
 import { expect, test } from 'vitest';
 import { withSqlite } from '../../apps/server/src/platform/database/sqlite.ts';
+import type { Tables } from '../../apps/server/src/platform/database/tables.ts';
 import { tempFolder } from '../../apps/server/src/testing/temp-folder.ts';
 import manifest from '../../package.json' with { type: 'json' };
 import { FIXTURES, pathsIn, readStore } from './fixture-files.ts';
@@ -15,13 +15,18 @@ async function shapeOf(folder: string) {
   const paths = pathsIn(folder);
   const copy = join(await tempFolder(), 'pegbar.sqlite');
   await cp(join(paths.data, 'pegbar.sqlite'), copy);
-  const [columns, emptyTables]: string[][] = [[], []];
+  const columns: string[] = [];
+  const emptyTables: string[] = [];
   await withSqlite(copy, (database) =>
     database.read(async (db) => {
       for (const table of await db.introspection.getTables()) {
-        columns!.push(...table.columns.map(({ name }) => `${table.name}.${name}`));
-        const { rows } = await sql`select 1 from ${sql.table(table.name)} limit 1`.execute(db);
-        if (rows.length === 0) emptyTables!.push(table.name);
+        columns.push(...table.columns.map(({ name }) => `${table.name}.${name}`));
+        const rows = await db
+          .selectFrom(table.name as keyof Tables)
+          .selectAll()
+          .limit(1)
+          .execute();
+        if (rows.length === 0) emptyTables.push(table.name);
       }
     }),
   );

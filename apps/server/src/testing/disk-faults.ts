@@ -1,7 +1,7 @@
 import { sql } from 'kysely';
 import fs from 'node:fs/promises';
 import { syncBuiltinESMExports } from 'node:module';
-import type { Database } from '../../apps/server/src/platform/database/database.ts';
+import type { Database } from '../platform/database/database.ts';
 
 /** Each call of the file store that can need room. */
 export const FILE_STEPS = ['create', 'write', 'flush', 'mkdir', 'link', 'flush folder'] as const;
@@ -51,14 +51,14 @@ export async function fillDatabase(database: Database): Promise<FreeDisk> {
   // A limit below the present size becomes that size.
   await limitTo(1);
   // Free pages would be room too, so ballast takes them. Each is a write of its own, since the last one fails.
-  const addBallast = (id: number) =>
+  const addBallast = (bytes: number) =>
     database.write((db) =>
       db
         .insertInto('wrongCodes')
-        .values({ email: `ballast-${id}`, triedAt: '9'.padEnd(900, '9') })
+        .values({ email: 'ballast', triedAt: '9'.repeat(bytes) })
         .execute(),
     );
-  for (let id = 0; await addBallast(id).catch(() => false); id++);
+  for (const bytes of [64_000, 8_000, 900]) while (await addBallast(bytes).catch(() => false));
   return async () => {
     await limitTo(2 ** 30);
     await database.write((db) => db.deleteFrom('wrongCodes').execute());
