@@ -1,10 +1,12 @@
 import { formatTipKey, type Nonce, type Session, type Shot, type Sound, type Version } from '@pegbar/model';
 import { makeWav, type TestServer } from '@pegbar/server/testing';
 import { randomUUID } from 'node:crypto';
+import { vi } from 'vitest';
 import { clientOf, signedIn, type Person } from '../../apps/server/src/testing/client.ts';
 import { newShot } from '../../apps/server/src/testing/new-shot.ts';
 import { makePng } from '../../apps/server/src/testing/png.ts';
 import type { ProviderStandIn } from '../../apps/server/src/testing/provider-stand-in.ts';
+import { openSocket } from '../../apps/server/src/testing/socket-client.ts';
 
 // Everything here goes through the real routes. A new table needs a request here that fills it.
 
@@ -45,8 +47,8 @@ async function addTeam(server: TestServer, providers: ProviderStandIn, admin: Pe
   return [`/films/${filmId}/members`, `/films/${filmId}/invitations`];
 }
 
-/** A shot with a sound and a version, beside the one that the devices draw on. */
-async function addShotWithHistory(admin: Person, filmId: string): Promise<string[]> {
+/** A shot with a sound, a version, a lock and a claim, beside the one that the devices draw on. */
+async function addShotWithHistory(server: TestServer, admin: Person, filmId: string): Promise<string[]> {
   const wav = makeWav({ seconds: 0.05, valueAt: (sample) => Math.sin(sample / 10) / 2 });
   const sound = await admin.json<Sound>('POST', `/films/${filmId}/sounds`, wav);
   await admin.json('PUT', `/films/${filmId}/soundtrack`, { name: 'Score', sound });
@@ -60,6 +62,11 @@ async function addShotWithHistory(admin: Person, filmId: string): Promise<string
     ops: [shot.paint(clean, rough), shot.hold(4), { type: 'addSoundClip', place: { after: null }, clip }],
   });
   await admin.json('POST', `${path}/lock`, {});
+  await admin.json('PATCH', `${path}/lock`, { together: true });
+  const socket = await openSocket(server, `/ws${path}`, admin.token);
+  await socket.next('welcome');
+  socket.send({ type: 'claim', serial: 1, layers: [{ drawingId: shot.drawingId, layerId: shot.layerId }] });
+  await vi.waitUntil(() => socket.all('claims').some(({ claims }) => claims.length > 0), 20_000);
   return ['content', 'soundtrack', 'versions', `versions/${version.id}/content`].map(
     (end) => `${path}/${end}`,
   );
@@ -76,7 +83,7 @@ export async function fillServer(server: TestServer, providers: ProviderStandIn)
     `/shots/${shotId}/content`,
     ...(await addPersonalThings(admin, filmId, shotId)),
     ...(await addTeam(server, providers, admin, filmId)),
-    ...(await addShotWithHistory(admin, filmId)),
+    ...(await addShotWithHistory(server, admin, filmId)),
   ];
 
   // With upkeep stopped, a deleted film stays as a crash would leave it.

@@ -1,9 +1,10 @@
 import { startTestServer, type TestServer } from '@pegbar/server/testing';
 import { cp, mkdir, rm } from 'node:fs/promises';
-import { basename } from 'node:path';
+import { join } from 'node:path';
 import { onTestFinished, vi } from 'vitest';
 import { restoreBackup } from '../../apps/server/src/features/backup/restore-backup.ts';
 import { writeBackup } from '../../apps/server/src/features/backup/write-backup.ts';
+import { withSqlite } from '../../apps/server/src/platform/database/sqlite.ts';
 import { startMailServer } from '../../apps/server/src/testing/mail-server.ts';
 import { startProviderStandIn } from '../../apps/server/src/testing/provider-stand-in.ts';
 import { drive, OFFLINE, until } from '../../packages/editor/src/testing/index.ts';
@@ -48,7 +49,6 @@ async function drawOnDevice(server: TestServer, token: string, filmId: string, s
 
 /** Stores a device whose saved stroke the server has lost, by going back to the backup. */
 async function outliveRestore(server: TestServer, token: string, shotId: string, paths: Paths) {
-  await server.start();
   // The first device's lock lapses.
   server.advanceClock(120_000);
   const shot = await drive(server, token, shotId);
@@ -81,8 +81,13 @@ export async function makeFixture(folder: string): Promise<void> {
   const facts: Facts = { madeAt: new Date().toISOString(), userId: admin.user.id, filmId, shotId, answers };
   await writeJson(paths.facts, facts);
 
-  await server.stop();
-  await cp(server.dataDir, paths.data, { recursive: true, filter: (path) => basename(path) !== '.incoming' });
+  // Copied while the server is idle but running, since stopping it would end the claims of its sockets.
+  await cp(server.dataDir, paths.data, {
+    recursive: true,
+    filter: (path) => !/(\.incoming|-shm)$/.test(path),
+  });
+  // Opening the copy folds its log in.
+  await withSqlite(join(paths.data, 'pegbar.sqlite'), () => Promise.resolve());
   await writeBackup(server.dataDir, paths.backup);
   await outliveRestore(server, admin.token, shotId, paths);
 }

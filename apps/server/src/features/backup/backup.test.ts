@@ -150,3 +150,13 @@ test('the draft of a backup that was killed a day ago is cleared away', async ()
   await writeBackup(data, file);
   expect(await readdir(folder)).toEqual(['.pegbar-backup-draft-running', 'backup.tar']);
 });
+
+test('a database that was opened and never queried is closed all the same', async () => {
+  const folder = await tempFolder();
+  const path = join(folder, 'pegbar.sqlite');
+  await withSqlite(path, (database) =>
+    database.write((db) => db.schema.createTable('t').addColumn('x', 'text').execute()),
+  );
+  await withSqlite(path, () => Promise.resolve());
+  expect(await readdir(folder)).toEqual(['pegbar.sqlite']);
+});

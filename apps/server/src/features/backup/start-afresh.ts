@@ -9,6 +9,7 @@ const PASSING: readonly (keyof Tables)[] = [
   'tickets',
   'queuedMails',
   'shotLocks',
+  'layerClaims',
   'fileRemovals',
 ];
 

@@ -64,7 +64,8 @@ export async function openSqlite(path: string, bus = localBus()): Promise<Databa
   return {
     read: (work) => kysely.transaction().setAccessMode('read only').execute(work),
     write: groupCommits(kysely, bus),
-    close: () => kysely.destroy(),
+    // Kysely closes only a database that it has queried.
+    close: () => kysely.destroy().then(() => void sqlite.close()),
   };
 }
 
