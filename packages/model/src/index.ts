@@ -9,6 +9,8 @@ export * from './new-records.ts';
 export * from './order.ts';
 export * from './picture.ts';
 export * from './sound-files.ts';
+export * from './sound-mix.ts';
+export * from './sound-tracks.ts';
 export * from './timing.ts';
 
 export * from './ops/apply-op.ts';

@@ -2,6 +2,12 @@ import type { DrawingNode, SequenceNode, ShotContent } from './content.ts';
 
 // Frames are counted from 1.
 
+/** Both ends are included. */
+export interface FrameRange {
+  readonly first: number;
+  readonly last: number;
+}
+
 const startsByList = new WeakMap<readonly DrawingNode[], Int32Array>();
 
 /** The first frame of each drawing, and then the frame after the last one. */

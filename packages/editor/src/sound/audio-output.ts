@@ -1,5 +1,4 @@
-/** Left and right, of one length, at `SAMPLE_RATE`. */
-export type Stereo = readonly [Float32Array<ArrayBuffer>, Float32Array<ArrayBuffer>];
+import type { Stereo } from '@pegbar/model';
 
 /** A device's speakers. Its times count samples, and stand still while it is asleep, blocked or interrupted. */
 export interface AudioOutput {

@@ -1,8 +1,14 @@
-import { framesInSound, LIMITS, nameFromText, placeLast, type Soundtrack } from '@pegbar/model';
+import {
+  framesInSound,
+  LIMITS,
+  nameFromText,
+  placeLast,
+  type Soundtrack,
+  type SoundTrack,
+} from '@pegbar/model';
 import { UnreachableError, type ServerApi } from '@pegbar/sync';
 import type { Editing } from '../editing/editing.ts';
 import type { FilmSoundtrack } from './film-soundtrack.ts';
-import type { SoundTrack } from './tracks.ts';
 
 export interface SoundFile {
   readonly name: string;

@@ -1,4 +1,4 @@
-import { shotLength } from '@pegbar/model';
+import { shotLength, spanOf, tracksOf, type SoundTrack } from '@pegbar/model';
 import type { ShotReplica } from '@pegbar/sync';
 import { createStore } from 'zustand/vanilla';
 import type { Editing } from '../editing/editing.ts';
@@ -10,13 +10,12 @@ import { Player } from './player.ts';
 import { soundCommands } from './sound-commands.ts';
 import { SoundFiles } from './sound-files.ts';
 import { soundFilesOf } from './sound-files-of.ts';
-import { spanOf, tracksOf, type SoundTrack } from './tracks.ts';
 
 export type { AudioOutput } from './audio-output.ts';
 export type { SoundFile } from './import-sound.ts';
 export type { LiveChange } from './sound-commands.ts';
 export type { TrackGrip } from './track-drag.ts';
-export { SOUNDTRACK_ID, spanOf, type SoundTrack } from './tracks.ts';
+export { SOUNDTRACK_ID, spanOf, type SoundTrack } from '@pegbar/model';
 export { waveformBars } from './waveform.ts';
 
 interface SoundParts {

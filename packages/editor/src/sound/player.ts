@@ -1,11 +1,19 @@
+import {
+  isAudible,
+  mixFrames,
+  piecesWithin,
+  spanOf,
+  type FrameRange,
+  type MixSources,
+  type SoundTrack,
+} from '@pegbar/model';
 import type { Clock } from '@pegbar/sync';
 import type { Cursor } from '../timeline/cursor.ts';
-import type { FrameRange, Playback, Run } from '../timeline/playback.ts';
+import type { Playback, Run } from '../timeline/playback.ts';
 import type { AudioOutput } from './audio-output.ts';
-import { GRAIN_FRAMES, isAudible, mixFrames, mixGrain, type MixSources } from './mix.ts';
+import { GRAIN_FRAMES, mixGrain } from './grain.ts';
 import type { SoundFiles } from './sound-files.ts';
 import { Stream } from './stream.ts';
-import { piecesWithin, spanOf, type SoundTrack } from './tracks.ts';
 
 const TICK_MS = 50;
 /** The picture waits this long for an output whose clock stands still, and then goes on without it. */

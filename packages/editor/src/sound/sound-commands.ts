@@ -1,10 +1,10 @@
-import { shotLength } from '@pegbar/model';
+import { shotLength, SOUNDTRACK_ID, spanOf, type SoundTrack } from '@pegbar/model';
 import type { Editing } from '../editing/editing.ts';
 import { FRAMES_PAST_THE_END } from '../timeline/cursor.ts';
 import type { Playback } from '../timeline/playback.ts';
 import type { FilmSoundtrack } from './film-soundtrack.ts';
 import { dragChange, type TrackGrip } from './track-drag.ts';
-import { opToChange, SOUNDTRACK_ID, spanOf, type SoundTrack, type TrackChange } from './tracks.ts';
+import { opToChange, type TrackChange } from './track-change.ts';
 
 /** A change that is seen and heard while it is made, and becomes one undo step. */
 export interface LiveChange<Value> {

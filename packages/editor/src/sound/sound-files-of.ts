@@ -1,6 +1,13 @@
-import { peaksKey, shotLength, type ShotContent, type ShotSoundtrack } from '@pegbar/model';
+import {
+  peaksKey,
+  piecesWithin,
+  shotLength,
+  SOUNDTRACK_ID,
+  tracksOf,
+  type ShotContent,
+  type ShotSoundtrack,
+} from '@pegbar/model';
 import { FRAMES_PAST_THE_END } from '../timeline/cursor.ts';
-import { piecesWithin, SOUNDTRACK_ID, tracksOf } from './tracks.ts';
 
 /** So that a shot can grow a little while offline. A clip is kept as far as the playhead can go. */
 const SOUNDTRACK_KEPT_PAST_THE_END_SECONDS = 10;

@@ -1,5 +1,5 @@
-import { SAMPLE_RATE, samplesInFrames } from '@pegbar/model';
-import type { AudioOutput, Stereo } from './audio-output.ts';
+import { SAMPLE_RATE, samplesInFrames, type Stereo } from '@pegbar/model';
+import type { AudioOutput } from './audio-output.ts';
 
 /** The output needs this much notice to start a block on time. */
 const LEAD_SAMPLES = 0.05 * SAMPLE_RATE;

@@ -1,5 +1,5 @@
-import { framesInSound } from '@pegbar/model';
-import { spanOf, type SoundTrack, type TrackChange } from './tracks.ts';
+import { framesInSound, spanOf, type SoundTrack } from '@pegbar/model';
+import type { TrackChange } from './track-change.ts';
 
 /** What of a track is held: all of it, to move it, or one end, to trim it. */
 export type TrackGrip = 'whole' | 'start' | 'end';

@@ -1,6 +1,4 @@
-import { SAMPLES_IN_PEAK } from '@pegbar/model';
-import type { FrameRange } from '../timeline/playback.ts';
-import { sampleAt, type SoundTrack } from './tracks.ts';
+import { sampleAt, SAMPLES_IN_PEAK, type FrameRange, type SoundTrack } from '@pegbar/model';
 
 export interface Waveform {
   readonly peaks: Uint8Array;

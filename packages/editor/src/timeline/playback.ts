@@ -1,16 +1,11 @@
-import { shotLength } from '@pegbar/model';
+import { shotLength, type FrameRange } from '@pegbar/model';
 import type { Clock } from '@pegbar/sync';
 import { createStore } from 'zustand/vanilla';
 import type { Previews } from '../editing/previews.ts';
 import { FRAMES_PAST_THE_END, type Cursor } from './cursor.ts';
 
+export type { FrameRange };
 export type Direction = 'forward' | 'backward';
-
-/** Both ends are included. */
-export interface FrameRange {
-  readonly first: number;
-  readonly last: number;
-}
 
 /** The frame that lies `count` frames on from `frame`, looping within a range. */
 export function frameAfter(

@@ -1,6 +1,6 @@
-import { startFrames } from '@pegbar/model';
+import { startFrames, type FrameRange } from '@pegbar/model';
 import type { Editing } from '../editing/editing.ts';
-import type { FrameRange, Playback } from './playback.ts';
+import type { Playback } from './playback.ts';
 
 export function rangeCommands({ cursor }: Editing, playback: Playback, fps: number) {
   const playable = (frame: number) => Math.max(1, Math.min(frame, playback.lastPlayable));

@@ -1,4 +1,4 @@
-import { shotLength, type ShotContent, type Version, type VersionContent } from '@pegbar/model';
+import { shotLength, tracksOf, type ShotContent, type Version, type VersionContent } from '@pegbar/model';
 import { createStore } from 'zustand/vanilla';
 import { Previews } from '../editing/previews.ts';
 import type { Editor } from '../open-editor.ts';
@@ -6,7 +6,6 @@ import { Screen } from '../screen/screen.ts';
 import { View } from '../screen/view.ts';
 import { Player } from '../sound/player.ts';
 import { SoundFiles } from '../sound/sound-files.ts';
-import { tracksOf } from '../sound/tracks.ts';
 import { Cursor } from '../timeline/cursor.ts';
 import { Playback } from '../timeline/playback.ts';
 import type { Workspace } from '../workspace.ts';

@@ -1,6 +1,6 @@
-import { SAMPLE_RATE } from '@pegbar/model';
+import { SAMPLE_RATE, type Stereo } from '@pegbar/model';
 import type { Clock } from '@pegbar/sync';
-import type { AudioOutput, Stereo } from '../audio-output.ts';
+import type { AudioOutput } from '../audio-output.ts';
 
 interface Played {
   readonly samples: Stereo;

@@ -1,10 +1,10 @@
-import { together, type DrawingNode, type SequenceNode } from '@pegbar/model';
+import { together, type DrawingNode, type FrameRange, type SequenceNode } from '@pegbar/model';
 import type { Point } from '@pegbar/render';
 import type { StoreApi } from 'zustand/vanilla';
 import type { Editing } from '../../editing/editing.ts';
 import { holdSteps } from '../ops/drawing-ops.ts';
 import { nearestHold } from '../ops/keep-timing.ts';
-import type { FrameRange, Playback } from '../playback.ts';
+import type { Playback } from '../playback.ts';
 import type { TimelineCommands } from '../timeline-commands.ts';
 import { nearestGap, sequenceInRow } from './hit-test.ts';
 import type { Drag } from './target.ts';

@@ -3,11 +3,11 @@ import {
   sequenceLength,
   shotLength,
   startFrames,
+  type FrameRange,
   type SequenceNode,
   type ShotContent,
 } from '@pegbar/model';
 import type { Point } from '@pegbar/render';
-import type { FrameRange } from '../playback.ts';
 import { ROW_HEIGHT, RULER_HEIGHT, type Viewport } from './viewport.ts';
 
 /** How far from an edge it can be taken, in points. A range's ends reach outwards, to leave room to scrub. */

@@ -1,28 +1,17 @@
-import {
-  framesInSound,
-  pieceIndexAt,
-  pieceKey,
-  samplesInFrames,
-  type Op,
-  type ShotContent,
-  type ShotSoundtrack,
-  type SoundClipFields,
-} from '@pegbar/model';
-import type { FrameRange } from '../timeline/playback.ts';
+import type { ShotContent } from './content.ts';
+import type { SoundClipFields } from './records/sound.ts';
+import { framesInSound, pieceIndexAt, pieceKey, samplesInFrames } from './sound-files.ts';
+import type { FrameRange } from './timing.ts';
+import type { ShotSoundtrack } from './wire/soundtrack.ts';
 
 /** A clip, or the film's soundtrack as this shot plays it: one row of the timeline. */
 export type SoundTrack = Readonly<SoundClipFields>;
 
 export const SOUNDTRACK_ID = 'soundtrack';
 
-/** The soundtrack takes no trim. */
-export type TrackChange = Partial<
-  Pick<SoundTrack, 'offsetFrames' | 'inFrame' | 'outFrame' | 'muted' | 'level'>
->;
-
 export function tracksOf(
   content: ShotContent,
-  film: ShotSoundtrack | undefined,
+  film: Pick<ShotSoundtrack, 'soundtrack' | 'placeFrames'> | undefined,
   fps: number,
 ): readonly SoundTrack[] {
   const { soundClips, soundtrackUse } = content;
@@ -36,12 +25,6 @@ export function tracksOf(
     outFrame: framesInSound(film.soundtrack.sound, fps),
   };
   return [...soundClips, soundtrack];
-}
-
-export function opToChange(trackId: string, set: TrackChange): Op {
-  return trackId === SOUNDTRACK_ID
-    ? { type: 'updateSoundtrackUse', set }
-    : { type: 'updateSoundClip', clipId: trackId, set };
 }
 
 /** The frames of the shot in which a track plays. If it ends before the shot starts, `last` is under `first`. */

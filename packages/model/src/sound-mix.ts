@@ -1,6 +1,10 @@
-import { pieceIndexAt, pieceKey, SAMPLES_IN_PIECE, samplesInFrames, type Piece } from '@pegbar/model';
-import type { Stereo } from './audio-output.ts';
-import { sampleAt, spanOf, type SoundTrack } from './tracks.ts';
+import { pieceIndexAt, pieceKey, SAMPLES_IN_PIECE, samplesInFrames, type Piece } from './sound-files.ts';
+import { sampleAt, spanOf, type SoundTrack } from './sound-tracks.ts';
+
+// The one mixer: the editor plays what it gives, and exports write it.
+
+/** Left and right, of one length, at `SAMPLE_RATE`. */
+export type Stereo = readonly [Float32Array<ArrayBuffer>, Float32Array<ArrayBuffer>];
 
 export interface MixSources {
   readonly tracks: readonly SoundTrack[];
@@ -10,9 +14,6 @@ export interface MixSources {
 }
 
 const FULL_SCALE = 2 ** 15;
-/** A grain lasts long enough to tell a syllable by, and is loudest on its first frame. */
-export const GRAIN_FRAMES = 2;
-const GRAIN_FADE_IN_SAMPLES = 96;
 
 export const isAudible = ({ muted, level }: SoundTrack) => !muted && level > 0;
 
@@ -58,18 +59,4 @@ export function mixFrames(
     if (reversed) for (const channel of slot) channel.reverse();
   }
   return mixed;
-}
-
-/** What is heard on stepping to a frame. It starts and ends at silence, so it makes no click. */
-export function mixGrain(sources: MixSources, frame: number): Stereo {
-  const grain = mixFrames(
-    sources,
-    Array.from({ length: GRAIN_FRAMES }, (_, i) => frame + i),
-  );
-  const fadeOutSamples = samplesInFrames(1, sources.fps);
-  for (const channel of grain) {
-    for (let i = 0; i < GRAIN_FADE_IN_SAMPLES; i++) channel[i]! *= i / GRAIN_FADE_IN_SAMPLES;
-    for (let i = 0; i < fadeOutSamples; i++) channel[channel.length - 1 - i]! *= (i / fadeOutSamples) ** 2;
-  }
-  return grain;
 }
