@@ -6,8 +6,10 @@ import {
   SqliteDialect,
   SqliteDriver,
   type DatabaseConnection,
+  type SqliteDatabase,
   type TransactionSettings,
 } from 'kysely';
+import { LRUCache } from 'lru-cache';
 import { closeSync, existsSync, openSync } from 'node:fs';
 import { setTimeout as sleep } from 'node:timers/promises';
 import { localBus } from '../bus.ts';
@@ -15,6 +17,8 @@ import { codeOf } from '../errors.ts';
 import type { Database } from './database.ts';
 import { groupCommits } from './group-commit.ts';
 import type { Tables } from './tables.ts';
+
+const KEPT_SQL_CHARACTERS = 200_000;
 
 class LockingDriver extends SqliteDriver {
   /** A writer takes its lock first. One that asked only after reading would fail if another process had written. */
@@ -29,6 +33,19 @@ class TransactionalAdapter extends SqliteAdapter {
   override get supportsTransactionalDdl() {
     return true;
   }
+}
+
+/** Compiling a short query costs more than running it. A pragma acts as it is compiled, so it is never kept. */
+function keepingStatements(sqlite: Sqlite.Database): SqliteDatabase {
+  const compiled = new LRUCache<string, Sqlite.Statement>({
+    maxSize: KEPT_SQL_CHARACTERS,
+    sizeCalculation: (_statement, text) => text.length,
+    memoMethod: (text) => sqlite.prepare(text),
+  });
+  return {
+    prepare: (text) => (/^\s*pragma/i.test(text) ? sqlite.prepare(text) : compiled.memo(text)),
+    close: () => sqlite.close(),
+  };
 }
 
 /** This one statement does not wait for a lock, so it fails if two processes create the database at once. */
@@ -57,8 +74,9 @@ export async function openSqlite(path: string, bus = localBus()): Promise<Databa
     throw error;
   }
 
-  const dialect = new SqliteDialect({ database: sqlite });
-  dialect.createDriver = () => new LockingDriver({ database: sqlite });
+  const database = keepingStatements(sqlite);
+  const dialect = new SqliteDialect({ database });
+  dialect.createDriver = () => new LockingDriver({ database });
   dialect.createAdapter = () => new TransactionalAdapter();
   const kysely = new Kysely<Tables>({ dialect });
   return {
