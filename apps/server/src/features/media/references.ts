@@ -1,12 +1,4 @@
-import {
-  layersIn,
-  peaksKey,
-  pieceIndexAt,
-  pieceKey,
-  type ShotChanges,
-  type ShotContent,
-  type Sound,
-} from '@pegbar/model';
+import { peaksKey, pieceIndexAt, pieceKey, type ShotChanges, type Sound } from '@pegbar/model';
 import { inChunks, type Queries } from '../../platform/database/database.ts';
 import { discardUnnamed, releaseFiles } from './file-rows.ts';
 
@@ -22,12 +14,6 @@ export interface FileHolder {
 export function keysOfSound({ key, samples }: Sound): string[] {
   const pieces = Array.from({ length: pieceIndexAt(samples - 1) + 1 }, (_, index) => pieceKey(key, index));
   return [...pieces, peaksKey(key)];
-}
-
-/** Every bitmap and every file of a sound, each once. */
-export function keysNamedBy(content: Pick<ShotContent, 'sequences' | 'soundClips'>): string[] {
-  const bitmaps = layersIn(content.sequences).flatMap(({ bitmapKey }) => bitmapKey ?? []);
-  return [...new Set([...bitmaps, ...content.soundClips.flatMap(({ sound }) => keysOfSound(sound))])];
 }
 
 async function insertReferences(

@@ -1,3 +1,4 @@
+import { sql } from 'kysely';
 import { inChunks, type Queries } from '../../platform/database/database.ts';
 import { fieldProblem, HttpProblem } from '../../platform/http/problem.ts';
 import { countShots, listShots, type ShotRow } from './shot-rows.ts';
@@ -54,20 +55,13 @@ export async function reorderShots(db: Queries, filmId: string, ids: readonly st
     throw new HttpProblem(409, message, { errors: [{ field: 'ids', message }], current });
   }
 
-  // Shots that move equally far share a statement, so a usual reordering takes two.
-  const byDistance = new Map<number, string[]>();
-  for (const [position, id] of ids.entries()) {
-    const distance = position - positions.get(id)!;
-    if (distance !== 0) (byDistance.get(distance) ?? byDistance.set(distance, []).get(distance)!).push(id);
+  const moves = ids.flatMap((id, position) =>
+    positions.get(id) === position ? [] : sql`(${id}, ${sql.lit(position)})`,
+  );
+  for (const chunk of inChunks(moves)) {
+    // SQLite and PostgreSQL both name the columns of a list of values so.
+    await sql`update shots set position = moves.column2
+      from (values ${sql.join(chunk)}) as moves where shots.id = moves.column1`.execute(db);
   }
-  for (const [distance, movers] of byDistance) {
-    for (const chunk of inChunks(movers)) {
-      await db
-        .updateTable('shots')
-        .set((each) => ({ position: each('position', '+', distance) }))
-        .where('id', 'in', chunk)
-        .execute();
-    }
-  }
-  return byDistance.size > 0;
+  return moves.length > 0;
 }
