@@ -1,4 +1,4 @@
-export * from './geometry.ts';
+export * from './compositor.ts';
 export { pngChunks, type FilePart } from './images/file-parts.ts';
 export * from './images/image-file.ts';
 export * from './images/srgb.ts';
@@ -8,9 +8,5 @@ export * from './skia/enums.ts';
 export * from './skia/graphics.ts';
 export * from './skia/draw-with-skia.ts';
 export * from './skia/draw-tinted.ts';
-export * from './smoothing.ts';
-export { bitmapKeysIn, stepsFingerprint, type BitmapStep, type DrawStep } from './steps/draw-step.ts';
-export * from './steps/draw-steps.ts';
 export * from './steps/frame-steps.ts';
 export * from './steps/layer-steps.ts';
-export type { Group, Mix, Operator, StepCanvas } from './steps/step-canvas.ts';

@@ -1,20 +1,22 @@
 import { Command } from 'commander';
 import manifest from '../../package.json' with { type: 'json' };
 import { OperatorError } from '../platform/errors.ts';
-import { backupCommand } from './backup.ts';
-import { checkCommand } from './check.ts';
-import { restoreCommand } from './restore.ts';
-import { serveCommand } from './serve.ts';
-import { tokenCommand } from './token.ts';
+
+const COMMANDS: Record<string, () => Promise<Command>> = {
+  serve: async () => (await import('./serve.ts')).serveCommand,
+  token: async () => (await import('./token.ts')).tokenCommand,
+  backup: async () => (await import('./backup.ts')).backupCommand,
+  restore: async () => (await import('./restore.ts')).restoreCommand,
+  check: async () => (await import('./check.ts')).checkCommand,
+};
 
 const program = new Command('pegbar')
   .description('A frame-by-frame 2D animation studio for teams.')
-  .version(manifest.version)
-  .addCommand(serveCommand)
-  .addCommand(tokenCommand)
-  .addCommand(backupCommand)
-  .addCommand(restoreCommand)
-  .addCommand(checkCommand);
+  .version(manifest.version);
+
+// Only the command that is named is loaded, since start-up is a large part of a short render.
+const named = Object.entries(COMMANDS).find(([name]) => name === process.argv[2]);
+for (const load of named ? [named[1]] : Object.values(COMMANDS)) program.addCommand(await load());
 
 try {
   await program.parseAsync();
