@@ -13,6 +13,7 @@ test('a stale device that draws on the same layer overwrites nothing, and either
   // A device that sleeps hears nothing, and still shows the old picture when it wakes.
   await page.routeWebSocket(/\/ws\//, (socket) => socket.close());
   const stale = await openNewShot(page, server, EMAIL);
+  await page.route(/\/content\?/, (route) => route.abort());
   const other = await openDevice();
   await signIn(other.page, server, EMAIL, page.url());
   const fresh = await ShotCanvas.on(other.page);
@@ -22,6 +23,7 @@ test('a stale device that draws on the same layer overwrites nothing, and either
 
   await stale.expectColor(350, 300, PAPER);
   await fingers.stroke([stale.at(800, 300), stale.at(900, 300)]);
+  await page.unrouteAll();
   const banner = page.getByRole('region', { name: 'Conflict' });
   await expect(banner).toContainText(
     '“Layer 1” in drawing 1 of “Sequence 1” was also painted on another device. Your version is on a hidden copy.',
@@ -30,7 +32,9 @@ test('a stale device that draws on the same layer overwrites nothing, and either
     'Your version is on the layer now.',
   );
   await expectSaved(page);
-  await page.reload();
+  await Promise.all([page.reload(), other.page.goto(`${page.url()}?watch=1`)]);
+  await expect(button(other.page, 'Compare')).toBeVisible();
+  await expect(button(other.page, 'Keep mine')).toBeHidden();
 
   await button(page, 'Compare').click();
   await expect(page.getByRole('dialog').locator('img')).toHaveCount(2);

@@ -1,30 +1,37 @@
 import { availableParallelism } from 'node:os';
 import { parseArgs } from 'node:util';
-import { z } from 'zod';
 import { runSeeds, seedsFrom, totalOf } from './run-seeds.ts';
 import { SABOTAGE, type Sabotage } from './sabotage.ts';
 
 const USAGE = `Options: --seeds COUNT (10000), --from FIRST (1), --threads COUNT (one for each core),
 --story SEED to print all that happens in one seed, --break ${Object.keys(SABOTAGE).join('|')}`;
 
-const count = z.coerce.number().int().min(1);
-const optionsSchema = z.strictObject({
-  seeds: count.default(10_000),
-  from: count.default(1),
-  threads: count.default(availableParallelism()),
-  story: count.optional(),
-  break: z.enum(Object.keys(SABOTAGE) as Sabotage[]).optional(),
-});
-
-const flags = Object.fromEntries(
-  Object.keys(optionsSchema.shape).map((name) => [name, { type: 'string' } as const]),
-);
-const { data: options } = optionsSchema.safeParse({ ...parseArgs({ options: flags, strict: false }).values });
-if (!options) {
+function refuse(): never {
   console.error(USAGE);
   process.exit(2);
 }
 
+function readOptions() {
+  const text = { type: 'string' } as const;
+  const count = (given: string) => (/^[1-9]\d{0,8}$/.test(given) ? Number(given) : refuse());
+  try {
+    const { values } = parseArgs({
+      options: { seeds: text, from: text, threads: text, story: text, break: text },
+    });
+    if (values.break !== undefined && !Object.hasOwn(SABOTAGE, values.break)) refuse();
+    return {
+      seeds: count(values.seeds ?? '10000'),
+      from: count(values.from ?? '1'),
+      threads: count(values.threads ?? String(availableParallelism())),
+      story: values.story === undefined ? undefined : count(values.story),
+      break: values.break as Sabotage | undefined,
+    };
+  } catch {
+    return refuse();
+  }
+}
+
+const options = readOptions();
 const seeds = options.story ? [options.story] : seedsFrom(options.from, options.seeds);
 const startMs = performance.now();
 let done = 0;

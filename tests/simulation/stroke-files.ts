@@ -8,7 +8,7 @@ import { makePng } from '../../apps/server/src/testing/png.ts';
 
 export type Strokes = ReadonlySet<number>;
 
-export const MOST_STROKES = 160;
+const MOST_STROKES = 160;
 
 function pixelsOf(strokes: Strokes, from: number, count: number): Uint8Array {
   return Uint8Array.from({ length: 4 * count }, (_, i) => (strokes.has(from + (i >> 2)) ? 255 : 0));
