@@ -68,15 +68,26 @@ export async function admit(
   });
 }
 
+/** Throws the refusal unless the caller may call this route now. Call it again after slow work, before the result is kept. */
+export async function admitRequest(services: GuardParts, request: FastifyRequest): Promise<void> {
+  const { access } = request.routeOptions.config;
+  if (!access) throw notFound('page or route');
+  if (access === 'public') return;
+  callers.set(request, await admit(services, bearerOf(request), access, request.params));
+}
+
 /** Holds every route that is added after it to the access that it declares, before its body is read. */
 export function guardRoutes(app: FastifyInstance, services: GuardParts): void {
   app.addHook('onRoute', requireDeclaredAccess);
 
+  const stillArriving = new WeakSet<FastifyRequest>();
   app.addHook('onRequest', async (request) => {
-    const { access } = request.routeOptions.config;
-    if (!access) throw notFound('page or route');
-    if (access === 'public') return;
+    await admitRequest(services, request);
+    if (!request.raw.complete) stillArriving.add(request);
+  });
 
-    callers.set(request, await admit(services, bearerOf(request), access, request.params));
+  // A sender can take as long as they like over a body, and may have been removed by its end.
+  app.addHook('preValidation', async (request) => {
+    if (stillArriving.has(request)) await admitRequest(services, request);
   });
 }

@@ -11,6 +11,11 @@ import { validateWithZod } from './schemas.ts';
 /** What a feature adds its routes to. Their handlers take their types from their zod schemas. */
 export type Routes = Parameters<FastifyPluginCallbackZod>[0];
 
+/** Many scripts name a content type in every request, even one with no body to parse. */
+function forgetTypeOfNoBody({ raw: { headers } }: FastifyRequest): void {
+  if (!headers['transfer-encoding'] && !Number(headers['content-length'])) delete headers['content-type'];
+}
+
 /** Fastify with no routes yet, set to check input with zod and to answer every error as a problem. */
 export async function createHttpApp(
   settings: Settings,
@@ -39,6 +44,9 @@ export async function createHttpApp(
   app.setNotFoundHandler((request, reply) => answerWithProblem(notFound('page or route'), request, reply));
   app.removeContentTypeParser('text/plain');
   await setBrowserRules(app, settings);
-  app.addHook('onRequest', async (request) => requireSameProtocol(request));
+  app.addHook('onRequest', async (request) => {
+    requireSameProtocol(request);
+    forgetTypeOfNoBody(request);
+  });
   return app;
 }

@@ -39,7 +39,7 @@ function specific(issue: Issue): Issue[] {
 export const validateWithZod: FastifySchemaCompiler<z.ZodType> =
   ({ schema, httpPart = 'body' }) =>
   (input: unknown) => {
-    const { data, error } = schema.safeParse(input, {
+    const { data, error } = schema.safeParse(input ?? undefined, {
       reportInput: true,
       error: (issue) => (issue.input === undefined ? 'This is required.' : undefined),
     });
