@@ -10,8 +10,8 @@ import type { GuestStroke, StampingParts } from './guest-stroke.ts';
 import { GuestStrokes } from './guest-strokes.ts';
 import { HeldPictures } from './held-pictures.ts';
 
-/** How many strokes are stamped for one frame. They take turns, and this person's own pen comes first. */
-const TURNS = { whileWatching: 6, whileDrawing: 1 };
+/** How many strokes are stamped for one frame. While this person draws, it is one for every second frame. */
+const TURNS_A_FRAME = 6;
 /** Each wet stroke costs every frame. While this person draws, further ones wait for room, pen-up or their file. */
 const STROKES_WHILE_DRAWING = 4;
 
@@ -45,6 +45,7 @@ export class GuestInk {
   readonly #held: HeldPictures;
   #inSight: ReadonlySet<string> = new Set();
   #turns = 0;
+  #frames = 0;
 
   constructor(parts: GuestInkParts) {
     const { canvasSize, graphics, images, previews, strokes, screen, clock } = parts;
@@ -96,18 +97,21 @@ export class GuestInk {
   /** A stroke that is showing always stays, so nothing flickers when this person's pen lands. */
   #showingAmong(inSight: readonly GuestStroke[]): readonly GuestStroke[] {
     if (!this.#parts.previews.isShowing) return inSight;
-    let room = STROKES_WHILE_DRAWING - inSight.filter(({ ink }) => ink).length;
-    return inSight.filter(({ ink }) => ink !== undefined || room-- > 0);
+    const waiting = inSight.filter(({ ink }) => !ink);
+    const room = STROKES_WHILE_DRAWING - (inSight.length - waiting.length);
+    // The newest have the least to catch up on, and the oldest are about to be saved.
+    const admitted = room > 0 ? waiting.slice(-room) : [];
+    return inSight.filter((stroke) => stroke.ink !== undefined || admitted.includes(stroke));
   }
 
   #takeTurns(showing: readonly GuestStroke[]): boolean {
-    const turns = this.#parts.previews.isShowing ? TURNS.whileDrawing : TURNS.whileWatching;
+    const turns = this.#parts.previews.isShowing ? ++this.#frames % 2 : TURNS_A_FRAME;
     const due = showing.filter((stroke) => stroke.isBehind).sort((a, b) => a.turn - b.turn);
     for (const stroke of due.slice(0, turns)) {
       stroke.turn = ++this.#turns;
       stroke.stamp(this.#stamping);
     }
-    return due.length > 0;
+    return due.length > 0 && turns > 0;
   }
 
   #showPens(inSight: readonly GuestStroke[]): void {

@@ -202,8 +202,9 @@ test('while I draw, only four strokes of others are started, and the rest show w
 
   const spots = [100, 150, 200, 250, 300].map((y) => [150, y]);
   for (const [, y] of spots) artist.pen.stroke([100, y], [200, y]);
-  // One is stamped for each frame, and each look is a frame.
-  expect(await seen(...spots)).toEqual([INK, INK, INK, INK, PAPER]);
+  await delivered(artist, viewer);
+  for (let frame = 0; frame < 10; frame++) viewer.drawFrame();
+  expect(await seen(...spots)).toEqual([PAPER, INK, INK, INK, INK]);
   viewer.pen.up();
   expect(await seen(...spots)).toEqual([INK, INK, INK, INK, INK]);
 });
