@@ -7,7 +7,7 @@ export const INVITATION_LINK_DAYS = 14;
 export const teamMemberSchema = memberSchema.extend({ displayName: z.string(), email: z.string() });
 export type TeamMember = z.infer<typeof teamMemberSchema>;
 
-/** `PATCH /films/{id}/members/{userId}` and `PATCH /invitations/{id}` */
+/** `PATCH /films/{id}/members/{userId}` */
 export const roleInputSchema = z.object({ role: roleSchema });
 
 /** `POST /invitations`. Without a role, a new invitation is for an artist, and a pending one keeps its own. */
@@ -17,6 +17,11 @@ export const invitationInputSchema = z.object({
   role: roleSchema.optional(),
 });
 export type InvitationInput = z.infer<typeof invitationInputSchema>;
+
+/** `PATCH /invitations/{id}`. Only the invited person accepts or declines. */
+export const invitationPatchSchema = z
+  .object({ role: roleSchema, status: z.enum(['pending', 'revoked']) })
+  .partial();
 
 /** An invitation, with what the invited person needs to decide on it. It never holds its link. */
 export const namedInvitationSchema = invitationSchema.extend({

@@ -11,6 +11,7 @@ import { makePng } from '../../testing/png.ts';
 import { openSocket } from '../../testing/socket-client.ts';
 import { newScene, SAMPLE_BRUSH, type Scene } from '../../testing/studio-scene.ts';
 import { startTestServer, type TestServer } from '../../testing/test-server.ts';
+import { SOCKET_ROUTES } from '../live/routes.ts';
 import { membersOf } from './access.ts';
 import { guardRoutes } from './guard.ts';
 
@@ -60,12 +61,13 @@ async function socketOutcome(route: string, token: string | undefined, otherIds?
   return socket.messages[0]?.type ?? socket.closed;
 }
 
-test('the tables hold every route in the OpenAPI document', async () => {
+test('the tables hold every route in the OpenAPI document, and every socket', async () => {
   const { paths } = await clientOf(server).json<{ paths: Record<string, object> }>('GET', '/openapi.json');
   const described = Object.entries(paths).flatMap(([path, methods]) =>
     Object.keys(methods).map((method) => `${method.toUpperCase()} ${path}`),
   );
   expect(described.sort()).toEqual(Object.keys(ROUTES).sort());
+  expect(SOCKET_ROUTES).toEqual(SOCKETS);
 });
 
 test.each(Object.keys(ROUTES))('%s lets in only those whom it should', async (route) => {
@@ -246,7 +248,7 @@ test('forged, unsigned, expired and signed-out tokens open nothing', async () =>
 test('a request that was let in is refused if its sender is removed while its body arrives', async () => {
   const slowRoutes = routesWhere(
     ([, outsider, , , admin], route) => outsider === 404 && admin !== 404 && ROUTES[route]![1] !== undefined,
-  ).filter((route) => route !== 'PATCH /shots/{id}/lock' && route !== 'POST /films/{id}/sounds');
+  ).filter((route) => route !== 'PATCH /shots/{id}/lock');
   const leaver = await signedIn(server, newAddress());
   const scene = await newScene(server);
   await server.addMember(scene.filmId, leaver.user.id, 'admin');

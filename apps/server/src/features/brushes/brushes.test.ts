@@ -49,7 +49,7 @@ test('of two sets of tool settings the later stands, whichever arrives first', a
 });
 
 test('a tip is written once, listed, and gone when it is deleted', async () => {
-  const key = newTipKey(ada);
+  const key = formatTipKey({ userId: ada.user.id, tipId: 'soft-2' });
   const put = async (png: Buffer) => (await ada.send('PUT', `/media/${key}`, png)).status;
   expect([await put(makePng()), await put(makePng()), await put(makePng({ shade: 1 }))]).toEqual([
     200, 200, 409,

@@ -15,7 +15,10 @@ import { requestRemoval, withdrawRemoval } from '../media/removals.ts';
 import { PNG_TYPES, storeAndRecord, storedFileSchema } from '../media/store-once.ts';
 
 const TIP_PATH = '/media/users/:userId/tips/:tipId.png';
-const keyPartsSchema = z.object({ userId: idSchema, tipId: idSchema });
+const keyPartsSchema = z.object({
+  userId: idSchema,
+  tipId: z.string().regex(/^[a-z0-9-]{1,64}$/, 'Use up to 64 lower-case letters, digits and dashes.'),
+});
 const config = { access: ownerOf('user', 'userId') };
 
 function listTips(db: Queries, userId: string) {

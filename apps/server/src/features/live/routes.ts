@@ -15,8 +15,9 @@ export const SOCKET_SWEEP = 'socket sweep';
 const SWEEP_MS = 5_000;
 const GOING_AWAY = 1001;
 
-const SOCKET_PATH = /^\/ws\/(film|shot)s\/([^/?]+)(?:\?|$)/;
 const ENTER = { film: enterFilm, shot: enterShot };
+const SOCKET_PATH = new RegExp(`^/ws/(${Object.keys(ENTER).join('|')})s/([^/?]+)(?:\\?|$)`);
+export const SOCKET_ROUTES = Object.keys(ENTER).map((of) => `/ws/${of}s/{id}`);
 
 /** The two sockets. Anyone may connect, but hears nothing until a member's token has come in a hello. */
 export function liveRoutes(app: Routes, services: Services): void {

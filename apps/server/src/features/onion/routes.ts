@@ -35,7 +35,7 @@ export function onionRoutes(app: Routes, { database }: Pick<Services, 'database'
       schema: {
         summary: 'Replace your own onion skin settings for a shot',
         params,
-        body: onionSettingsSchema,
+        body: onionSettingsSchema.extend({ entries: onionSettingsSchema.shape.entries.default([]) }),
         response,
       },
     },

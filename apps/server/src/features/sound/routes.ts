@@ -5,6 +5,7 @@ import { fieldProblem, HttpProblem, notFound } from '../../platform/http/problem
 import { idParamsSchema, fileAnswer } from '../../platform/http/schemas.ts';
 import type { Services } from '../../services.ts';
 import { membersOf } from '../access/access.ts';
+import { admitRequest } from '../access/guard.ts';
 import { decodeSound } from './decode-sound.ts';
 import { storeSound } from './store-sound.ts';
 import { withUploadedFile } from './uploaded-file.ts';
@@ -24,7 +25,7 @@ const pieceSchema = folderSchema.extend({
     .transform(Number),
 });
 
-type Needs = Pick<Services, 'database' | 'files' | 'clock' | 'ffmpeg'>;
+type Needs = Pick<Services, 'database' | 'files' | 'clock' | 'ffmpeg' | 'tokens'>;
 
 export function soundRoutes(app: Routes, services: Needs): void {
   const { files, ffmpeg } = services;
@@ -73,9 +74,10 @@ export function soundRoutes(app: Routes, services: Needs): void {
       reply.raw.once('close', () => left.abort());
       underWay++;
       try {
-        const sound = await withUploadedFile(request, (path) =>
-          convert(request.params.id, path, left.signal),
-        );
+        const sound = await withUploadedFile(request, async (path) => {
+          await admitRequest(services, request);
+          return convert(request.params.id, path, left.signal);
+        });
         reply.code(201);
         return sound;
       } catch (error) {

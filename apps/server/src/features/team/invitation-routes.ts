@@ -1,8 +1,8 @@
 import {
   invitationInputSchema,
   invitationLinkSchema,
+  invitationPatchSchema,
   namedInvitationSchema,
-  roleInputSchema,
   sentInvitationSchema,
 } from '@pegbar/model';
 import { timestamp } from '../../platform/clock.ts';
@@ -80,13 +80,24 @@ export function invitationRoutes(app: Routes, parts: MailParts & Pick<Services, 
 
   app.patch(
     '/invitations/:id',
-    { config, schema: { summary: "Change an invitation's role", params, body: roleInputSchema, response } },
+    {
+      config,
+      schema: {
+        summary: "Change an invitation's role, or revoke it",
+        params,
+        body: invitationPatchSchema,
+        response,
+      },
+    },
     (request) =>
       database.write(async (db) => {
         const callerId = callerOf(request).id;
         const row = await pendingForAdmin(db, request.params.id, callerId);
+        const { role, status } = request.body;
+        if (status === 'revoked') return closeInvitation(db, row, status);
+        if (!role) return row;
         // Whoever chose the role answers for it, should they stop being an admin.
-        return updateInvitation(db, row, { role: request.body.role, invitedBy: callerId });
+        return updateInvitation(db, row, { role, invitedBy: callerId });
       }),
   );
 

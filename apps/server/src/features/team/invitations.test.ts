@@ -17,6 +17,19 @@ const statusesOf = async (requests: Promise<Response>[]) =>
   (await Promise.all(requests)).map(({ status }) => status).sort((a, b) => a - b);
 
 describe('inviting', () => {
+  test("a script lists a film's invitations, and revokes one by its status", async () => {
+    const team = await newTeam(server);
+    const { id, path, token } = await team.invite();
+    const listPath = `/invitations?filmId=${team.filmId}`;
+    expect(await team.admin.json('GET', listPath)).toMatchObject([{ id }]);
+    expect((await (await team.member('artist')).problem('GET', listPath)).status).toBe(403);
+    expect((await (await team.person()).problem('GET', listPath)).status).toBe(404);
+
+    expect((await team.admin.problem('PATCH', path, { status: 'accepted' })).status).toBe(400);
+    expect(await team.admin.json('PATCH', path, { status: 'revoked' })).toMatchObject({ status: 'revoked' });
+    expect((await team.lookUp(token)).status).toBe(410);
+  });
+
   test('the invited address sees the invitation, accepts it, and is an artist', async () => {
     const team = await newTeam(server);
     const { path, url } = await team.invite(' Bo@Example.com ');

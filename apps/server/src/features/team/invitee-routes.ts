@@ -1,4 +1,5 @@
-import { invitationTokenSchema, namedInvitationSchema } from '@pegbar/model';
+import { idSchema, invitationTokenSchema, namedInvitationSchema } from '@pegbar/model';
+import { z } from 'zod';
 import { timestamp } from '../../platform/clock.ts';
 import type { Routes } from '../../platform/http/create-http-app.ts';
 import { idParamsSchema } from '../../platform/http/schemas.ts';
@@ -23,11 +24,17 @@ export function inviteeRoutes(app: Routes, { database, clock }: Pick<Services, '
     {
       config,
       schema: {
-        summary: 'Pending invitations to your address',
+        summary: 'Pending invitations to your address or, for its admins, to a film',
+        querystring: z.object({ filmId: idSchema.optional() }),
         response: { 200: namedInvitationSchema.array() },
       },
     },
-    (request) => database.read((db) => pendingInvitations(db, { email: callerOf(request).email })),
+    (request) =>
+      database.read(async (db) => {
+        const [{ id, email }, { filmId }] = [callerOf(request), request.query];
+        if (filmId) await requireAdmin(db, filmId, id);
+        return pendingInvitations(db, filmId ? { filmId } : { email });
+      }),
   );
 
   app.get(
