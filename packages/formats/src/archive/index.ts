@@ -1,0 +1,4 @@
+export * from './file-tree.ts';
+export * from './open-folder.ts';
+export * from './open-zip.ts';
+export * from './write-files.ts';

@@ -1,0 +1,77 @@
+import { nameFromText } from '@pegbar/model';
+import type { z } from 'zod';
+import { quoted, type FileTree } from '../archive/index.ts';
+import { decodeText, parseJson, parseWith } from '../json-text/index.ts';
+import { FormatError, type Loss, type ShotDocument } from '../shot-document.ts';
+import { namedFiles, type ConvertImage } from './named-files.ts';
+import {
+  FILM_FILE,
+  FORMAT_VERSION,
+  SHOT_FILE,
+  storedFilmSchema,
+  storedShotSchema,
+  versionSchema,
+  type FilmFacts,
+  type StoredShot,
+} from './schema.ts';
+import { contentOf } from './stored-content.ts';
+
+const MOST_JSON_BYTES = 64 * 2 ** 20;
+
+/** What an import found. `film` is there if it was a whole film. */
+export interface Reading {
+  readonly documents: readonly ShotDocument[];
+  readonly losses: readonly Loss[];
+  readonly film?: FilmFacts | undefined;
+}
+
+async function readStored<Schema extends z.ZodType>(tree: FileTree, path: string, schema: Schema) {
+  const json = parseJson(decodeText(await tree.read(path, MOST_JSON_BYTES)), quoted(path));
+  const { version } = parseWith(versionSchema, json, quoted(path));
+  if (typeof version === 'number' && version > FORMAT_VERSION) {
+    throw new FormatError('That file comes from a newer Pegbar. Update this one to open it.');
+  }
+  return { stored: parseWith(schema, json, quoted(path)), isOurs: version === FORMAT_VERSION };
+}
+
+function lossesOf({ camera, sequences }: StoredShot, { name, content }: ShotDocument): Loss[] {
+  const keyed = content.sequences.filter((_, i) => sequences[i]!.keys.length > 0);
+  return [
+    ...(camera.length > 0 ? [{ where: name, message: 'Its camera keys are left out.' }] : []),
+    ...keyed.map((each) => ({ where: each.name, message: 'Its keys are left out, so it does not move.' })),
+  ];
+}
+
+/**
+ * Reads a shot or a film from the top of a tree, and none of its pictures or sounds yet. `name` is for one that
+ * has none. `convert` sees each picture of a shot that Pegbar did not write.
+ */
+export async function readShotFolder(tree: FileTree, name: string, convert?: ConvertImage): Promise<Reading> {
+  const files = namedFiles(tree);
+  const film = tree.find(FILM_FILE) ? (await readStored(tree, FILM_FILE, storedFilmSchema)).stored : undefined;
+  const paths = film?.shots ?? [SHOT_FILE];
+  // Else a small file could stand for any amount of work.
+  if (new Set(paths.map((path) => tree.find(path) ?? path)).size < paths.length) {
+    throw new FormatError(`${quoted(FILM_FILE)} lists a shot twice.`);
+  }
+
+  const [documents, losses]: [ShotDocument[], Loss[]] = [[], []];
+  for (const path of paths) {
+    const { stored, isOurs } = await readStored(tree, path, storedShotSchema);
+    const soundtrack = film?.soundtrack ?? stored.soundtrack;
+    const shot: ShotDocument = {
+      name: nameFromText(stored.name ?? '') ?? nameFromText(name) ?? 'Shot',
+      width: stored.width,
+      height: stored.height,
+      fps: stored.fps,
+      content: contentOf(stored, files, isOurs ? undefined : convert),
+      soundtrack: soundtrack && { name: soundtrack.name, sound: files.sound(soundtrack.sound) },
+      readFile: files.readFile,
+    };
+    documents.push(shot);
+    losses.push(...lossesOf(stored, shot));
+  }
+  if (!film) return { documents, losses };
+  const title = nameFromText(film.title ?? '') ?? nameFromText(name) ?? 'Film';
+  return { documents, losses, film: { title, width: film.width, height: film.height, palette: film.palette } };
+}

@@ -1,0 +1,107 @@
+import {
+  cutFramesSchema,
+  drawingFieldsSchema,
+  filmColorInputSchema,
+  layerFieldsSchema,
+  LIMITS,
+  nameSchema,
+  sequenceFieldsSchema,
+  SHOT_DEFAULTS,
+  sideSchema,
+  soundClipFieldsSchema,
+  soundSchema,
+  soundtrackUseSchema,
+} from '@pegbar/model';
+import { z } from 'zod';
+import { anyCaseObject, anyCaseWord } from '../json-text/index.ts';
+
+// The records' own schemas, with files in place of keys. So a field that the model gains is stored too.
+
+/** Raise it when an older Pegbar would misread a new file, and keep reading the older ones. */
+export const FORMAT_VERSION = 1;
+export const SHOT_FILE = 'shot.json';
+export const FILM_FILE = 'film.json';
+
+/** Names a layer within its drawing. A record gets a new id each time that it is read. */
+const label = z.union([z.string(), z.number()]).transform(String).nullish();
+const name = z.string().optional();
+const list = <Item extends z.ZodType>(item: Item) => z.array(item).default([]);
+
+const layerFields = layerFieldsSchema.omit({ bitmapKey: true }).shape;
+const layerSchema = anyCaseObject({
+  ...layerFields,
+  name,
+  id: label,
+  parentGroupId: label,
+  maskOf: label,
+  conflictOf: label,
+  kind: anyCaseWord(layerFields.kind),
+  blendMode: anyCaseWord(layerFields.blendMode),
+  file: z.string().nullish(),
+});
+export type StoredLayer = z.output<typeof layerSchema>;
+
+const drawingFields = drawingFieldsSchema.omit({ id: true }).shape;
+const drawingSchema = anyCaseObject({
+  ...drawingFields,
+  mark: anyCaseWord(drawingFields.mark),
+  layers: list(layerSchema),
+});
+
+const sequenceSchema = anyCaseObject({
+  keys: list(z.unknown()),
+  ...sequenceFieldsSchema.omit({ id: true }).shape,
+  name,
+  drawings: list(drawingSchema),
+});
+
+const storedSoundSchema = anyCaseObject({ folder: z.string(), samples: soundSchema.shape.samples });
+export type StoredSound = z.output<typeof storedSoundSchema>;
+
+const soundClipSchema = anyCaseObject({
+  ...soundClipFieldsSchema.omit({ id: true }).shape,
+  sound: storedSoundSchema,
+}).refine(({ inFrame, outFrame }) => inFrame <= outFrame, 'A sound must keep at least one frame.');
+
+const soundtrack = anyCaseObject({ name: nameSchema, sound: storedSoundSchema }).optional();
+const size = {
+  width: sideSchema.default(SHOT_DEFAULTS.width),
+  height: sideSchema.default(SHOT_DEFAULTS.height),
+};
+
+export const versionSchema = anyCaseObject({ version: z.unknown().optional() });
+
+export const storedShotSchema = anyCaseObject({
+  name,
+  ...size,
+  fps: z.int().min(1).max(240).default(SHOT_DEFAULTS.fps),
+  cutFrames: cutFramesSchema.nullable().default(null),
+  camera: list(z.unknown()),
+  sequences: z.array(sequenceSchema),
+  soundClips: z
+    .array(soundClipSchema)
+    .max(LIMITS.soundClipsInShot, `A shot holds at most ${LIMITS.soundClipsInShot} sounds.`)
+    .default([]),
+  soundtrackUse: anyCaseObject(soundtrackUseSchema.shape).optional(),
+  soundtrack,
+});
+export type StoredShot = z.output<typeof storedShotSchema>;
+
+export const storedFilmSchema = anyCaseObject({
+  title: name,
+  ...size,
+  palette: z
+    .array(anyCaseObject(filmColorInputSchema.shape))
+    .max(LIMITS.colorsInPalette, `A palette holds at most ${LIMITS.colorsInPalette} colours.`)
+    .default([]),
+  soundtrack,
+  shots: z.array(z.string()).max(LIMITS.shotsInFilm, `A film holds at most ${LIMITS.shotsInFilm} shots.`),
+});
+
+/** What a film has besides its shots. Its soundtrack goes with each shot's document. */
+export interface FilmFacts {
+  readonly title: string;
+  readonly width: number;
+  readonly height: number;
+  readonly palette: readonly z.output<typeof filmColorInputSchema>[];
+}

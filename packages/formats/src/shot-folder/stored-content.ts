@@ -1,0 +1,84 @@
+import {
+  emptyContent,
+  layerTreeFlaw,
+  LIMITS,
+  nameFromText,
+  withOrders,
+  type LayerNode,
+  type ShotContent,
+} from '@pegbar/model';
+import { randomUUID } from 'node:crypto';
+import { quoted } from '../archive/index.ts';
+import { FormatError } from '../shot-document.ts';
+import type { ConvertImage, NamedFiles } from './named-files.ts';
+import type { StoredLayer, StoredShot } from './schema.ts';
+
+function requireAtMost(limit: number, { length }: readonly unknown[], holder: string, things: string): void {
+  if (length > limit) throw new FormatError(`A ${holder} holds at most ${limit} ${things}.`);
+}
+
+/** As in the editor, rescued work does not count. */
+function requireWithinLimits({ sequences }: StoredShot): void {
+  const counted = sequences.filter(({ recovered }) => !recovered);
+  requireAtMost(LIMITS.sequencesInShot, counted, 'shot', 'sequences');
+  requireAtMost(LIMITS.sequencesInShot + 1, sequences, 'shot', 'sequences, with “Recovered”');
+  requireAtMost(
+    LIMITS.drawingsInShot,
+    counted.flatMap(({ drawings }) => drawings),
+    'shot',
+    'drawings',
+  );
+  for (const { layers } of sequences.flatMap(({ drawings }) => drawings)) {
+    const own = layers.filter(({ conflictOf, kind }) => conflictOf == null || kind === 'group');
+    requireAtMost(LIMITS.layersInDrawing, own, 'drawing', 'layers');
+  }
+}
+
+function layersOf(stored: readonly StoredLayer[], files: NamedFiles, convert?: ConvertImage): LayerNode[] {
+  const ids = new Map<string, string>();
+  function idFor(label: string | null | undefined): string | null {
+    if (label == null) return null;
+    if (!ids.has(label)) ids.set(label, randomUUID());
+    return ids.get(label)!;
+  }
+  const layers = stored.map(({ file, ...layer }, i) => {
+    const id = idFor(layer.id) ?? randomUUID();
+    return {
+      ...layer,
+      id,
+      name: nameFromText(layer.name ?? '') ?? `Layer ${i + 1}`,
+      parentGroupId: idFor(layer.parentGroupId),
+      maskOf: idFor(layer.maskOf),
+      conflictOf: idFor(layer.conflictOf),
+      bitmapKey: file ? files.bitmapKey(file, id, convert) : null,
+    };
+  });
+  return withOrders(layers);
+}
+
+function flawOf(layers: readonly LayerNode[]): string | undefined {
+  const isDistinct = new Set(layers.map(({ id }) => id)).size === layers.length;
+  return isDistinct ? layerTreeFlaw(layers) : 'Two layers have the same id.';
+}
+
+export function contentOf(shot: StoredShot, files: NamedFiles, convert?: ConvertImage): ShotContent {
+  requireWithinLimits(shot);
+  const sequences = shot.sequences.map(({ keys: _, ...sequence }, s) => {
+    const name = nameFromText(sequence.name ?? '') ?? `Sequence ${s + 1}`;
+    const drawings = sequence.drawings.map((drawing, d) => {
+      const layers = layersOf(drawing.layers, files, convert);
+      const flaw = flawOf(layers);
+      if (flaw) throw new FormatError(`Drawing ${d + 1} of ${quoted(name)} has a mistake: ${flaw}`);
+      return { ...drawing, id: randomUUID(), layers };
+    });
+    return { ...sequence, id: randomUUID(), name, drawings: withOrders(drawings) };
+  });
+  const clips = shot.soundClips.map((clip) => ({ ...clip, id: randomUUID(), sound: files.sound(clip.sound) }));
+  return {
+    filmId: files.filmId,
+    cutFrames: shot.cutFrames,
+    sequences: withOrders(sequences),
+    soundClips: withOrders(clips),
+    soundtrackUse: shot.soundtrackUse ?? emptyContent(files.filmId).soundtrackUse,
+  };
+}
