@@ -21,6 +21,9 @@ export const LIMITS = {
   importedImageMegapixels: 200,
   importedImageBytes: 128 * 1024 * 1024,
   importedSoundBytes: 1024 * 1024 * 1024,
+  /** Any other imported file, and all that is in an archive. */
+  importedFileBytes: 1024 * 1024 * 1024,
+  unpackedBytes: 4 * 1024 * 1024 * 1024,
   soundMinutes: 60,
   soundClipsInShot: 64,
   soundOffsetFrames: 1_000_000,

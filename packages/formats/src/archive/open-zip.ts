@@ -63,7 +63,9 @@ function zippedFile(zipPath: string, entry: Entry, name: string): TreeFile {
   }
   if (entry.isEncrypted()) throw new FormatError('That archive has a password. Zip it again without one.');
   if (!entry.canDecodeFileData()) {
-    throw new FormatError('That archive is packed in a way that Pegbar cannot read. Zip it again with Deflate.');
+    throw new FormatError(
+      'That archive is packed in a way that Pegbar cannot read. Zip it again with Deflate.',
+    );
   }
   return {
     isLink: false,

@@ -31,7 +31,9 @@ export function parseJson(text: string, fileName: string): unknown {
     return JSON.parse(text);
   } catch (cause) {
     const line = /\(line (\d+)/.exec(String(cause))?.[1];
-    throw new FormatError(`${fileName} is cut short or not valid JSON${line ? `, at line ${line}` : ''}.`, { cause });
+    throw new FormatError(`${fileName} is cut short or not valid JSON${line ? `, at line ${line}` : ''}.`, {
+      cause,
+    });
   }
 }
 

@@ -23,11 +23,14 @@ export type ConvertImage = (file: Buffer<ArrayBuffer>, path: string) => Promise<
 
 /** The pixels are left to whoever decodes them, so that a file is read once. */
 function checkedPng(png: Buffer, path: string): Buffer {
-  if (!png.subarray(0, PNG_START.length).equals(PNG_START)) throw new FormatError(`${quoted(path)} is not a PNG.`);
+  if (!png.subarray(0, PNG_START.length).equals(PNG_START))
+    throw new FormatError(`${quoted(path)} is not a PNG.`);
   const end = png.lastIndexOf('\0\0\0\0IEND') + 12;
   if (end < 45 || end > png.length) throw new FormatError(`${quoted(path)} is damaged or cut short.`);
   if (Math.max(png.readUInt32BE(16), png.readUInt32BE(20)) > LIMITS.bitmapSidePx) {
-    throw new FormatError(`A layer is at most ${LIMITS.bitmapSidePx} px a side, and ${quoted(path)} is larger.`);
+    throw new FormatError(
+      `A layer is at most ${LIMITS.bitmapSidePx} px a side, and ${quoted(path)} is larger.`,
+    );
   }
   return png.subarray(0, end);
 }
@@ -52,7 +55,8 @@ export function namedFiles(tree: FileTree) {
 
   function requireFile(name: string): string {
     const path = tree.find(name);
-    if (path === undefined) throw new FormatError(`The shot names the file ${quoted(name)}, which is missing.`);
+    if (path === undefined)
+      throw new FormatError(`The shot names the file ${quoted(name)}, which is missing.`);
     return path;
   }
 
@@ -85,7 +89,8 @@ export function namedFiles(tree: FileTree) {
     return sounds.get(identity)!;
   }
 
-  const readFile = (key: string) => readers.get(key)?.() ?? Promise.reject(new Error(`No file has the key ${key}.`));
+  const readFile = (key: string) =>
+    readers.get(key)?.() ?? Promise.reject(new Error(`No file has the key ${key}.`));
   return { filmId, bitmapKey, sound, readFile };
 }
 

@@ -48,7 +48,9 @@ function lossesOf({ camera, sequences }: StoredShot, { name, content }: ShotDocu
  */
 export async function readShotFolder(tree: FileTree, name: string, convert?: ConvertImage): Promise<Reading> {
   const files = namedFiles(tree);
-  const film = tree.find(FILM_FILE) ? (await readStored(tree, FILM_FILE, storedFilmSchema)).stored : undefined;
+  const film = tree.find(FILM_FILE)
+    ? (await readStored(tree, FILM_FILE, storedFilmSchema)).stored
+    : undefined;
   const paths = film?.shots ?? [SHOT_FILE];
   // Else a small file could stand for any amount of work.
   if (new Set(paths.map((path) => tree.find(path) ?? path)).size < paths.length) {
@@ -73,5 +75,9 @@ export async function readShotFolder(tree: FileTree, name: string, convert?: Con
   }
   if (!film) return { documents, losses };
   const title = nameFromText(film.title ?? '') ?? nameFromText(name) ?? 'Film';
-  return { documents, losses, film: { title, width: film.width, height: film.height, palette: film.palette } };
+  return {
+    documents,
+    losses,
+    film: { title, width: film.width, height: film.height, palette: film.palette },
+  };
 }

@@ -73,7 +73,11 @@ export function contentOf(shot: StoredShot, files: NamedFiles, convert?: Convert
     });
     return { ...sequence, id: randomUUID(), name, drawings: withOrders(drawings) };
   });
-  const clips = shot.soundClips.map((clip) => ({ ...clip, id: randomUUID(), sound: files.sound(clip.sound) }));
+  const clips = shot.soundClips.map((clip) => ({
+    ...clip,
+    id: randomUUID(),
+    sound: files.sound(clip.sound),
+  }));
   return {
     filmId: files.filmId,
     cutFrames: shot.cutFrames,

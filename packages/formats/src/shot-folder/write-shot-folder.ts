@@ -63,7 +63,9 @@ function storedShot(shot: ShotDocument, media: Media, folder: string) {
       ...sequence,
       drawings: drawings.map(({ id: _id, order: _order, layers, ...drawing }, d) => ({
         ...drawing,
-        layers: storedLayers(layers, (key, i) => media.bitmap(shot, key, `${start}/${numbered(d)}-${i + 1}.png`)),
+        layers: storedLayers(layers, (key, i) =>
+          media.bitmap(shot, key, `${start}/${numbered(d)}-${i + 1}.png`),
+        ),
       })),
     };
   });
@@ -94,6 +96,13 @@ export function pegbarFiles(shots: readonly ShotDocument[], film?: FilmFacts): O
   }));
   const { title, width, height } = film;
   const palette = film.palette.map(({ name, hex, alpha }) => ({ name, hex, alpha }));
-  const content = jsonOf({ title, width, height, palette, soundtrack, shots: shotFiles.map(({ path }) => path) });
+  const content = jsonOf({
+    title,
+    width,
+    height,
+    palette,
+    soundtrack,
+    shots: shotFiles.map(({ path }) => path),
+  });
   return [{ path: FILM_FILE, content }, ...shotFiles, ...media.files];
 }
