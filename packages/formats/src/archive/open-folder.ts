@@ -15,8 +15,8 @@ function diskFile(path: string, isLink: boolean): TreeFile {
   };
 }
 
-/** Lists a folder, and all folders in it, without reading a file. */
-export async function openFolder(root: string): Promise<FileTree> {
+/** Lists a folder, and the folders in it down to `depth`, without reading a file. */
+export async function openFolder(root: string, depth = Infinity): Promise<FileTree> {
   const files = new Map<string, TreeFile>();
   const folders = [''];
   for (const folder of folders) {
@@ -28,7 +28,7 @@ export async function openFolder(root: string): Promise<FileTree> {
     for (const entry of entries) {
       const path = folder + entry.name;
       if (isLitter(path)) continue;
-      if (entry.isDirectory()) folders.push(`${path}/`);
+      if (entry.isDirectory() && path.split('/').length <= depth) folders.push(`${path}/`);
       else if (entry.isFile() || entry.isSymbolicLink()) {
         files.set(path, diskFile(join(root, path), entry.isSymbolicLink()));
       }

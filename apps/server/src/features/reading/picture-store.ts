@@ -1,0 +1,74 @@
+import type { ShotDocument } from '@pegbar/formats';
+import type { FileTree } from '@pegbar/formats/archive';
+import { heldContent, type HeldSequence, type Hold } from '@pegbar/formats/holds';
+import { formatBitmapKey, LIMITS, nameFromText, newLayer, SHOT_DEFAULTS } from '@pegbar/model';
+import type { Size } from '@pegbar/render';
+import { randomUUID, subtle } from 'node:crypto';
+import { decodeImage, pngOf, type Pixels } from './decode-image.ts';
+import { fitted } from './fit-shot.ts';
+import type { ReadOptions } from './read-options.ts';
+import { scratchFiles } from './scratch-files.ts';
+
+
+const LARGEST_SHOT = { width: LIMITS.shotSidePx, height: LIMITS.shotSidePx };
+
+/** Clears the colour under clear pixels, so that pictures which look the same are the same. */
+function inkBox({ data, width, height }: Pixels) {
+  let [left, top, right, bottom] = [width, height, -1, -1];
+  for (let y = 0, at = 0; y < height; y++) {
+    for (let x = 0; x < width; x++, at += 4) {
+      if (data[at + 3] === 0) {
+        data[at] = data[at + 1] = data[at + 2] = 0;
+        continue;
+      }
+      if (x < left) left = x;
+      if (x > right) right = x;
+      if (y < top) top = y;
+      bottom = y;
+    }
+  }
+  return right < 0 ? undefined : { left, top, width: right - left + 1, height: bottom - top + 1 };
+}
+
+/** Makes one shot out of pictures. Equal ones give the same layers, and share a file. */
+export function pictureStore(options: ReadOptions, files = scratchFiles(options.scratch)) {
+  const filmId = randomUUID();
+  const byDigest = new Map<string, Promise<Hold['layers']>>();
+  const within = options.fitTo ?? LARGEST_SHOT;
+  /** Without a film to fit, the first picture decides. */
+  let canvas: Size | undefined = options.fitTo;
+
+  async function store(pixels: Pixels, box: NonNullable<ReturnType<typeof inkBox>>, name: string) {
+    const id = randomUUID();
+    const bitmapKey = formatBitmapKey({ filmId, layerId: id, revision: 1 });
+    await files.write(bitmapKey, await pngOf(pixels).extract(box).toBuffer());
+    const transform = fitted(pixels, canvas!, [1, 0, 0, 1, box.left, box.top]);
+    return [newLayer({ id, kind: 'image', name: nameFromText(name) ?? 'Image', bitmapKey, transform })];
+  }
+
+  async function add(pixels: Pixels, layerName: string): Promise<Hold['layers']> {
+    canvas ??= { width: pixels.width, height: pixels.height };
+    const box = inkBox(pixels);
+    if (!box) return undefined;
+    const hash = await subtle.digest('SHA-256', pixels.data as Buffer<ArrayBuffer>);
+    const digest = `${layerName} ${pixels.width} ${Buffer.from(hash).toString('base64')}`;
+    if (!byDigest.has(digest)) byDigest.set(digest, store(pixels, box, layerName));
+    return byDigest.get(digest);
+  }
+
+  return {
+    within,
+    add,
+
+    async addFile(tree: FileTree, path: string, layerName: string): Promise<Hold['layers']> {
+      const file = await tree.read(path, LIMITS.importedImageBytes);
+      return add(await decodeImage(file, path, canvas ?? within, options), layerName);
+    },
+
+    shot(name: string, sequences: readonly HeldSequence[]): ShotDocument {
+      const { width, height } = canvas ?? SHOT_DEFAULTS;
+      const content = heldContent(filmId, sequences);
+      return { name: nameFromText(name) ?? 'Shot', width, height, fps: SHOT_DEFAULTS.fps, content, readFile: files.read };
+    },
+  };
+}

@@ -1,0 +1,65 @@
+import type { Loss } from '@pegbar/formats';
+import type { FileTree } from '@pegbar/formats/archive';
+import { foldName } from '@pegbar/formats/file-names';
+import type { Reading } from '@pegbar/formats/shot-folder';
+import { celFiles, readTimesheet, withCelsInLayers, type Timesheet } from '@pegbar/formats/timesheet';
+import { kindByName, stemOf } from './file-kinds.ts';
+import { inPairs } from './in-pairs.ts';
+import { pictureStore } from './picture-store.ts';
+import type { ReadOptions } from './read-options.ts';
+import { withSound } from './read-sound.ts';
+
+const MOST_SHEET_BYTES = 64 * 2 ** 20;
+
+async function withCelsInFiles(sheet: Timesheet, tree: FileTree, name: string, options: ReadOptions) {
+  const images = tree.paths.filter((path) => kindByName(path) === 'image');
+  const { byTrack, losses } = celFiles(sheet, images);
+  const store = pictureStore(options);
+  const cels = sheet.tracks.flatMap((track, i) =>
+    [...byTrack[i]!].map(([cel, path]) => ({ key: `${i} ${cel}`, path, layerName: track.name })),
+  );
+  const layers = new Map(
+    await inPairs(cels, cels.length, options, async ({ key, path, layerName }) => {
+      return [key, await store.addFile(tree, path, layerName)] as const;
+    }),
+  );
+  const sequences = sheet.tracks.map((track, i) => ({
+    name: track.name,
+    holds: track.exposures.map(({ cel = '', frames }) => ({ layers: layers.get(`${i} ${cel}`), frames })),
+  }));
+  return { shot: store.shot(name, sequences), losses, hasCels: cels.length > 0 };
+}
+
+async function withCelsInPsd(sheet: Timesheet, path: string, name: string, { scratch, signal }: ReadOptions) {
+  const { readPsd } = await import('@pegbar/formats/psd');
+  const picture = await readPsd(path, scratch, { name, signal });
+  const cut = withCelsInLayers(sheet, picture.document);
+  return cut && { shot: cut.shot, losses: [...picture.losses, ...cut.losses] };
+}
+
+/**
+ * A timesheet at the top of a tree, with its cels and its sound. If the tree is only what `liesBeside` the sheet,
+ * a PSD or a sound must have the sheet's name to belong to it.
+ */
+export async function readCut(
+  tree: FileTree,
+  sheetPath: string,
+  { name, liesBeside }: { name: string; liesBeside: boolean },
+  options: ReadOptions,
+): Promise<Reading> {
+  const sheet = readTimesheet(await tree.read(sheetPath, MOST_SHEET_BYTES), sheetPath);
+  function companion(kind: 'psd' | 'sound'): string | undefined {
+    const all = tree.paths.filter((path) => kindByName(path) === kind && !path.includes('/'));
+    const namesake = all.find((path) => foldName(stemOf(path)) === foldName(stemOf(sheetPath)));
+    return namesake ?? (all.length === 1 && !liesBeside ? all[0] : undefined);
+  }
+
+  const [psd, sound] = [companion('psd'), companion('sound')];
+  const inFiles = await withCelsInFiles(sheet, tree, name, options);
+  const inPsd =
+    psd && !inFiles.hasCels && (await withCelsInPsd(sheet, await tree.onDisk(psd, options.scratch), name, options));
+  const cut = inPsd || inFiles;
+  const unread: Loss[] = psd && !inPsd ? [{ where: psd, message: 'No cel is taken from it.' }] : [];
+  const shot = sound ? await withSound(cut.shot, await tree.onDisk(sound, options.scratch), options) : cut.shot;
+  return { documents: [shot], losses: [...sheet.losses, ...cut.losses, ...unread] };
+}

@@ -1,0 +1,74 @@
+import {
+  copyOfLayers,
+  emptyContent,
+  LIMITS,
+  nameFromText,
+  newDrawing,
+  newLayer,
+  newSequence,
+  withOrders,
+  type DrawingNode,
+  type LayerFields,
+  type ShotContent,
+} from '@pegbar/model';
+import { randomUUID } from 'node:crypto';
+import { FormatError } from '../shot-document.ts';
+
+/** Some layers, shown for any number of frames. Without layers it is a blank. */
+export interface Hold {
+  /** Bottom first. Holds in a row that have the same list are one. */
+  readonly layers: readonly LayerFields[] | undefined;
+  readonly frames: number;
+}
+
+export interface HeldSequence {
+  readonly name: string;
+  readonly holds: readonly Hold[];
+  readonly hidden?: boolean;
+}
+
+export function requireRoomForDrawings(count: number): void {
+  if (count > LIMITS.drawingsInShot) {
+    throw new FormatError(`A shot holds at most ${LIMITS.drawingsInShot} drawings, and that would be more.`);
+  }
+}
+
+export function requireRoomForSequences(count: number): void {
+  if (count > LIMITS.sequencesInShot) {
+    throw new FormatError(
+      `A shot holds at most ${LIMITS.sequencesInShot} sequences, and that would be ${count}.`,
+    );
+  }
+}
+
+/** Joins equal neighbours, and then cuts what is longer than a drawing can be held. */
+function withinHoldLimit(holds: readonly Hold[]): Hold[] {
+  const joined: Hold[] = [];
+  for (const { layers, frames } of holds) {
+    const earlier = joined.length > 0 && joined.at(-1)!.layers === layers ? joined.pop()!.frames : 0;
+    joined.push({ layers, frames: earlier + frames });
+  }
+  return joined.flatMap(({ layers, frames }) =>
+    Array.from({ length: Math.ceil(frames / LIMITS.holdFrames) }, (_, i) => ({
+      layers,
+      frames: Math.min(LIMITS.holdFrames, frames - i * LIMITS.holdFrames),
+    })),
+  );
+}
+
+function drawingOf({ layers, frames }: Hold): Omit<DrawingNode, 'order'> {
+  const own = layers ? copyOfLayers(layers, randomUUID) : [newLayer({ id: randomUUID(), name: 'Layer 1' })];
+  return { ...newDrawing({ id: randomUUID(), holdFrames: frames }), layers: withOrders(own) };
+}
+
+/** Each showing becomes a drawing of its own. Those of the same layers share their files. */
+export function heldContent(filmId: string, sequences: readonly HeldSequence[]): ShotContent {
+  requireRoomForSequences(sequences.length);
+  const holds = sequences.map((sequence) => withinHoldLimit(sequence.holds));
+  requireRoomForDrawings(holds.flat().length);
+  const nodes = sequences.map(({ name, hidden = false }, i) => ({
+    ...newSequence({ id: randomUUID(), name: nameFromText(name) ?? `Sequence ${i + 1}`, hidden }),
+    drawings: withOrders(holds[i]!.map(drawingOf)),
+  }));
+  return { ...emptyContent(filmId), sequences: withOrders(nodes) };
+}

@@ -1,0 +1,1 @@
+export * from './held-content.ts';

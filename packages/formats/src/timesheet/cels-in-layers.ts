@@ -1,0 +1,127 @@
+import {
+  ancestorsOf,
+  childrenOf,
+  descendantsOf,
+  maskFor,
+  newLayer,
+  withDependents,
+  type LayerFields,
+  type LayerNode,
+} from '@pegbar/model';
+import { foldName } from '../file-names/index.ts';
+import { heldContent, type HeldSequence } from '../holds/index.ts';
+import type { Loss, ShotDocument } from '../shot-document.ts';
+import { celKey, celLosses, celsOf } from './cel-names.ts';
+import type { Timesheet, Track } from './read-timesheet.ts';
+
+// Clip Studio saves a cut as a PSD in which a track is a folder, at any depth, and a cel is a layer or folder in it.
+
+type Layers = readonly LayerNode[];
+
+const celsIn = (layers: Layers, folder: LayerNode) =>
+  childrenOf(layers, folder.id).filter(({ maskOf }) => maskOf === null);
+
+/** Tracks and folders both run bottom to top, which pairs up those of one name. */
+function trackFolders(layers: Layers, tracks: readonly Track[]): Map<LayerNode, Track> {
+  const groups = descendantsOf(layers, null).filter(({ kind }) => kind === 'group');
+  const folders = new Map<LayerNode, Track>();
+  for (const track of tracks) {
+    const keys = new Set(celsOf(track).map((cel) => celKey(cel, track.name)));
+    const named = groups.filter(
+      (group) =>
+        foldName(group.name) === foldName(track.name) &&
+        ![group, ...ancestorsOf(layers, group)].some((each) => folders.has(each)),
+    );
+    const holdsCel = (group: LayerNode) =>
+      celsIn(layers, group).some(({ name }) => keys.has(celKey(name, track.name)));
+    const folder = named.find(holdsCel) ?? named[0];
+    if (folder) folders.set(folder, track);
+  }
+  return folders;
+}
+
+function changesItsLayers(layers: Layers, group: LayerNode): boolean {
+  const blends = [group, ...descendantsOf(layers, group.id)].some(({ blendMode }) => blendMode !== 'normal');
+  return group.opacity < 1 || maskFor(layers, group) !== undefined || (!group.passThrough && blends);
+}
+
+/** Some siblings as a drawing's layers, inside those of their folders that change how they look. */
+function liftedOut(layers: Layers, siblings: Layers): LayerFields[] {
+  const folders = ancestorsOf(layers, siblings[0]!).filter((group) => changesItsLayers(layers, group));
+  const kept = new Set([
+    ...siblings.flatMap((layer) => withDependents(layers, layer)),
+    ...folders.flatMap((group) => [group, maskFor(layers, group) ?? group]),
+  ]);
+  return descendantsOf(layers, null)
+    .filter((layer) => kept.has(layer))
+    .map((layer) =>
+      // Without its order key, since layers of several levels may now be siblings.
+      newLayer({
+        ...layer,
+        visible: layer.visible || folders.includes(layer),
+        parentGroupId: ancestorsOf(layers, layer).find((group) => kept.has(group))?.id ?? null,
+      }),
+    );
+}
+
+function trackSequence(layers: Layers, folder: LayerNode, track: Track, losses: Loss[]): HeldSequence {
+  const byKey = new Map(celsIn(layers, folder).map((cel) => [celKey(cel.name, track.name), cel]));
+  const used = new Map(celsOf(track).map((name) => [name, byKey.get(celKey(name, track.name))]));
+  const shown = new Set(used.values());
+  const missing = celsOf(track).filter((name) => !used.get(name));
+  const unused = celsIn(layers, folder).flatMap((cel) => (shown.has(cel) ? [] : [cel.name]));
+  losses.push(...celLosses(track, missing, unused));
+  if (folder.clipped)
+    losses.push({ where: track.name, message: 'A track cannot be clipped to what is below it.' });
+
+  // The file hides the cels that were not showing when it was saved.
+  const drawingOf = (cel: LayerNode) =>
+    liftedOut(layers, [cel]).map((layer) => (layer.id === cel.id ? { ...layer, visible: true } : layer));
+  const drawings = new Map([...used].map(([name, cel]) => [name, cel && drawingOf(cel)]));
+  return {
+    name: track.name,
+    holds: track.exposures.map(({ cel, frames }) => ({
+      layers: cel ? drawings.get(cel) : undefined,
+      frames,
+    })),
+  };
+}
+
+/** Sets a layered picture in motion. What lies between its tracks is held throughout. Nothing, if it has no track. */
+export function withCelsInLayers(sheet: Timesheet, picture: ShotDocument) {
+  const layers = picture.content.sequences[0]?.drawings[0]?.layers ?? [];
+  const folders = trackFolders(layers, sheet.tracks);
+  if (folders.size === 0) return undefined;
+  const around = new Set([...folders.keys()].flatMap((folder) => ancestorsOf(layers, folder)));
+  const losses: Loss[] = [];
+
+  function sequencesIn(groupId: string | null, hidden: boolean): HeldSequence[] {
+    const sequences: HeldSequence[] = [];
+    const still: LayerNode[] = [];
+    function holdStill(): void {
+      if (still.length === 0) return;
+      const holds = [{ layers: liftedOut(layers, still), frames: sheet.frames }];
+      sequences.push({ name: still.splice(0)[0]!.name, hidden, holds });
+    }
+    for (const child of childrenOf(layers, groupId).filter(({ maskOf }) => maskOf === null)) {
+      const [track, isHidden] = [folders.get(child), hidden || !child.visible];
+      if (track || around.has(child)) holdStill();
+      if (track) sequences.push({ ...trackSequence(layers, child, track, losses), hidden: isHidden });
+      else if (around.has(child)) sequences.push(...sequencesIn(child.id, isHidden));
+      else still.push(child);
+    }
+    holdStill();
+    return sequences;
+  }
+
+  const content = heldContent(picture.content.filmId, sequencesIn(null, false));
+  const found = new Set(folders.values());
+  for (const { name } of sheet.tracks.filter((track) => !found.has(track) && celsOf(track).length > 0)) {
+    losses.push({
+      where: name,
+      message: 'The picture has no folder of this name, so the track is left out.',
+    });
+  }
+  const shot: ShotDocument = { ...picture, content };
+  return { shot, losses };
+}
