@@ -2,6 +2,7 @@ import { FormatError } from '@pegbar/formats';
 import { quoted } from '@pegbar/formats/archive';
 import { LIMITS } from '@pegbar/model';
 import { isPlainSrgb, readImageHeader, shrunkToFit, type Size } from '@pegbar/render';
+import { Readable } from 'node:stream';
 import { buffer } from 'node:stream/consumers';
 import sharp, { type Sharp } from 'sharp';
 import { HttpProblem } from '../../platform/http/problem.ts';
@@ -30,9 +31,21 @@ function convertWithFfmpeg(file: Buffer, codec: string, { ffmpeg, signal }: Read
   const args = [
     ['-max_pixels', String(MOST_PIXELS), '-protocol_whitelist', 'pipe'],
     ['-f', 'image2pipe', '-frame_size', String(file.length), '-c:v', codec, '-i', 'pipe:0'],
-    ['-frames:v', '1', '-pix_fmt', 'rgba', '-c:v', 'png', '-compression_level', '1', '-f', 'image2pipe', 'pipe:1'],
+    [
+      '-frames:v',
+      '1',
+      '-pix_fmt',
+      'rgba',
+      '-c:v',
+      'png',
+      '-compression_level',
+      '1',
+      '-f',
+      'image2pipe',
+      'pipe:1',
+    ],
   ].flat();
-  return buffer(ffmpeg(args, signal, { input: ReadableStream.from([file]) }));
+  return buffer(ffmpeg(args, signal, { input: Readable.from([file]) }));
 }
 
 async function decode(file: Buffer, name: string, within: Size, options: ReadOptions): Promise<Pixels> {
@@ -49,7 +62,12 @@ async function decode(file: Buffer, name: string, within: Size, options: ReadOpt
     return pixelsOf(sharp(await convertImage(jobs, header.format, file, within)));
   }
   // With no colours to convert, no PNG is needed on the way.
-  const image = sharp(file, { limitInputPixels: MOST_PIXELS, failOn: 'error', autoOrient: true, ignoreIcc: true });
+  const image = sharp(file, {
+    limitInputPixels: MOST_PIXELS,
+    failOn: 'error',
+    autoOrient: true,
+    ignoreIcc: true,
+  });
   const { autoOrient: size } = await image.metadata();
   return pixelsOf(image.resize({ ...shrunkToFit(size, within), fit: 'fill' }));
 }
@@ -64,5 +82,8 @@ export function decodeImage(file: Buffer, name: string, within: Size, options: R
 }
 
 export function pngOf({ data, width, height }: Pixels): Sharp {
-  return sharp(data, { raw: { width, height, channels: 4 } }).png({ compressionLevel: 3, adaptiveFiltering: true });
+  return sharp(data, { raw: { width, height, channels: 4 } }).png({
+    compressionLevel: 3,
+    adaptiveFiltering: true,
+  });
 }

@@ -40,7 +40,10 @@ function kindByContent(start: Buffer): FileKind | undefined {
   if (/^.{4}ftyp(hei|hev|mif1|msf1|avi)/s.test(text)) return 'image';
   if (/^.{4}(ftyp|moov|mdat|wide)/s.test(text)) return text.startsWith('M4A', 8) ? 'sound' : 'video';
   const hex = start.toString('hex', 0, 12);
-  return SIGNATURES.find(([signature]) => signature.test(hex))?.[1] ?? (isTimesheet(start) ? 'timesheet' : undefined);
+  return (
+    SIGNATURES.find(([signature]) => signature.test(hex))?.[1] ??
+    (isTimesheet(start) ? 'timesheet' : undefined)
+  );
 }
 
 /** By its content, and failing that by its name, so that a damaged file still reaches the reader that can say so. */

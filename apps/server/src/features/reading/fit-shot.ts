@@ -18,7 +18,9 @@ function fittedShot(shot: ShotDocument, { width, height }: Size): ShotDocument {
     drawings: sequence.drawings.map((drawing) => ({
       ...drawing,
       layers: drawing.layers.map((layer) =>
-        layer.bitmapKey === null ? layer : { ...layer, transform: fitted(shot, { width, height }, layer.transform) },
+        layer.bitmapKey === null
+          ? layer
+          : { ...layer, transform: fitted(shot, { width, height }, layer.transform) },
       ),
     })),
   }));

@@ -9,7 +9,6 @@ import { fitted } from './fit-shot.ts';
 import type { ReadOptions } from './read-options.ts';
 import { scratchFiles } from './scratch-files.ts';
 
-
 const LARGEST_SHOT = { width: LIMITS.shotSidePx, height: LIMITS.shotSidePx };
 
 /** Clears the colour under clear pixels, so that pictures which look the same are the same. */
@@ -50,7 +49,7 @@ export function pictureStore(options: ReadOptions, files = scratchFiles(options.
     canvas ??= { width: pixels.width, height: pixels.height };
     const box = inkBox(pixels);
     if (!box) return undefined;
-    const hash = await subtle.digest('SHA-256', pixels.data as Buffer<ArrayBuffer>);
+    const hash = await subtle.digest('SHA-256', pixels.data);
     const digest = `${layerName} ${pixels.width} ${Buffer.from(hash).toString('base64')}`;
     if (!byDigest.has(digest)) byDigest.set(digest, store(pixels, box, layerName));
     return byDigest.get(digest);
@@ -68,7 +67,14 @@ export function pictureStore(options: ReadOptions, files = scratchFiles(options.
     shot(name: string, sequences: readonly HeldSequence[]): ShotDocument {
       const { width, height } = canvas ?? SHOT_DEFAULTS;
       const content = heldContent(filmId, sequences);
-      return { name: nameFromText(name) ?? 'Shot', width, height, fps: SHOT_DEFAULTS.fps, content, readFile: files.read };
+      return {
+        name: nameFromText(name) ?? 'Shot',
+        width,
+        height,
+        fps: SHOT_DEFAULTS.fps,
+        content,
+        readFile: files.read,
+      };
     },
   };
 }

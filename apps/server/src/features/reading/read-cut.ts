@@ -6,6 +6,7 @@ import { celFiles, readTimesheet, withCelsInLayers, type Timesheet } from '@pegb
 import { kindByName, stemOf } from './file-kinds.ts';
 import { inPairs } from './in-pairs.ts';
 import { pictureStore } from './picture-store.ts';
+import { readLayered } from './read-layered.ts';
 import type { ReadOptions } from './read-options.ts';
 import { withSound } from './read-sound.ts';
 
@@ -30,11 +31,10 @@ async function withCelsInFiles(sheet: Timesheet, tree: FileTree, name: string, o
   return { shot: store.shot(name, sequences), losses, hasCels: cels.length > 0 };
 }
 
-async function withCelsInPsd(sheet: Timesheet, path: string, name: string, { scratch, signal }: ReadOptions) {
-  const { readPsd } = await import('@pegbar/formats/psd');
-  const picture = await readPsd(path, scratch, { name, signal });
-  const cut = withCelsInLayers(sheet, picture.document);
-  return cut && { shot: cut.shot, losses: [...picture.losses, ...cut.losses] };
+async function withCelsInPsd(sheet: Timesheet, path: string, name: string, options: ReadOptions) {
+  const { documents, losses } = await readLayered(path, 'psd', name, options);
+  const cut = withCelsInLayers(sheet, documents[0]!);
+  return cut && { shot: cut.shot, losses: [...losses, ...cut.losses] };
 }
 
 /**
@@ -57,9 +57,13 @@ export async function readCut(
   const [psd, sound] = [companion('psd'), companion('sound')];
   const inFiles = await withCelsInFiles(sheet, tree, name, options);
   const inPsd =
-    psd && !inFiles.hasCels && (await withCelsInPsd(sheet, await tree.onDisk(psd, options.scratch), name, options));
+    psd &&
+    !inFiles.hasCels &&
+    (await withCelsInPsd(sheet, await tree.onDisk(psd, options.scratch), name, options));
   const cut = inPsd || inFiles;
   const unread: Loss[] = psd && !inPsd ? [{ where: psd, message: 'No cel is taken from it.' }] : [];
-  const shot = sound ? await withSound(cut.shot, await tree.onDisk(sound, options.scratch), options) : cut.shot;
+  const shot = sound
+    ? await withSound(cut.shot, await tree.onDisk(sound, options.scratch), options)
+    : cut.shot;
   return { documents: [shot], losses: [...sheet.losses, ...cut.losses, ...unread] };
 }

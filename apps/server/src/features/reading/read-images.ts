@@ -30,10 +30,14 @@ export async function readImages(
   const store = pictureStore(options);
   const named = runs.map((run) => ({ ...run, name: run.name ?? shotName }));
   const images = named.flatMap((run) => run.paths.map((path) => ({ path, run })));
-  const layers = await inPairs(images, images.length, options, ({ path, run }) => store.addFile(tree, path, run.name));
+  const layers = await inPairs(images, images.length, options, ({ path, run }) =>
+    store.addFile(tree, path, run.name),
+  );
   const sequences = named.map((run) => ({
     name: run.name,
-    holds: layers.splice(0, run.paths.length).map((each) => ({ layers: each, frames: run.paths.length > 1 ? 1 : longest })),
+    holds: layers
+      .splice(0, run.paths.length)
+      .map((each) => ({ layers: each, frames: run.paths.length > 1 ? 1 : longest })),
   }));
   const losses = named
     .filter(({ firstGap }) => firstGap !== undefined)
@@ -45,7 +49,11 @@ export async function readImages(
 }
 
 /** A shot for each image, named after it. */
-export async function readPanels(tree: FileTree, paths: readonly string[], options: ReadOptions): Promise<Reading> {
+export async function readPanels(
+  tree: FileTree,
+  paths: readonly string[],
+  options: ReadOptions,
+): Promise<Reading> {
   const files = scratchFiles(options.scratch);
   const documents = await inPairs(paths.toSorted(byNaturalOrder), paths.length, options, async (path) => {
     const store = pictureStore(options, files);

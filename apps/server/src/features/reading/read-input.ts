@@ -5,6 +5,7 @@ import { stat } from 'node:fs/promises';
 import { basename, dirname, resolve } from 'node:path';
 import { kindOfFile, stemOf } from './file-kinds.ts';
 import { fitReading } from './fit-shot.ts';
+import { readLayered } from './read-layered.ts';
 import type { ReadOptions } from './read-options.ts';
 import { readAnyShotFolder } from './read-shot-folder.ts';
 import { IMPORTABLE, readTree, storedFolders } from './read-tree.ts';
@@ -14,15 +15,6 @@ import { IMPORTABLE, readTree, storedFolders } from './read-tree.ts';
 /** A cut's cels lie in a folder for each track, which may itself lie in one named after the cut. */
 const CEL_FOLDER_DEPTH = 2;
 
-async function readLayered(path: string, kind: 'psd' | 'ora', name: string, { scratch, signal }: ReadOptions) {
-  const read =
-    kind === 'psd'
-      ? (await import('@pegbar/formats/psd')).readPsd
-      : (await import('@pegbar/formats/openraster')).readOpenRaster;
-  const { document, losses } = await read(path, scratch, { name, signal });
-  return { documents: [document], losses };
-}
-
 function readFiles(tree: FileTree, name: string | undefined, options: ReadOptions): Promise<Reading> {
   return readTree(tree, name, options, (path) => readFile(path, stemOf(path), options, { isAlone: false }));
 }
@@ -31,18 +23,28 @@ async function readZip(path: string, name: string, options: ReadOptions, isAlone
   const tree = await openZip(path);
   if (tree.find('stack.xml') || /\.ora$/i.test(path)) return readLayered(path, 'ora', name, options);
   const isPegbar = storedFolders(tree).length > 0;
-  if (!isPegbar && /\.pegbar$/i.test(path)) throw new FormatError(`${quoted(basename(path))} has no shot.json.`);
+  if (!isPegbar && /\.pegbar$/i.test(path))
+    throw new FormatError(`${quoted(basename(path))} has no shot.json.`);
   // Archives within archives could unpack without end.
   if (!isPegbar && !isAlone) throw new FormatError(`Import the archive ${quoted(basename(path))} by itself.`);
   return readFiles(tree, name, options);
 }
 
-async function readFile(path: string, name: string, options: ReadOptions, { isAlone = true } = {}): Promise<Reading> {
+async function readFile(
+  path: string,
+  name: string,
+  options: ReadOptions,
+  { isAlone = true } = {},
+): Promise<Reading> {
   const [kind, fileName] = [await kindOfFile(path), basename(path)];
   if (kind === 'psd') return readLayered(path, 'psd', name, options);
   if (kind === 'zip') return readZip(path, name, options, isAlone);
   if (kind === 'json' && isAlone && /^(shot|film)\.json$/i.test(fileName)) {
-    return readAnyShotFolder(await openFolder(dirname(path)), options.name ?? basename(dirname(path)), options);
+    return readAnyShotFolder(
+      await openFolder(dirname(path)),
+      options.name ?? basename(dirname(path)),
+      options,
+    );
   }
   if (kind === 'timesheet' && isAlone) {
     const { readCut } = await import('./read-cut.ts');
@@ -54,7 +56,9 @@ async function readFile(path: string, name: string, options: ReadOptions, { isAl
     const delays = kind === 'animation' ? await gifDelays(path) : undefined;
     if (delays?.length !== 1) return readMovie(path, name, delays, options);
   } else if (kind !== 'image') {
-    throw new FormatError(`${quoted(fileName)} is not something that Pegbar imports as a shot. ${IMPORTABLE}`);
+    throw new FormatError(
+      `${quoted(fileName)} is not something that Pegbar imports as a shot. ${IMPORTABLE}`,
+    );
   }
   const { readImages, readPanels } = await import('./read-images.ts');
   const tree = openFiles([path]);

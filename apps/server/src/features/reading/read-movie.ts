@@ -48,7 +48,10 @@ async function holdsOf(
     const length = timing.holds?.[index] ?? 1;
     requireShortEnough(++index);
     if (length === 0) return { layers: undefined, frames: 0 };
-    if (!held || !(timing.isNoisy ? looksTheSame(held.pixels, pixels) : held.pixels.data.equals(pixels.data))) {
+    if (
+      !held ||
+      !(timing.isNoisy ? looksTheSame(held.pixels, pixels) : held.pixels.data.equals(pixels.data))
+    ) {
       requireRoomForDrawings(++drawings);
       held = { pixels, layers: store(pixels) };
     }
@@ -71,14 +74,21 @@ export async function readMovie(
   const store = pictureStore(options);
   const frames = videoFrames(path, { within: store.within, fps: timing ? undefined : FPS, isHdr }, options);
   const total = timing?.length ?? statedFrames;
-  const holds = await holdsOf(frames, { total, holds: timing, isNoisy }, (each) => store.add(each, name), options);
+  const holds = await holdsOf(
+    frames,
+    { total, holds: timing, isNoisy },
+    (each) => store.add(each, name),
+    options,
+  );
   if (holds.length === 0 || (timing && holds.length !== timing.length)) throw damagedVideo(path);
   const shown = holds.filter((hold) => hold.frames > 0);
   let shot = store.shot(name, [{ name, holds: shown }]);
 
   const messages = [];
   if (shown.length < holds.length) {
-    messages.push(`It runs faster than ${FPS} frames a second, so ${holds.length - shown.length} of its frames are left out.`);
+    messages.push(
+      `It runs faster than ${FPS} frames a second, so ${holds.length - shown.length} of its frames are left out.`,
+    );
   }
   if (isHdr) messages.push('Its HDR colours are brought within sRGB.');
   if (hasSound) {
@@ -87,7 +97,8 @@ export async function readMovie(
     else messages.push('Its sound cannot be read, and is left out.');
   }
   const reached = Math.max(shotLength(shot.content), shot.content.soundClips[0]?.outFrame ?? 0);
-  if (reached + FPS < (statedFrames ?? 0)) messages.push('It ends earlier than it says, and may be cut short.');
+  if (reached + FPS < (statedFrames ?? 0))
+    messages.push('It ends earlier than it says, and may be cut short.');
   return { documents: [shot], losses: messages.map((message): Loss => ({ where: basename(path), message })) };
 }
 

@@ -36,13 +36,23 @@ export async function withSound(
       sound.samples += (wav.length - WAV_HEADER_BYTES) / 2 / wav[WAV_CHANNELS_AT]!;
     }
   } catch (cause) {
-    throw cause instanceof HttpProblem && cause.status === 422 ? new FormatError(cause.message, { cause }) : cause;
+    throw cause instanceof HttpProblem && cause.body.status === 422
+      ? new FormatError(cause.message, { cause })
+      : cause;
   }
   const name = nameFromText(stemOf(path)) ?? 'Sound';
-  const clip = soundClipFieldsSchema.parse({ id: randomUUID(), name, sound, outFrame: framesInSound(sound, shot.fps) });
+  const clip = soundClipFieldsSchema.parse({
+    id: randomUUID(),
+    name,
+    sound,
+    outFrame: framesInSound(sound, shot.fps),
+  });
   return {
     ...shot,
-    content: { ...shot.content, soundClips: [...soundClips, { ...clip, order: placeLast(soundClips).order! }] },
+    content: {
+      ...shot.content,
+      soundClips: [...soundClips, { ...clip, order: placeLast(soundClips).order! }],
+    },
     readFile: (key) => (files.has(key) ? files.read(key) : shot.readFile(key)),
   };
 }

@@ -17,7 +17,8 @@ export function storedFolders({ paths }: FileTree): string[] {
   const marks = paths.filter((path) => [SHOT_FILE, FILM_FILE].includes(posix.basename(path).toLowerCase()));
   const folders = new Set(marks.map(folderOf));
   const isNested = (folder: string): boolean =>
-    folder !== '' && [folderOf(folder.slice(0, -1))].some((parent) => folders.has(parent) || isNested(parent));
+    folder !== '' &&
+    [folderOf(folder.slice(0, -1))].some((parent) => folders.has(parent) || isNested(parent));
   return [...folders].filter((folder) => !isNested(folder)).sort(byNaturalOrder);
 }
 
@@ -47,7 +48,10 @@ async function inTurn(parts: readonly (() => Promise<Reading>)[], { signal }: Re
     documents: readings.flatMap(({ documents }) => documents),
     losses: [
       ...readings.flatMap(({ losses }) => losses),
-      ...films.map(({ title }) => ({ where: title, message: 'Its palette is kept only if it is imported by itself.' })),
+      ...films.map(({ title }) => ({
+        where: title,
+        message: 'Its palette is kept only if it is imported by itself.',
+      })),
     ],
   };
 }
@@ -73,7 +77,10 @@ async function readPictures(
   const { documents, losses } = await readImages(tree, images, name, options);
   if (!sound) return { documents, losses };
   const { withSound } = await import('./read-sound.ts');
-  return { documents: [await withSound(documents[0]!, await tree.onDisk(sound, options.scratch), options)], losses };
+  return {
+    documents: [await withSound(documents[0]!, await tree.onDisk(sound, options.scratch), options)],
+    losses,
+  };
 }
 
 /** Finds the shots among many files. `readAlone` is for a file that is a shot by itself. */
@@ -85,7 +92,9 @@ export async function readTree(
 ): Promise<Reading> {
   const tree = unwrapped(whole);
   const stored = storedFolders(tree);
-  const loose = stored.includes('') ? [] : tree.paths.filter((path) => !stored.some((at) => path.startsWith(at)));
+  const loose = stored.includes('')
+    ? []
+    : tree.paths.filter((path) => !stored.some((at) => path.startsWith(at)));
   const ofKinds = (paths: readonly string[], ...kinds: FileKind[]) =>
     paths.filter((path) => kinds.includes(kindByName(path)!)).sort(byNaturalOrder);
   const sheets = ofKinds(loose, 'timesheet');
@@ -94,15 +103,25 @@ export async function readTree(
   const pictures = ofKinds(rest, 'image');
   // One GIF among other things may be animated. Many are the frames of a sequence.
   const images = pictures.length === 1 && !options.panels && /\.gif$/i.test(pictures[0]!) ? [] : pictures;
-  const alone = [...ofKinds(rest, 'psd', 'zip', 'video', 'animation'), ...(images.length === 0 ? pictures : [])];
+  const alone = [
+    ...ofKinds(rest, 'psd', 'zip', 'video', 'animation'),
+    ...(images.length === 0 ? pictures : []),
+  ];
   const sound = images.length > 0 && !options.panels ? ofKinds(rest, 'sound')[0] : undefined;
 
   const parts = [
-    ...stored.map((at) => () => readAnyShotFolder(subtree(tree, at), posix.basename(at) || (name ?? ''), options)),
+    ...stored.map(
+      (at) => () => readAnyShotFolder(subtree(tree, at), posix.basename(at) || (name ?? ''), options),
+    ),
     ...sheets.map((path) => async () => {
       const { readCut } = await import('./read-cut.ts');
       const liesBeside = sheets.some((other) => other !== path && folderOf(other) === folderOf(path));
-      return readCut(subtree(tree, folderOf(path)), posix.basename(path), { name: stemOf(path), liesBeside }, options);
+      return readCut(
+        subtree(tree, folderOf(path)),
+        posix.basename(path),
+        { name: stemOf(path), liesBeside },
+        options,
+      );
     }),
     ...(images.length > 0 ? [() => readPictures(tree, { images, sound }, name, options)] : []),
     ...alone.map((path) => async () => readAlone(await tree.onDisk(path, options.scratch))),

@@ -12,7 +12,8 @@ import type { ReadOptions } from './read-options.ts';
 const FORMATS = 'mov,matroska,avi,mpeg,mpegts,ogg,flv,asf,mxf,gif,apng';
 /** These give each frame its own noise, so the frames of a hold differ a little. */
 const NOISY_CODECS = /^(h26\d|hevc|vp\d|av1|mpeg\w+|msmpeg\w+|wmv\d|theora|flv1|vc1)$/;
-const TO_SDR = 'zscale=t=linear:npl=203,format=gbrpf32le,zscale=p=bt709,tonemap=mobius:desat=0,zscale=t=iec61966-2-1';
+const TO_SDR =
+  'zscale=t=linear:npl=203,format=gbrpf32le,zscale=p=bt709,tonemap=mobius:desat=0,zscale=t=iec61966-2-1';
 const PAM_END = 'ENDHDR\n';
 
 export interface VideoFacts {
@@ -25,26 +26,42 @@ export interface VideoFacts {
 function inputArguments(path: string): string[] {
   return [
     ['-max_alloc', String(512 * 2 ** 20), '-max_pixels', String(LIMITS.bitmapSidePx ** 2)],
-    ['-format_whitelist', FORMATS, '-protocol_whitelist', 'file', '-threads', '2', '-i', `file:${resolve(path)}`],
+    [
+      '-format_whitelist',
+      FORMATS,
+      '-protocol_whitelist',
+      'file',
+      '-threads',
+      '2',
+      '-i',
+      `file:${resolve(path)}`,
+    ],
   ].flat();
 }
 
 export function damagedVideo(path: string, cause?: unknown): FormatError {
-  return new FormatError(`${quoted(basename(path))} is damaged, cut short, or not a video that Pegbar can read.`, {
-    cause,
-  });
+  return new FormatError(
+    `${quoted(basename(path))} is damaged, cut short, or not a video that Pegbar can read.`,
+    {
+      cause,
+    },
+  );
 }
 
 /** Given no output, ffmpeg describes its input and fails. */
 export async function videoFacts(path: string, { ffmpeg, signal }: ReadOptions): Promise<VideoFacts> {
-  const log = await buffer(ffmpeg(['-hide_banner', '-loglevel', 'info', ...inputArguments(path)], signal)).then(
+  const log = await buffer(
+    ffmpeg(['-hide_banner', '-loglevel', 'info', ...inputArguments(path)], signal),
+  ).then(
     () => '',
     (error: unknown) => (error instanceof FfmpegError ? error.message : Promise.reject(error)),
   );
   const streams = log.match(/^ +Stream #0:.*/gm) ?? [];
   const video = streams.find((line) => line.includes(': Video: ') && !line.includes('attached pic'));
   if (!video) {
-    throw streams.length > 0 ? new FormatError(`${quoted(basename(path))} has no picture.`) : damagedVideo(path);
+    throw streams.length > 0
+      ? new FormatError(`${quoted(basename(path))} has no picture.`)
+      : damagedVideo(path);
   }
   const [width = 0, height = 0] = /, (\d+)x(\d+)/.exec(video)?.slice(1).map(Number) ?? [];
   if (width * height > LIMITS.bitmapSidePx ** 2 || log.includes('exceeds specified max pixel count')) {
@@ -104,12 +121,18 @@ export async function* videoFrames(
   } catch (error) {
     if (!(error instanceof FfmpegError)) throw error;
     if (!/No such filter/.test(error.message)) throw damagedVideo(path, error);
-    throw new FormatError('That video is HDR, which this ffmpeg cannot convert. Save it as SDR first.', { cause: error });
+    throw new FormatError('That video is HDR, which this ffmpeg cannot convert. Save it as SDR first.', {
+      cause: error,
+    });
   }
 }
 
 /** Writes a video's sound as a FLAC file that starts when the video does. False, if it cannot be read. */
-export async function extractSound(path: string, outPath: string, { ffmpeg, signal }: ReadOptions): Promise<boolean> {
+export async function extractSound(
+  path: string,
+  outPath: string,
+  { ffmpeg, signal }: ReadOptions,
+): Promise<boolean> {
   const filters = `aresample=${SAMPLE_RATE}:async=1:first_pts=0,aformat=sample_fmts=s16:channel_layouts=mono|stereo`;
   const args = [
     [...inputArguments(path), '-map', '0:a:0', '-af', filters, '-t', String(LIMITS.soundMinutes * 60)],
