@@ -8,7 +8,7 @@ const FFMPEG = {
   folder: 'ffmpeg',
   program: IS_WINDOWS ? 'Library/bin/ffmpeg.exe' : 'bin/ffmpeg',
   advice:
-    'Sound needs ffmpeg: install it (`sudo apt-get install ffmpeg`, `brew install ffmpeg` or `winget install ffmpeg`)',
+    'Sound and video need ffmpeg: install it (`sudo apt-get install ffmpeg`, `brew install ffmpeg` or `winget install ffmpeg`)',
 };
 
 /**

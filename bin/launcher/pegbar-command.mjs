@@ -1,6 +1,7 @@
+import { join } from 'node:path';
 import { ensureDependencies } from './dependencies.mjs';
 import { ffmpegSetting } from './ffmpeg.mjs';
-import { ROOT, SERVER_MAIN } from './places.mjs';
+import { cacheFolder, ROOT, SERVER_MAIN } from './places.mjs';
 import { run } from './processes.mjs';
 import { findToolchain } from './toolchain.mjs';
 import { ensureWebApp } from './web-app.mjs';
@@ -21,6 +22,11 @@ export async function runPegbar(args, cwd) {
   const asksForHelp = args.includes('--help') || args.includes('-h');
   const serves = args[0] === 'serve' && !asksForHelp;
   if (serves) await prepareWebApp(toolchain);
-  const env = serves ? await ffmpegSetting(process.env) : {};
+  const needsFfmpeg = serves || (args[0] === 'render' && !asksForHelp);
+  const env = {
+    // Node then keeps what it compiles, which halves a command's start-up.
+    NODE_COMPILE_CACHE: process.env.NODE_COMPILE_CACHE || join(cacheFolder(process.env), 'compiled'),
+    ...(needsFfmpeg && (await ffmpegSetting(process.env))),
+  };
   return run(toolchain.node(SERVER_MAIN, ...args), { cwd, env });
 }

@@ -5,6 +5,7 @@ import { OperatorError } from '../platform/errors.ts';
 const COMMANDS: Record<string, () => Promise<Command>> = {
   serve: async () => (await import('./serve.ts')).serveCommand,
   token: async () => (await import('./token.ts')).tokenCommand,
+  render: async () => (await import('./render.ts')).renderCommand,
   backup: async () => (await import('./backup.ts')).backupCommand,
   restore: async () => (await import('./restore.ts')).restoreCommand,
   check: async () => (await import('./check.ts')).checkCommand,

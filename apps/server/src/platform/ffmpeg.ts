@@ -8,7 +8,7 @@ import { lowerPriorityOf } from './priority.ts';
 
 const NOT_INSTALLED =
   'The server needs ffmpeg for this. Whoever runs it can install that with “sudo apt-get install ffmpeg”, “brew install ffmpeg” or “winget install ffmpeg”.';
-const KEPT_LOG_CHARACTERS = 2_000;
+const KEPT_LOG_CHARACTERS = 16_000;
 
 /** ffmpeg ran and gave up. The message is its log, which may quote paths of this machine. */
 export class FfmpegError extends Error {}

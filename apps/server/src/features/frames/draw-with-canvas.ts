@@ -11,16 +11,25 @@ import {
   type Group,
   type Mix,
   type Operator,
+  type Point,
   type Rect,
   type Size,
   type StepCanvas,
-} from '@pegbar/render';
+} from '@pegbar/render/compositor';
 import { drawSmoothly } from './smooth-bitmap.ts';
+
+export interface PlacedPicture extends Point {
+  readonly picture: Image | Canvas;
+}
 
 export interface CanvasSource {
   /** A bitmap with no size is left out. */
   sizeOf(key: string): Size | undefined;
   decode(key: string): Promise<Image>;
+  /** A part of the bitmap that has all its ink, and where that lies in it. */
+  decodeInk?(key: string): Promise<PlacedPicture>;
+  /** A canvas that an earlier call gave, which may be drawn on again. */
+  readonly spare?: Canvas | undefined;
 }
 
 /** A canvas that lies at `rect` in the frame, and takes the frame's coordinates. */
@@ -37,6 +46,13 @@ function newSheet(rect: Rect, colorType: 'unorm8' | 'float16'): Sheet {
   const context = canvas.getContext('2d', { colorType });
   context.translate(-rect.x, -rect.y);
   return { rect, canvas, context };
+}
+
+function resultSheet(rect: Rect, spare: Canvas | undefined): Sheet {
+  if (spare?.width !== rect.width || spare.height !== rect.height) return newSheet(rect, 'unorm8');
+  const context = spare.getContext('2d');
+  context.clearRect(0, 0, rect.width, rect.height);
+  return { rect, canvas: spare, context };
 }
 
 function operationOf(operator: Operator) {
@@ -68,7 +84,8 @@ export async function drawWithCanvas(
 ): Promise<Canvas> {
   // In 8 bits native Skia rounds coarsely, and through groups that adds up to a picture unlike the app's.
   const isFlat = steps.every((step) => step.type === 'bitmap' && isWholePixelShift(step.transform));
-  const frame = newSheet(rectOfSize(size), isFlat ? 'unorm8' : 'float16');
+  const result = resultSheet(rectOfSize(size), source.spare);
+  const frame = isFlat ? result : newSheet(result.rect, 'float16');
   const open: { sheet: Sheet; mix: Mix }[] = [];
   const top = () => open.at(-1)?.sheet ?? frame;
 
@@ -96,8 +113,11 @@ export async function drawWithCanvas(
     const { key, transform } = bitmap;
     const bounds = boundsOf(bitmap);
     if (!bounds || !intersectionOf(top().rect, bounds)) return;
+    if (isWholePixelShift(transform)) {
+      const ink = (await source.decodeInk?.(key)) ?? { picture: await source.decode(key), x: 0, y: 0 };
+      return mixInto(top(), ink.picture, transform[4] + ink.x, transform[5] + ink.y, mix);
+    }
     const image = await source.decode(key);
-    if (isWholePixelShift(transform)) return mixInto(top(), image, transform[4], transform[5], mix);
     beginGroup({ ...mix, bounds });
     drawSmoothly(top().context, image, transform);
     endGroup();
@@ -114,8 +134,15 @@ export async function drawWithCanvas(
   };
   drawSteps(canvas, steps);
   for (const call of calls) await call();
-  if (isFlat) return frame.canvas;
-  const result = newSheet(frame.rect, 'unorm8');
-  result.context.drawImage(frame.canvas, 0, 0);
+  if (!isFlat) result.context.drawImage(frame.canvas, 0, 0);
   return result.canvas;
+}
+
+export function addPaper(canvas: Canvas): void {
+  const context = canvas.getContext('2d');
+  context.save();
+  context.globalCompositeOperation = 'destination-over';
+  context.fillStyle = '#ffffff';
+  context.fillRect(0, 0, canvas.width, canvas.height);
+  context.restore();
 }

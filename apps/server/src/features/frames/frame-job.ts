@@ -1,7 +1,7 @@
 import { createCanvas, loadImage, type Canvas } from '@napi-rs/canvas';
 import type { DrawStep, Size } from '@pegbar/render';
 import { pngFlaw } from '../media/png-check.ts';
-import { drawWithCanvas } from './draw-with-canvas.ts';
+import { addPaper, drawWithCanvas } from './draw-with-canvas.ts';
 
 // Runs on a worker thread, and reaches nothing but its input.
 
@@ -30,13 +30,6 @@ function reduced(frame: Canvas, width: number): Canvas {
   context.imageSmoothingQuality = 'medium';
   context.drawImage(frame, 0, 0, canvas.width, canvas.height);
   return canvas;
-}
-
-function addPaper(canvas: Canvas): void {
-  const context = canvas.getContext('2d');
-  context.globalCompositeOperation = 'destination-over';
-  context.fillStyle = '#ffffff';
-  context.fillRect(0, 0, canvas.width, canvas.height);
 }
 
 export default async function renderFrame(job: FrameJob): Promise<FrameOutcome> {

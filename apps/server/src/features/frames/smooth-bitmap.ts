@@ -1,6 +1,6 @@
 import { createCanvas, type Canvas, type Image, type SKRSContext2D } from '@napi-rs/canvas';
-import { IDENTITY, type Transform } from '@pegbar/model';
-import { compose, invert, smoothedRect, type Size } from '@pegbar/render';
+import type { Transform } from '@pegbar/model';
+import { compose, invert, smoothedRect, translation, type Size } from '@pegbar/render/compositor';
 
 // The app draws a resampled bitmap with Skia's decal edges and mipmaps. Here a pattern has such edges but no
 // mipmaps, and `drawImage` the reverse, so the mipmaps are made by hand, in the way that Skia makes them.
@@ -50,7 +50,7 @@ export function drawSmoothly(context: SKRSContext2D, image: Image, transform: Tr
 
   const level = mipmapLevel(image, transform);
   // A pattern of an `Image` is filtered in a way of its own once it is reduced; one of a canvas is not.
-  let larger = level > 0 ? redrawn(image, image, IDENTITY) : image;
+  let larger = level > 0 ? redrawn(image, image, translation(0, 0)) : image;
   for (let i = 1; i <= level; i++) larger = halved(larger);
   add(larger, 1 - (level % 1));
   if (level % 1 > 0) add(halved(larger), level % 1);

@@ -1,11 +1,7 @@
 import { LIMITS } from '@pegbar/model';
-import { crc32, createInflate } from 'node:zlib';
+import { createInflate } from 'node:zlib';
+import { chunksOf, PNG_SIGNATURE } from './png-chunks.ts';
 
-const SIGNATURE = Buffer.from('\x89PNG\r\n\x1a\n', 'latin1');
-/** Length, type and checksum. */
-const CHUNK_FRAME_BYTES = 12;
-/** Far more than an encoder writes, and few enough to walk without holding up other requests. */
-const MOST_CHUNKS = 100_000;
 const PALETTED = 3;
 const LAST_FILTER = 4;
 
@@ -32,26 +28,6 @@ const PASSES: readonly (readonly Pass[])[] = [
     [0, 1, 1, 2],
   ],
 ];
-
-interface Chunk {
-  readonly type: string;
-  readonly data: Buffer;
-}
-
-/** The chunks up to the end mark. Nothing if one is damaged, or if the file does not end there. */
-function chunksOf(png: Buffer): Chunk[] | undefined {
-  const chunks: Chunk[] = [];
-  let start = SIGNATURE.length;
-  while (start + CHUNK_FRAME_BYTES <= png.length && chunks.length < MOST_CHUNKS) {
-    const end = start + CHUNK_FRAME_BYTES + png.readUInt32BE(start);
-    if (end > png.length || crc32(png.subarray(start + 4, end - 4)) !== png.readUInt32BE(end - 4)) break;
-    const type = png.toString('latin1', start + 4, start + 8);
-    if (type === 'IEND') return end === png.length ? chunks : undefined;
-    chunks.push({ type, data: png.subarray(start + 8, end - 4) });
-    start = end;
-  }
-  return undefined;
-}
 
 /** The unpacked length of each row, with its filter byte. Nothing if the header is not valid. */
 function rowLengths(header: Buffer, width: number, height: number): number[] | undefined {
@@ -93,7 +69,7 @@ export async function pngFlaw(
   { name, sidePx }: { name: string; sidePx: number } = LAYER_BITMAP,
 ): Promise<string | undefined> {
   const damaged = 'That PNG is damaged or cut short.';
-  if (!png.subarray(0, SIGNATURE.length).equals(SIGNATURE)) return 'That file is not a PNG.';
+  if (!png.subarray(0, PNG_SIGNATURE.length).equals(PNG_SIGNATURE)) return 'That file is not a PNG.';
   const [header, ...chunks] = chunksOf(png) ?? [];
   if (header?.type !== 'IHDR' || header.data.length !== 13) return damaged;
 

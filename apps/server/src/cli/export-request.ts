@@ -1,0 +1,32 @@
+import { EXPORT_ENDINGS, exportRequestSchema, type ExportRequest } from '@pegbar/model';
+import { extname, sep } from 'node:path';
+import { OperatorError } from '../platform/errors.ts';
+import type { ExportFlags } from './export-options.ts';
+
+const ENDINGS = Object.values(EXPORT_ENDINGS).filter((ending) => ending !== undefined);
+
+function formatOf(out: string): string {
+  if (out.endsWith('/') || out.endsWith(sep)) return 'pngs';
+  const [format] = Object.entries(EXPORT_ENDINGS).find(([, ending]) => ending === extname(out).toLowerCase()) ?? [];
+  if (!format) throw new OperatorError(`--out must end in ${ENDINGS.join(', ')}, or in / for numbered PNGs.`);
+  return format;
+}
+
+function rangeOf(text: string) {
+  const [, first, last = first] = /^\s*(\d+)\s*(?:[-–]\s*(\d+)\s*)?$/.exec(text) ?? [];
+  if (!first) throw new OperatorError('--frames must be a frame or a range, such as 49 or 49-72.');
+  return { first: Number(first), last: Number(last) };
+}
+
+export function exportRequestOf({ out, format, frames, ...switches }: ExportFlags): ExportRequest {
+  const { data, error } = exportRequestSchema.safeParse({
+    ...switches,
+    format: format ?? formatOf(out),
+    frames: frames === undefined ? undefined : rangeOf(frames),
+  });
+  if (error) throw new OperatorError(`--${String(error.issues[0]!.path[0])}: ${error.issues[0]!.message}`);
+  if (data.bySequence && data.format !== 'pngs') {
+    throw new OperatorError('--by-sequence is for numbered PNGs, so --out must end in /.');
+  }
+  return data;
+}

@@ -1,0 +1,74 @@
+import { createCanvas, type Canvas } from '@napi-rs/canvas';
+import { on } from 'node:events';
+import { setImmediate } from 'node:timers/promises';
+import { parentPort, workerData } from 'node:worker_threads';
+import { lowerPriorityOfThread } from '../../../platform/priority.ts';
+import { addPaper, drawWithCanvas } from '../../frames/draw-with-canvas.ts';
+import { writePng } from '../png/write-png.ts';
+import { drawBurnIn } from './burn-in.ts';
+import { DamagedFile, LayerFile } from './layer-file.ts';
+import type { PaintJob, PaintOutcome, Picture } from './picture.ts';
+import { yuv420Of, yuva444Of } from './video-planes.ts';
+
+// Loads none of the model, whose schemas would take longer to build than a second of film takes to draw.
+
+const { background, stopped } = workerData as { background: boolean; stopped: Int32Array };
+const held = new Map<string, LayerFile>();
+/** Fresh memory costs more than drawing on it does, so the last frame's canvas is used again. */
+let spare: Canvas | undefined;
+
+function placed(shot: Canvas, { within }: Picture): Canvas {
+  if (!within) return shot;
+  const canvas = createCanvas(within.size.width, within.size.height);
+  const context = canvas.getContext('2d');
+  context.imageSmoothingQuality = 'medium';
+  context.drawImage(shot, within.place.x, within.place.y, within.place.width, within.place.height);
+  return canvas;
+}
+
+function encoded(canvas: Canvas, { encoding, transparent }: Picture): Uint8Array {
+  const size = { width: canvas.width, height: canvas.height };
+  const { data } = canvas.getContext('2d').getImageData(0, 0, size.width, size.height);
+  const pixels = new Int32Array(data.buffer, data.byteOffset, data.length / 4);
+  switch (encoding) {
+    case 'png':
+      return writePng(pixels, size, transparent);
+    case 'rgba':
+      return new Uint8Array(data);
+    case 'yuv420p':
+      return yuv420Of(pixels, size);
+    case 'yuva444p10le':
+      return yuva444Of(pixels);
+  }
+}
+
+async function paint({ picture, files, keep }: PaintJob): Promise<PaintOutcome> {
+  try {
+    for (const [key, bytes] of files) held.set(key, new LayerFile(key, bytes));
+    spare = await drawWithCanvas(picture.steps, picture.size, {
+      sizeOf: (key) => held.get(key)?.size,
+      decode: (key) => held.get(key)!.image(keep.has(key)),
+      decodeInk: (key) => held.get(key)!.ink(keep.has(key)),
+      spare,
+    });
+    const canvas = placed(spare, picture);
+    if (!picture.transparent) addPaper(canvas);
+    if (picture.burnIn) drawBurnIn(canvas, picture.burnIn);
+    return { bytes: encoded(canvas, picture) };
+  } catch (error) {
+    return error instanceof DamagedFile ? { damagedKey: error.key } : { error: error as Error };
+  } finally {
+    for (const key of held.keys()) if (!keep.has(key)) held.delete(key);
+  }
+}
+
+if (background) lowerPriorityOfThread();
+for await (const [job] of on(parentPort!, 'message') as AsyncIterable<[PaintJob | 'stop']>) {
+  if (job === 'stop' || Atomics.load(stopped, 0)) break;
+  const outcome = await paint(job);
+  // A small buffer is a slice of Node's pool, which cannot be handed over.
+  const ownsBuffer = 'bytes' in outcome && outcome.bytes.length === outcome.bytes.buffer.byteLength;
+  parentPort!.postMessage(outcome, ownsBuffer ? [outcome.bytes.buffer as ArrayBuffer] : []);
+  // Native pixels are freed by finalizers, which run only between turns of the event loop.
+  await setImmediate();
+}

@@ -1,0 +1,81 @@
+import type { Rect, Size } from '@pegbar/render/compositor';
+import type { Chunk } from '../../media/png-chunks.ts';
+import { inflateInto } from './inflate.ts';
+
+// A cel is a PNG as large as the frame with a little ink on it, as other programs write them. Unpacking and
+// blending all its empty pixels would be most of an export's work.
+
+const LEAST_PIXELS = 512 * 512;
+const MOST_PIXELS = 4_096 * 4_096;
+const LEAST_PACKING = 20;
+/** The end of the header of an 8-bit RGBA picture that is not interlaced. */
+const PLAIN_RGBA = Buffer.of(8, 6, 0, 0, 0);
+/** With any of these, the decoder may convert the colours. */
+const COLOR_CHUNKS = new Set(['iCCP', 'gAMA', 'cHRM', 'cICP']);
+const FILTER = { none: 0, sub: 1, up: 2, average: 3, paeth: 4 };
+
+/** The part of a picture that is not empty, with straight alpha. */
+export interface Ink extends Rect {
+  readonly data: Uint8ClampedArray<ArrayBuffer>;
+}
+
+let unpacked = Buffer.alloc(0);
+
+function paeth(left: number, up: number, corner: number): number {
+  const [toLeft, toUp, toCorner] = [Math.abs(up - corner), Math.abs(left - corner), Math.abs(left + up - 2 * corner)];
+  return toLeft <= toUp && toLeft <= toCorner ? left : toUp <= toCorner ? up : corner;
+}
+
+function unfilter(filter: number, row: Uint8Array, above: Uint8Array, start: number): void {
+  for (let i = start; i < row.length; i++) {
+    const left = i < 4 ? 0 : row[i - 4]!;
+    if (filter === FILTER.sub) row[i]! += left;
+    else if (filter === FILTER.up) row[i]! += above[i]!;
+    else if (filter === FILTER.average) row[i]! += (left + above[i]!) >> 1;
+    else row[i]! += paeth(left, above[i]!, i < 4 ? 0 : above[i - 4]!);
+  }
+}
+
+/** Unfilters the rows where they are not blank, and cuts out that part. */
+function inkOf(rows: Buffer, { width, height }: Size): Ink | undefined {
+  const rowBytes = 4 * width;
+  const zeros = Buffer.alloc(rowBytes);
+  const startOf = (y: number) => y * (rowBytes + 1) + 1;
+  // `left` and `right` count bytes.
+  let [left, right, top, bottom] = [rowBytes, 0, height, 0];
+  let above: Buffer = zeros;
+  for (let y = 0; y < height; y++) {
+    const [filter, start] = [rows[startOf(y) - 1]!, startOf(y)];
+    if (filter > FILTER.paeth) return undefined;
+    const isBlank = (from: number, to: number) => zeros.compare(rows, start + from, start + to, from, to) === 0;
+    if ((filter <= FILTER.sub || above === zeros) && isBlank(0, rowBytes)) {
+      above = zeros;
+      continue;
+    }
+    const row = rows.subarray(start, start + rowBytes);
+    // Where a row and all above it start with zeros, every filter leaves them so.
+    while (left > 0 && !isBlank(0, left)) left = Math.max(0, left - 64);
+    if (filter !== FILTER.none) unfilter(filter, row, above, left);
+    while (right < rowBytes && !isBlank(right, rowBytes)) right = Math.min(rowBytes, right + 64);
+    [top, bottom, above] = [Math.min(top, y), y + 1, row];
+  }
+  if (right <= left) return { x: 0, y: 0, width: 1, height: 1, data: new Uint8ClampedArray(4) };
+  const data = new Uint8ClampedArray((right - left) * (bottom - top));
+  for (let y = top; y < bottom; y++) {data.set(rows.subarray(startOf(y) + left, startOf(y) + right), (y - top) * (right - left));}
+  return { x: left / 4, y: top, width: (right - left) / 4, height: bottom - top, data };
+}
+
+/** Nothing if the PNG is not a cel, or is of a kind that is left to the usual decoder. */
+export function readCel(chunks: readonly Chunk[], size: Size): Ink | undefined {
+  const pixels = size.width * size.height;
+  const parts = chunks.filter(({ type }) => type === 'IDAT').map(({ data }) => data);
+  const packedBytes = parts.reduce((sum, { length }) => sum + length, 0);
+  if (pixels < LEAST_PIXELS || pixels > MOST_PIXELS || packedBytes * LEAST_PACKING > 4 * pixels) return undefined;
+  if (!chunks[0]?.data.subarray(8).equals(PLAIN_RGBA)) return undefined;
+  if (chunks.some(({ type }) => COLOR_CHUNKS.has(type))) return undefined;
+
+  const unpackedBytes = 4 * pixels + size.height;
+  if (unpacked.length < unpackedBytes) unpacked = Buffer.alloc(unpackedBytes);
+  const rows = unpacked.subarray(0, unpackedBytes);
+  return inflateInto(rows, Buffer.concat(parts)) ? inkOf(rows, size) : undefined;
+}

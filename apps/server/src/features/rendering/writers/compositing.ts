@@ -1,0 +1,48 @@
+import type { ShotDocument } from '@pegbar/formats';
+import { safeFileName } from '@pegbar/formats/file-names';
+import { timesheetOf, type CelToDraw } from '@pegbar/formats/timesheet';
+import { sequenceSteps } from '@pegbar/render';
+import { mkdir, writeFile } from 'node:fs/promises';
+import { dirname, join } from 'node:path';
+import type { ExportJob } from '../export-job.ts';
+import { hasSound, writeWav } from '../mixdown.ts';
+import { paintInOrder } from '../painting/paint-in-order.ts';
+import type { Picture } from '../painting/picture.ts';
+import { shotFolders } from './shot-folders.ts';
+
+/** The drawing alone, with its sequence's opacity, which a timesheet cannot hold. */
+function celPicture({ width, height }: ShotDocument, { sequence, drawing }: CelToDraw): Picture {
+  const steps = sequenceSteps({ ...sequence, drawings: [drawing] }, 1, 1);
+  return { steps, size: { width, height }, transparent: true, encoding: 'png' };
+}
+
+const blendsWithBelow = ({ steps }: Picture) => steps.some((step) => step.type === 'fade' || step.blend !== 'normal');
+
+/** Each drawing once as a PNG, the XDTS sheet that times them, and the sound. */
+export async function writeForCompositing(job: ExportJob, path: string): Promise<void> {
+  const shots = shotFolders(job, path).map(({ cut, folder }) => {
+    const range = { firstFrame: cut.first, lastFrame: cut.last, withGuides: job.request.guides };
+    return { cut, folder, ...timesheetOf(cut.document, range) };
+  });
+  const count = job.track(shots.reduce((sum, { cels }) => sum + cels.length + 1, 0));
+  for (const { cut, folder, text, cels } of shots) {
+    const { document } = cut;
+    const stem = join(folder, safeFileName(document.name));
+    await mkdir(folder, { recursive: true });
+    await writeFile(`${stem}.xdts`, text);
+    if (hasSound(cut)) await writeWav(`${stem}.wav`, cut, job.signal);
+    count(1);
+
+    const wanted = cels.values().map((cel) => ({ document, cel, picture: celPicture(document, cel) }));
+    const blending = new Set<string>();
+    for await (const { cel, picture, bytes } of paintInOrder(wanted, job)) {
+      await mkdir(dirname(join(folder, cel.path)), { recursive: true });
+      await writeFile(join(folder, cel.path), bytes);
+      if (cel.sequence !== cels[0]!.sequence && blendsWithBelow(picture)) blending.add(cel.sequence.name);
+      count(1);
+    }
+    for (const where of blending) {
+      job.lose({ where, message: 'In its cels, blend modes do not reach the sequences below.' });
+    }
+  }
+}

@@ -1,0 +1,41 @@
+import type { Size } from '@pegbar/render';
+import type { Encoding } from '../painting/picture.ts';
+import { evenSize } from '../painting/video-planes.ts';
+
+export type MovieFormat = 'mp4' | 'mov';
+
+interface MovieCodec {
+  readonly encoding: Encoding;
+  readonly hasAlpha: boolean;
+  readonly sizeOf: (size: Size) => Size;
+  readonly video: readonly string[];
+  readonly audio: readonly string[];
+}
+
+/** The pixels are sRGB, which has Rec. 709's primaries and a curve of its own. Newer ffmpegs read only the filter. */
+const COLOR_TAGS = [
+  ['-vf', 'setparams=range=tv:colorspace=bt709:color_primaries=bt709:color_trc=iec61966-2-1,setsar=1'],
+  ['-color_range', 'tv', '-colorspace', 'bt709', '-color_primaries', 'bt709', '-color_trc', 'iec61966-2-1'],
+].flat();
+
+export const MOVIE_CODECS: Record<MovieFormat, MovieCodec> = {
+  mp4: {
+    encoding: 'yuv420p',
+    hasAlpha: false,
+    sizeOf: evenSize,
+    video: [
+      ['-c:v', 'libx264', '-preset', 'veryfast', '-crf', '18', '-chroma_sample_location', 'center'],
+      // With frames in their own order and the same headers, shots can be joined without encoding them again.
+      ['-bf', '0', '-x264-params', 'stitchable=1'],
+      COLOR_TAGS,
+    ].flat(),
+    audio: ['-c:a', 'aac', '-b:a', '256k', '-aac_coder', 'fast'],
+  },
+  mov: {
+    encoding: 'yuva444p10le',
+    hasAlpha: true,
+    sizeOf: (size) => size,
+    video: ['-c:v', 'prores_ks', '-profile:v', '4444', '-qscale:v', '2', '-vendor', 'apl0', ...COLOR_TAGS],
+    audio: ['-c:a', 'pcm_s16le'],
+  },
+};
