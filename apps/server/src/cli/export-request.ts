@@ -7,7 +7,8 @@ const ENDINGS = Object.values(EXPORT_ENDINGS).filter((ending) => ending !== unde
 
 function formatOf(out: string): string {
   if (out.endsWith('/') || out.endsWith(sep)) return 'pngs';
-  const [format] = Object.entries(EXPORT_ENDINGS).find(([, ending]) => ending === extname(out).toLowerCase()) ?? [];
+  const [format] =
+    Object.entries(EXPORT_ENDINGS).find(([, ending]) => ending === extname(out).toLowerCase()) ?? [];
   if (!format) throw new OperatorError(`--out must end in ${ENDINGS.join(', ')}, or in / for numbered PNGs.`);
   return format;
 }

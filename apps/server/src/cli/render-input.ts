@@ -13,8 +13,19 @@ import type { ExportFlags } from './export-options.ts';
 import { exportRequestOf } from './export-request.ts';
 import { terminalWatcher } from './long-work.ts';
 
+const PROGRESS_EVERY_MS = 2_000;
+
 export interface RenderFlags extends ExportFlags {
   readonly audio?: string;
+}
+
+function percentShower() {
+  let shownAtMs = Date.now();
+  return (done: number, total: number) => {
+    if (Date.now() - shownAtMs < PROGRESS_EVERY_MS) return;
+    shownAtMs = Date.now();
+    console.error(`${Math.floor((100 * done) / total)} %…`);
+  };
 }
 
 function showLosses(losses: readonly Loss[]): void {
@@ -38,14 +49,19 @@ function sentenceFor(error: unknown, out: string): string | undefined {
 
 export async function renderInput(inputs: string[], flags: RenderFlags, painters: Painters): Promise<void> {
   const request = exportRequestOf(flags);
-  const { signal, onProgress } = terminalWatcher('frame');
+  const [signal, onProgress] = [terminalWatcher().signal!, percentShower()];
   const ffmpeg = ffmpegAt(process.env.PEGBAR_FFMPEG || 'ffmpeg');
   const scratch = await mkdtemp(join(tmpdir(), 'pegbar-render-'));
   try {
     const { documents, losses, film } = await readInput(inputs, { scratch, ffmpeg, signal });
     showLosses(losses);
-    const shots = flags.audio === undefined ? documents : await withAudio(documents, flags.audio, { scratch, ffmpeg, signal });
-    showLosses(await exportShots(shots, request, { outPath: flags.out, ffmpeg, signal, onProgress, film, painters }));
+    const shots =
+      flags.audio === undefined
+        ? documents
+        : await withAudio(documents, flags.audio, { scratch, ffmpeg, signal });
+    showLosses(
+      await exportShots(shots, request, { outPath: flags.out, ffmpeg, signal, onProgress, film, painters }),
+    );
     console.log(flags.out);
   } catch (cause) {
     signal.throwIfAborted();

@@ -25,4 +25,3 @@ export function chunksOf(png: Buffer): Chunk[] | undefined {
   }
   return undefined;
 }
-

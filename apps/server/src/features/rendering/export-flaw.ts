@@ -5,7 +5,8 @@ import { cutsOf, framesIn } from './cuts.ts';
 /** Why these shots cannot be exported so, in a sentence for whoever asked. It reads no file. */
 export function exportFlaw(documents: readonly ShotDocument[], request: ExportRequest): string | undefined {
   const { format, frames, drawingId } = request;
-  if (format === 'pegbar') return frames && 'A .pegbar file holds whole shots, so it takes no range of frames.';
+  if (format === 'pegbar')
+    return frames && 'A .pegbar file holds whole shots, so it takes no range of frames.';
   if (drawingId !== undefined && (format === 'psd' || format === 'ora')) {
     const exists = documents.some(({ content }) => findDrawing(content, drawingId));
     return exists ? undefined : 'That drawing is no longer in the shot.';

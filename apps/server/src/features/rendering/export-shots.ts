@@ -61,7 +61,8 @@ export async function exportShots(
   const jobIn = (scratch: string): ExportJob => ({
     ...{ documents, request, film, scratch, cacheDir, painters, signal },
     cuts: cutsOf(documents, request.frames),
-    ffmpeg: async (args, input) => void (await buffer(ffmpeg(args.flat(), signal, { input, cwd: scratch, background }))),
+    ffmpeg: async (args, input) =>
+      void (await buffer(ffmpeg(args.flat(), signal, { input, cwd: scratch, background }))),
     track(total) {
       let done = 0;
       onProgress?.(done, total);

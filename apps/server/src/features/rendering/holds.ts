@@ -39,7 +39,11 @@ function fitted(shot: Size, size: Size = shot): Picture['within'] {
   return { size, place: { x: (size.width - width) >> 1, y: (size.height - height) >> 1, width, height } };
 }
 
-export async function* holdsOf(job: ExportJob, { document, first, last }: Cut, look: Look): AsyncGenerator<Hold> {
+export async function* holdsOf(
+  job: ExportJob,
+  { document, first, last }: Cut,
+  look: Look,
+): AsyncGenerator<Hold> {
   const content = deliveredContent(job, document.content);
   const shotFrames = shotLength(content);
   const size = { width: document.width, height: document.height };

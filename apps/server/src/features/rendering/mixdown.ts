@@ -22,7 +22,16 @@ const CHANNELS = 2;
 const BYTES_IN_SAMPLE = 2 * CHANNELS;
 
 /** How ffmpeg reads what `mixdown` gives. */
-export const MIXDOWN_INPUT = ['-f', 's16le', '-ar', String(SAMPLE_RATE), '-ac', String(CHANNELS), '-i', 'pipe:0'];
+export const MIXDOWN_INPUT = [
+  '-f',
+  's16le',
+  '-ar',
+  String(SAMPLE_RATE),
+  '-ac',
+  String(CHANNELS),
+  '-i',
+  'pipe:0',
+];
 
 export function tracksHeardIn(cut: Cut): SoundTrack[] {
   const { content, soundtrack = null, fps } = cut.document;
@@ -35,7 +44,8 @@ export const hasSound = (cut: Cut) => tracksHeardIn(cut).length > 0;
 
 function interleaved([left, right]: Stereo, samples: number): Uint8Array {
   const values = new Int16Array(samples * CHANNELS);
-  const valueOf = (level = 0) => Math.max(-FULL_SCALE, Math.min(FULL_SCALE - 1, Math.round(level * FULL_SCALE)));
+  const valueOf = (level = 0) =>
+    Math.max(-FULL_SCALE, Math.min(FULL_SCALE - 1, Math.round(level * FULL_SCALE)));
   for (let i = 0; i < samples; i++) {
     const at = Math.min(i, left.length - 1);
     values[2 * i] = valueOf(left[at]);

@@ -10,7 +10,9 @@ const SMALLEST_TEXT_PX = 8;
 /** The shot's name in the bottom left corner, and the frame in the right one. The system's fonts fill in for Inter. */
 export function drawBurnIn(canvas: Canvas, { name, frame }: BurnIn): void {
   if (!GlobalFonts.has(FAMILY)) {
-    const font = createRequire(import.meta.url).resolve('@expo-google-fonts/inter/600SemiBold/Inter_600SemiBold.ttf');
+    const font = createRequire(import.meta.url).resolve(
+      '@expo-google-fonts/inter/600SemiBold/Inter_600SemiBold.ttf',
+    );
     GlobalFonts.registerFromPath(font, FAMILY);
   }
   const { width, height } = canvas;

@@ -26,7 +26,8 @@ export class LayerFile {
     this.#key = key;
     this.#png = Buffer.from(bytes.buffer, bytes.byteOffset, bytes.length);
     // The decoder would quietly draw as much of a damaged file as it could read.
-    this.#chunks = (this.#png.subarray(0, PNG_SIGNATURE.length).equals(PNG_SIGNATURE) && chunksOf(this.#png)) || [];
+    this.#chunks =
+      (this.#png.subarray(0, PNG_SIGNATURE.length).equals(PNG_SIGNATURE) && chunksOf(this.#png)) || [];
     const [header] = this.#chunks;
     if (header?.type !== 'IHDR' || header.data.length !== 13) throw new DamagedFile(key);
     this.size = { width: header.data.readUInt32BE(0), height: header.data.readUInt32BE(4) };

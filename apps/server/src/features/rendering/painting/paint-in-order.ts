@@ -25,6 +25,11 @@ export interface Wanted {
   readonly picture: Picture;
 }
 
+interface Studio {
+  readonly painters: Painters;
+  readonly signal: AbortSignal;
+}
+
 interface Thread {
   /** What the thread holds, with each one's decoded size, the latest first. */
   held: Map<string, number>;
@@ -34,7 +39,7 @@ interface Thread {
 
 const decodedBytes = ({ width, height }: Size) => 4 * width * height;
 
-export const fingerprintOf = (picture: Picture) => hash('sha256', JSON.stringify(picture));
+const fingerprintOf = (picture: Picture) => hash('sha256', JSON.stringify(picture));
 
 function unusable({ name, content }: ShotDocument, key: string, reason: string): FormatError {
   const layer = layersIn(content.sequences).find(({ bitmapKey }) => bitmapKey === key);
@@ -64,7 +69,10 @@ async function readLayers(document: ShotDocument, keys: readonly string[]) {
 
 async function send(painters: Painters, index: number, thread: Thread, { document, picture }: Wanted) {
   const keys = bitmapKeysIn(picture.steps);
-  const { files, sizes } = await readLayers(document, keys.filter((key) => !thread.held.has(key)));
+  const { files, sizes } = await readLayers(
+    document,
+    keys.filter((key) => !thread.held.has(key)),
+  );
   const held = new Map<string, number>();
   let room = Math.max(HELD_BYTES, 2 * decodedBytes(picture.size));
   for (const key of new Set([...keys, ...thread.held.keys()])) {
@@ -88,7 +96,7 @@ function bytesOf(outcome: PaintOutcome, document: ShotDocument): Uint8Array {
  */
 export async function* paintInOrder<Item extends Wanted>(
   items: AsyncIterable<Item> | Iterable<Item>,
-  { painters, signal }: { painters: Painters; signal: AbortSignal },
+  { painters, signal }: Studio,
 ): AsyncGenerator<Item & { readonly bytes: Uint8Array }> {
   const threads: Thread[] = [];
   const remembered = new LRUCache<string, Promise<Uint8Array>>({ maxSize: REMEMBERED_BYTES });
@@ -105,7 +113,8 @@ export async function* paintInOrder<Item extends Wanted>(
   for await (const item of items) {
     signal.throwIfAborted();
     const frameBytes = decodedBytes(item.picture.within?.size ?? item.picture.size);
-    const fitting = (bytes: number, most: number) => Math.max(1, Math.min(most, Math.floor(bytes / frameBytes)));
+    const fitting = (bytes: number, most: number) =>
+      Math.max(1, Math.min(most, Math.floor(bytes / frameBytes)));
     const [count, run] = [fitting(ALL_THREADS_BYTES, painters.count), fitting(RUN_BYTES, LONGEST_RUN)];
     const fingerprint = fingerprintOf(item.picture);
     let bytes = remembered.get(fingerprint);
@@ -117,10 +126,18 @@ export async function* paintInOrder<Item extends Wanted>(
       bytes = sent.then(async ({ outcome }) => bytesOf(await outcome, item.document));
       // A failure is thrown in its turn, or dropped if an earlier one was.
       bytes.catch(() => {});
-      remembered.set(fingerprint, bytes, { size: Math.ceil(frameBytes * SHARE_OF_FRAME[item.picture.encoding]) + 1_024 });
+      remembered.set(fingerprint, bytes, {
+        size: Math.ceil(frameBytes * SHARE_OF_FRAME[item.picture.encoding]) + 1_024,
+      });
     }
     ahead.push({ item, bytes });
     while (ahead.length > (count + 1) * run) yield await next();
   }
   while (ahead.length > 0) yield await next();
+}
+
+export async function paintOne({ document, picture }: Wanted, { painters, signal }: Studio): Promise<Uint8Array> {
+  signal.throwIfAborted();
+  const { files } = await readLayers(document, bitmapKeysIn(picture.steps));
+  return bytesOf(await painters.paint(0, { picture, files, keep: new Set() }), document);
 }

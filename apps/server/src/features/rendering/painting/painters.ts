@@ -52,7 +52,10 @@ export class Painters {
     const workerData = { background: this.#background, stopped: this.#stopped };
     const worker = new Worker(PAINT_THREAD, { workerData, resourceLimits: LIMITS });
     const ended = once(worker, 'exit')
-      .then(() => new Error('The drawing thread has ended.'), (error: Error) => error)
+      .then(
+        () => new Error('The drawing thread has ended.'),
+        (error: Error) => error,
+      )
       .then((error) => {
         thread.error = error;
         for (const answer of thread.waiting.splice(0)) answer({ error });

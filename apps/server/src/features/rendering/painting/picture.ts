@@ -27,4 +27,5 @@ export interface PaintJob {
   readonly keep: ReadonlySet<string>;
 }
 
-export type PaintOutcome = { readonly bytes: Uint8Array } | { readonly damagedKey: string } | { readonly error: Error };
+export type PaintOutcome =
+  { readonly bytes: Uint8Array } | { readonly damagedKey: string } | { readonly error: Error };

@@ -11,7 +11,8 @@ const [U_R, U_G] = [fixed(RED / (1 - BLUE), 112), fixed(GREEN / (1 - BLUE), 112)
 const [V_G, V_B] = [fixed(GREEN / (1 - RED), 112), fixed(BLUE / (1 - RED), 112)];
 
 // Each gives 2^16 times an 8-bit value, before its offset.
-const luma = (pixel: number) => (Y_R * (pixel & 255) + Y_G * ((pixel >> 8) & 255) + Y_B * ((pixel >> 16) & 255)) | 0;
+const luma = (pixel: number) =>
+  (Y_R * (pixel & 255) + Y_G * ((pixel >> 8) & 255) + Y_B * ((pixel >> 16) & 255)) | 0;
 const blueness = (r: number, g: number, b: number) => (U_R * (b - r) + U_G * (b - g)) | 0;
 const redness = (r: number, g: number, b: number) => (V_G * (r - g) + V_B * (r - b)) | 0;
 

@@ -8,7 +8,9 @@ export const HEADER_ORDER = [16, 17, 18, 0, 8, 7, 9, 6, 10, 5, 11, 4, 12, 3, 13,
 
 /** Each symbol stands for a range of values: its base, plus the number in the extra bits that follow it. */
 function ranges(count: number, firstValue: number, symbolsInStep: number) {
-  const extraBits = Uint8Array.from({ length: count }, (_, i) => Math.max(0, Math.floor(i / symbolsInStep) - 1));
+  const extraBits = Uint8Array.from({ length: count }, (_, i) =>
+    Math.max(0, Math.floor(i / symbolsInStep) - 1),
+  );
   const bases = new Uint16Array(count).fill(firstValue);
   for (let i = 1; i < count; i++) bases[i] = bases[i - 1]! + (1 << extraBits[i - 1]!);
   return { bases, extraBits };

@@ -1,4 +1,11 @@
-import { codesOf, END_OF_BLOCK, HEADER_ORDER, LENGTHS, LONGEST_CODE_BITS, LONGEST_MATCH } from './deflate-codes.ts';
+import {
+  codesOf,
+  END_OF_BLOCK,
+  HEADER_ORDER,
+  LENGTHS,
+  LONGEST_CODE_BITS,
+  LONGEST_MATCH,
+} from './deflate-codes.ts';
 
 // Packs as zlib's `Z_RLE` does, with Huffman codes and runs of zeros, in a third of its time. With zlib, packing
 // takes longer than all the rest of an export of PNGs.
@@ -28,7 +35,8 @@ function codeLengths(counts: Uint32Array): Uint8Array {
     .filter(({ count }) => count > 0)
     .sort((a, b) => a.count - b.count);
   const joined: typeof leaves = [];
-  const rarest = () => ((leaves[0]?.count ?? Infinity) <= (joined[0]?.count ?? Infinity) ? leaves : joined).shift()!;
+  const rarest = () =>
+    ((leaves[0]?.count ?? Infinity) <= (joined[0]?.count ?? Infinity) ? leaves : joined).shift()!;
   while (leaves.length + joined.length > 1) {
     const [a, b] = [rarest(), rarest()];
     const symbols = a.symbols.concat(b.symbols);

@@ -22,7 +22,11 @@ export interface Ink extends Rect {
 let unpacked = Buffer.alloc(0);
 
 function paeth(left: number, up: number, corner: number): number {
-  const [toLeft, toUp, toCorner] = [Math.abs(up - corner), Math.abs(left - corner), Math.abs(left + up - 2 * corner)];
+  const [toLeft, toUp, toCorner] = [
+    Math.abs(up - corner),
+    Math.abs(left - corner),
+    Math.abs(left + up - 2 * corner),
+  ];
   return toLeft <= toUp && toLeft <= toCorner ? left : toUp <= toCorner ? up : corner;
 }
 
@@ -47,7 +51,8 @@ function inkOf(rows: Buffer, { width, height }: Size): Ink | undefined {
   for (let y = 0; y < height; y++) {
     const [filter, start] = [rows[startOf(y) - 1]!, startOf(y)];
     if (filter > FILTER.paeth) return undefined;
-    const isBlank = (from: number, to: number) => zeros.compare(rows, start + from, start + to, from, to) === 0;
+    const isBlank = (from: number, to: number) =>
+      zeros.compare(rows, start + from, start + to, from, to) === 0;
     if ((filter <= FILTER.sub || above === zeros) && isBlank(0, rowBytes)) {
       above = zeros;
       continue;
@@ -61,7 +66,9 @@ function inkOf(rows: Buffer, { width, height }: Size): Ink | undefined {
   }
   if (right <= left) return { x: 0, y: 0, width: 1, height: 1, data: new Uint8ClampedArray(4) };
   const data = new Uint8ClampedArray((right - left) * (bottom - top));
-  for (let y = top; y < bottom; y++) {data.set(rows.subarray(startOf(y) + left, startOf(y) + right), (y - top) * (right - left));}
+  for (let y = top; y < bottom; y++) {
+    data.set(rows.subarray(startOf(y) + left, startOf(y) + right), (y - top) * (right - left));
+  }
   return { x: left / 4, y: top, width: (right - left) / 4, height: bottom - top, data };
 }
 
@@ -70,7 +77,8 @@ export function readCel(chunks: readonly Chunk[], size: Size): Ink | undefined {
   const pixels = size.width * size.height;
   const parts = chunks.filter(({ type }) => type === 'IDAT').map(({ data }) => data);
   const packedBytes = parts.reduce((sum, { length }) => sum + length, 0);
-  if (pixels < LEAST_PIXELS || pixels > MOST_PIXELS || packedBytes * LEAST_PACKING > 4 * pixels) return undefined;
+  if (pixels < LEAST_PIXELS || pixels > MOST_PIXELS || packedBytes * LEAST_PACKING > 4 * pixels)
+    return undefined;
   if (!chunks[0]?.data.subarray(8).equals(PLAIN_RGBA)) return undefined;
   if (chunks.some(({ type }) => COLOR_CHUNKS.has(type))) return undefined;
 

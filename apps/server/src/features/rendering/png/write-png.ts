@@ -31,7 +31,21 @@ function filterRow(row: Int32Array, channels: number, out: DataView, start: numb
 
 /** An sRGB PNG of straight-alpha pixels. */
 export function writePng(pixels: Int32Array, { width, height }: Size, withAlpha: boolean): Buffer {
-  const header = Buffer.from([0, 0, 0, 0, 0, 0, 0, 0, 8, withAlpha ? COLOR_TYPE.rgba : COLOR_TYPE.rgb, 0, 0, 0]);
+  const header = Buffer.from([
+    0,
+    0,
+    0,
+    0,
+    0,
+    0,
+    0,
+    0,
+    8,
+    withAlpha ? COLOR_TYPE.rgba : COLOR_TYPE.rgb,
+    0,
+    0,
+    0,
+  ]);
   header.writeUInt32BE(width, 0);
   header.writeUInt32BE(height, 4);
   const parts = [PNG_SIGNATURE, chunk('IHDR', header), chunk('sRGB', Uint8Array.of(PERCEPTUAL))];

@@ -16,7 +16,8 @@ function celPicture({ width, height }: ShotDocument, { sequence, drawing }: CelT
   return { steps, size: { width, height }, transparent: true, encoding: 'png' };
 }
 
-const blendsWithBelow = ({ steps }: Picture) => steps.some((step) => step.type === 'fade' || step.blend !== 'normal');
+const blendsWithBelow = ({ steps }: Picture) =>
+  steps.some((step) => step.type === 'fade' || step.blend !== 'normal');
 
 /** Each drawing once as a PNG, the XDTS sheet that times them, and the sound. */
 export async function writeForCompositing(job: ExportJob, path: string): Promise<void> {
@@ -33,7 +34,7 @@ export async function writeForCompositing(job: ExportJob, path: string): Promise
     if (hasSound(cut)) await writeWav(`${stem}.wav`, cut, job.signal);
     count(1);
 
-    const wanted = cels.values().map((cel) => ({ document, cel, picture: celPicture(document, cel) }));
+    const wanted = cels.map((cel) => ({ document, cel, picture: celPicture(document, cel) }));
     const blending = new Set<string>();
     for await (const { cel, picture, bytes } of paintInOrder(wanted, job)) {
       await mkdir(dirname(join(folder, cel.path)), { recursive: true });

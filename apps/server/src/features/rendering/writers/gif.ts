@@ -28,7 +28,10 @@ export async function writeGif(job: ExportJob, path: string): Promise<void> {
   const isOneShot = cuts.length === 1;
   const count = job.track(isOneShot ? 2 * frames : frames);
   if (fps > FASTEST_FPS) {
-    job.lose({ where: titleOf(job), message: `Browsers play a GIF of over ${FASTEST_FPS} frames a second too slowly.` });
+    job.lose({
+      where: titleOf(job),
+      message: `Browsers play a GIF of over ${FASTEST_FPS} frames a second too slowly.`,
+    });
   }
 
   if (isOneShot) {

@@ -13,7 +13,7 @@ import type { DrawStep, Size } from '@pegbar/render';
 import { randomUUID } from 'node:crypto';
 import type { ExportJob, Writer } from '../export-job.ts';
 import { deliveredContent } from '../holds.ts';
-import { paintInOrder } from '../painting/paint-in-order.ts';
+import { paintOne } from '../painting/paint-in-order.ts';
 
 interface Subject {
   readonly document: ShotDocument;
@@ -34,7 +34,8 @@ function firstFrame(job: ExportJob): Subject {
     const drawing = exposureAt(sequence, first, shotLength(content))?.drawing;
     return drawing && !drawing.hidden && !sequence.hidden ? [{ sequence, drawing }] : [];
   });
-  if (shown.length === 1 && shown[0]!.sequence.opacity === 1) return { document, layers: shown[0]!.drawing.layers };
+  if (shown.length === 1 && shown[0]!.sequence.opacity === 1)
+    return { document, layers: shown[0]!.drawing.layers };
   return { document, layers: shown.flatMap(({ sequence, drawing }) => asGroup(sequence, drawing)) };
 }
 
@@ -54,22 +55,11 @@ export function layeredWriter(format: 'psd' | 'ora'): Writer {
       format === 'psd'
         ? (await import('@pegbar/formats/psd')).writePsd
         : (await import('@pegbar/formats/openraster')).writeOpenRaster;
-    let drawing: Promise<unknown> = Promise.resolve();
-
-    async function draw(steps: readonly DrawStep[], { width, height }: Size) {
-      const picture = { steps, size: { width, height }, transparent: true, encoding: 'rgba' } as const;
-      const [painted] = await Array.fromAsync(paintInOrder([{ document, picture }], job));
-      return painted!.bytes;
-    }
-
-    // In turn, since the painters take one caller at a time.
-    const flatten = (steps: readonly DrawStep[], size: Size) => {
-      const bytes = drawing.then(() => draw(steps, size));
-      drawing = bytes;
-      return bytes;
-    };
+    const flatten = (steps: readonly DrawStep[], { width, height }: Size) =>
+      paintOne({ document, picture: { steps, size: { width, height }, transparent: true, encoding: 'rgba' } }, job);
     const count = job.track(1);
-    for (const loss of await write(document, { layers }, { flatten, outPath, signal: job.signal })) job.lose(loss);
+    for (const loss of await write(document, { layers }, { flatten, outPath, signal: job.signal }))
+      job.lose(loss);
     count(1);
   };
 }

@@ -42,7 +42,14 @@ function picturePart(job: ExportJob, { format, size, count }: Movie, cut: Cut, n
   const holds = () => holdsOf(job, cut, { encoding, size, transparent: hasAlpha && job.request.transparent });
   return {
     name,
-    args: [rawVideoInput(encoding, sizeOf(size), cut.document.fps), video, EXACT_TIMES, INDEX_FIRST, '-f', format].flat(),
+    args: [
+      rawVideoInput(encoding, sizeOf(size), cut.document.fps),
+      video,
+      EXACT_TIMES,
+      INDEX_FIRST,
+      '-f',
+      format,
+    ].flat(),
     async *facts() {
       for await (const { picture, frames } of holds()) yield [picture, frames];
     },

@@ -12,7 +12,11 @@ export function rawVideoInput(encoding: Encoding, { width, height }: Size, fps: 
   ].flat();
 }
 
-export async function* rawFrames(job: ExportJob, holds: AsyncIterable<Hold>, count: (frames: number) => void) {
+export async function* rawFrames(
+  job: ExportJob,
+  holds: AsyncIterable<Hold>,
+  count: (frames: number) => void,
+) {
   for await (const { bytes, frames } of paintInOrder(holds, job)) {
     for (let i = 0; i < frames; i++) {
       yield bytes;
