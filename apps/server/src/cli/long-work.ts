@@ -8,8 +8,13 @@ export const counted = (count: number, noun: string) =>
 
 export const megabytes = (bytes: number) => `${(bytes / 1e6).toFixed(1)} MB`;
 
+const filesDone = (done: number, total: number) =>
+  `${done.toLocaleString('en')} of ${counted(total, 'file')}`;
+
+export const shareDone = (done: number, total: number) => `${Math.floor((100 * done) / total)} %`;
+
 /** Shows progress on standard error, and turns Ctrl+C into a failure, so that the work cleans up after itself. */
-export function terminalWatcher(): Watcher {
+export function terminalWatcher(describe = filesDone): Required<Watcher> {
   const stopping = new AbortController();
   for (const signal of ['SIGINT', 'SIGTERM', 'SIGHUP']) {
     process.on(signal, () =>
@@ -22,7 +27,7 @@ export function terminalWatcher(): Watcher {
     onProgress(done, total) {
       if (Date.now() - shownAtMs < PROGRESS_EVERY_MS) return;
       shownAtMs = Date.now();
-      console.error(`${done.toLocaleString('en')} of ${counted(total, 'file')}…`);
+      console.error(`${describe(done, total)}…`);
     },
   };
 }

@@ -11,21 +11,10 @@ import { ffmpegAt, FfmpegError } from '../platform/ffmpeg.ts';
 import { HttpProblem } from '../platform/http/problem.ts';
 import type { ExportFlags } from './export-options.ts';
 import { exportRequestOf } from './export-request.ts';
-import { terminalWatcher } from './long-work.ts';
-
-const PROGRESS_EVERY_MS = 2_000;
+import { shareDone, terminalWatcher } from './long-work.ts';
 
 export interface RenderFlags extends ExportFlags {
   readonly audio?: string;
-}
-
-function percentShower() {
-  let shownAtMs = Date.now();
-  return (done: number, total: number) => {
-    if (Date.now() - shownAtMs < PROGRESS_EVERY_MS) return;
-    shownAtMs = Date.now();
-    console.error(`${Math.floor((100 * done) / total)} %…`);
-  };
 }
 
 function showLosses(losses: readonly Loss[]): void {
@@ -49,7 +38,7 @@ function sentenceFor(error: unknown, out: string): string | undefined {
 
 export async function renderInput(inputs: string[], flags: RenderFlags, painters: Painters): Promise<void> {
   const request = exportRequestOf(flags);
-  const [signal, onProgress] = [terminalWatcher().signal!, percentShower()];
+  const { signal, onProgress } = terminalWatcher(shareDone);
   const ffmpeg = ffmpegAt(process.env.PEGBAR_FFMPEG || 'ffmpeg');
   const scratch = await mkdtemp(join(tmpdir(), 'pegbar-render-'));
   try {

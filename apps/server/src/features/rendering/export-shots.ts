@@ -17,8 +17,8 @@ const WRITERS: Record<ExportFormat, () => Promise<Writer>> = {
   gif: async () => (await import('./writers/gif.ts')).writeGif,
   png: async () => (await import('./writers/pngs.ts')).writeFirstFrame,
   pngs: async () => (await import('./writers/pngs.ts')).writeNumberedPngs,
-  psd: async () => (await import('./writers/layered.ts')).layeredWriter('psd'),
-  ora: async () => (await import('./writers/layered.ts')).layeredWriter('ora'),
+  psd: () => Promise.reject(new FormatError('Layered files are not written yet.')),
+  ora: () => Promise.reject(new FormatError('Layered files are not written yet.')),
   compositing: async () => (await import('./writers/compositing.ts')).writeForCompositing,
   editing: async () => (await import('./writers/editing.ts')).writeForEditing,
   pegbar: async () => (await import('./writers/pegbar.ts')).writePegbar,
@@ -59,10 +59,17 @@ export async function exportShots(
   const signal = AbortSignal.any([options.signal, ending.signal]);
 
   const jobIn = (scratch: string): ExportJob => ({
-    ...{ documents, request, film, scratch, cacheDir, painters, signal },
+    documents,
+    request,
+    film,
+    scratch,
+    cacheDir,
+    painters,
+    signal,
     cuts: cutsOf(documents, request.frames),
-    ffmpeg: async (args, input) =>
-      void (await buffer(ffmpeg(args.flat(), signal, { input, cwd: scratch, background }))),
+    async ffmpeg(args, input) {
+      await buffer(ffmpeg(args.flat(), signal, { input, cwd: scratch, background }));
+    },
     track(total) {
       let done = 0;
       onProgress?.(done, total);

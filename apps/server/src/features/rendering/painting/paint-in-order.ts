@@ -136,7 +136,10 @@ export async function* paintInOrder<Item extends Wanted>(
   while (ahead.length > 0) yield await next();
 }
 
-export async function paintOne({ document, picture }: Wanted, { painters, signal }: Studio): Promise<Uint8Array> {
+export async function paintOne(
+  { document, picture }: Wanted,
+  { painters, signal }: Studio,
+): Promise<Uint8Array> {
   signal.throwIfAborted();
   const { files } = await readLayers(document, bitmapKeysIn(picture.steps));
   return bytesOf(await painters.paint(0, { picture, files, keep: new Set() }), document);
