@@ -12,6 +12,7 @@ import { foldName } from '../file-names/index.ts';
 import { heldContent, type HeldSequence } from '../holds/index.ts';
 import type { Loss, ShotDocument } from '../shot-document.ts';
 import { celKey, celLosses, celsOf } from './cel-names.ts';
+import { heldTrack } from './held-track.ts';
 import type { Timesheet, Track } from './read-timesheet.ts';
 
 // Clip Studio saves a cut as a PSD in which a track is a folder, at any depth, and a cel is a layer or folder in it.
@@ -75,16 +76,10 @@ function trackSequence(layers: Layers, folder: LayerNode, track: Track, losses: 
     losses.push({ where: track.name, message: 'A track cannot be clipped to what is below it.' });
 
   // The file hides the cels that were not showing when it was saved.
-  const drawingOf = (cel: LayerNode) =>
-    liftedOut(layers, [cel]).map((layer) => (layer.id === cel.id ? { ...layer, visible: true } : layer));
-  const drawings = new Map([...used].map(([name, cel]) => [name, cel && drawingOf(cel)]));
-  return {
-    name: track.name,
-    holds: track.exposures.map(({ cel, frames }) => ({
-      layers: cel ? drawings.get(cel) : undefined,
-      frames,
-    })),
-  };
+  return heldTrack(track, (name) => {
+    const cel = used.get(name);
+    return cel && liftedOut(layers, [cel]).map((each) => (each.id === cel.id ? { ...each, visible: true } : each));
+  });
 }
 
 /** Sets a layered picture in motion. What lies between its tracks is held throughout. Nothing, if it has no track. */

@@ -2,7 +2,7 @@ import type { Pixels } from './decode-image.ts';
 
 const TILE_PX = 8;
 /** Of 255: the most that compression moves one value, a tile's mean, and the whole picture's. */
-const NOISE = { value: 32, tile: 3, picture: 0.2 };
+const NOISE = { value: 48, tile: 6, picture: 0.2 };
 
 /** Whether two frames of a compressed video differ only by its noise: nothing has moved, or faded. */
 export function looksTheSame({ data: a, width, height }: Pixels, other: Pixels): boolean {

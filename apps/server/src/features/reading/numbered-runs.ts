@@ -13,19 +13,40 @@ function partsOf(path: string) {
   const { dir, name } = posix.parse(path);
   const last = [...name.matchAll(/\d+/g)].at(-1);
   const start = name.slice(0, last?.index).replace(/[\s._(-]+$/, '');
-  return { path, dir, start, number: last && Number(last[0]) };
+  // A letter right after the number marks an in-between, as in "3a", and not another run.
+  const end = last ? (/^[\s._-]+(.+)/.exec(name.slice(last.index + last[0].length))?.[1] ?? '') : '';
+  return { path, dir, start, end, number: last && Number(last[0]) };
 }
 
 type Parts = ReturnType<typeof partsOf>;
 
-function runOf(files: readonly Parts[]): Run {
+function grouped(files: readonly Parts[], keyOf: (file: Parts) => string): Parts[][] {
+  const groups = new Map<string, Parts[]>();
+  for (const file of files) {
+    const key = foldName(keyOf(file));
+    if (!groups.has(key)) groups.set(key, []);
+    groups.get(key)!.push(file);
+  }
+  return [...groups.values()];
+}
+
+function runOf(files: readonly Parts[], isNamedByEnd: boolean): Run {
+  const { dir, start, end } = files[0]!;
   const numbers = files.flatMap(({ number }) => number ?? []);
   const beforeGap = numbers.find((number, i) => (numbers[i + 1] ?? number) > number + 1);
   return {
-    name: posix.basename(files[0]!.dir) || files[0]!.start || undefined,
+    name: [posix.basename(dir) || start, isNamedByEnd ? end : ''].join(' ').trim() || undefined,
     paths: files.map(({ path }) => path),
     firstGap: beforeGap === undefined ? undefined : beforeGap + 1,
   };
+}
+
+/** "1 fill" and "1 line" are of two runs, if the other numbers come in such pairs too. "1 dawn" and "2 noon" are of one. */
+function splitByEnd(files: readonly Parts[]): Run[] {
+  const groups = grouped(files, ({ end }) => end);
+  const repeatsNumbers = new Set(files.map(({ number }) => number)).size < files.length;
+  const isSplit = repeatsNumbers && groups.length > 1 && groups.every((group) => group.length > 1);
+  return isSplit ? groups.map((group) => runOf(group, true)) : [runOf(files, false)];
 }
 
 /**
@@ -34,14 +55,9 @@ function runOf(files: readonly Parts[]): Run {
  */
 export function numberedRuns(paths: readonly string[]): Run[] {
   const files = paths.toSorted(byNaturalOrder).map(partsOf);
-  const runs = new Map<string, Parts[]>();
-  for (const file of files) {
-    const key = file.number === undefined ? file.path : foldName(`${file.dir}//${file.start}`);
-    if (!runs.has(key)) runs.set(key, []);
-    runs.get(key)!.push(file);
-  }
-  if (runs.size === files.length) {
+  const groups = grouped(files, ({ path, dir, start, number }) => (number === undefined ? path : `${dir}//${start}`));
+  if (groups.length === files.length) {
     return [{ name: undefined, paths: files.map(({ path }) => path), firstGap: undefined }];
   }
-  return [...runs.values()].map((run) => runOf(run.toSorted((a, b) => a.number! - b.number!)));
+  return groups.flatMap((group) => splitByEnd(group.toSorted((a, b) => a.number! - b.number!)));
 }

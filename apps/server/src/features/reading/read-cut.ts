@@ -2,7 +2,7 @@ import type { Loss } from '@pegbar/formats';
 import type { FileTree } from '@pegbar/formats/archive';
 import { foldName } from '@pegbar/formats/file-names';
 import type { Reading } from '@pegbar/formats/shot-folder';
-import { celFiles, readTimesheet, withCelsInLayers, type Timesheet } from '@pegbar/formats/timesheet';
+import { celFiles, heldTrack, readTimesheet, withCelsInLayers, type Timesheet } from '@pegbar/formats/timesheet';
 import { kindByName, stemOf } from './file-kinds.ts';
 import { inPairs } from './in-pairs.ts';
 import { pictureStore } from './picture-store.ts';
@@ -24,10 +24,7 @@ async function withCelsInFiles(sheet: Timesheet, tree: FileTree, name: string, o
       return [key, await store.addFile(tree, path, layerName)] as const;
     }),
   );
-  const sequences = sheet.tracks.map((track, i) => ({
-    name: track.name,
-    holds: track.exposures.map(({ cel = '', frames }) => ({ layers: layers.get(`${i} ${cel}`), frames })),
-  }));
+  const sequences = sheet.tracks.map((track, i) => heldTrack(track, (cel) => layers.get(`${i} ${cel}`)));
   return { shot: store.shot(name, sequences), losses, hasCels: cels.length > 0 };
 }
 

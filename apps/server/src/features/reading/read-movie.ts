@@ -97,7 +97,7 @@ export async function readMovie(
     else messages.push('Its sound cannot be read, and is left out.');
   }
   const reached = Math.max(shotLength(shot.content), shot.content.soundClips[0]?.outFrame ?? 0);
-  if (reached + FPS < (statedFrames ?? 0))
+  if (reached + FPS / 4 < (statedFrames ?? 0))
     messages.push('It ends earlier than it says, and may be cut short.');
   return { documents: [shot], losses: messages.map((message): Loss => ({ where: basename(path), message })) };
 }
