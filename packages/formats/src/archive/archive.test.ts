@@ -4,7 +4,7 @@ import { join } from 'node:path';
 import { expect, test } from 'vitest';
 import { FormatError } from '../shot-document.ts';
 import { folderWith } from '../testing/folder-with.ts';
-import { openFolder, openZip, writeZip } from './index.ts';
+import { openFolder, openZip, unpackZip, writeZip } from './index.ts';
 
 const HELLO = Buffer.from('hello');
 const LIST_ENTRY = 'PK\x01\x02';
@@ -17,7 +17,8 @@ async function zipOf(files: Zippable, tamper = (_zip: Buffer): unknown => undefi
   return join(await folderWith({ 'a.zip': zip }), 'a.zip');
 }
 
-const refusal = (reason: string) => expect.toSatisfy((error) => error instanceof FormatError && error.message.includes(reason));
+const refusal = (reason: string) =>
+  expect.toSatisfy((error) => error instanceof FormatError && error.message.includes(reason));
 
 test('a zip gives back what was written, whatever kind of content it was', async () => {
   const folder = await folderWith({ source: 'copied' });
@@ -29,9 +30,18 @@ test('a zip gives back what was written, whatever kind of content it was', async
     { path: 'copy', content: { copyOf: join(folder, 'source') } },
   ]);
   const tree = await openZip(path);
-  const texts = await Promise.all(tree.paths.map(async (each) => `${each}=${String(await tree.read(each, 9))}`));
+  const texts = await Promise.all(
+    tree.paths.map(async (each) => `${each}=${String(await tree.read(each, 9))}`),
+  );
   expect(texts).toEqual(['mimetype=hello', '背景/text=text', 'late=late', 'copy=copied']);
   expect((await readFile(path)).toString('latin1', 30, 43)).toBe('mimetypehello');
+});
+
+test('a zip unpacks into a folder, and nowhere else', async () => {
+  const [folder, { signal }] = [await folderWith(), new AbortController()];
+  const unpacking = unpackZip(await zipOf({ a: { b: HELLO }, '../c': HELLO }), join(folder, 'out'), signal);
+  await expect(unpacking).rejects.toEqual(refusal('points outside'));
+  expect([await readFile(join(folder, 'out/a/b')), await readdir(folder)]).toEqual([HELLO, ['out']]);
 });
 
 test('a zip that fails or is cancelled leaves no file, and asks for no more content', async () => {
@@ -58,9 +68,12 @@ test('zips as macOS and Windows make them are read, without their litter', async
   expect([tree.find('./Cut\\a/1.png'), tree.find('cut/2.png')]).toEqual(['cut/A/1.PNG', undefined]);
 });
 
-test.each(['../a', 'a/../../b', '..\\a', '/a', 'C:\\a'])('a zip with the entry %s is refused', async (name) => {
-  await expect(openZip(await zipOf({ [name]: HELLO }))).rejects.toEqual(refusal('points outside'));
-});
+test.each(['../a', 'a/../../b', '..\\a', '/a', 'C:\\a'])(
+  'a zip with the entry %s is refused',
+  async (name) => {
+    await expect(openZip(await zipOf({ [name]: HELLO }))).rejects.toEqual(refusal('points outside'));
+  },
+);
 
 test('a link is not followed, in a zip or in a folder', async () => {
   const zip = await zipOf({ link: [HELLO, { os: 3, attrs: 0o120777 << 16 }] });
@@ -70,7 +83,8 @@ test('a link is not followed, in a zip or in a folder', async () => {
   await symlink(join(folder, 'other'), join(folder, 'shot/folder'));
   await symlink(join(folder, 'other/b'), join(folder, 'shot/file'));
   const tree = await openFolder(join(folder, 'shot'));
-  for (const path of ['file', 'folder/b']) await expect(tree.read(path, 9)).rejects.toEqual(refusal('is a link'));
+  for (const path of ['file', 'folder/b'])
+    await expect(tree.read(path, 9)).rejects.toEqual(refusal('is a link'));
   await expect(tree.read('../other/b', 9)).rejects.toEqual(refusal('points outside'));
 });
 
@@ -88,7 +102,9 @@ test('a zip past a limit is refused by its size or its list alone', async () => 
 });
 
 test('an entry that is larger than it says, or changed, is damaged', async () => {
-  const liar = await zipOf({ a: Buffer.alloc(1e6) }, (zip) => zip.writeUInt32LE(5, zip.indexOf(LIST_ENTRY) + UNPACKED_SIZE_AT));
+  const liar = await zipOf({ a: Buffer.alloc(1e6) }, (zip) =>
+    zip.writeUInt32LE(5, zip.indexOf(LIST_ENTRY) + UNPACKED_SIZE_AT),
+  );
   const changed = await zipOf({ a: [HELLO, { level: 0 }] }, (zip) => zip.write('j', zip.indexOf('hello')));
   for (const path of [liar, changed]) {
     await expect((await openZip(path)).read('a', 9)).rejects.toEqual(refusal('damaged'));

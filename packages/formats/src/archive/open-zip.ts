@@ -1,7 +1,7 @@
 import { LIMITS } from '@pegbar/model';
 import { isUtf8 } from 'node:buffer';
-import { mkdtemp, stat, writeFile } from 'node:fs/promises';
-import { basename, join } from 'node:path';
+import { mkdir, mkdtemp, stat, writeFile } from 'node:fs/promises';
+import { basename, dirname, join } from 'node:path';
 import { crc32 } from 'node:zlib';
 import type { Entry } from 'yauzl';
 import { safeFileName } from '../file-names/index.ts';
@@ -19,6 +19,7 @@ import {
 } from './file-tree.ts';
 
 const UNIX_KIND = { mask: 0o170000, link: 0o120000 };
+const FOLDER_NAME = /[/\\]$/;
 const UNICODE_NAME_FIELD = 0x7075;
 const JAPANESE_WORD = /[\p{sc=Hiragana}\u30a1-\u30fc]|\p{sc=Han}{2}/u;
 
@@ -95,7 +96,7 @@ async function listZip(path: string): Promise<FileTree> {
         throw new FormatError(`An archive holds at most ${sizeLabel(LIMITS.unpackedBytes)} once unpacked.`);
       }
       const stated = await nameOf(entry);
-      if (/[/\\]$/.test(stated)) continue;
+      if (FOLDER_NAME.test(stated)) continue;
       const name = insidePath(stated);
       if (!isLitter(name)) files.set(name, zippedFile(path, entry, name));
     }
@@ -112,4 +113,20 @@ export async function openZip(path: string): Promise<FileTree> {
     if (cause instanceof FormatError) throw cause;
     throw new FormatError('That file is damaged, cut short, or not a zip archive.', { cause });
   });
+}
+
+/** For our own server's exports, which may be of any size. Still, no file lands outside the folder. */
+export async function unpackZip(zipPath: string, folder: string, signal: AbortSignal): Promise<void> {
+  const zip = await open(zipPath);
+  try {
+    for await (const entry of zip.eachEntry()) {
+      const name = await nameOf(entry);
+      if (FOLDER_NAME.test(name)) continue;
+      const path = join(folder, insidePath(name));
+      await mkdir(dirname(path), { recursive: true });
+      await writeFile(path, unpack(zipPath, entry, name), { signal });
+    }
+  } finally {
+    zip.close();
+  }
 }

@@ -10,11 +10,16 @@ import { pegbarFiles, readShotFolder } from './index.ts';
 
 const PNG = markedPng('bird');
 const LINE = { name: 'Line', file: 'bird/1.png', opacity: 0.5, blendMode: 'multiply' };
-const shotOf = (...layers: object[]) => ({ sequences: [{ name: 'Bird', drawings: [{ holdFrames: 2, layers }] }] });
+const shotOf = (...layers: object[]) => ({
+  sequences: [{ name: 'Bird', drawings: [{ holdFrames: 2, layers }] }],
+});
 
 async function read(json: object | string | Buffer, png = PNG) {
   const text = typeof json === 'string' || json instanceof Buffer ? json : JSON.stringify(json);
-  return readShotFolder(await openFolder(await folderWith({ 'shot.json': text, 'bird/1.png': png })), 'Folder');
+  return readShotFolder(
+    await openFolder(await folderWith({ 'shot.json': text, 'bird/1.png': png })),
+    'Folder',
+  );
 }
 
 async function throughZip(files: readonly OutputFile[]) {
@@ -28,7 +33,10 @@ function randomShot(seed: number): ShotDocument {
   const content = randomContent(random, 40);
   const sequences = content.sequences.map((each) => ({ ...each, guide: random.chance(0.3) }));
   const cutFrames = random.pick([null, 17]);
-  return documentOf({ ...content, sequences, cutFrames }, { name: `Seed ${seed}`, width: random.integer(1, 4096) });
+  return documentOf(
+    { ...content, sequences, cutFrames },
+    { name: `Seed ${seed}`, width: random.integer(1, 4096) },
+  );
 }
 
 test('a random shot comes back from a .pegbar with nothing lost', async () => {
@@ -40,16 +48,32 @@ test('a random shot comes back from a .pegbar with nothing lost', async () => {
   }
   // The seeds reach all that is easily lost.
   const all = JSON.stringify(shots);
-  for (const part of ['maskOf":"', 'conflictOf":"', 'parentGroupId":"', 'mark":"', 'guide":true', 'recovered":true', 'inFrame']) {
+  for (const part of [
+    'maskOf":"',
+    'conflictOf":"',
+    'parentGroupId":"',
+    'mark":"',
+    'guide":true',
+    'recovered":true',
+    'inFrame',
+  ]) {
     expect(all).toContain(part);
   }
 });
 
 test('a film comes back with its soundtrack and palette, and a shared file is stored once', async () => {
   const { content } = randomShot(3);
-  const soundtrack = { name: 'Score', sound: { key: soundKey(content.filmId, crypto.randomUUID()), samples: 250_000 } };
+  const soundtrack = {
+    name: 'Score',
+    sound: { key: soundKey(content.filmId, crypto.randomUUID()), samples: 250_000 },
+  };
   const shots = ['One', '../Two'].map((name) => documentOf(content, { name, soundtrack }));
-  const film = { title: 'Film', width: 1280, height: 720, palette: [{ name: 'Sky', hex: '#3A7BD5', alpha: 0.5 }] };
+  const film = {
+    title: 'Film',
+    width: 1280,
+    height: 720,
+    palette: [{ name: 'Sky', hex: '#3A7BD5', alpha: 0.5 }],
+  };
   const files = pegbarFiles(shots, film);
   const keys = new Set(layersIn(content.sequences).flatMap(({ bitmapKey }) => bitmapKey ?? []));
   expect(keys.size).toBeGreaterThan(0);
@@ -58,7 +82,9 @@ test('a film comes back with its soundtrack and palette, and a shared file is st
   const back = await throughZip(files);
   expect(back.film).toEqual(film);
   expect(await Promise.all(back.documents.map(essenceOf))).toEqual(await Promise.all(shots.map(essenceOf)));
-  const [first, second] = back.documents.map((each) => layersIn(each.content.sequences).map((l) => l.bitmapKey));
+  const [first, second] = back.documents.map((each) =>
+    layersIn(each.content.sequences).map((l) => l.bitmapKey),
+  );
   expect(second).toEqual(first);
 });
 
@@ -77,13 +103,21 @@ test('what a shot.json leaves out takes its default, what is unknown is ignored,
 test('a shot.json reads the same with a BOM, other line ends, other letter case and blank lines', async () => {
   const text = JSON.stringify(shotOf(LINE), null, 1);
   const upper = text.toUpperCase().replace('"BIRD"', '"Bird"').replace('"LINE"', '"Line"');
-  const variants = [`\ufeff${text}`, text.replaceAll('\n', '\r\n\r\n'), upper, Buffer.from(`\ufeff${text}`, 'utf16le')];
+  const variants = [
+    `\ufeff${text}`,
+    text.replaceAll('\n', '\r\n\r\n'),
+    upper,
+    Buffer.from(`\ufeff${text}`, 'utf16le'),
+  ];
   const plain = await essenceOf((await read(text)).documents[0]!);
   for (const variant of variants) expect(await essenceOf((await read(variant)).documents[0]!)).toEqual(plain);
 });
 
 test('keys and a camera, which a shot cannot hold, are reported', async () => {
-  const { losses } = await read({ camera: [{ frame: 1 }], sequences: [{ name: 'Bird', keys: [{ frame: 1 }] }] });
+  const { losses } = await read({
+    camera: [{ frame: 1 }],
+    sequences: [{ name: 'Bird', keys: [{ frame: 1 }] }],
+  });
   expect(losses.map(({ where }) => where)).toEqual(['Folder', 'Bird']);
 });
 

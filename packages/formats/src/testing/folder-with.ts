@@ -8,6 +8,9 @@ import { writeFolder } from '../archive/index.ts';
 export async function folderWith(files: Record<string, string | Uint8Array> = {}): Promise<string> {
   const folder = await mkdtemp(join(tmpdir(), 'pegbar-test-'));
   onTestFinished(() => rm(folder, { recursive: true, force: true }));
-  await writeFolder(folder, Object.entries(files).map(([path, content]) => ({ path, content })));
+  await writeFolder(
+    folder,
+    Object.entries(files).map(([path, content]) => ({ path, content })),
+  );
   return folder;
 }

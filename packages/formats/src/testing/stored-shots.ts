@@ -40,7 +40,9 @@ const piecesOf = ({ key, samples }: Sound) =>
 
 /** A document that has a different file for each key in it. */
 export function documentOf(content: ShotContent, fields: Partial<ShotDocument> = {}): ShotDocument {
-  const pieces = [...content.soundClips, fields.soundtrack].flatMap((each) => (each ? piecesOf(each.sound) : []));
+  const pieces = [...content.soundClips, fields.soundtrack].flatMap((each) =>
+    each ? piecesOf(each.sound) : [],
+  );
   function readFile(key: string): Promise<Uint8Array> {
     const piece = pieces.find((each) => each.key === key);
     return Promise.resolve(piece ? markedPiece(key, piece.samples) : markedPng(key));
@@ -53,7 +55,8 @@ export async function essenceOf(shot: ShotDocument): Promise<unknown> {
   const { content, soundtrack } = shot;
   const sums = new Map<string, unknown>();
   const sumOf = async (key: string) => crc32(await shot.readFile(key));
-  for (const { bitmapKey } of layersIn(content.sequences)) if (bitmapKey) sums.set(bitmapKey, await sumOf(bitmapKey));
+  for (const { bitmapKey } of layersIn(content.sequences))
+    if (bitmapKey) sums.set(bitmapKey, await sumOf(bitmapKey));
   for (const { sound } of [...content.soundClips, ...(soundtrack ? [soundtrack] : [])]) {
     sums.set(sound.key, await Promise.all(piecesOf(sound).map(({ key }) => sumOf(key))));
   }

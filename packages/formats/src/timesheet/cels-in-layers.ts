@@ -78,7 +78,9 @@ function trackSequence(layers: Layers, folder: LayerNode, track: Track, losses: 
   // The file hides the cels that were not showing when it was saved.
   return heldTrack(track, (name) => {
     const cel = used.get(name);
-    return cel && liftedOut(layers, [cel]).map((each) => (each.id === cel.id ? { ...each, visible: true } : each));
+    return (
+      cel && liftedOut(layers, [cel]).map((each) => (each.id === cel.id ? { ...each, visible: true } : each))
+    );
   });
 }
 

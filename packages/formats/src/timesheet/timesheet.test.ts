@@ -24,14 +24,24 @@ function xdts(duration: number, ...tracks: string[]): string {
   const table = {
     duration,
     timeTableHeaders: [{ fieldId: 0, names: tracks.map((track) => track.split(' ')[0]) }],
-    fields: [{ fieldId: 0, tracks: tracks.map((track, trackNo) => ({ trackNo, frames: track.split(' ').slice(1).map(changeOf) })) }],
+    fields: [
+      {
+        fieldId: 0,
+        tracks: tracks.map((track, trackNo) => ({
+          trackNo,
+          frames: track.split(' ').slice(1).map(changeOf),
+        })),
+      },
+    ],
   };
   return `exchangeDigitalTimeSheet Save Data\n${JSON.stringify({ version: 5, timeTables: [table] }, null, 1)}`;
 }
 
 const read = (text: string) => readTimesheet(Buffer.from(text), 'a.xdts');
 const outline = ({ tracks }: Timesheet) =>
-  tracks.map(({ name, exposures }) => [name, ...exposures.map(({ cel = '-', frames }) => `${cel}×${frames}`)].join(' '));
+  tracks.map(({ name, exposures }) =>
+    [name, ...exposures.map(({ cel = '-', frames }) => `${cel}×${frames}`)].join(' '),
+  );
 
 test('for any range of a random shot, the sheet names the drawing that each frame shows, and each is drawn once', () => {
   for (let seed = 0; seed < 30; seed++) {
@@ -45,7 +55,10 @@ test('for any range of a random shot, the sheet names the drawing that each fram
     const { text, cels } = timesheetOf(documentOf(content), { firstFrame, lastFrame, withGuides: true });
 
     const sheet = read(text);
-    const { byTrack, losses } = celFiles(sheet, cels.map(({ path }) => path));
+    const { byTrack, losses } = celFiles(
+      sheet,
+      cels.map(({ path }) => path),
+    );
     const drawingAt = new Map(cels.map(({ path, drawing }) => [path, drawing.id]));
     const onSheet = sheet.tracks.map(({ exposures }, i) =>
       exposures.flatMap(({ cel = '', frames }) => Array(frames).fill(drawingAt.get(byTrack[i]!.get(cel)!))),
@@ -63,16 +76,32 @@ test('for any range of a random shot, the sheet names the drawing that each fram
 });
 
 test('a sheet lists only changes, from frame 0, and has a guide only if asked', () => {
-  const content = heldContent(crypto.randomUUID(), ['A', 'Guide'].map((name) => ({ name, holds: [{ layers: [], frames: 3 }] })));
+  const content = heldContent(
+    crypto.randomUUID(),
+    ['A', 'Guide'].map((name) => ({ name, holds: [{ layers: [], frames: 3 }] })),
+  );
   const sequences = content.sequences.map((each) => ({ ...each, guide: each.name === 'Guide' }));
-  const { text, cels } = timesheetOf(documentOf({ ...content, sequences }), { firstFrame: 2, lastFrame: 5, withGuides: false });
+  const { text, cels } = timesheetOf(documentOf({ ...content, sequences }), {
+    firstFrame: 2,
+    lastFrame: 5,
+    withGuides: false,
+  });
   const [heading, json] = text.split('\n');
-  expect([heading, cels.map(({ path }) => path)]).toEqual(['exchangeDigitalTimeSheet Save Data', ['A/0001.png']]);
-  expect(JSON.parse(json!)).toMatchObject(JSON.parse(xdts(4, 'A 1@0 SYMBOL_NULL_CELL@2').replace(heading!, '')));
+  expect([heading, cels.map(({ path }) => path)]).toEqual([
+    'exchangeDigitalTimeSheet Save Data',
+    ['A/0001.png'],
+  ]);
+  expect(JSON.parse(json!)).toMatchObject(
+    JSON.parse(xdts(4, 'A 1@0 SYMBOL_NULL_CELL@2').replace(heading!, '')),
+  );
 });
 
 test('negative frames, frames past the end, marks and changes out of order are read as a sheet means them', () => {
-  const text = xdts(10, 'A 9@-5 1@-2 SYMBOL_TICK_1@2 3@8 2@4 SYMBOL_HYPHEN@5 4@10', 'A 1@3 SYMBOL_NULL_CELL@6');
+  const text = xdts(
+    10,
+    'A 9@-5 1@-2 SYMBOL_TICK_1@2 3@8 2@4 SYMBOL_HYPHEN@5 4@10',
+    'A 1@3 SYMBOL_NULL_CELL@6',
+  );
   expect(outline(read(text))).toEqual(['A 1×4 2×4 3×2', 'A -×3 1×3 -×4']);
   for (const variant of [`\ufeff${text}`, `\n${text}`.replaceAll('\n', '\r\n\r\n'), text.toUpperCase()]) {
     expect(read(variant)).toEqual(read(text));
@@ -90,10 +119,27 @@ test.each([
 
 test('cels are found under the names that programs give them, and what does not pair up is reported', () => {
   const sheet = read(xdts(4, 'A 1@0 2@1 2a@2 3@3', 'B 1@0', '1 12@0', 'C 1@0', 'C 1@0'));
-  const paths = ['cut/a/A0001.tga', 'cut/a/c12_002.png', 'cut/a/2a.png', 'cut/a/9.png', 'B_0001.png', 'BG1.png'];
+  const paths = [
+    'cut/a/A0001.tga',
+    'cut/a/c12_002.png',
+    'cut/a/2a.png',
+    'cut/a/9.png',
+    'B_0001.png',
+    'BG1.png',
+  ];
   const { byTrack, losses } = celFiles(sheet, [...paths, '1/2.png', '1/12.png', 'x/C/1.png', 'y/C/1.png']);
-  expect(byTrack.map((cels) => [...cels.values()])).toEqual([paths.slice(0, 3), ['B_0001.png'], ['1/12.png'], ['x/C/1.png'], ['y/C/1.png']]);
-  expect(losses.map(({ where, message }) => `${where}: ${message.split(': ')[1]}`)).toEqual(['A: 3.', 'A: 9.png.', '1: 2.png.']);
+  expect(byTrack.map((cels) => [...cels.values()])).toEqual([
+    paths.slice(0, 3),
+    ['B_0001.png'],
+    ['1/12.png'],
+    ['x/C/1.png'],
+    ['y/C/1.png'],
+  ]);
+  expect(losses.map(({ where, message }) => `${where}: ${message.split(': ')[1]}`)).toEqual([
+    'A: 3.',
+    'A: 9.png.',
+    '1: 2.png.',
+  ]);
 });
 
 test("a picture's folders become tracks, inside the folders that fade them, and the rest is held", () => {
@@ -107,12 +153,16 @@ test("a picture's folders become tracks, inside the folders that fade them, and 
   add('Line', add('1', track, { kind: 'group' }));
   add('2', track, { visible: false });
   add('Notes', null);
-  const picture = documentOf(heldContent(crypto.randomUUID(), [{ name: 'All', holds: [{ layers, frames: 1 }] }]));
+  const picture = documentOf(
+    heldContent(crypto.randomUUID(), [{ name: 'All', holds: [{ layers, frames: 1 }] }]),
+  );
 
   const { shot, losses } = withCelsInLayers(read(xdts(300, 'A 1@0 2@2 1@4', 'B 1@0')), picture)!;
   const drawings = shot.content.sequences.map((sequence) =>
     sequence.drawings.map((drawing) => {
-      const names = descendantsOf(drawing.layers, null).flatMap(({ name, visible }) => (visible ? [name] : []));
+      const names = descendantsOf(drawing.layers, null).flatMap(({ name, visible }) =>
+        visible ? [name] : [],
+      );
       return `${names.join('/')}×${drawing.holdFrames}`;
     }),
   );

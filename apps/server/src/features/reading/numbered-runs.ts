@@ -55,7 +55,9 @@ function splitByEnd(files: readonly Parts[]): Run[] {
  */
 export function numberedRuns(paths: readonly string[]): Run[] {
   const files = paths.toSorted(byNaturalOrder).map(partsOf);
-  const groups = grouped(files, ({ path, dir, start, number }) => (number === undefined ? path : `${dir}//${start}`));
+  const groups = grouped(files, ({ path, dir, start, number }) =>
+    number === undefined ? path : `${dir}//${start}`,
+  );
   if (groups.length === files.length) {
     return [{ name: undefined, paths: files.map(({ path }) => path), firstGap: undefined }];
   }

@@ -2,7 +2,13 @@ import type { Loss } from '@pegbar/formats';
 import type { FileTree } from '@pegbar/formats/archive';
 import { foldName } from '@pegbar/formats/file-names';
 import type { Reading } from '@pegbar/formats/shot-folder';
-import { celFiles, heldTrack, readTimesheet, withCelsInLayers, type Timesheet } from '@pegbar/formats/timesheet';
+import {
+  celFiles,
+  heldTrack,
+  readTimesheet,
+  withCelsInLayers,
+  type Timesheet,
+} from '@pegbar/formats/timesheet';
 import { kindByName, stemOf } from './file-kinds.ts';
 import { inPairs } from './in-pairs.ts';
 import { pictureStore } from './picture-store.ts';
