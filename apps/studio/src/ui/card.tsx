@@ -118,7 +118,12 @@ export function Card({ id, title, detail, picture, badge, aside, onOpen, onStep,
 
 const styles = StyleSheet.create({
   card: { borderRadius: radius.panel, backgroundColor: colors.bar, outlineOffset: 2 },
-  picture: { aspectRatio: 16 / 9, backgroundColor: colors.control },
+  picture: {
+    aspectRatio: 16 / 9,
+    alignItems: 'center',
+    justifyContent: 'center',
+    backgroundColor: colors.control,
+  },
   badge: {
     position: 'absolute',
     right: space.sm,

@@ -21,6 +21,8 @@ afterEach(() => {
 
 /** Starts the app on its real routes. The router's own `renderRouter` fakes the timers, which stops the network. */
 export function launchApp(url = '/'): void {
+  // A real server and real timers update the app at any moment, so React must not expect `act` around each update.
+  Object.assign(globalThis, { IS_REACT_ACT_ENVIRONMENT: false });
   useSignInState.setState(useSignInState.getInitialState());
   render(<ExpoRoot context={routes} location={url} />);
 }

@@ -40,7 +40,10 @@ function signInMail(
     subject: 'Sign in to Pegbar',
     code,
     link: { label: 'Sign in', url: `${publicUrl}/sign-in?${query.toString()}` },
-    paragraphs: [`Use either one, once, within ${PROOF_MINUTES} minutes. ${NOT_YOU}`],
+    paragraphs: [
+      `Type the code in Pegbar, or open the link. Either works once, within ${PROOF_MINUTES} minutes.`,
+      NOT_YOU,
+    ],
   };
 }
 

@@ -97,7 +97,8 @@ async function mayMail(db: Queries, senderId: string, email: string, nowMs: numb
 }
 
 /**
- * A former admin may have copied any link, or invited an address of their own as an admin. Neither is a way back.
+ * A former admin may have copied any link, so all are replaced. They may have invited an address of their own, so their
+ * invitations are for artists now, and the Team tab says who sent each.
  * The invited people get the new links, as far as the sender's allowance goes: it must not hold up a removal.
  */
 export async function distrustFormerAdmin(

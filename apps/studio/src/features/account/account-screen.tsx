@@ -10,7 +10,8 @@ import { LogOut, MonitorSmartphone, Pencil, Trash2 } from '@/ui/icons';
 import { Page, usePageMargin } from '@/ui/page';
 import { Text } from '@/ui/text';
 import { colors, radius, space } from '@/ui/tokens';
-import { deleteAccount, signOutEverywhere } from './leave';
+import { DeletionDialog } from './deletion-dialog';
+import { signOutEverywhere } from './leave';
 import { LeaveDialog } from './leave-dialog';
 import { NameDialog } from './name-dialog';
 import { useSignOut, WAITING_WORK } from './use-sign-out';
@@ -21,14 +22,6 @@ const EVERYWHERE = {
     'Every device is signed out, this one too, and tokens that you made for scripts stop working. Each device keeps its unsent work.',
   ifWaiting: WAITING_WORK,
   leave: signOutEverywhere,
-};
-
-const DELETION = {
-  action: 'Delete account',
-  message:
-    'Your brushes, your palette and every film that has no other member are deleted. What you drew in shared films stays there. This cannot be undone.',
-  ifWaiting: 'Some of your work has not reached the server. It will be lost.',
-  leave: deleteAccount,
 };
 
 function Section({ title, children }: { title: string; children: ReactNode }) {
@@ -91,7 +84,7 @@ export function AccountScreen() {
       </ScrollView>
       {showing === 'name' && <NameDialog onClose={close} />}
       {showing === 'everywhere' && <LeaveDialog {...EVERYWHERE} onClose={close} />}
-      {showing === 'deletion' && <LeaveDialog {...DELETION} onClose={close} />}
+      {showing === 'deletion' && <DeletionDialog onClose={close} />}
       {dialog}
     </Page>
   );

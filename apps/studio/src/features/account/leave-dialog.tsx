@@ -1,4 +1,5 @@
 import { useMutation, useQuery } from '@tanstack/react-query';
+import type { ReactNode } from 'react';
 import { useSession, type Session } from '@/features/sign-in/session';
 import { Button } from '@/ui/button';
 import { Dialog } from '@/ui/dialog';
@@ -15,10 +16,11 @@ interface LeaveDialogProps {
   ifWaiting: string;
   leave: (session: Session) => Promise<void>;
   onClose: () => void;
+  children?: ReactNode;
 }
 
 /** Asks before a step that the server must agree to, and stays open with the reason if it does not. */
-export function LeaveDialog({ action, message, ifWaiting, leave, onClose }: LeaveDialogProps) {
+export function LeaveDialog({ action, message, ifWaiting, leave, onClose, children }: LeaveDialogProps) {
   const session = useSession();
   const waiting = useQuery({
     queryKey: ['has waiting work'],
@@ -38,6 +40,7 @@ export function LeaveDialog({ action, message, ifWaiting, leave, onClose }: Leav
       }
     >
       <Text secondary>{message}</Text>
+      {children}
       {waiting.data && <Text>{ifWaiting}</Text>}
       {leaving.isError && (
         <Text role="alert" color={colors.danger}>

@@ -3,6 +3,9 @@ import { FilmOfflineBadge } from '@/features/offline/offline-badge';
 import { ShotPicture } from '@/features/shots/shot-picture';
 import { ROLE_NAMES } from '@/features/team/role-names';
 import { Card } from '@/ui/card';
+import { Icon } from '@/ui/icon';
+import { Film } from '@/ui/icons';
+import { colors } from '@/ui/tokens';
 import { counted, timeAgo } from '@/ui/wording';
 import { useFilmMenu } from './use-film-menu';
 
@@ -15,11 +18,15 @@ export function FilmCard({ film, onOpen }: { film: MemberFilm; onOpen: () => voi
         detail={`${ROLE_NAMES[film.role]} · Changed ${timeAgo(film.updatedAt)}`}
         picture={
           <>
-            {film.cover && <ShotPicture {...film.cover} />}
+            {film.cover ? (
+              <ShotPicture {...film.cover} />
+            ) : (
+              <Icon icon={Film} size={28} color={colors.textSecondary} />
+            )}
             <FilmOfflineBadge film={film} />
           </>
         }
-        badge={counted(film.shotCount, 'shot')}
+        badge={film.shotCount > 0 ? counted(film.shotCount, 'shot') : 'No shots'}
         onOpen={onOpen}
         menu={menu.items}
       />

@@ -1,4 +1,5 @@
 import { durationLabel, type MemberFilm, type Shot } from '@pegbar/model';
+import { isGone } from '@pegbar/sync';
 import { router } from 'expo-router';
 import { useState } from 'react';
 import { useFilmChannel } from '@/features/live/film-channel';
@@ -7,8 +8,10 @@ import { useResource } from '@/features/server-data/resource';
 import { NewShotButton } from '@/features/shots/new-shot-button';
 import { ShotsTab } from '@/features/shots/shots-tab';
 import { TeamTab } from '@/features/team/team-tab';
+import { Button } from '@/ui/button';
+import { SearchX } from '@/ui/icons';
 import { Page, PageSection } from '@/ui/page';
-import { ErrorState, LoadingState } from '@/ui/states';
+import { EmptyState, ErrorState, LoadingState } from '@/ui/states';
 import { Tabs } from '@/ui/tabs';
 import { counted } from '@/ui/wording';
 import { FilmMenuButton } from './film-menu-button';
@@ -25,6 +28,18 @@ function summary(shots: readonly Shot[]): string {
 
 const backToFilms = () => router.dismissTo('/');
 
+function FilmIsGone() {
+  return (
+    <EmptyState
+      icon={SearchX}
+      title="Not found"
+      message="This film has been deleted, or you are not on its team. Its admins can invite you."
+    >
+      <Button label="Go to Films" kind="primary" onPress={backToFilms} />
+    </EmptyState>
+  );
+}
+
 export function FilmScreen({ filmId }: { filmId: string }) {
   const path = `/films/${encodeURIComponent(filmId)}`;
   const { value: film, error, retry } = useResource<MemberFilm>(path);
@@ -36,7 +51,8 @@ export function FilmScreen({ filmId }: { filmId: string }) {
     return (
       <Page title="" onBack={backToFilms}>
         <StrandedNotices filmId={filmId} />
-        {error ? <ErrorState error={error} onRetry={retry} /> : <LoadingState label="Loading the film" />}
+        {!error && <LoadingState label="Loading the film" />}
+        {error && (isGone(error) ? <FilmIsGone /> : <ErrorState error={error} onRetry={retry} />)}
       </Page>
     );
   }

@@ -3,14 +3,20 @@ import { useState } from 'react';
 import { refreshResources } from '@/features/server-data/query-client';
 import { useSession } from '@/features/sign-in/session';
 import { Button } from '@/ui/button';
+import { IconButton } from '@/ui/icon-button';
 import { Plus } from '@/ui/icons';
+import { useLayoutClass } from '@/ui/layout-class';
 import { PromptDialog } from '@/ui/prompt-dialog';
+import { colors } from '@/ui/tokens';
 import { nextShotName } from './next-shot-name';
 import { revealShot } from './shot-to-reveal';
 
 export function NewShotButton({ filmId, shots }: { filmId: string; shots: readonly Shot[] }) {
   const { api } = useSession();
   const [asking, setAsking] = useState(false);
+  const button = { label: 'New shot', icon: Plus, onPress: () => setAsking(true) };
+  // Once it has been used, the film's title needs the room more.
+  const isCompact = useLayoutClass() === 'phone' && shots.length > 0;
 
   async function create(name: string) {
     revealShot((await api.json<Shot>('POST', `/films/${filmId}/shots`, { name })).id);
@@ -19,7 +25,11 @@ export function NewShotButton({ filmId, shots }: { filmId: string; shots: readon
 
   return (
     <>
-      <Button label="New shot" kind="primary" icon={Plus} onPress={() => setAsking(true)} />
+      {isCompact ? (
+        <IconButton {...button} tint={colors.onAccent} style={{ backgroundColor: colors.accent }} />
+      ) : (
+        <Button {...button} kind="primary" />
+      )}
       {asking && (
         <PromptDialog
           title="New shot"

@@ -44,7 +44,7 @@ export function CodeStep({ attempt, options, onChangeAddress }: CodeStepProps) {
   return (
     <SignInFrame
       title="Enter your code"
-      message={`Type the six digits for ${email}, or open the link beside them.`}
+      message={`The mail to ${email} has a code and a link. Type the six digits, or open the link.`}
     >
       <TextField
         label="Code"

@@ -19,10 +19,12 @@ import { PORTRAIT_SIZE, TeamRow } from './team-row';
 
 const hasExpired = ({ linkExpiresAt }: SentInvitation) => Date.parse(linkExpiresAt) <= Date.now();
 
-function progressOf(invitation: SentInvitation) {
+function progressOf(invitation: SentInvitation, viewerId: string) {
+  const { invitedBy, invitedByName } = invitation;
+  const by = invitedByName && invitedBy !== viewerId ? ` by ${invitedByName}` : '';
   if (hasExpired(invitation)) return 'Its link has expired. Resend it.';
   if (invitation.mail === 'waiting') return 'Waiting for the mail server';
-  if (invitation.mail === 'sent') return `Invited ${timeAgo(invitation.sentAt)}`;
+  if (invitation.mail === 'sent') return `Invited ${timeAgo(invitation.sentAt)}${by}`;
   return (
     <Text size="small" color={colors.danger}>
       The mail was refused. Check the address.
@@ -31,7 +33,7 @@ function progressOf(invitation: SentInvitation) {
 }
 
 export function InvitationRow({ invitation }: { invitation: SentInvitation }) {
-  const { api } = useSession();
+  const { api, user } = useSession();
   const [revoking, setRevoking] = useState(false);
   const [shownLink, setShownLink] = useState<string>();
   const { email } = invitation;
@@ -70,7 +72,7 @@ export function InvitationRow({ invitation }: { invitation: SentInvitation }) {
       name={email}
       detail={
         <>
-          {ROLE_NAMES[invitation.role]} · {progressOf(invitation)}
+          {ROLE_NAMES[invitation.role]} · {progressOf(invitation, user.id)}
         </>
       }
     >

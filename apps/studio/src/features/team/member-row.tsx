@@ -13,6 +13,9 @@ import { RoleButton } from './role-button';
 import { ROLE_NAMES } from './role-names';
 import { PORTRAIT_SIZE, TeamRow } from './team-row';
 
+const REMOVAL = 'They lose access to this film at once. Their saved drawings stay in it.';
+const THEIR_INVITATIONS = 'Invitations that they sent stay pending, so revoke any that you do not know.';
+
 interface MemberRowProps {
   member: TeamMember;
   /** The viewer is an admin, and this member is not the last one. */
@@ -61,7 +64,7 @@ export function MemberRow({ member, canManage }: MemberRowProps) {
         <ConfirmDialog
           danger
           title={`Remove ${name}?`}
-          message="They lose access to this film at once. Their saved drawings stay in it."
+          message={member.role === 'admin' ? `${REMOVAL} ${THEIR_INVITATIONS}` : REMOVAL}
           confirmLabel="Remove"
           onConfirm={() => void changeResource(() => api.json('DELETE', path))}
           onClose={close}

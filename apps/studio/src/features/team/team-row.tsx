@@ -39,7 +39,7 @@ export function TeamRow({ portrait, name, detail, children }: TeamRowProps) {
     <View role="listitem" style={styles.row}>
       {portrait}
       <View style={styles.words}>
-        <Text strong numberOfLines={1}>
+        <Text strong numberOfLines={2}>
           {name}
         </Text>
         <Text size="small" secondary numberOfLines={2}>
