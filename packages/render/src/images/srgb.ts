@@ -27,7 +27,7 @@ function midGreyOfCurve(icc: Uint8Array, at: number): number {
 }
 
 /** By its numbers, since a profile's name says little: "linear sRGB" is not sRGB, and "c2" is. */
-function isSrgbProfile(icc: Uint8Array): boolean {
+function hasSrgbNumbers(icc: Uint8Array): boolean {
   const view = viewOf(icc);
   const tags = new Map<string, number>();
   for (let i = 0; i < view.getUint32(128); i++)
@@ -48,7 +48,7 @@ function isSrgbPng(chunks: readonly FilePart[]): boolean {
   );
   if (profile) {
     const packed = profile.subarray(profile.indexOf(0) + 2);
-    return packed.length <= LARGEST_PACKED_PROFILE_BYTES && isSrgbProfile(unzlibSync(packed));
+    return packed.length <= LARGEST_PACKED_PROFILE_BYTES && hasSrgbNumbers(unzlibSync(packed));
   }
   const holds = (chunk: Uint8Array | undefined, values: readonly number[]) =>
     !chunk || values.every((value, i) => isNear(viewOf(chunk).getUint32(4 * i) / 1e5, value));
@@ -58,7 +58,7 @@ function isSrgbPng(chunks: readonly FilePart[]): boolean {
 function isSrgbJpeg(segments: readonly FilePart[]): boolean {
   const isCmyk = segments.some(({ name, data }) => /^c[0-2]$/.test(name) && data[5] === 4);
   const profile = segments.find(({ name, data }) => name === 'e2' && textAt(data, 0, 11) === 'ICC_PROFILE');
-  return !isCmyk && (!profile || isSrgbProfile(profile.data.subarray(14)));
+  return !isCmyk && (!profile || hasSrgbNumbers(profile.data.subarray(14)));
 }
 
 /** Whether a file's stored numbers are sRGB already. If that cannot be told, they count as not. */
@@ -68,7 +68,16 @@ export function isPlainSrgb(format: ImageFormat, bytes: Uint8Array): boolean {
     if (format === 'jpeg') return isSrgbJpeg([...jpegSegments(bytes)]);
     if (format !== 'webp') return format === 'gif' || format === 'bmp';
     const profile = [...webpChunks(bytes)].find(({ name }) => name === 'ICCP');
-    return !profile || isSrgbProfile(profile.data);
+    return !profile || hasSrgbNumbers(profile.data);
+  } catch {
+    return false;
+  }
+}
+
+/** Whether an ICC profile is sRGB. One that cannot be read counts as not. */
+export function isSrgbProfile(icc: Uint8Array): boolean {
+  try {
+    return hasSrgbNumbers(icc);
   } catch {
     return false;
   }

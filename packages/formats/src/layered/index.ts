@@ -1,0 +1,1 @@
+export { documentOnDisk } from './stack-document.ts';

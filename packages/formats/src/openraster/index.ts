@@ -1,0 +1,2 @@
+export { readOpenRaster } from './read-openraster.ts';
+export { writeOpenRaster } from './write-openraster.ts';

@@ -1,0 +1,2 @@
+export { readPsd } from './read-psd.ts';
+export { writePsd } from './write-psd.ts';
