@@ -16,6 +16,7 @@ import {
   type Size,
   type StepCanvas,
 } from '@pegbar/render/compositor';
+import { releaseCanvas, releasePixels } from './release.ts';
 import { drawSmoothly } from './smooth-bitmap.ts';
 
 export interface PlacedPicture extends Point {
@@ -74,6 +75,7 @@ function copySolid(from: Sheet, to: Sheet): void {
   const { data } = pixels;
   for (let i = 3; i < data.length; i += 4) data[i] = 255;
   to.context.putImageData(pixels, 0, 0);
+  releasePixels(data);
 }
 
 /** The compositor's adapter for native Skia. The canvas that it gives has no paper. */
@@ -107,6 +109,7 @@ export async function drawWithCanvas(
   function endGroup() {
     const { sheet, mix } = open.pop()!;
     mixInto(top(), sheet.canvas, sheet.rect.x, sheet.rect.y, mix);
+    releaseCanvas(sheet.canvas);
   }
 
   async function drawBitmap(bitmap: BitmapStep, mix: Mix) {
@@ -134,7 +137,9 @@ export async function drawWithCanvas(
   };
   drawSteps(canvas, steps);
   for (const call of calls) await call();
-  if (!isFlat) result.context.drawImage(frame.canvas, 0, 0);
+  if (isFlat) return result.canvas;
+  result.context.drawImage(frame.canvas, 0, 0);
+  releaseCanvas(frame.canvas);
   return result.canvas;
 }
 

@@ -2,8 +2,8 @@ import { exposureAt, shotLength, type SequenceNode, type ShotContent } from '@pe
 import { frameSteps, sequenceSteps, sizeToFit, withoutGuides, type Size } from '@pegbar/render';
 import { setImmediate } from 'node:timers/promises';
 import type { Cut, ExportJob } from './export-job.ts';
-import type { Wanted } from './painting/paint-in-order.ts';
 import type { Encoding, Picture } from './painting/picture.ts';
+import type { Wanted } from './painting/thread-feed.ts';
 
 /** A long shot is walked in slices, so that the server goes on answering. */
 const FRAMES_IN_SLICE = 240;

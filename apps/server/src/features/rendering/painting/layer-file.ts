@@ -1,8 +1,9 @@
 import { createCanvas, ImageData, loadImage, type Image } from '@napi-rs/canvas';
 import type { Size } from '@pegbar/render/compositor';
 import type { PlacedPicture } from '../../frames/draw-with-canvas.ts';
+import { releaseCanvas, releasePixels } from '../../frames/release.ts';
 import { chunksOf, PNG_SIGNATURE, type Chunk } from '../../media/png-chunks.ts';
-import { readCel } from '../png/read-cel.ts';
+import { readCel, type Ink } from '../png/read-cel.ts';
 
 export class DamagedFile extends Error {
   readonly key: string;
@@ -13,6 +14,14 @@ export class DamagedFile extends Error {
   }
 }
 
+function celOf(ink: Ink | undefined) {
+  if (!ink) return undefined;
+  const picture = createCanvas(ink.width, ink.height);
+  picture.getContext('2d').putImageData(new ImageData(ink.data, ink.width, ink.height), 0, 0);
+  releasePixels(ink.data);
+  return { picture, x: ink.x, y: ink.y };
+}
+
 /** A layer's PNG, which is decoded when it is first drawn. */
 export class LayerFile {
   readonly size: Size;
@@ -20,7 +29,7 @@ export class LayerFile {
   readonly #png: Buffer;
   readonly #chunks: readonly Chunk[];
   #image: Image | undefined;
-  #ink: PlacedPicture | undefined;
+  #cel: ReturnType<typeof celOf>;
 
   constructor(key: string, bytes: Uint8Array) {
     this.#key = key;
@@ -33,24 +42,21 @@ export class LayerFile {
     this.size = { width: header.data.readUInt32BE(0), height: header.data.readUInt32BE(4) };
   }
 
-  async image(keep: boolean): Promise<Image> {
-    const image = this.#image ?? (await loadImage(this.#png).catch(() => undefined));
-    if (!image) throw new DamagedFile(this.#key);
-    if (keep) this.#image = image;
-    return image;
+  async image(): Promise<Image> {
+    this.#image ??= await loadImage(this.#png).catch(() => undefined);
+    if (!this.#image) throw new DamagedFile(this.#key);
+    return this.#image;
   }
 
-  async ink(keep: boolean): Promise<PlacedPicture> {
-    const ink = this.#ink ?? this.#celInk() ?? { picture: await this.image(keep), x: 0, y: 0 };
-    if (keep) this.#ink = ink;
-    return ink;
+  async ink(): Promise<PlacedPicture> {
+    if (!this.#image) this.#cel ??= celOf(readCel(this.#chunks, this.size));
+    return this.#cel ?? { picture: await this.image(), x: 0, y: 0 };
   }
 
-  #celInk(): PlacedPicture | undefined {
-    const ink = readCel(this.#chunks, this.size);
-    if (!ink) return undefined;
-    const picture = createCanvas(ink.width, ink.height);
-    picture.getContext('2d').putImageData(new ImageData(ink.data, ink.width, ink.height), 0, 0);
-    return { picture, x: ink.x, y: ink.y };
+  /** Frees what was decoded. */
+  release(): void {
+    if (this.#cel) releaseCanvas(this.#cel.picture);
+    if (this.#image) this.#image.src = '';
+    this.#cel = this.#image = undefined;
   }
 }

@@ -1,9 +1,11 @@
 import { createCanvas, type Canvas } from '@napi-rs/canvas';
+import type { Size } from '@pegbar/render/compositor';
 import { on } from 'node:events';
 import { setImmediate } from 'node:timers/promises';
 import { parentPort, workerData } from 'node:worker_threads';
 import { lowerPriorityOfThread } from '../../../platform/priority.ts';
 import { addPaper, drawWithCanvas } from '../../frames/draw-with-canvas.ts';
+import { releaseCanvas, releasePixels } from '../../frames/release.ts';
 import { writePng } from '../png/write-png.ts';
 import { drawBurnIn } from './burn-in.ts';
 import { DamagedFile, LayerFile } from './layer-file.ts';
@@ -26,9 +28,11 @@ function placed(shot: Canvas, { within }: Picture): Canvas {
   return canvas;
 }
 
-function encoded(canvas: Canvas, { encoding, transparent }: Picture): Uint8Array {
-  const size = { width: canvas.width, height: canvas.height };
-  const { data } = canvas.getContext('2d').getImageData(0, 0, size.width, size.height);
+function encoded(
+  data: Uint8Array | Uint8ClampedArray,
+  size: Size,
+  { encoding, transparent }: Picture,
+): Uint8Array {
   const pixels = new Int32Array(data.buffer, data.byteOffset, data.length / 4);
   switch (encoding) {
     case 'png':
@@ -42,23 +46,47 @@ function encoded(canvas: Canvas, { encoding, transparent }: Picture): Uint8Array
   }
 }
 
+function finished(shot: Canvas, picture: Picture): Uint8Array {
+  const canvas = placed(shot, picture);
+  const { width, height } = canvas;
+  if (!picture.transparent) addPaper(canvas);
+  if (picture.burnIn) drawBurnIn(canvas, picture.burnIn);
+  // On paper every pixel is opaque, so the canvas's own premultiplied ones need no converting.
+  const data = picture.transparent
+    ? canvas.getContext('2d').getImageData(0, 0, width, height).data
+    : canvas.data();
+  if (canvas !== shot) releaseCanvas(canvas);
+  const bytes = encoded(data, { width, height }, picture);
+  releasePixels(data);
+  return bytes;
+}
+
 async function paint({ picture, files, keep }: PaintJob): Promise<PaintOutcome> {
+  let lastKey: string | undefined;
+  // A layer has been drawn by the time that the next is asked for.
+  function next(key: string): LayerFile {
+    if (lastKey !== undefined && !keep.has(lastKey)) held.get(lastKey)!.release();
+    lastKey = key;
+    return held.get(key)!;
+  }
+
   try {
-    for (const [key, bytes] of files) held.set(key, new LayerFile(key, bytes));
+    for (const [key, bytes] of files) if (!held.has(key)) held.set(key, new LayerFile(key, bytes));
     spare = await drawWithCanvas(picture.steps, picture.size, {
-      sizeOf: (key) => held.get(key)?.size,
-      decode: (key) => held.get(key)!.image(keep.has(key)),
-      decodeInk: (key) => held.get(key)!.ink(keep.has(key)),
+      sizeOf: (key) => held.get(key)!.size,
+      decode: (key) => next(key).image(),
+      decodeInk: (key) => next(key).ink(),
       spare,
     });
-    const canvas = placed(spare, picture);
-    if (!picture.transparent) addPaper(canvas);
-    if (picture.burnIn) drawBurnIn(canvas, picture.burnIn);
-    return { bytes: encoded(canvas, picture) };
+    return { bytes: finished(spare, picture) };
   } catch (error) {
     return error instanceof DamagedFile ? { damagedKey: error.key } : { error: error as Error };
   } finally {
-    for (const key of held.keys()) if (!keep.has(key)) held.delete(key);
+    for (const [key, file] of held) {
+      if (keep.has(key)) continue;
+      file.release();
+      held.delete(key);
+    }
   }
 }
 

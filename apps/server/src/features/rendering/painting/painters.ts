@@ -5,7 +5,7 @@ import type { PaintJob, PaintOutcome } from './picture.ts';
 
 const PAINT_THREAD = new URL('./paint-thread.ts', import.meta.url);
 const MOST_THREADS = 4;
-/** A small young generation is collected often, and each collection frees the native pixels of past frames. */
+/** A thread makes few objects, and needs no more. */
 const LIMITS = { maxYoungGenerationSizeMb: 4 };
 
 interface Thread {

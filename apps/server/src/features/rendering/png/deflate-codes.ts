@@ -2,7 +2,7 @@
 
 export const END_OF_BLOCK = 256;
 export const LONGEST_MATCH = 258;
-export const LONGEST_CODE_BITS = 15;
+const LONGEST_CODE_BITS = 15;
 /** A block's header lists the code that its other code lengths are written in, in this order. */
 export const HEADER_ORDER = [16, 17, 18, 0, 8, 7, 9, 6, 10, 5, 11, 4, 12, 3, 13, 2, 14, 1, 15];
 

@@ -1,6 +1,6 @@
 import { codesOf, DISTANCES, END_OF_BLOCK, HEADER_ORDER, LENGTHS } from './deflate-codes.ts';
 
-// Zlib repeats a run byte by byte, and a cel is nearly all runs. Filling and moving whole runs is ten times faster.
+// Zlib repeats a run byte by byte, and a cel is nearly all runs. Skipping and moving whole runs is ten times faster.
 
 /** Below this, a loop is quicker than a call. */
 const SHORT_MATCH = 24;
@@ -18,31 +18,34 @@ function tableOf(lengths: Uint8Array): Uint16Array {
   return table;
 }
 
-/** Throws a `RangeError` past the end of the data, or at a code that means nothing. */
+/** At least 25 bits. Throws a `RangeError` past the end of the data. */
+const peek = (view: DataView, atBit: number) => view.getInt32(atBit >> 3, true) >> (atBit & 7);
+
+function entryOf(table: Uint16Array, bits: number): number {
+  const entry = table[bits & (table.length - 1)]!;
+  if (entry === 0) throw new RangeError('No such code.');
+  return entry;
+}
+
 class BitReader {
-  readonly #view: DataView;
-  /** After zlib's header. */
-  #atBit = 16;
+  readonly view: DataView;
+  /** It starts after zlib's header. */
+  atBit = 16;
 
   constructor(bytes: Uint8Array) {
-    this.#view = new DataView(bytes.buffer, bytes.byteOffset, bytes.length);
+    this.view = new DataView(bytes.buffer, bytes.byteOffset, bytes.length);
   }
 
   bits(count: number): number {
-    const value = this.#peek() & ((1 << count) - 1);
-    this.#atBit += count;
+    const value = peek(this.view, this.atBit) & ((1 << count) - 1);
+    this.atBit += count;
     return value;
   }
 
   symbol(table: Uint16Array): number {
-    const entry = table[this.#peek() & (table.length - 1)]!;
-    if (entry === 0) throw new RangeError('No such code.');
-    this.#atBit += entry & 15;
+    const entry = entryOf(table, peek(this.view, this.atBit));
+    this.atBit += entry & 15;
     return entry >> 4;
-  }
-
-  #peek(): number {
-    return this.#view.getInt32(this.#atBit >> 3, true) >> (this.#atBit & 7);
   }
 }
 
@@ -61,22 +64,36 @@ function readTables(reader: BitReader): [symbols: Uint16Array, distances: Uint16
   return [tableOf(lengths.subarray(0, symbols)), tableOf(lengths.subarray(symbols))];
 }
 
+/** Reads the bits itself, so that its place stays in a register. */
 function inflateBlock(reader: BitReader, out: Uint8Array, start: number): number {
   const [symbols, distances] = readTables(reader);
-  for (let at = start; ;) {
-    const symbol = reader.symbol(symbols);
-    if (symbol === END_OF_BLOCK) return at;
+  const { view } = reader;
+  const { bases: lengthBases, extraBits: lengthBits } = LENGTHS;
+  const { bases: distanceBases, extraBits: distanceBits } = DISTANCES;
+  for (let at = start, atBit = reader.atBit; ;) {
+    const bits = peek(view, atBit);
+    const entry = entryOf(symbols, bits);
+    const symbol = entry >> 4;
+    atBit += entry & 15;
     if (symbol < END_OF_BLOCK) {
       out[at++] = symbol;
       continue;
     }
+    if (symbol === END_OF_BLOCK) {
+      reader.atBit = atBit;
+      return at;
+    }
     const range = symbol - END_OF_BLOCK - 1;
-    const length = LENGTHS.bases[range]! + reader.bits(LENGTHS.extraBits[range]!);
-    const reach = reader.symbol(distances);
-    const distance = DISTANCES.bases[reach]! + reader.bits(DISTANCES.extraBits[reach]!);
+    const length = lengthBases[range]! + ((bits >> (entry & 15)) & ((1 << lengthBits[range]!) - 1));
+    atBit += lengthBits[range]!;
+    const far = entryOf(distances, peek(view, atBit));
+    const farBits = distanceBits[far >> 4]!;
+    const distance = distanceBases[far >> 4]! + (peek(view, (atBit += far & 15)) & ((1 << farBits) - 1));
+    atBit += farBits;
+
     const end = at + length;
     if (!(distance <= at && end <= out.length)) throw new RangeError('A match lies outside the picture.');
-    if (length >= SHORT_MATCH && distance === 1) out.fill(out[at - 1]!, at, end);
+    if (distance === 1 && out[at - 1] === 0) at = end;
     else if (length >= SHORT_MATCH && distance >= length) out.copyWithin(at, at - distance, end - distance);
     else for (; at < end; at++) out[at] = out[at - distance]!;
     at = end;
@@ -90,6 +107,7 @@ function inflateBlock(reader: BitReader, out: Uint8Array, start: number): number
 export function inflateInto(out: Uint8Array, packed: Uint8Array): boolean {
   const reader = new BitReader(packed);
   let at = 0;
+  out.fill(0);
   try {
     for (let isLast = false; !isLast;) {
       isLast = reader.bits(1) === 1;

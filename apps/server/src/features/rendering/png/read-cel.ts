@@ -19,7 +19,7 @@ export interface Ink extends Rect {
   readonly data: Uint8ClampedArray<ArrayBuffer>;
 }
 
-let unpacked = Buffer.alloc(0);
+let unpacked = new Uint8Array(0);
 
 function paeth(left: number, up: number, corner: number): number {
   const [toLeft, toUp, toCorner] = [
@@ -41,13 +41,13 @@ function unfilter(filter: number, row: Uint8Array, above: Uint8Array, start: num
 }
 
 /** Unfilters the rows where they are not blank, and cuts out that part. */
-function inkOf(rows: Buffer, { width, height }: Size): Ink | undefined {
+function inkOf(rows: Uint8Array, { width, height }: Size): Ink | undefined {
   const rowBytes = 4 * width;
   const zeros = Buffer.alloc(rowBytes);
   const startOf = (y: number) => y * (rowBytes + 1) + 1;
   // `left` and `right` count bytes.
   let [left, right, top, bottom] = [rowBytes, 0, height, 0];
-  let above: Buffer = zeros;
+  let above: Uint8Array = zeros;
   for (let y = 0; y < height; y++) {
     const [filter, start] = [rows[startOf(y) - 1]!, startOf(y)];
     if (filter > FILTER.paeth) return undefined;
@@ -83,7 +83,7 @@ export function readCel(chunks: readonly Chunk[], size: Size): Ink | undefined {
   if (chunks.some(({ type }) => COLOR_CHUNKS.has(type))) return undefined;
 
   const unpackedBytes = 4 * pixels + size.height;
-  if (unpacked.length < unpackedBytes) unpacked = Buffer.alloc(unpackedBytes);
+  if (unpacked.length < unpackedBytes) unpacked = new Uint8Array(unpackedBytes);
   const rows = unpacked.subarray(0, unpackedBytes);
   return inflateInto(rows, Buffer.concat(parts)) ? inkOf(rows, size) : undefined;
 }

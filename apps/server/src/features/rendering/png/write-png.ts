@@ -4,7 +4,7 @@ import { PNG_SIGNATURE } from '../../media/png-chunks.ts';
 import { Deflater } from './deflate.ts';
 
 /** Small enough to stay in the processor's cache between the passes over it. */
-const BAND_BYTES = 192 * 1024;
+const BAND_BYTES = 384 * 1024;
 const SUB_FILTER = 1;
 const COLOR_TYPE = { rgb: 2, rgba: 6 };
 const PERCEPTUAL = 0;

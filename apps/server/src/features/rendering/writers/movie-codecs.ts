@@ -26,7 +26,8 @@ export const MOVIE_CODECS: Record<MovieFormat, MovieCodec> = {
     video: [
       ['-c:v', 'libx264', '-preset', 'veryfast', '-crf', '18', '-chroma_sample_location', 'center'],
       // With frames in their own order and the same headers, shots can be joined without encoding them again.
-      ['-bf', '0', '-x264-params', 'stitchable=1'],
+      // Drawings are redrawn, not moved, so a fine search for motion costs 40 % of the time and saves few bytes.
+      ['-bf', '0', '-x264-params', 'stitchable=1:subme=1:weightp=0:partitions=i8x8,i4x4'],
       COLOR_TAGS,
     ].flat(),
     audio: ['-c:a', 'aac', '-b:a', '256k', '-aac_coder', 'fast'],
