@@ -6,7 +6,7 @@ import {
 } from '../../apps/server/src/testing/provider-stand-in.ts';
 import { expect, test } from './support/fixtures.ts';
 import { expectSaved, INK, openNewShot, ShotCanvas } from './support/shot-canvas.ts';
-import { button, enter } from './support/studio.ts';
+import { button, createFilm, enter } from './support/studio.ts';
 
 const withProviders = test.extend<{ standIn: ProviderStandIn }>({
   // oxlint-disable-next-line no-empty-pattern -- Playwright reads a fixture's needs from this pattern.
@@ -37,9 +37,12 @@ withProviders(
     await expect(page.getByText('You appear as “Lotte Reiniger”')).toBeVisible();
     await expect(page).toHaveURL('/');
 
+    await createFilm(page, 'Achmed');
+    await button(page, 'Back').click();
     await button(page, 'Account').click();
     await page.getByRole('menuitem', { name: 'Account settings' }).click();
     await button(page, 'Delete account').click();
+    await expect(page.getByText('You will lose 1 film: “Achmed”.')).toBeVisible();
     await inDialog(page, 'Delete account').click();
     await expect(page.getByText('Your account is deleted.')).toBeVisible();
     await expect.poll(() => standIn.revoked).toEqual(['refresh-lotte']);

@@ -22,7 +22,7 @@ test('a kept film opens after a relaunch with the server stopped, though its sho
   await act(() => server.stop());
 
   relaunchApp();
-  await screen.findByText('Kept');
+  await screen.findByHintText(/^Kept, 1 shot, Admin/);
   await press('Pilot');
   await press('Ball');
   await showEditor();

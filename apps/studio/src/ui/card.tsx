@@ -1,6 +1,7 @@
-import { use, useRef, useState, type ReactNode } from 'react';
+import { use, useId, useRef, useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { CardDragging } from './card-grid';
+import { CardRemarks } from './card-remark';
 import { useContextPress } from './context-press';
 import { HoldDragArea } from './hold-drag/hold-drag-area';
 import { IconButton } from './icon-button';
@@ -40,7 +41,10 @@ export function Card({ id, title, detail, picture, badge, aside, onOpen, onStep,
   const contextPress = useContextPress(setMenuAt);
   const dragging = use(CardDragging);
   const canDrag = dragging !== undefined && id !== undefined;
+  const [remarks, setRemarks] = useState<readonly string[]>([]);
+  const [pictureId, detailId] = [useId(), useId()];
   const inBrowser = {
+    'aria-describedby': `${pictureId} ${detailId}`,
     onKeyDown(event: Pick<KeyboardEvent, 'key' | 'altKey' | 'preventDefault'>) {
       const direction = STEP_KEYS[event.key];
       if (!onStep || !event.altKey || !direction) return;
@@ -53,13 +57,13 @@ export function Card({ id, title, detail, picture, badge, aside, onOpen, onStep,
     <Touchable
       {...inBrowser}
       aria-label={title}
-      accessibilityHint={`${badge}, ${detail}`}
+      accessibilityHint={[...remarks, badge, detail].join(', ')}
       onPress={onOpen}
       {...(menu && !canDrag && contextPress)}
       style={styles.card}
     >
-      <View style={styles.picture}>
-        {picture}
+      <View id={pictureId} style={styles.picture}>
+        <CardRemarks value={setRemarks}>{picture}</CardRemarks>
         <Text size="small" strong tabular style={styles.badge}>
           {badge}
         </Text>
@@ -69,7 +73,7 @@ export function Card({ id, title, detail, picture, badge, aside, onOpen, onStep,
           <Text strong numberOfLines={1}>
             {title}
           </Text>
-          <Text size="small" secondary numberOfLines={1}>
+          <Text id={detailId} size="small" secondary numberOfLines={1}>
             {detail}
           </Text>
         </View>

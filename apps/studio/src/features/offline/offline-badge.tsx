@@ -3,6 +3,7 @@ import { storedResource } from '@pegbar/sync';
 import { keepPreviousData, useQuery } from '@tanstack/react-query';
 import { useIsFocused } from 'expo-router';
 import { StyleSheet, View } from 'react-native';
+import { useCardRemark } from '@/ui/card-remark';
 import { Icon } from '@/ui/icon';
 import { Check, CloudDownload, CloudUpload, HardDrive, type LucideIcon } from '@/ui/icons';
 import { Text } from '@/ui/text';
@@ -29,6 +30,7 @@ function useAvailability(filmId: string, shotId: string | undefined, version: st
 }
 
 function Pill({ icon, color, label }: { icon: LucideIcon; color: string; label: string }) {
+  useCardRemark(label);
   return (
     <View style={styles.pill}>
       <Icon icon={icon} color={color} size={14} />
