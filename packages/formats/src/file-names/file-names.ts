@@ -1,7 +1,7 @@
 /** Leaves room, within the 255 bytes that file systems allow, for a number and an ending. */
 const MOST_BYTES = 160;
-/** What separates folders, what Windows forbids, what ffmpeg reads as a pattern, and what turns text around. */
-const UNSAFE = /[/\\:*?"<>|%\p{Cc}\p{Cs}\p{Zl}\p{Zp}\p{Bidi_Control}]/gu;
+/** What separates folders, what Windows forbids, what ffmpeg or a URL reads otherwise, and what turns text around. */
+const UNSAFE = /[/\\:*?"<>|%#\p{Cc}\p{Cs}\p{Zl}\p{Zp}\p{Bidi_Control}]/gu;
 const WINDOWS_DEVICE = /^(con|prn|aux|nul|conin\$|conout\$|(com|lpt)[\d¹²³]) *(\.|$)/i;
 
 /** A name that someone typed, as one harmless part of a path on any system. */

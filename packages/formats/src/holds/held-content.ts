@@ -57,6 +57,9 @@ function withinHoldLimit(holds: readonly Hold[]): Hold[] {
 }
 
 function drawingOf({ layers, frames }: Hold): Omit<DrawingNode, 'order'> {
+  if (layers && layers.length > LIMITS.layersInDrawing) {
+    throw new FormatError(`A drawing holds at most ${LIMITS.layersInDrawing} layers.`);
+  }
   const own = layers ? copyOfLayers(layers, randomUUID) : [newLayer({ id: randomUUID(), name: 'Layer 1' })];
   return { ...newDrawing({ id: randomUUID(), holdFrames: frames }), layers: withOrders(own) };
 }

@@ -7,7 +7,7 @@ export function decodeText(bytes: Uint8Array): string {
   return new TextDecoder(mark === 0xfffe ? 'utf-16le' : mark === 0xfeff ? 'utf-16be' : 'utf-8').decode(bytes);
 }
 
-/** An object whose fields may be spelled in any letter case. Unknown ones are ignored. */
+/** An object whose fields may be spelled in any letter case. Unknown ones are ignored, and null counts as absent. */
 export function anyCaseObject<Shape extends z.ZodRawShape>(shape: Shape) {
   const spellings = new Map(Object.keys(shape).map((field) => [field.toLowerCase(), field]));
   return z.preprocess((value) => {
@@ -15,7 +15,7 @@ export function anyCaseObject<Shape extends z.ZodRawShape>(shape: Shape) {
     const known: Record<string, unknown> = {};
     for (const [field, each] of Object.entries(value)) {
       const spelling = spellings.get(field.toLowerCase());
-      if (spelling !== undefined) known[spelling] = each;
+      if (spelling !== undefined && each !== null) known[spelling] = each;
     }
     return known;
   }, z.object(shape));

@@ -23,7 +23,7 @@ export const SHOT_FILE = 'shot.json';
 export const FILM_FILE = 'film.json';
 
 /** Names a layer within its drawing. A record gets a new id each time that it is read. */
-const label = z.union([z.string(), z.number()]).transform(String).nullish();
+const label = z.union([z.string(), z.number()]).transform(String).optional();
 const name = z.string().optional();
 const list = <Item extends z.ZodType>(item: Item) => z.array(item).default([]);
 
@@ -37,7 +37,7 @@ const layerSchema = anyCaseObject({
   conflictOf: label,
   kind: anyCaseWord(layerFields.kind),
   blendMode: anyCaseWord(layerFields.blendMode),
-  file: z.string().nullish(),
+  file: z.string().optional(),
 });
 export type StoredLayer = z.output<typeof layerSchema>;
 
@@ -64,6 +64,7 @@ const soundClipSchema = anyCaseObject({
 }).refine(({ inFrame, outFrame }) => inFrame <= outFrame, 'A sound must keep at least one frame.');
 
 const soundtrack = anyCaseObject({ name: nameSchema, sound: storedSoundSchema }).optional();
+const use = soundtrackUseSchema.shape;
 const size = {
   width: sideSchema.default(SHOT_DEFAULTS.width),
   height: sideSchema.default(SHOT_DEFAULTS.height),
@@ -82,7 +83,11 @@ export const storedShotSchema = anyCaseObject({
     .array(soundClipSchema)
     .max(LIMITS.soundClipsInShot, `A shot holds at most ${LIMITS.soundClipsInShot} sounds.`)
     .default([]),
-  soundtrackUse: anyCaseObject(soundtrackUseSchema.shape).optional(),
+  soundtrackUse: anyCaseObject({
+    offsetFrames: use.offsetFrames.default(null),
+    muted: use.muted.default(false),
+    level: use.level.default(1),
+  }).prefault({}),
   soundtrack,
 });
 export type StoredShot = z.output<typeof storedShotSchema>;

@@ -89,7 +89,7 @@ test('a film comes back with its soundtrack and palette, and a shared file is st
 });
 
 test('what a shot.json leaves out takes its default, what is unknown is ignored, and a PNG is not touched', async () => {
-  const { documents, losses } = await read({ ...shotOf({ ...LINE, glow: 3 }, {}), seed: 1 });
+  const { documents, losses } = await read({ ...shotOf({ ...LINE, glow: 3 }, { name: null, opacity: null }), seed: 1 });
   const [shot] = documents;
   expect([shot, losses]).toMatchObject([{ name: 'Folder', width: 1280, height: 720, fps: 24 }, []]);
   const layers = layersIn(shot!.content.sequences);

@@ -1,5 +1,4 @@
 import {
-  emptyContent,
   layerTreeFlaw,
   LIMITS,
   nameFromText,
@@ -29,15 +28,15 @@ function requireWithinLimits({ sequences }: StoredShot): void {
     'drawings',
   );
   for (const { layers } of sequences.flatMap(({ drawings }) => drawings)) {
-    const own = layers.filter(({ conflictOf, kind }) => conflictOf == null || kind === 'group');
+    const own = layers.filter(({ conflictOf, kind }) => conflictOf === undefined || kind === 'group');
     requireAtMost(LIMITS.layersInDrawing, own, 'drawing', 'layers');
   }
 }
 
 function layersOf(stored: readonly StoredLayer[], files: NamedFiles, convert?: ConvertImage): LayerNode[] {
   const ids = new Map<string, string>();
-  function idFor(label: string | null | undefined): string | null {
-    if (label == null) return null;
+  function idFor(label: string | undefined): string | null {
+    if (label === undefined) return null;
     if (!ids.has(label)) ids.set(label, randomUUID());
     return ids.get(label)!;
   }
@@ -83,6 +82,6 @@ export function contentOf(shot: StoredShot, files: NamedFiles, convert?: Convert
     cutFrames: shot.cutFrames,
     sequences: withOrders(sequences),
     soundClips: withOrders(clips),
-    soundtrackUse: shot.soundtrackUse ?? emptyContent(files.filmId).soundtrackUse,
+    soundtrackUse: shot.soundtrackUse,
   };
 }
