@@ -27,6 +27,9 @@ export interface HeldSequence {
   readonly hidden?: boolean;
 }
 
+export const MOST_LAYERS = 250_000;
+export const TOO_MANY_LAYERS = `An import holds at most ${MOST_LAYERS} drawings and layers. Import fewer at a time.`;
+
 export function requireRoomForDrawings(count: number): void {
   if (count > LIMITS.drawingsInShot) {
     throw new FormatError(`A shot holds at most ${LIMITS.drawingsInShot} drawings, and that would be more.`);
@@ -69,6 +72,9 @@ export function heldContent(filmId: string, sequences: readonly HeldSequence[]):
   requireRoomForSequences(sequences.length);
   const holds = sequences.map((sequence) => withinHoldLimit(sequence.holds));
   requireRoomForDrawings(holds.flat().length);
+  if (holds.flat().reduce((sum, { layers = [] }) => sum + 1 + layers.length, 0) > MOST_LAYERS) {
+    throw new FormatError(TOO_MANY_LAYERS);
+  }
   const nodes = sequences.map(({ name, hidden = false }, i) => ({
     ...newSequence({ id: randomUUID(), name: nameFromText(name) ?? `Sequence ${i + 1}`, hidden }),
     drawings: withOrders(holds[i]!.map(drawingOf)),

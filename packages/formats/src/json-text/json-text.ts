@@ -1,5 +1,9 @@
 import { z } from 'zod';
+import { MOST_LAYERS, TOO_MANY_LAYERS } from '../holds/index.ts';
 import { FormatError } from '../shot-document.ts';
+
+/** A layer is an object, and its transform a list. */
+const MOST_OBJECTS_AND_LISTS = 2 * MOST_LAYERS;
 
 /** Drops a byte order mark, by which Windows also marks UTF-16. */
 export function decodeText(bytes: Uint8Array): string {
@@ -26,7 +30,33 @@ export function anyCaseWord<Schema extends z.ZodType>(schema: Schema) {
   return z.preprocess((value) => (typeof value === 'string' ? value.trim().toLowerCase() : value), schema);
 }
 
-export function parseJson(text: string, fileName: string): unknown {
+/** Empty if absent. It stops at its first mistake, since a million of them would fill the memory. */
+export function listOf<Item extends z.ZodType>(item: Item) {
+  return z
+    .array(z.unknown())
+    .transform((values, context) => {
+      const items: z.output<Item>[] = [];
+      for (const value of values) {
+        const result = item.safeParse(value);
+        if (!result.success) {
+          const { path, message } = result.error.issues[0]!;
+          context.addIssue({ code: 'custom', message, path: [items.length, ...path] });
+          return z.NEVER;
+        }
+        items.push(result.data);
+      }
+      return items;
+    })
+    .prefault([]);
+}
+
+/** The objects and lists that one import's JSON may still have. A few megabytes of them can take gigabytes. */
+export const jsonAllowance = () => ({ left: MOST_OBJECTS_AND_LISTS });
+
+export function parseJson(text: string, fileName: string, allowance = jsonAllowance()): unknown {
+  for (const _ of text.matchAll(/[{[]/g)) {
+    if (--allowance.left < 0) throw new FormatError(TOO_MANY_LAYERS);
+  }
   try {
     return JSON.parse(text);
   } catch (cause) {

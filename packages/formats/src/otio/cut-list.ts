@@ -19,6 +19,7 @@ const item = (schema: string, name: string) => ({
   source_range: null,
   effects: [],
   markers: [],
+  enabled: true,
 });
 
 /** An OpenTimelineIO timeline: the movies end to end, and their sound on a track of its own. */

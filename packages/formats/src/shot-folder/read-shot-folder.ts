@@ -1,7 +1,7 @@
 import { nameFromText } from '@pegbar/model';
 import type { z } from 'zod';
 import { quoted, type FileTree } from '../archive/index.ts';
-import { decodeText, parseJson, parseWith } from '../json-text/index.ts';
+import { decodeText, jsonAllowance, parseJson, parseWith } from '../json-text/index.ts';
 import { FormatError, type Loss, type ShotDocument } from '../shot-document.ts';
 import { namedFiles, type ConvertImage } from './named-files.ts';
 import {
@@ -25,13 +25,16 @@ export interface Reading {
   readonly film?: FilmFacts | undefined;
 }
 
-async function readStored<Schema extends z.ZodType>(tree: FileTree, path: string, schema: Schema) {
-  const json = parseJson(decodeText(await tree.read(path, MOST_JSON_BYTES)), quoted(path));
-  const { version } = parseWith(versionSchema, json, quoted(path));
-  if (typeof version === 'number' && version > FORMAT_VERSION) {
-    throw new FormatError('That file comes from a newer Pegbar. Update this one to open it.');
-  }
-  return { stored: parseWith(schema, json, quoted(path)), isOurs: version === FORMAT_VERSION };
+function storedReader(tree: FileTree) {
+  const allowance = jsonAllowance();
+  return async <Schema extends z.ZodType>(path: string, schema: Schema) => {
+    const json = parseJson(decodeText(await tree.read(path, MOST_JSON_BYTES)), quoted(path), allowance);
+    const { version } = parseWith(versionSchema, json, quoted(path));
+    if (typeof version === 'number' && version > FORMAT_VERSION) {
+      throw new FormatError('That file comes from a newer Pegbar. Update this one to open it.');
+    }
+    return { stored: parseWith(schema, json, quoted(path)), isOurs: version !== undefined };
+  };
 }
 
 function lossesOf({ camera, sequences }: StoredShot, { name, content }: ShotDocument): Loss[] {
@@ -47,11 +50,10 @@ function lossesOf({ camera, sequences }: StoredShot, { name, content }: ShotDocu
  * has none. `convert` sees each picture of a shot that Pegbar did not write.
  */
 export async function readShotFolder(tree: FileTree, name: string, convert?: ConvertImage): Promise<Reading> {
-  const files = namedFiles(tree);
-  const film = tree.find(FILM_FILE)
-    ? (await readStored(tree, FILM_FILE, storedFilmSchema)).stored
-    : undefined;
+  const [files, readStored] = [namedFiles(tree), storedReader(tree)];
+  const film = tree.find(FILM_FILE) ? (await readStored(FILM_FILE, storedFilmSchema)).stored : undefined;
   const paths = film?.shots ?? [SHOT_FILE];
+  if (paths.length === 0) throw new FormatError('That film has no shots.');
   // Else a small file could stand for any amount of work.
   if (new Set(paths.map((path) => tree.find(path) ?? path)).size < paths.length) {
     throw new FormatError(`${quoted(FILM_FILE)} lists a shot twice.`);
@@ -59,7 +61,7 @@ export async function readShotFolder(tree: FileTree, name: string, convert?: Con
 
   const [documents, losses]: [ShotDocument[], Loss[]] = [[], []];
   for (const path of paths) {
-    const { stored, isOurs } = await readStored(tree, path, storedShotSchema);
+    const { stored, isOurs } = await readStored(path, storedShotSchema);
     const soundtrack = film?.soundtrack ?? stored.soundtrack;
     const shot: ShotDocument = {
       name: nameFromText(stored.name ?? '') ?? nameFromText(name) ?? 'Shot',

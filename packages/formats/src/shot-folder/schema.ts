@@ -13,7 +13,7 @@ import {
   soundtrackUseSchema,
 } from '@pegbar/model';
 import { z } from 'zod';
-import { anyCaseObject, anyCaseWord } from '../json-text/index.ts';
+import { anyCaseObject, anyCaseWord, listOf } from '../json-text/index.ts';
 
 // The records' own schemas, with files in place of keys. So a field that the model gains is stored too.
 
@@ -25,7 +25,6 @@ export const FILM_FILE = 'film.json';
 /** Names a layer within its drawing. A record gets a new id each time that it is read. */
 const label = z.union([z.string(), z.number()]).transform(String).optional();
 const name = z.string().optional();
-const list = <Item extends z.ZodType>(item: Item) => z.array(item).default([]);
 
 const layerFields = layerFieldsSchema.omit({ bitmapKey: true }).shape;
 const layerSchema = anyCaseObject({
@@ -45,14 +44,14 @@ const drawingFields = drawingFieldsSchema.omit({ id: true }).shape;
 const drawingSchema = anyCaseObject({
   ...drawingFields,
   mark: anyCaseWord(drawingFields.mark),
-  layers: list(layerSchema),
+  layers: listOf(layerSchema),
 });
 
 const sequenceSchema = anyCaseObject({
-  keys: list(z.unknown()),
+  keys: listOf(z.unknown()),
   ...sequenceFieldsSchema.omit({ id: true }).shape,
   name,
-  drawings: list(drawingSchema),
+  drawings: listOf(drawingSchema),
 });
 
 const storedSoundSchema = anyCaseObject({ folder: z.string(), samples: soundSchema.shape.samples });
@@ -77,12 +76,12 @@ export const storedShotSchema = anyCaseObject({
   ...size,
   fps: z.int().min(1).max(240).default(SHOT_DEFAULTS.fps),
   cutFrames: cutFramesSchema.nullable().default(null),
-  camera: list(z.unknown()),
-  sequences: z.array(sequenceSchema),
-  soundClips: z
-    .array(soundClipSchema)
-    .max(LIMITS.soundClipsInShot, `A shot holds at most ${LIMITS.soundClipsInShot} sounds.`)
-    .default([]),
+  camera: listOf(z.unknown()),
+  sequences: z.array(z.unknown(), 'List the sequences of the shot.').pipe(listOf(sequenceSchema).unwrap()),
+  soundClips: listOf(soundClipSchema).refine(
+    ({ length }) => length <= LIMITS.soundClipsInShot,
+    `A shot holds at most ${LIMITS.soundClipsInShot} sounds.`,
+  ),
   soundtrackUse: anyCaseObject({
     offsetFrames: use.offsetFrames.default(null),
     muted: use.muted.default(false),
@@ -95,12 +94,15 @@ export type StoredShot = z.output<typeof storedShotSchema>;
 export const storedFilmSchema = anyCaseObject({
   title: name,
   ...size,
-  palette: z
-    .array(anyCaseObject(filmColorInputSchema.shape))
-    .max(LIMITS.colorsInPalette, `A palette holds at most ${LIMITS.colorsInPalette} colours.`)
-    .default([]),
+  palette: listOf(anyCaseObject(filmColorInputSchema.shape)).refine(
+    ({ length }) => length <= LIMITS.colorsInPalette,
+    `A palette holds at most ${LIMITS.colorsInPalette} colours.`,
+  ),
   soundtrack,
-  shots: z.array(z.string()).max(LIMITS.shotsInFilm, `A film holds at most ${LIMITS.shotsInFilm} shots.`),
+  shots: listOf(z.string()).refine(
+    ({ length }) => length <= LIMITS.shotsInFilm,
+    `A film holds at most ${LIMITS.shotsInFilm} shots.`,
+  ),
 });
 
 /** What a film has besides its shots. Its soundtrack goes with each shot's document. */

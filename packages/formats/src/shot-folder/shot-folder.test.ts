@@ -89,7 +89,10 @@ test('a film comes back with its soundtrack and palette, and a shared file is st
 });
 
 test('what a shot.json leaves out takes its default, what is unknown is ignored, and a PNG is not touched', async () => {
-  const { documents, losses } = await read({ ...shotOf({ ...LINE, glow: 3 }, { name: null, opacity: null }), seed: 1 });
+  const { documents, losses } = await read({
+    ...shotOf({ ...LINE, glow: 3 }, { name: null, opacity: null }),
+    seed: 1,
+  });
   const [shot] = documents;
   expect([shot, losses]).toMatchObject([{ name: 'Folder', width: 1280, height: 720, fps: 24 }, []]);
   const layers = layersIn(shot!.content.sequences);
@@ -131,6 +134,8 @@ test.each([
   ['must lie in a group', shotOf({ id: 1, kind: 'group', parentGroupId: 1 })],
   ['the same id', shotOf({ id: 1 }, { id: 1 })],
   ['at most 256 layers', shotOf(...Array<object>(257).fill({}))],
+  ['at most 250000 drawings and layers', `{"sequences":[${'{},'.repeat(500_000)}{}]}`],
+  ['at sequences: List the sequences', {}],
   ['at most 64 sequences', { sequences: Array<object>(65).fill({}) }],
 ])('a shot.json is refused with “%s”', async (reason, json) => {
   const error = await read(json).catch((thrown: unknown) => thrown);

@@ -8,6 +8,8 @@ export interface CelFiles {
   /** For each track: its cels' paths, by their names on the sheet. */
   readonly byTrack: readonly ReadonlyMap<string, string>[];
   readonly losses: readonly Loss[];
+  /** The images that belong to no track. */
+  readonly strays: readonly string[];
 }
 
 const stemOf = (path: string) => posix.parse(path).name;
@@ -49,5 +51,10 @@ export function celFiles({ tracks }: Timesheet, imagePaths: readonly string[]): 
       own.filter((path) => !used.has(path)).map((path) => posix.basename(path)),
     ),
   );
-  return { byTrack: found.map(({ paths }) => paths), losses };
+  const owned = new Set(found.flatMap(({ own }) => own));
+  return {
+    byTrack: found.map(({ paths }) => paths),
+    losses,
+    strays: images.filter((path) => !owned.has(path)),
+  };
 }

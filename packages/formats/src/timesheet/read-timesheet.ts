@@ -2,7 +2,7 @@ import { cutFramesSchema } from '@pegbar/model';
 import { z } from 'zod';
 import { quoted } from '../archive/index.ts';
 import { requireRoomForSequences } from '../holds/index.ts';
-import { anyCaseObject, decodeText, parseJson, parseWith } from '../json-text/index.ts';
+import { anyCaseObject, decodeText, listOf, parseJson, parseWith } from '../json-text/index.ts';
 import { FormatError, type Loss } from '../shot-document.ts';
 import { BLANK, FIELDS, FIRST_LINE } from './xdts.ts';
 
@@ -21,16 +21,16 @@ export interface Timesheet {
 
 const HEADING = new RegExp(`^\\s*${FIRST_LINE.replaceAll(' ', '\\s+')}`, 'i');
 const text = z.union([z.string(), z.number()]).transform((value) => String(value).trim());
-const list = <Shape extends z.ZodRawShape>(shape: Shape) => z.array(anyCaseObject(shape)).default([]);
+const list = <Shape extends z.ZodRawShape>(shape: Shape) => listOf(anyCaseObject(shape));
 
 const changesSchema = list({
   frame: z.int(),
-  data: list({ id: z.int().default(0), values: z.array(text).default([]) }),
+  data: list({ id: z.int().default(0), values: listOf(text) }),
 });
 const sheetSchema = anyCaseObject({
   timeTables: list({
     duration: cutFramesSchema,
-    timeTableHeaders: list({ fieldId: z.int(), names: z.array(text).default([]) }),
+    timeTableHeaders: list({ fieldId: z.int(), names: listOf(text) }),
     fields: list({ fieldId: z.int(), tracks: list({ trackNo: z.int().min(0), frames: changesSchema }) }),
   }),
 });

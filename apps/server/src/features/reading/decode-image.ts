@@ -8,6 +8,7 @@ import sharp, { type Sharp } from 'sharp';
 import { HttpProblem } from '../../platform/http/problem.ts';
 import { createJobs, type Jobs } from '../../platform/jobs.ts';
 import { convertImage } from '../images/convert-image.ts';
+import { isAnimatedPng } from './file-kinds.ts';
 import type { ReadOptions } from './read-options.ts';
 
 /** Straight-alpha RGBA rows, in sRGB. */
@@ -20,7 +21,7 @@ const MOST_PIXELS = LIMITS.importedImageMegapixels * 1e6;
 /** For the command line. It starts a thread only for an image that needs one, and holds no process open. */
 let ownJobs: Jobs | undefined;
 
-export async function pixelsOf(image: Sharp): Promise<Pixels> {
+async function pixelsOf(image: Sharp): Promise<Pixels> {
   const rgba = image.toColourspace('srgb').ensureAlpha().raw({ depth: 'uchar' });
   const { data, info } = await rgba.toBuffer({ resolveWithObject: true });
   return { data, width: info.width, height: info.height };
@@ -79,6 +80,13 @@ export function decodeImage(file: Buffer, name: string, within: Size, options: R
     if (cause instanceof FormatError || cause instanceof HttpProblem) throw cause;
     throw new FormatError(`${quoted(name)} is damaged, or of a kind that Pegbar cannot read.`, { cause });
   });
+}
+
+/** An animation, or a TIFF of many pages. */
+export async function hasMorePictures(file: Buffer): Promise<boolean> {
+  if (!/^(GIF8|RIFF|II|MM)/.test(file.toString('latin1', 0, 4))) return isAnimatedPng(file);
+  const { pages = 1 } = await sharp(file, { limitInputPixels: MOST_PIXELS }).metadata();
+  return pages > 1;
 }
 
 export function pngOf({ data, width, height }: Pixels): Sharp {

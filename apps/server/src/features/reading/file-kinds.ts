@@ -34,9 +34,14 @@ export function kindByName(path: string): FileKind | undefined {
   return (Object.keys(ENDINGS) as FileKind[]).find((kind) => ENDINGS[kind].split(' ').includes(ending));
 }
 
+export function isAnimatedPng(file: Buffer): boolean {
+  const text = file.toString('latin1', 0, START_BYTES);
+  return text.startsWith('\x89PNG') && text.split('IDAT')[0]!.includes('\0\0\0\bacTL');
+}
+
 function kindByContent(start: Buffer): FileKind | undefined {
   const text = start.toString('latin1');
-  if (text.startsWith('\x89PNG') && text.split('IDAT')[0]!.includes('\0\0\0\bacTL')) return 'animation';
+  if (isAnimatedPng(start)) return 'animation';
   if (/^.{4}ftyp(hei|hev|mif1|msf1|avi)/s.test(text)) return 'image';
   if (/^.{4}(ftyp|moov|mdat|wide)/s.test(text)) return text.startsWith('M4A', 8) ? 'sound' : 'video';
   const hex = start.toString('hex', 0, 12);

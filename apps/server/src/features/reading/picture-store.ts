@@ -1,10 +1,10 @@
-import type { ShotDocument } from '@pegbar/formats';
+import type { Loss, ShotDocument } from '@pegbar/formats';
 import type { FileTree } from '@pegbar/formats/archive';
 import { heldContent, type HeldSequence, type Hold } from '@pegbar/formats/holds';
 import { formatBitmapKey, LIMITS, nameFromText, newLayer, SHOT_DEFAULTS } from '@pegbar/model';
 import type { Size } from '@pegbar/render';
 import { randomUUID, subtle } from 'node:crypto';
-import { decodeImage, pngOf, type Pixels } from './decode-image.ts';
+import { decodeImage, hasMorePictures, pngOf, type Pixels } from './decode-image.ts';
 import { fitted } from './fit-shot.ts';
 import type { ReadOptions } from './read-options.ts';
 import { scratchFiles } from './scratch-files.ts';
@@ -33,6 +33,7 @@ function inkBox({ data, width, height }: Pixels) {
 export function pictureStore(options: ReadOptions, files = scratchFiles(options.scratch)) {
   const filmId = randomUUID();
   const byDigest = new Map<string, Promise<Hold['layers']>>();
+  const losses: Loss[] = [];
   const within = options.fitTo ?? LARGEST_SHOT;
   /** Without a film to fit, the first picture decides. */
   let canvas: Size | undefined = options.fitTo;
@@ -58,10 +59,14 @@ export function pictureStore(options: ReadOptions, files = scratchFiles(options.
   return {
     within,
     add,
+    losses,
 
     async addFile(tree: FileTree, path: string, layerName: string): Promise<Hold['layers']> {
       const file = await tree.read(path, LIMITS.importedImageBytes);
-      return add(await decodeImage(file, path, canvas ?? within, options), layerName);
+      const pixels = await decodeImage(file, path, canvas ?? within, options);
+      if (await hasMorePictures(file))
+        losses.push({ where: path, message: 'Only its first picture is kept.' });
+      return add(pixels, layerName);
     },
 
     shot(name: string, sequences: readonly HeldSequence[]): ShotDocument {

@@ -1,4 +1,3 @@
-import type { Loss } from '@pegbar/formats';
 import type { FileTree } from '@pegbar/formats/archive';
 import { foldName } from '@pegbar/formats/file-names';
 import type { Reading } from '@pegbar/formats/shot-folder';
@@ -11,6 +10,7 @@ import {
 } from '@pegbar/formats/timesheet';
 import { kindByName, stemOf } from './file-kinds.ts';
 import { inPairs } from './in-pairs.ts';
+import { leftOut } from './left-out.ts';
 import { pictureStore } from './picture-store.ts';
 import { readLayered } from './read-layered.ts';
 import type { ReadOptions } from './read-options.ts';
@@ -20,7 +20,7 @@ const MOST_SHEET_BYTES = 64 * 2 ** 20;
 
 async function withCelsInFiles(sheet: Timesheet, tree: FileTree, name: string, options: ReadOptions) {
   const images = tree.paths.filter((path) => kindByName(path) === 'image');
-  const { byTrack, losses } = celFiles(sheet, images);
+  const { byTrack, losses, strays } = celFiles(sheet, images);
   const store = pictureStore(options);
   const cels = sheet.tracks.flatMap((track, i) =>
     [...byTrack[i]!].map(([cel, path]) => ({ key: `${i} ${cel}`, path, layerName: track.name })),
@@ -31,7 +31,12 @@ async function withCelsInFiles(sheet: Timesheet, tree: FileTree, name: string, o
     }),
   );
   const sequences = sheet.tracks.map((track, i) => heldTrack(track, (cel) => layers.get(`${i} ${cel}`)));
-  return { shot: store.shot(name, sequences), losses, hasCels: cels.length > 0 };
+  return {
+    shot: store.shot(name, sequences),
+    losses: [...losses, ...store.losses],
+    strays,
+    hasCels: cels.length > 0,
+  };
 }
 
 async function withCelsInPsd(sheet: Timesheet, path: string, name: string, options: ReadOptions) {
@@ -64,7 +69,7 @@ export async function readCut(
     !inFiles.hasCels &&
     (await withCelsInPsd(sheet, await tree.onDisk(psd, options.scratch), name, options));
   const cut = inPsd || inFiles;
-  const unread: Loss[] = psd && !inPsd ? [{ where: psd, message: 'No cel is taken from it.' }] : [];
+  const unread = leftOut([...(psd && !inPsd ? [psd] : []), ...(liesBeside ? [] : inFiles.strays)]);
   const shot = sound
     ? await withSound(cut.shot, await tree.onDisk(sound, options.scratch), options)
     : cut.shot;

@@ -1,18 +1,15 @@
-import { FormatError } from '@pegbar/formats';
+import { FormatError, type Loss } from '@pegbar/formats';
 import type { FileTree } from '@pegbar/formats/archive';
 import { byNaturalOrder } from '@pegbar/formats/file-names';
 import { requireRoomForSequences } from '@pegbar/formats/holds';
 import type { Reading } from '@pegbar/formats/shot-folder';
-import { LIMITS, SHOT_DEFAULTS } from '@pegbar/model';
+import { LIMITS } from '@pegbar/model';
 import { stemOf } from './file-kinds.ts';
 import { inPairs } from './in-pairs.ts';
 import { numberedRuns } from './numbered-runs.ts';
 import { pictureStore } from './picture-store.ts';
-import type { ReadOptions } from './read-options.ts';
+import { PANEL_FRAMES, type ReadOptions } from './read-options.ts';
 import { scratchFiles } from './scratch-files.ts';
-
-/** Long enough to read in a reel, until someone times it. */
-const PANEL_FRAMES = 2 * SHOT_DEFAULTS.fps;
 
 /** One shot, with a sequence for each run of numbers. An image that is in no run lies below them throughout. */
 export async function readImages(
@@ -45,7 +42,7 @@ export async function readImages(
       where: run.name,
       message: `Its numbers have gaps, the first at ${run.firstGap}. Each image still takes one frame.`,
     }));
-  return { documents: [store.shot(shotName, sequences)], losses };
+  return { documents: [store.shot(shotName, sequences)], losses: [...store.losses, ...losses] };
 }
 
 /** A shot for each image, named after it. */
@@ -55,10 +52,12 @@ export async function readPanels(
   options: ReadOptions,
 ): Promise<Reading> {
   const files = scratchFiles(options.scratch);
+  const losses: Loss[] = [];
   const documents = await inPairs(paths.toSorted(byNaturalOrder), paths.length, options, async (path) => {
     const store = pictureStore(options, files);
     const layers = await store.addFile(tree, path, 'Panel');
+    losses.push(...store.losses);
     return store.shot(stemOf(path), [{ name: 'Storyboard', holds: [{ layers, frames: PANEL_FRAMES }] }]);
   });
-  return { documents, losses: [] };
+  return { documents, losses };
 }

@@ -13,8 +13,6 @@ import { folderWith, picturesOf, read, timingOf } from '../../testing/read-shots
 import { makeWav } from '../../testing/sound-files.ts';
 import { tempFolder } from '../../testing/temp-folder.ts';
 
-const TEST_FILES = process.env.PEGBAR_TEST_FILES;
-
 const shade = (value: number) => makePng({ shade: value });
 const near = (color: readonly number[]) => [...color, 255].map((value) => expect.closeTo(value, -1));
 const shotJson = (file: string, fields = {}) =>

@@ -1,12 +1,11 @@
-import { FormatError } from '@pegbar/formats';
+import { FormatError, type ShotDocument } from '@pegbar/formats';
 import { openFiles, openFolder, openZip, quoted, type FileTree } from '@pegbar/formats/archive';
 import type { Reading } from '@pegbar/formats/shot-folder';
 import { stat } from 'node:fs/promises';
 import { basename, dirname, resolve } from 'node:path';
 import { kindOfFile, stemOf } from './file-kinds.ts';
 import { fitReading } from './fit-shot.ts';
-import { readLayered } from './read-layered.ts';
-import type { ReadOptions } from './read-options.ts';
+import { PANEL_FRAMES, type ReadOptions } from './read-options.ts';
 import { readAnyShotFolder } from './read-shot-folder.ts';
 import { IMPORTABLE, readTree, storedFolders } from './read-tree.ts';
 
@@ -15,13 +14,30 @@ import { IMPORTABLE, readTree, storedFolders } from './read-tree.ts';
 /** A cut's cels lie in a folder for each track, which may itself lie in one named after the cut. */
 const CEL_FOLDER_DEPTH = 2;
 
+async function readDrawing(
+  path: string,
+  kind: 'psd' | 'ora',
+  name: string,
+  options: ReadOptions,
+): Promise<Reading> {
+  const { readLayered } = await import('./read-layered.ts');
+  const { documents, losses } = await readLayered(path, kind, name, options);
+  if (!options.panels) return { documents, losses };
+  const [{ content, ...shot }] = documents as [ShotDocument];
+  const sequences = content.sequences.map((sequence) => ({
+    ...sequence,
+    drawings: sequence.drawings.map((drawing) => ({ ...drawing, holdFrames: PANEL_FRAMES })),
+  }));
+  return { documents: [{ ...shot, content: { ...content, sequences } }], losses };
+}
+
 function readFiles(tree: FileTree, name: string | undefined, options: ReadOptions): Promise<Reading> {
   return readTree(tree, name, options, (path) => readFile(path, stemOf(path), options, { isAlone: false }));
 }
 
 async function readZip(path: string, name: string, options: ReadOptions, isAlone: boolean): Promise<Reading> {
   const tree = await openZip(path);
-  if (tree.find('stack.xml') || /\.ora$/i.test(path)) return readLayered(path, 'ora', name, options);
+  if (tree.find('stack.xml') || /\.ora$/i.test(path)) return readDrawing(path, 'ora', name, options);
   const isPegbar = storedFolders(tree).length > 0;
   if (!isPegbar && /\.pegbar$/i.test(path))
     throw new FormatError(`${quoted(basename(path))} has no shot.json.`);
@@ -37,7 +53,7 @@ async function readFile(
   { isAlone = true } = {},
 ): Promise<Reading> {
   const [kind, fileName] = [await kindOfFile(path), basename(path)];
-  if (kind === 'psd') return readLayered(path, 'psd', name, options);
+  if (kind === 'psd') return readDrawing(path, 'psd', name, options);
   if (kind === 'zip') return readZip(path, name, options, isAlone);
   if (kind === 'json' && isAlone && /^(shot|film)\.json$/i.test(fileName)) {
     return readAnyShotFolder(

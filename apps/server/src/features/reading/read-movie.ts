@@ -66,7 +66,7 @@ export async function readMovie(
   gifDelaysMs: readonly number[] | undefined,
   options: ReadOptions,
 ): Promise<Reading> {
-  const { seconds, hasSound, isHdr, isNoisy } = await videoFacts(path, options);
+  const { seconds, fps, hasSound, isHdr, isNoisy } = await videoFacts(path, options);
   const timing = gifDelaysMs && gifHolds(gifDelaysMs);
   const statedFrames = timing?.reduce((sum, each) => sum + each) ?? (seconds && Math.round(seconds * FPS));
   requireShortEnough(statedFrames ?? 0);
@@ -85,10 +85,9 @@ export async function readMovie(
   let shot = store.shot(name, [{ name, holds: shown }]);
 
   const messages = [];
-  if (shown.length < holds.length) {
-    messages.push(
-      `It runs faster than ${FPS} frames a second, so ${holds.length - shown.length} of its frames are left out.`,
-    );
+  // A little over is a recorder's uneven clock.
+  if (timing ? shown.length < holds.length : fps > FPS + 0.5) {
+    messages.push(`It runs faster than ${FPS} frames a second, so some of its frames are left out.`);
   }
   if (isHdr) messages.push('Its HDR colours are brought within sRGB.');
   if (hasSound) {

@@ -1,16 +1,16 @@
-import { FormatError, type Loss } from '@pegbar/formats';
+import { FormatError } from '@pegbar/formats';
 import { folderOf, subtree, type FileTree } from '@pegbar/formats/archive';
 import { byNaturalOrder } from '@pegbar/formats/file-names';
 import { FILM_FILE, SHOT_FILE, type Reading } from '@pegbar/formats/shot-folder';
 import { LIMITS } from '@pegbar/model';
 import { posix } from 'node:path';
 import { kindByName, stemOf, type FileKind } from './file-kinds.ts';
+import { leftOut } from './left-out.ts';
 import type { ReadOptions } from './read-options.ts';
 import { readAnyShotFolder } from './read-shot-folder.ts';
 
 export const IMPORTABLE =
   'Choose a PSD, an OpenRaster, images, a GIF, a video, an XDTS timesheet, a shot folder or a .pegbar file.';
-const MOST_LISTED = 20;
 
 /** The outermost folders that are a shot or a film. */
 export function storedFolders({ paths }: FileTree): string[] {
@@ -54,12 +54,6 @@ async function inTurn(parts: readonly (() => Promise<Reading>)[], { signal }: Re
       })),
     ],
   };
-}
-
-function leftOut(paths: readonly string[]): Loss[] {
-  const losses = paths.map((where) => ({ where, message: 'It is not part of a shot, and is left out.' }));
-  const more = { where: `${paths.length - MOST_LISTED} more files`, message: 'They are left out too.' };
-  return paths.length > MOST_LISTED ? [...losses.slice(0, MOST_LISTED), more] : losses;
 }
 
 /** Numbered images with the one sound beside them, or panels. */

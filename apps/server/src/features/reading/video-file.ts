@@ -18,6 +18,7 @@ const PAM_END = 'ENDHDR\n';
 
 export interface VideoFacts {
   readonly seconds: number | undefined;
+  readonly fps: number;
   readonly hasSound: boolean;
   readonly isHdr: boolean;
   readonly isNoisy: boolean;
@@ -70,6 +71,7 @@ export async function videoFacts(path: string, { ffmpeg, signal }: ReadOptions):
   const time = /^ {2}Duration: (\d+):(\d+):([\d.]+)/m.exec(log)?.slice(1);
   return {
     seconds: time?.reduce((sum, part) => sum * 60 + Number(part), 0),
+    fps: Number(/([\d.]+) fps/.exec(video)?.[1] ?? 0),
     hasSound: streams.some((line) => line.includes(': Audio: ')),
     isHdr: /arib-std-b67|smpte2084/.test(video),
     isNoisy: NOISY_CODECS.test(/: Video: (\w+)/.exec(video)?.[1] ?? ''),
