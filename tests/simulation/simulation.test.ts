@@ -48,7 +48,12 @@ test('the merge rules keep every stroke, in many more runs of edits', SLOW, () =
 });
 
 test('a seed tells the same story each time', SLOW, async () => {
-  const [first, second] = [await runSeed(server, 3), await runSeed(server, 3)];
+  // A seed makes the same ids each time, which a server that has run it would find taken.
+  const runAfresh = async () => {
+    const fresh = await SimulatedServer.create();
+    return runSeed(fresh, 3).finally(() => fresh.close());
+  };
+  const [first, second] = [await runAfresh(), await runAfresh()];
   expect(first.story.length).toBeGreaterThan(50);
   expect(second.story).toEqual(first.story);
 });

@@ -62,6 +62,26 @@ test('leaving frees the lock only once the outbox is sent, and whoever waited ge
   expect(await holderOf(viewer)).toBe('Mary');
 });
 
+test('watching a shot that is still saving frees its lock once the work is sent', async () => {
+  const shot = await openShot();
+  shot.pen.stroke([100, 100]);
+  shot.editor.close();
+  const { replica } = await shot.workspace.shots.hold(shot.id, { watch: true });
+  await replica.flush();
+  await lockOf(shot).check();
+  expect(standingOf(shot)).toBe('watching');
+  await replica.lock.check();
+  expect(await holderOf(shot)).toBeUndefined();
+});
+
+test('a viewer who leaves while their heartbeat takes the freed lock gives it back', async () => {
+  const shot = await openShot();
+  const viewer = await shot.openAs('mary@example.com');
+  await lockOf(shot).release();
+  await Promise.all([lockOf(viewer).check(), lockOf(viewer).release()]);
+  expect(await holderOf(shot)).toBeUndefined();
+});
+
 test('the lock follows the device that its holder draws on', async () => {
   const tablet = await openShot();
   const laptop = await tablet.openElsewhere();

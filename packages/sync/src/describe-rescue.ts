@@ -1,7 +1,11 @@
 import { changesBetween, layersIn, type ShotContent } from '@pegbar/model';
 
 /** Says where late pixels went, if any did. It reads the shot, since the answer that said so may have been lost. */
-export function describeRescue(before: ShotContent, after: ShotContent): string | undefined {
+export function describeRescue(
+  shotName: string,
+  before: ShotContent,
+  after: ShotContent,
+): string | undefined {
   const copies = changesBetween(before, after).layers.put.filter(({ conflictOf }) => conflictOf !== null);
   if (copies.length === 0) return undefined;
   const known = new Set(layersIn(before.sequences).map(({ id }) => id));
@@ -11,6 +15,6 @@ export function describeRescue(before: ShotContent, after: ShotContent): string 
     ({ id }) => id === copy.id,
   );
   return isRecovered
-    ? 'A layer was painted after it had been deleted elsewhere. The pixels are kept in the hidden sequence “Recovered”.'
-    : `A layer was painted in two places at once. The later pixels are kept on the hidden layer “${copy.name}”.`;
+    ? `In “${shotName}”, a layer was painted after it had been deleted elsewhere. The pixels are kept in the hidden sequence “Recovered”.`
+    : `In “${shotName}”, a layer was painted in two places at once. The later pixels are kept on the hidden layer “${copy.name}”.`;
 }

@@ -20,7 +20,7 @@ import { describeRescue } from './describe-rescue.ts';
 import { LeaseLostError } from './lease.ts';
 import { oneAtATime } from './one-at-a-time.ts';
 import { Outbox, type Unstored } from './outbox.ts';
-import { keptCopyPut, type KeptCopy } from './rescue/kept-copies.ts';
+import { keptCopyPut } from './rescue/kept-copies.ts';
 import type { SyncParts } from './sync-parts.ts';
 
 /** Updates that wait behind a gap. Past this many, the fetch that closes the gap covers them. */
@@ -32,7 +32,9 @@ export interface LocalShotListener {
   onUnstored(error: unknown): void;
   /** The lease is back, and the outbox is as another tab left it. `lost` is the one from before. */
   onRetaken(lost: Outbox): void;
-  onKept(copy: KeptCopy): void;
+  onKept(): void;
+  /** Late pixels have gone to a conflict copy, or to "Recovered". */
+  onRescue(description: string): void;
 }
 
 function fetchSnapshot({ api }: SyncParts, shotId: string, outbox: Outbox): Promise<ShotSnapshot> {
@@ -169,10 +171,22 @@ export class LocalShot {
     );
   }
 
-  /** Drops the ops up to a mark of the outbox, unsent. */
-  async discard(outbox: Outbox, mark = outbox.mark()): Promise<void> {
-    await this.#inTurn(() => outbox.discardThrough(mark));
-    this.#listener.onChange();
+  /**
+   * Notes the ops that wait now. The returned function drops those, unsent, and no others: it gives false,
+   * and drops nothing, if another tab has changed them meanwhile.
+   */
+  markForDiscard(): () => Promise<boolean> {
+    const marked = this.#outbox;
+    const [mark, ops] = [marked.mark(), JSON.stringify(marked.ops)];
+    return () =>
+      this.withOutbox(async (outbox) => {
+        const isRetaken = outbox !== marked;
+        if (isRetaken && outbox.size > 0 && JSON.stringify(outbox.ops) !== ops) return false;
+        const through = isRetaken ? outbox.mark() : mark;
+        await this.#inTurn(() => outbox.discardThrough(through));
+        this.#listener.onChange();
+        return true;
+      });
   }
 
   /** Waits for what is under way, and stores what earlier writes could not. */
@@ -206,8 +220,8 @@ export class LocalShot {
   async #confirm(outbox: Outbox, { copy, write }: CopyChange, applied: number): Promise<void> {
     await outbox.dropThrough(applied, write);
     if (outbox !== this.#outbox) throw new LeaseLostError();
-    const rescue = describeRescue(this.#confirmed.content, copy.content);
-    if (rescue) this.#parts.notify(rescue);
+    const rescue = describeRescue(copy.shot.name, this.#confirmed.content, copy.content);
+    if (rescue) this.#listener.onRescue(rescue);
     this.#show(copy);
   }
 
@@ -220,7 +234,7 @@ export class LocalShot {
     const put = [...(write.put ?? []), ...(differs ? [keptCopyPut(kept, this.#parts.newId())] : [])];
     this.#heard.clear();
     await this.#confirm(outbox, { copy, write: { ...write, put } }, applied);
-    if (differs) this.#listener.onKept(kept);
+    if (differs) this.#listener.onKept();
   }
 
   #show(copy: ConfirmedCopy): void {

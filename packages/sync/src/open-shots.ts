@@ -43,6 +43,8 @@ export class OpenShots {
   readonly #slots = new Map<string, Slot>();
   readonly #epochChecks = oneAtATime();
   #keptCopies: readonly StrandedWork[] = [];
+  /** The server's, once it has been checked. */
+  #epoch: string | undefined;
   #isClosed = false;
 
   constructor(parts: SyncParts) {
@@ -54,7 +56,7 @@ export class OpenShots {
     const wasOpen = this.#slots.has(shotId);
     const held = await this.#hold(shotId, 1);
     const { replica } = held;
-    if (watch) replica.lock.watch();
+    if (watch) await this.#watch(shotId, replica);
     const refreshed = (wasOpen || !replica.fromServer ? replica.refresh() : Promise.resolve()).catch(
       (error: unknown) => {
         // With waiting work the device's copy stays open, so that the drawings can still be seen.
@@ -96,11 +98,14 @@ export class OpenShots {
 
   /** Until this has succeeded, a shot that the server lacks may be one that a restore has lost. */
   checkEpoch(): Promise<void> {
-    return this.#epochChecks(() =>
-      checkEpoch(this.#parts, (shotId) => this.visit(shotId, (replica) => replica.refresh())).finally(() =>
-        this.#findKeptCopies(),
-      ),
-    );
+    const refresh = (shotId: string) => this.visit(shotId, (replica) => replica.refresh());
+    return this.#epochChecks(async () => {
+      try {
+        this.#epoch = await checkEpoch(this.#parts, refresh);
+      } finally {
+        await this.#findKeptCopies();
+      }
+    });
   }
 
   /** The copy includes this device's unsent work. */
@@ -140,9 +145,12 @@ export class OpenShots {
 
   async #hold(shotId: string, screens: 0 | 1): Promise<HeldShot> {
     if (this.#isClosed) throw new Error('You have signed out.');
-    const onKept = () => void this.checkEpoch().catch(() => undefined);
-    const slot = this.#slots.get(shotId) ?? {
-      opening: ShotReplica.open(this.#parts, shotId, onKept),
+    const slot: Slot = this.#slots.get(shotId) ?? {
+      opening: ShotReplica.open(this.#parts, shotId, {
+        onKept: () => void this.checkEpoch().catch(() => undefined),
+        // A shot on screen has a banner for it.
+        onRescue: (description) => slot.screens === 0 && this.#parts.notify(description),
+      }),
       holders: 0,
       screens: 0,
     };
@@ -167,6 +175,15 @@ export class OpenShots {
       this.#review(shotId, slot, replica);
     };
     return { replica, release };
+  }
+
+  async #watch(shotId: string, replica: ShotReplica): Promise<void> {
+    // The lock outlives the screen that took it, while that one's work is being sent.
+    if (this.#slots.get(shotId)?.screens === 1 && replica.lock.releasePath !== undefined) {
+      await this.#waitBriefly(replica.flush());
+      void replica.lock.release();
+    }
+    replica.lock.watch();
   }
 
   #review(shotId: string, slot: Slot, replica: ShotReplica): void {
@@ -195,7 +212,10 @@ export class OpenShots {
     }));
     const stranded = unsaved.flatMap((replica) => {
       const { obstacle } = replica.state.getState().save;
-      return obstacle ? strandedOutbox(this.#parts, replica, obstacle) : [];
+      if (!obstacle) return [];
+      // Then its saved drawings are only on this device too.
+      const isLostByRestore = obstacle === 'gone' && replica.epoch !== (this.#epoch ?? replica.epoch);
+      return strandedOutbox(this.#parts, replica, isLostByRestore ? 'restored' : obstacle);
     });
     stranded.push(...this.#keptCopies);
     // Each stroke comes through here, and lists that show these should not be drawn again for it.

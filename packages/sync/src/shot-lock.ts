@@ -58,11 +58,9 @@ export class ShotLock {
     return standing === 'watching' ? 'You are watching this shot. Choose Edit to change it.' : undefined;
   }
 
-  /** The request that gives up what this device holds or has asked for, if anything. */
+  /** The request that gives up what this device holds, has asked for, or is taking with a heartbeat just now. */
   get releasePath(): string | undefined {
-    const { lock } = this.state.getState();
-    const hasStake = !lock || [lock.userId, lock.asker?.userId].includes(this.#parts.userId);
-    return this.#wantsToEdit && hasStake ? `${this.#path}?deviceId=${this.#deviceId}` : undefined;
+    return this.#wantsToEdit ? `${this.#path}?deviceId=${this.#deviceId}` : undefined;
   }
 
   /** Takes the lock, or brings it to this device. If someone else holds it, it is taken once they leave. */

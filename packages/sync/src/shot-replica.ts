@@ -20,6 +20,7 @@ import { bitmapKeysShownIn, MadeFiles } from './made-files.ts';
 import { oneAtATime } from './one-at-a-time.ts';
 import type { Outbox } from './outbox.ts';
 import { GONE, obstacleIn } from './refusals.ts';
+import { loadKeptCopies } from './rescue/kept-copies.ts';
 import { saveMachine, saveStateOf, type SaveState } from './save-machine.ts';
 import { sendBatch } from './send-batch.ts';
 import { ShotLock } from './shot-lock.ts';
@@ -34,6 +35,12 @@ export interface ReplicaState {
   readonly isGone: boolean;
   /** Counts the times that waiting work was discarded, after which no earlier step can be undone. */
   readonly discards: number;
+}
+
+interface ReplicaListener {
+  /** A restored server has made the device set its own copy aside. */
+  onKept(): void;
+  onRescue(description: string): void;
 }
 
 /** This device's copy of a shot: it changes at once, and keeps each change until the server has it. */
@@ -56,7 +63,7 @@ export class ShotReplica {
     parts: SyncParts,
     stored: Awaited<ReturnType<typeof LocalShot.load>>,
     deviceId: string,
-    onKept: () => void,
+    listener: ReplicaListener,
   ) {
     const { shot } = stored.copy;
     this.fromServer = stored.fromServer;
@@ -67,7 +74,8 @@ export class ShotReplica {
       onChange: () => this.#show(),
       onUnstored: (error) => this.#saver.send({ type: 'storeFailed', error }),
       onRetaken: (lost) => this.#afterRetaking(lost),
-      onKept: ({ content }) => (this.#made.spare(bitmapKeysShownIn(content)), onKept()),
+      onKept: () => listener.onKept(),
+      onRescue: (description) => listener.onRescue(description),
     });
     this.lock = new ShotLock(parts, shot.id, {
       isBusy: () => this.#local.outbox.size > 0,
@@ -89,15 +97,19 @@ export class ShotReplica {
     this.#saver.subscribe(() => this.state.setState({ save: this.#saveState() }));
   }
 
-  /** `onKept` is called when a restored server has made the device set its own copy aside. */
-  static async open(parts: SyncParts, shotId: string, onKept: () => void): Promise<ShotReplica> {
+  static async open(parts: SyncParts, shotId: string, listener: ReplicaListener): Promise<ShotReplica> {
     const [stored, deviceId] = await Promise.all([LocalShot.load(parts, shotId), loadDeviceId(parts)]);
-    return new ShotReplica(parts, stored, deviceId, onKept);
+    return new ShotReplica(parts, stored, deviceId, listener);
   }
 
   /** Why nothing can be changed here at present, if so. */
   get reasonReadOnly(): string | undefined {
     return this.state.getState().isGone ? GONE : this.lock.reasonReadOnly;
+  }
+
+  /** Of the server's data, when it last confirmed this shot. */
+  get epoch(): string {
+    return this.#local.confirmed.epoch;
   }
 
   get waitingOps(): Op[] {
@@ -185,7 +197,8 @@ export class ShotReplica {
 
   /** Discards the waiting work, and shows the server's copy: offline, the last that it confirmed. */
   async reload(): Promise<void> {
-    await this.#discarding((outbox) => this.#local.discard(outbox));
+    if (!(await this.#discarding(this.#local.markForDiscard())))
+      throw new Error('Another tab has changed the waiting work, so nothing was discarded.');
     await this.refresh();
   }
 
@@ -193,11 +206,11 @@ export class ShotReplica {
   async moveWork<Result>(keep: (state: ReplicaState) => Promise<Result>): Promise<Result> {
     const letGo = this.holdUploads();
     try {
-      const outbox = await this.#local.withOutbox((own) => own.secure().then(() => own));
-      const mark = outbox.mark();
+      await this.#local.withOutbox((outbox) => outbox.secure());
+      const discard = this.#local.markForDiscard();
       const result = await keep(this.state.getState());
-      // If another tab has the outbox by now, the work stays in it too.
-      await this.#discarding(async (own) => (own === outbox ? this.#local.discard(own, mark) : undefined));
+      // If another tab has added to the work by now, all of it stays.
+      await this.#discarding(discard);
       return result;
     } finally {
       letGo();
@@ -231,12 +244,13 @@ export class ShotReplica {
     return outcome;
   }
 
-  async #discarding(discard: (outbox: Outbox) => Promise<void>): Promise<void> {
+  async #discarding(discard: () => Promise<boolean>): Promise<boolean> {
     const keys = bitmapKeysNeededBy(this.waitingOps);
-    await this.#local.withOutbox(discard);
+    if (!(await discard())) return false;
     this.state.setState(({ discards }) => ({ discards: discards + 1 }));
     this.#made.add(await this.#parts.files.unsentAmong(keys));
     await this.#sweep();
+    return true;
   }
 
   #saveState(): SaveState {
@@ -311,7 +325,10 @@ export class ShotReplica {
     if (!(await this.#local.takeAnswer(outbox, batch.outbox.id, answer))) await this.#local.fetch(outbox);
   }
 
-  #sweep(): Promise<void> {
-    return this.#made.sweep([this.#local.confirmed.content, this.state.getState().content], this.waitingOps);
+  async #sweep(): Promise<void> {
+    // Set aside after a restore, perhaps by another tab or an earlier run.
+    for (const { content } of await loadKeptCopies(this.#parts.store, this.#local.confirmed.shot.id))
+      this.#made.spare(bitmapKeysShownIn(content));
+    await this.#made.sweep([this.#local.confirmed.content, this.state.getState().content], this.waitingOps);
   }
 }

@@ -1,5 +1,6 @@
 import { graphics, pixelAt, TRANSPARENT } from '@pegbar/render/testing';
 import { backUp } from '@pegbar/server/testing';
+import { memoryStore } from '@pegbar/sync/testing';
 import { expect, test } from 'vitest';
 import { drive, INK, OFFLINE, testStudio, until } from '../testing/index.ts';
 import { drawingFiles } from './drawing-files.ts';
@@ -10,6 +11,7 @@ const flush = (shot) => shot.editor.replica.flush();
 const shotNames = async ({ api, content }) =>
   (await api.json('GET', `/films/${content().filmId}/shots`)).map(({ name }) => name);
 const open = (device, { id }) => drive(server(), device.api.token(), id, { watch: true });
+const isUpload = (request) => request.startsWith('PUT /media');
 const isOps = (request) => request.endsWith('/ops');
 
 /** Mary has drawn offline, and the admin has had the shot since. */
@@ -54,16 +56,52 @@ test('offline, Reload returns to the last confirmed copy, and later work is stil
   expect(await shot.pixel(300, 100)).toEqual(INK);
 });
 
+test('Reload does not discard what another tab has added to the work that it counted', async () => {
+  const shot = await openShot();
+  shot.network.intercept = OFFLINE;
+  shot.pen.stroke([100, 100]);
+  await flush(shot);
+  const tab = await shot.openElsewhere({ store: shot.store, network: OFFLINE });
+  await tab.pixel(100, 100);
+  tab.pen.stroke([200, 100]);
+  await flush(tab);
+  await expect(shot.editor.replica.reload()).rejects.toThrow('nothing was discarded');
+  expect([shot.saveState().pendingOps, await shot.pixel(200, 100)]).toEqual([2, INK]);
+});
+
+test('Reload works on a full device, and while a file is on its way', async () => {
+  const store = memoryStore();
+  const disk = { full: false };
+  const write = (change) =>
+    disk.full && change.put?.length ? Promise.reject(new Error('quota')) : store.write(change);
+  const shot = await openShot({ store: { ...store, write } });
+  const upload = Promise.withResolvers();
+  shot.network.intercept = async (request, send) => (isUpload(request) && (await upload.promise), send());
+  shot.pen.stroke([100, 100]);
+  shot.editor.replica.saveNow();
+  await until(() => shot.requests.some(isUpload));
+  disk.full = true;
+  shot.pen.stroke([200, 100]);
+  const reloaded = shot.editor.replica.reload();
+  await until(() => shot.saveState().status === 'saved');
+  upload.resolve();
+  await reloaded;
+
+  disk.full = false;
+  shot.pen.stroke([300, 100]);
+  await shot.save();
+  const other = await shot.openElsewhere();
+  const pixels = [await other.pixel(100, 100), await other.pixel(200, 100), await other.pixel(300, 100)];
+  expect(pixels).toEqual([TRANSPARENT, TRANSPARENT, INK]);
+});
+
 test('held uploads send no op, even from a save that was under way', async () => {
   const shot = await openShot();
   const upload = Promise.withResolvers();
-  shot.network.intercept = async (request, send) => (
-    request.startsWith('PUT /media') && (await upload.promise),
-    send()
-  );
+  shot.network.intercept = async (request, send) => (isUpload(request) && (await upload.promise), send());
   shot.pen.stroke([100, 100]);
   shot.editor.replica.saveNow();
-  await until(() => shot.requests.some((request) => request.startsWith('PUT /media')));
+  await until(() => shot.requests.some(isUpload));
   const letGo = shot.editor.replica.holdUploads();
   upload.resolve();
   await shot.editor.replica.refresh();
@@ -90,6 +128,16 @@ test('an artist saves locked-out work as a new shot, once though the answer is l
     [],
     TRANSPARENT,
   ]);
+});
+
+test('work that was saved as a new shot is not also merged, though a second tab took the outbox meanwhile', async () => {
+  const { mary } = await lockedOut();
+  mary.network.intercept = async (request, send) => {
+    if (request.endsWith('from-content')) await mary.openElsewhere({ store: mary.store, watch: true });
+    return send();
+  };
+  await strandedOn(mary)[0].saveAsNewShot();
+  expect([strandedOn(mary), await mary.store.keys('outbox/')]).toEqual([[], []]);
 });
 
 test('work on a deleted shot becomes a new shot, with the pixels that the server dropped', async () => {
@@ -166,6 +214,38 @@ test('after a restore the device keeps each shot that differs or is missing, ope
   expect(await (await open(shot, await kept[0].saveAsNewShot())).pixel(100, 100)).toEqual(INK);
   await kept[1].discard();
   expect(strandedOn(relaunched)).toEqual([]);
+});
+
+test('Reload, after a relaunch, leaves the files of a copy that a restore set aside', async () => {
+  const shot = await openShot();
+  const restore = await backUp(server());
+  shot.pen.stroke([100, 100]);
+  await shot.save();
+  shot.pen.stroke([200, 100]);
+  await restore();
+  await shot.editor.replica.refresh();
+  await shot.workspace.shots.close();
+
+  const relaunched = await shot.openElsewhere({ store: shot.store });
+  await relaunched.editor.replica.reload();
+  await relaunched.workspace.shots.checkEpoch();
+  const rescued = await open(shot, await strandedOn(relaunched)[0].saveAsNewShot());
+  expect([await rescued.pixel(100, 100), await rescued.pixel(200, 100)]).toEqual([INK, INK]);
+});
+
+test('where a restore lost the film, the files hold its saved drawings as well as those that were waiting', async () => {
+  const restore = await backUp(server());
+  const shot = await openShot({ drawings: 2 });
+  shot.pen.stroke([100, 100]);
+  await shot.save();
+  shot.timeline.seek(3);
+  shot.pen.stroke([200, 100]);
+  await restore();
+  await flush(shot);
+  await shot.workspace.shots.checkEpoch();
+  const [work, ...more] = strandedOn(shot);
+  const { files } = await drawingFiles(shot.workspace, work);
+  expect([work.cause, more, Object.keys(files).length]).toEqual(['restored', [], 2]);
 });
 
 test('unsent work that meets a restored server is merged, and nothing is set aside if nothing was lost', async () => {

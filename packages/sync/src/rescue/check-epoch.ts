@@ -7,14 +7,14 @@ import { keptCopyPut } from './kept-copies.ts';
 
 const CHECKED_EPOCH = 'epoch';
 
-/** If the server has gone back to a backup, sets every shot on the device against it, open or not. */
+/** If the server has gone back to a backup, sets every shot on the device against it, open or not. Gives its epoch. */
 export async function checkEpoch(
   parts: SyncParts,
   refresh: (shotId: string) => Promise<void>,
-): Promise<void> {
+): Promise<string> {
   const { api, store, newId } = parts;
   const { epoch } = await api.json<{ epoch: string }>('GET', '/epoch');
-  if ((await store.get(CHECKED_EPOCH)) === epoch) return;
+  if ((await store.get(CHECKED_EPOCH)) === epoch) return epoch;
   for (const shotId of await shotsWithCopies(store)) {
     const copy = await loadCopy(store, shotId);
     if (!copy || copy.epoch === epoch) continue;
@@ -27,4 +27,5 @@ export async function checkEpoch(
     }
   }
   await writeTo(store, { put: [[CHECKED_EPOCH, epoch]] });
+  return epoch;
 }

@@ -14,6 +14,12 @@ export function keptCopyPut(copy: KeptCopy, id: string): StorePut {
 }
 
 /** The cache must keep every file that these name: the server may no longer have it. */
-export async function loadKeptCopies(store: DeviceStore): Promise<(KeptCopy & { readonly key: string })[]> {
-  return (await store.entries(KEPT)).map(([key, value]) => ({ key, ...parseStored<KeptCopy>(value) }));
+export async function loadKeptCopies(
+  store: DeviceStore,
+  shotId = '',
+): Promise<(KeptCopy & { readonly key: string })[]> {
+  return (await store.entries(KEPT + shotId)).map(([key, value]) => ({
+    key,
+    ...parseStored<KeptCopy>(value),
+  }));
 }

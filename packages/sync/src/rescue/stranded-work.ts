@@ -20,7 +20,11 @@ export interface StrandedWork {
 
 const rescuedName = ({ name }: Shot) => nameWithSuffix(name, '(rescued)');
 
-export function strandedOutbox(parts: SyncParts, replica: ShotReplica, cause: Obstacle): StrandedWork {
+export function strandedOutbox(
+  parts: SyncParts,
+  replica: ShotReplica,
+  cause: StrandedWork['cause'],
+): StrandedWork {
   const { shot } = replica.state.getState();
   return {
     id: shot.id,
@@ -36,7 +40,7 @@ export function strandedOutbox(parts: SyncParts, replica: ShotReplica, cause: Ob
         .flatMap(({ drawings }) => drawings)
         .filter(({ layers }) => layers.some(({ bitmapKey }) => keys.has(bitmapKey)));
       const ids = new Set(painted.map(({ id }) => id));
-      return { content, isWanted: (drawingId) => ids.has(drawingId) };
+      return { content, isWanted: (drawingId) => cause === 'restored' || ids.has(drawingId) };
     },
     saveAsNewShot: () => replica.moveWork((state) => saveAsNewShot(parts, state, rescuedName(state.shot))),
     discard: () => replica.moveWork(() => Promise.resolve()),
