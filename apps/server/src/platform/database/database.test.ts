@@ -108,3 +108,11 @@ describe('writes that arrive together', () => {
     expect(committedNotes(path)).toEqual(['b']);
   });
 });
+
+test('a failure that ends the whole transaction, as a full disk can, is reported as itself', async () => {
+  const { database } = await newDatabase();
+  const insert = sql`insert or rollback into wrongCodes values (null, null)`;
+  await expect(database.write((db) => insert.execute(db))).rejects.toMatchObject({
+    code: 'SQLITE_CONSTRAINT_NOTNULL',
+  });
+});

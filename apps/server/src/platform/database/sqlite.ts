@@ -45,6 +45,10 @@ function keepingStatements(sqlite: Sqlite.Database): SqliteDatabase {
   return {
     prepare: (text) => (/^\s*pragma/i.test(text) ? sqlite.prepare(text) : compiled.memo(text)),
     close: () => sqlite.close(),
+    // Kysely reads this to learn that a failure has ended the transaction.
+    get inTransaction() {
+      return sqlite.inTransaction;
+    },
   };
 }
 
