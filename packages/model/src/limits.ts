@@ -24,6 +24,8 @@ export const LIMITS = {
   /** Any other imported file, and all that is in an archive. */
   importedFileBytes: 1024 * 1024 * 1024,
   unpackedBytes: 4 * 1024 * 1024 * 1024,
+  paletteFileBytes: 4 * 1024 * 1024,
+  brushFileBytes: 256 * 1024 * 1024,
   soundMinutes: 60,
   soundClipsInShot: 64,
   soundOffsetFrames: 1_000_000,

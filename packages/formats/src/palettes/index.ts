@@ -1,0 +1,2 @@
+export * from './read-palette.ts';
+export type { Palette, Swatch } from './swatch.ts';
