@@ -7,6 +7,7 @@ import { tipRoutes } from './features/brushes/tip-routes.ts';
 import { filmRoutes } from './features/films/routes.ts';
 import { frameRoutes } from './features/frames/routes.ts';
 import { imageRoutes } from './features/images/routes.ts';
+import { importRoutes } from './features/imports/routes.ts';
 import { liveRoutes } from './features/live/routes.ts';
 import { lockRoutes } from './features/locks/routes.ts';
 import { mediaRoutes } from './features/media/routes.ts';
@@ -44,6 +45,7 @@ const FEATURES: readonly ((app: Routes, services: Services) => void | Promise<vo
   imageRoutes,
   soundRoutes,
   soundtrackRoutes,
+  importRoutes,
 ];
 
 export async function addRoutes(app: FastifyInstance, services: Services): Promise<void> {

@@ -30,6 +30,7 @@ export * from './records/sound.ts';
 export * from './wire/brushes.ts';
 export * from './wire/exports.ts';
 export * from './wire/films.ts';
+export * from './wire/imports.ts';
 export * from './wire/live.ts';
 export * from './wire/locks.ts';
 export * from './wire/palettes.ts';

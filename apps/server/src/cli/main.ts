@@ -6,6 +6,7 @@ const COMMANDS: Record<string, () => Promise<Command>> = {
   serve: async () => (await import('./serve.ts')).serveCommand,
   token: async () => (await import('./token.ts')).tokenCommand,
   render: async () => (await import('./render.ts')).renderCommand,
+  import: async () => (await import('./import.ts')).importCommand,
   backup: async () => (await import('./backup.ts')).backupCommand,
   restore: async () => (await import('./restore.ts')).restoreCommand,
   check: async () => (await import('./check.ts')).checkCommand,

@@ -144,6 +144,14 @@ export const ROUTES: Record<string, readonly [Statuses, body?: unknown]> = {
   ],
   'DELETE /films/{id}/soundtrack': [admins(204)],
 
+  // Whoever is let in is told that the form has no file.
+  'POST /films/import': [users(400)],
+  'POST /films/{id}/shots/import': [admins(400)],
+  'POST /shots/{id}/prepare-import': [members(400)],
+  'POST /palette-colors/import': [users(400)],
+  'POST /films/{id}/colors/import': [members(400)],
+  'POST /brush-presets/import': [users(400)],
+
   'GET /palette-colors': [users()],
   'POST /palette-colors': [users(201), SAMPLE_COLOR],
   'GET /palette-colors/{id}': [owner()],

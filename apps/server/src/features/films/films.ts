@@ -76,8 +76,8 @@ export async function createFilm(
   ownerId: string,
   input: FilmInput,
   now: string,
+  id: string = randomUUID(),
 ): Promise<MemberFilm> {
-  const id = randomUUID();
   await db
     .insertInto('films')
     .values({ ...input, id, ownerId, createdAt: now, updatedAt: now })

@@ -14,7 +14,7 @@ import { requireLivingFilm } from '../media/discard.ts';
 import { recordFile } from '../media/file-rows.ts';
 import { storeOnce, type StoredFile } from '../media/store-once.ts';
 
-function peaksOf({ channels, values }: Piece): Uint8Array {
+export function peaksOf({ channels, values }: Piece): Uint8Array {
   const run = SAMPLES_IN_PEAK * channels;
   return Uint8Array.from({ length: Math.ceil(values.length / run) }, (_, peak) => {
     let loudest = 0;

@@ -9,7 +9,7 @@ function statusOf(error: unknown): number {
   return error instanceof Error && 'statusCode' in error ? Number(error.statusCode) : 500;
 }
 
-function problemFor(error: unknown, request: FastifyRequest): HttpProblem {
+export function problemFor(error: unknown, request: FastifyRequest): HttpProblem {
   if (error instanceof HttpProblem) return error;
   if (isStorageFull(error)) return new HttpProblem(507, "The server's disk is full.");
   switch (codeOf(error) ?? '') {

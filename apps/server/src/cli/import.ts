@@ -1,0 +1,78 @@
+import { FormatError } from '@pegbar/formats';
+import { IMPORT_LINES_TYPE, type ImportedShots, type ImportLine, type MemberFilm } from '@pegbar/model';
+import { Command } from 'commander';
+import { mkdtemp, rm } from 'node:fs/promises';
+import { tmpdir } from 'node:os';
+import { join } from 'node:path';
+import { createInterface } from 'node:readline';
+import { Readable } from 'node:stream';
+import type { ReadableStream } from 'node:stream/web';
+import type { Watcher } from '../features/backup/stored-files.ts';
+import { OperatorError } from '../platform/errors.ts';
+import { formFor } from './import-form.ts';
+import { shareDone, terminalWatcher } from './long-work.ts';
+import { remoteServer } from './remote-server.ts';
+
+interface ImportFlags {
+  readonly film: string;
+  readonly name?: string;
+  readonly panels?: true;
+}
+
+async function resultIn(
+  { body }: Response,
+  { signal, onProgress }: Required<Watcher>,
+): Promise<ImportedShots> {
+  try {
+    for await (const text of createInterface({ input: Readable.fromWeb(body as ReadableStream) })) {
+      const line = JSON.parse(text) as ImportLine<ImportedShots>;
+      if ('result' in line) return line.result;
+      if ('problem' in line) throw new OperatorError(line.problem.detail);
+      const { stage, done, total } = line.progress;
+      if (stage === 'reading' && total) onProgress(done, total);
+    }
+  } catch (error) {
+    if (error instanceof OperatorError) throw error;
+  }
+  signal.throwIfAborted();
+  throw new OperatorError(
+    'The connection broke before the server had answered; look at the film before you try again.',
+  );
+}
+
+async function importInputs(inputs: string[], { film: filmId, name, panels }: ImportFlags): Promise<void> {
+  const server = remoteServer(process.env);
+  const watcher = terminalWatcher(shareDone);
+  const { signal } = watcher;
+  const path = `/films/${encodeURIComponent(filmId)}`;
+  // Asked first, so that a wrong id or token costs no upload.
+  const film = await server.json<MemberFilm>('GET', path, undefined, signal);
+  if (film.role !== 'admin') throw new OperatorError("Only the film's admins can add shots.");
+
+  const scratch = await mkdtemp(join(tmpdir(), 'pegbar-import-'));
+  try {
+    const { form, losses } = await formFor(inputs, { scratch, signal, name, fitTo: film });
+    const query = new URLSearchParams({
+      ...(name !== undefined && { name }),
+      ...(panels && { panels: 'true' }),
+    });
+    const init = { method: 'POST', headers: { accept: IMPORT_LINES_TYPE }, body: form, signal };
+    const result = await resultIn(await server.send(`${path}/shots/import?${query}`, init), watcher);
+    for (const { where, message } of [...losses, ...result.losses]) {
+      console.error(`${where}: ${message}`.replace(/\p{Cc}/gu, ' '));
+    }
+    for (const { id } of result.shots) console.log(id);
+  } catch (error) {
+    throw error instanceof FormatError ? new OperatorError(error.message) : error;
+  } finally {
+    await rm(scratch, { recursive: true, force: true, maxRetries: 3 });
+  }
+}
+
+export const importCommand = new Command('import')
+  .description('add files or a folder to a film on the server of PEGBAR_URL, and print each new shot’s id')
+  .argument('<input...>', 'a shot folder, a .pegbar, PSD, OpenRaster or XDTS file, images, a GIF or a video')
+  .requiredOption('--film <id>', 'the film, of which the user of PEGBAR_TOKEN is an admin')
+  .option('--name <name>', 'for a shot that has none, in place of its file’s')
+  .option('--panels', 'make a shot of each image, as for a storyboard')
+  .action(importInputs);
