@@ -63,6 +63,7 @@ export { default as HardDriveDownload } from 'lucide-react-native/icons/hard-dri
 export { default as Hash } from 'lucide-react-native/icons/hash';
 export { default as History } from 'lucide-react-native/icons/history';
 export { default as ImagePlus } from 'lucide-react-native/icons/image-plus';
+export { default as Import } from 'lucide-react-native/icons/import';
 export { default as Info } from 'lucide-react-native/icons/info';
 export { default as KeyRound } from 'lucide-react-native/icons/key-round';
 export { default as Keyboard } from 'lucide-react-native/icons/keyboard';

@@ -1,3 +1,4 @@
+export { isOneDrawing } from './import-commands.ts';
 export { isKey } from './navigation.ts';
 export { repeatedFrames } from './surface/hit-test.ts';
 export { openTimelineSurface, type MenuSubject, type TimelineSurface } from './surface/open-surface.ts';

@@ -4,6 +4,7 @@ import type { Workspace } from '../workspace.ts';
 import { drawingClipboard } from './drawing-clipboard.ts';
 import { drawingCommands } from './drawing-commands.ts';
 import { drawingSelection } from './drawing-selection.ts';
+import { importCommands } from './import-commands.ts';
 import { navigation } from './navigation.ts';
 import type { Playback } from './playback.ts';
 import { rangeCommands } from './range-commands.ts';
@@ -39,6 +40,7 @@ export function timelineCommands(
     ...sequences,
     ...drawingCommands(editing, edits, session, sequences.addSequence),
     ...drawingClipboard(editing, edits, { replica, workspace, session }),
+    ...importCommands(editing, edits, session),
 
     /** For admins, and only with a connection. `null` lets the longest sequence decide again. */
     setCutLength: async (cutFrames: number | null): Promise<void> => {
