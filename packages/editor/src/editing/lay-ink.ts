@@ -43,13 +43,12 @@ function dry(editing: Editing, { drawingId, layer, setup, at }: PaintTarget, ink
   return isDone ? { drawingId, layerId: layer.id, under: pictureOf(layer) } : undefined;
 }
 
-/** For ink that its own layer cannot take: paint goes on a new layer above, so that it is not lost. */
-function dryAbove(editing: Editing, { drawingId, layer: below, at }: PaintTarget, ink: Ink, trouble: string) {
-  const { previews, cursor, newId, notify } = editing;
-  if (ink.mode !== 'paint') {
-    notify(`“${below.name}” ${trouble}, so it cannot be changed.`);
-    return undefined;
-  }
+function refuse({ notify }: Editing, reason: string): undefined {
+  notify(reason);
+}
+
+function dryOnNewLayer(editing: Editing, { drawingId, layer: below, at }: PaintTarget, ink: Ink) {
+  const { previews, cursor, newId } = editing;
   const { drawing } = findDrawing(previews.content, drawingId)!;
   const { parentGroupId, place } = placeAbove(drawing, below);
   const layer = {
@@ -58,19 +57,31 @@ function dryAbove(editing: Editing, { drawingId, layer: below, at }: PaintTarget
   };
   const setup: Op = { type: 'addLayer', drawingId, place, layer };
   const landed = dry(editing, { drawingId, layer, setup, at: { ...at, layerId: layer.id } }, ink);
-  if (!landed) return undefined;
-  cursor.selectLayer(layer.id);
-  notify(`“${below.name}” ${trouble}, so this went on a new layer above it.`);
+  if (landed) cursor.selectLayer(layer.id);
   return landed;
 }
 
-function dryWhereItCan(editing: Editing, target: PaintTarget | undefined, ink: Ink): Landing | undefined {
-  // Someone else deleted the layer under the pen: the ink goes to what is there now.
-  const found = target ?? targetAtCursor(editing);
-  if (typeof found === 'string') {
-    editing.notify(found);
-    return undefined;
-  }
+/** For ink that its own layer cannot take: paint goes on a new layer above, so that it is not lost. */
+function dryAbove(editing: Editing, target: PaintTarget, ink: Ink, trouble: string) {
+  const because = `“${target.layer.name}” ${trouble}`;
+  if (ink.mode !== 'paint') return refuse(editing, `${because}, so it cannot be changed.`);
+  const landed = dryOnNewLayer(editing, target, ink);
+  if (landed) editing.notify(`${because}, so this went on a new layer above it.`);
+  return landed;
+}
+
+/** Someone else deleted the layer under the pen. Paint goes beside what is there now, and spoils none of it. */
+function dryWithoutLayer(editing: Editing, { layer }: PaintTarget, ink: Ink) {
+  const because = `“${layer.name}” has been deleted`;
+  if (ink.mode !== 'paint') return refuse(editing, `${because}, so it cannot be changed.`);
+  const found = targetAtCursor(editing);
+  if (typeof found === 'string') return refuse(editing, found);
+  const landed = found.setup ? dry(editing, found, ink) : dryOnNewLayer(editing, found, ink);
+  if (landed) editing.notify(`${because}, so this went on a new layer.`);
+  return landed;
+}
+
+function dryWhereItCan(editing: Editing, found: PaintTarget, ink: Ink): Landing | undefined {
   const claim = editing.claims.holderOf(found.layer.id);
   if (claim) return dryAbove(editing, found, ink, `is being painted by ${claim.name}`);
   const isEmpty = found.layer.bitmapKey === null;
@@ -112,7 +123,7 @@ export function layInk(editing: Editing, target: PaintTarget, wholeInk: Ink): We
           preview.remove();
           let landed: Landing | undefined;
           try {
-            landed = dryWhereItCan(editing, current, ink);
+            landed = current ? dryWhereItCan(editing, current, ink) : dryWithoutLayer(editing, target, ink);
           } finally {
             endClaim();
             onDone(landed);

@@ -64,7 +64,8 @@ export class Following {
     const { userId } = this.state.getState();
     if (userId === undefined) return;
     const leader = this.#parts.people.state.getState().others.find((each) => each.userId === userId);
-    if (!leader) return this.stop();
+    // Just after a shot opens, nobody has been heard of yet.
+    if (!leader) return this.#leader && this.stop();
     if (leader === this.#leader) return;
     this.#leader = leader;
     this.#steer();

@@ -1,4 +1,11 @@
-import { exposureAt, shotLength, type DrawingNode, type SequenceNode, type ShotContent } from '@pegbar/model';
+import {
+  exposureAt,
+  LIMITS,
+  shotLength,
+  type DrawingNode,
+  type SequenceNode,
+  type ShotContent,
+} from '@pegbar/model';
 import type { Ink, StrokeEngine } from '@pegbar/paint';
 import { rectOfSize, type Point } from '@pegbar/render';
 import type { Clock } from '@pegbar/sync';
@@ -9,11 +16,14 @@ import type { GuestScene, Screen } from '../screen/screen.ts';
 import type { GuestStroke, StampingParts } from './guest-stroke.ts';
 import { GuestStrokes } from './guest-strokes.ts';
 import { HeldPictures } from './held-pictures.ts';
+import { EFFORT_A_FRAME } from './stamping-effort.ts';
 
 /** How many strokes are stamped for one frame. While this person draws, it is one for every second frame. */
 const TURNS_A_FRAME = 6;
 /** Each wet stroke costs every frame. While this person draws, further ones wait for room, pen-up or their file. */
 const STROKES_WHILE_DRAWING = 4;
+/** With this much wet ink in memory, no more is stamped until some of it has been saved. */
+const MOST_INKED_PX = 4 * LIMITS.shotSidePx ** 2;
 
 type FrameOf = (sequence: SequenceNode) => number;
 
@@ -78,7 +88,8 @@ export class GuestInk {
 
     const inSight = this.strokes.all.filter(({ begin }) => this.#inSight.has(begin.drawingId));
     const showing = this.#showingAmong(inSight);
-    const hasChanged = this.#takeTurns(showing);
+    const hasRoom = this.strokes.all.reduce((sum, { inkedPx }) => sum + inkedPx, 0) < MOST_INKED_PX;
+    const hasChanged = hasRoom && this.#takeTurns(showing);
     this.#showPens(showing);
     const live = new Map<string, LiveLayer>();
     for (const layer of layers) {
@@ -90,7 +101,7 @@ export class GuestInk {
           onlyAdds: inks.every(({ mode }) => mode === 'paint'),
         });
     }
-    const isBehind = showing.some((stroke) => stroke.isBehind);
+    const isBehind = hasRoom && showing.some((stroke) => stroke.isBehind);
     return { content: this.strokes.content, live, hasChanged, isBehind };
   }
 
@@ -107,9 +118,11 @@ export class GuestInk {
   #takeTurns(showing: readonly GuestStroke[]): boolean {
     const turns = this.#parts.previews.isShowing ? ++this.#frames % 2 : TURNS_A_FRAME;
     const due = showing.filter((stroke) => stroke.isBehind).sort((a, b) => a.turn - b.turn);
+    let effort = 0;
     for (const stroke of due.slice(0, turns)) {
       stroke.turn = ++this.#turns;
-      stroke.stamp(this.#stamping);
+      effort += stroke.stamp(this.#stamping);
+      if (effort >= EFFORT_A_FRAME) break;
     }
     return due.length > 0 && turns > 0;
   }

@@ -1,14 +1,17 @@
 import { NUMBERS_IN_SAMPLE, type StrokeMessage } from '@pegbar/model';
 import type { Ink, Stroke, StrokeEngine } from '@pegbar/paint';
-import type { Point, Rect, SkiaApi } from '@pegbar/render';
+import { distanceBetween, type Point, type Rect, type SkiaApi } from '@pegbar/render';
 import { shapePiece, type Piece } from '../move/pieces.ts';
 import { inkInside } from '../selection/selection.ts';
 import type { Snapped } from '../tools/shape-snap.ts';
 import type { StrokeBegin } from './outgoing-stroke.ts';
 import { sampleAt } from './sample-numbers.ts';
+import { EFFORT_A_FRAME, effortOfShape, effortOfStep, MOST_EFFORT_AT_ONCE } from './stamping-effort.ts';
 
 /** A long stroke that has just come into view is caught up with over a few frames. */
 const SAMPLES_A_TURN = 400;
+
+const areaOf = (rect: Rect | undefined) => (rect ? rect.width * rect.height : 0);
 
 export interface StampingParts {
   readonly skia: SkiaApi;
@@ -28,6 +31,8 @@ export class GuestStroke {
   /** The number of its last turn at stamping. */
   turn = 0;
   ink: Ink | undefined;
+  /** The area of its ink's box, which bounds the memory that it takes. */
+  inkedPx = 0;
   pen: Point | undefined;
 
   readonly #numbers: number[] = [];
@@ -66,31 +71,56 @@ export class GuestStroke {
     this.#isBehind = true;
   }
 
-  stamp({ skia, strokes, area }: StampingParts): void {
+  /** Gives the effort that it took. */
+  stamp(parts: StampingParts): number {
     const { style, outline } = this.begin;
-    const count = this.#numbers.length / NUMBERS_IN_SAMPLE;
+    const snapped = this.#snapped;
+    const shapeEffort = snapped ? effortOfShape(style.brush, snapped) : Infinity;
     this.#piece?.dispose();
     this.#piece = undefined;
     this.#isBehind = false;
-    if (this.#snapped) {
-      const beginExact = () => strokes.begin({ ...style, brush: { ...style.brush, smoothing: 0 } }, area);
-      this.#piece = shapePiece(this.#snapped.shape, this.#snapped.pressure, beginExact);
-      this.pen = count > 0 ? sampleAt(this.#numbers, count - 1) : undefined;
-      this.ink = inkInside(skia, outline, this.#piece.inkAt());
-      return;
-    }
-    const stroke = (this.#stroke ??= strokes.begin(style, area));
-    const length = Math.min(count - this.#stamped, SAMPLES_A_TURN);
-    const samples = Array.from({ length }, () => sampleAt(this.#numbers, this.#stamped++));
-    stroke.add(samples);
-    this.#isBehind = this.#stamped < count;
-    if (this.#isLifted && !this.#isBehind) stroke.end();
-    this.pen = samples.at(-1) ?? this.pen;
-    this.ink = inkInside(skia, outline, stroke);
+    const isShape = snapped && shapeEffort <= MOST_EFFORT_AT_ONCE;
+    const { ink, effort } = isShape
+      ? { ink: this.#stampShape(parts, snapped), effort: shapeEffort }
+      : this.#stampOn(parts);
+    this.ink = inkInside(parts.skia, outline, ink);
+    this.inkedPx = areaOf(this.#stroke?.bounds) + (isShape ? areaOf(ink.bounds) : 0);
+    return effort;
   }
 
   dispose(): void {
     this.#stroke?.dispose();
     this.#piece?.dispose();
+  }
+
+  get #count(): number {
+    return this.#numbers.length / NUMBERS_IN_SAMPLE;
+  }
+
+  #stampShape({ strokes, area }: StampingParts, { shape, pressure }: Snapped): Ink {
+    const { style } = this.begin;
+    const beginExact = () => strokes.begin({ ...style, brush: { ...style.brush, smoothing: 0 } }, area);
+    this.#piece = shapePiece(shape, pressure, beginExact);
+    this.pen = this.#count > 0 ? sampleAt(this.#numbers, this.#count - 1) : undefined;
+    return this.#piece.inkAt();
+  }
+
+  #stampOn({ strokes, area }: StampingParts): { ink: Ink; effort: number } {
+    const { style } = this.begin;
+    const stroke = (this.#stroke ??= strokes.begin(style, area));
+    const until = Math.min(this.#count, this.#stamped + SAMPLES_A_TURN);
+    let effort = 0;
+    for (; this.#stamped < until && effort < EFFORT_A_FRAME; this.#stamped++) {
+      const sample = sampleAt(this.#numbers, this.#stamped);
+      const last = sampleAt(this.#numbers, Math.max(0, this.#stamped - 1));
+      const step = effortOfStep(style.brush, distanceBetween(last, sample));
+      if (step > MOST_EFFORT_AT_ONCE) return { ink: stroke, effort };
+      effort += step;
+      stroke.add([sample]);
+      this.pen = sample;
+    }
+    this.#isBehind = this.#stamped < this.#count;
+    if (this.#isLifted && !this.#isBehind) stroke.end();
+    return { ink: stroke, effort };
   }
 }

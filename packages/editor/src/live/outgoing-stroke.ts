@@ -4,8 +4,10 @@ import { throttle, type Clock, type Throttle } from '@pegbar/sync';
 import type { Snapped } from '../tools/shape-snap.ts';
 import { numbersOf } from './sample-numbers.ts';
 
-/** Under a frame at 60 Hz, so that a frame's samples leave at once, and a faster pen's are gathered. */
-const SEND_GAP_MS = 12;
+/** Under a frame at 120 Hz, so that a frame's samples leave at once, and a faster pen's are gathered. */
+const SEND_GAP_MS = 8;
+/** After a slow frame, events come in a bunch. A timer for the later ones would wait out the next frame too. */
+const SEND_BURST = 16;
 
 export type StrokeBegin = Extract<StrokeMessage, { type: 'strokeBegin' }>;
 
@@ -30,7 +32,7 @@ export class OutgoingStroke {
   constructor({ clock, send }: OutgoingParts, begin: StrokeBegin) {
     this.begin = begin;
     this.#send = send;
-    this.#sending = throttle(clock, SEND_GAP_MS, () => this.#sendNews());
+    this.#sending = throttle(clock, SEND_GAP_MS, () => this.#sendNews(), SEND_BURST);
     send(begin);
   }
 

@@ -98,3 +98,16 @@ test("a follower goes on following when the leader's retiming moves its drawing"
   await delivered(artist, viewer);
   expect(viewer.editor.cursor.current.frame).toBe(5);
 });
+
+test('following can start before the leader has been heard of', async () => {
+  const artist = await openShot({ drawings: 3, live: true });
+  artist.timeline.seek(5);
+  const viewer = await watch(artist);
+  await delivered(artist, viewer);
+  viewer.sockets.cut();
+  await until(() => othersIn(viewer).length === 0);
+  viewer.editor.live.following.start(artist.editor.replica.painter.userId);
+  viewer.sockets.mend();
+  await until(() => othersIn(viewer).length === 1);
+  expect(viewer.editor.cursor.current.frame).toBe(5);
+});

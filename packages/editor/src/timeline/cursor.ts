@@ -2,6 +2,7 @@ import {
   descendantsOf,
   exposureAt,
   findDrawing,
+  findLayer,
   findSequence,
   sequenceLength,
   shotLength,
@@ -147,13 +148,16 @@ export class Cursor {
     if (layerId !== undefined) this.selectLayer(layerId);
   }
 
-  /** Someone else's retiming or reordering moves the playhead along with its drawing. */
+  /** Someone else's retiming or reordering moves the playhead along with its drawing, and their layer is not taken up. */
   #stayOnDrawing(content: ShotContent): void {
-    const { sequence: was, drawing: worked, frame } = this.current;
+    const { sequence: was, drawing: worked, layer, frame } = this.current;
     const found = worked && findDrawing(content, worked.id);
     if (!was || !found) return;
     const { sequence, drawing } = found;
     this.#sequenceId = sequence.id;
+    const kept = layer && findLayer(drawing, layer.id);
+    if (kept && layerToWorkOn(drawing, this.#chosenLayer) !== kept)
+      this.#chosenLayer = { id: kept.id, name: kept.name };
     if (exposureAt(sequence, frame, shotLength(content))?.drawing === drawing) return;
     const intoHold = (frame - startFrames(was)[was.drawings.indexOf(worked)]!) % sequenceLength(was);
     this.#frame =

@@ -1,36 +1,12 @@
 import { TRANSPARENT } from '@pegbar/render/testing';
 import { expect, test } from 'vitest';
 import { INK, OFFLINE, testStudio, until } from '../testing/index.ts';
+import { drawTogether, heldBy, names } from './testing/draw-together.ts';
 
-const { openShot } = testStudio();
-const heldBy = (shot) => shot.editor.claims.ofOthers.map(({ name }) => name);
-const revisionOf = (shot) => shot.editor.replica.state.getState().shot.revision;
-const names = (shot) => shot.layers().map(({ name }) => name);
-
-/** Artist and Mary in one shot, each able to edit and aware of the other. */
-async function drawTogether(drawings = 1) {
-  const artist = await openShot({ drawings, live: true });
-  await artist.editor.replica.lock.setTogether(true);
-  const mary = await artist.openAs('mary@example.com', { live: true });
-  const both = [artist, mary];
-  await until(() => both.every(({ editor }) => editor.live.people.getState().others.length === 1));
-  async function settle() {
-    for (const each of both) await each.save();
-    const { revision } = await artist.api.json('GET', `/shots/${artist.id}`);
-    await until(() => both.every((each) => revisionOf(each) === revision));
-    expect(mary.content()).toEqual(artist.content());
-  }
-  /** Waits until neither holds a layer. */
-  async function rest() {
-    await settle();
-    for (const each of both) each.wait(30_000);
-    await until(() => both.every((each) => heldBy(each).length === 0));
-  }
-  return { artist, mary, settle, rest };
-}
+const studio = testStudio();
 
 test('two people paint two layers of one drawing at once, and neither fetches the shot', async () => {
-  const { artist, mary, settle } = await drawTogether();
+  const { artist, mary, settle } = await drawTogether(studio);
   mary.editor.layers.add();
   await settle();
   artist.editor.cursor.selectLayer(artist.layers()[0].id);
@@ -48,7 +24,7 @@ test('two people paint two layers of one drawing at once, and neither fetches th
 });
 
 test('a layer is held from pen-down: others cannot paint, delete or merge it, and are told by whom', async () => {
-  const { artist, mary, settle } = await drawTogether(2);
+  const { artist, mary, settle } = await drawTogether(studio, 2);
   artist.editor.layers.add();
   await settle();
   const [bottom, top] = artist.layers().map(({ id }) => id);
@@ -73,7 +49,7 @@ test('a layer is held from pen-down: others cannot paint, delete or merge it, an
 });
 
 test('a layer is free once its painter has moved on or gone idle, and its paint is saved', async () => {
-  const { artist, mary } = await drawTogether(2);
+  const { artist, mary } = await drawTogether(studio, 2);
   const letGo = mary.editor.replica.holdUploads();
   mary.pen.stroke([100, 100]);
   await mary.idle();
@@ -91,7 +67,7 @@ test('a layer is free once its painter has moved on or gone idle, and its paint 
 test.each(['still down', 'lifted'])(
   'of two who start at the same instant, one gets a new layer (pens %s)',
   async (pens) => {
-    const { artist, mary, settle } = await drawTogether();
+    const { artist, mary, settle } = await drawTogether(studio);
     artist.pen.down([100, 100]);
     mary.pen.down([200, 100]);
     expect([artist.onScreen(100, 100), mary.onScreen(200, 100)]).toEqual([INK, INK]);
@@ -107,7 +83,7 @@ test.each(['still down', 'lifted'])(
 );
 
 test('a delete that crosses with a claim is skipped by the server', async () => {
-  const { artist, mary, settle } = await drawTogether(2);
+  const { artist, mary, settle } = await drawTogether(studio, 2);
   artist.timeline.deleteDrawing(artist.drawings()[0].id);
   mary.pen.down([100, 100]);
   await until(() => heldBy(artist).includes('Mary'));
@@ -119,7 +95,7 @@ test('a delete that crosses with a claim is skipped by the server', async () => 
 });
 
 test('a painter who drops offline frees the layer, and their later paint follows the rules for late work', async () => {
-  const { artist, mary, settle } = await drawTogether();
+  const { artist, mary, settle } = await drawTogether(studio);
   mary.pen.down([100, 100]);
   await until(() => heldBy(artist).length === 1);
   mary.sockets.cut();
@@ -134,7 +110,7 @@ test('a painter who drops offline frees the layer, and their later paint follows
 });
 
 test('everyone stays on their drawing when someone retimes or reorders', async () => {
-  const { artist, mary, settle } = await drawTogether(3);
+  const { artist, mary, settle } = await drawTogether(studio, 3);
   const [first, second] = artist.drawings().map(({ id }) => id);
   const place = () => [mary.editor.cursor.current.drawing.id, mary.editor.cursor.current.frame];
   mary.timeline.seek(4);
@@ -152,7 +128,7 @@ test('everyone stays on their drawing when someone retimes or reorders', async (
 });
 
 test("undo takes back only one's own work", async () => {
-  const { artist, mary, settle } = await drawTogether(2);
+  const { artist, mary, settle } = await drawTogether(studio, 2);
   artist.pen.stroke([100, 100]);
   mary.timeline.seek(3);
   mary.pen.stroke([200, 100]);
@@ -175,7 +151,7 @@ test.each([
     (shot) => (shot.timeline.seek(3), shot.editor.layers.add()),
   ],
 ])('undo declines where someone has built on %s', async (_, make, buildOn) => {
-  const { artist, mary, rest } = await drawTogether();
+  const { artist, mary, rest } = await drawTogether(studio);
   make(artist);
   await rest();
   buildOn(mary);
@@ -187,7 +163,7 @@ test.each([
 });
 
 test("undo goes ahead beside someone else's new drawing", async () => {
-  const { artist, mary, settle } = await drawTogether();
+  const { artist, mary, settle } = await drawTogether(studio);
   artist.timeline.addDrawing();
   await settle();
   mary.timeline.addDrawing();

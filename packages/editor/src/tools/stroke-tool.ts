@@ -47,7 +47,8 @@ export function strokeTool(name: 'brush' | 'eraser' | 'shape', parts: StrokePart
     const { journal, repaint } = pixelEdit(editing);
     history.commit(repaint(landed.drawingId, layer, inkedPicture(editing, landed.under, ink)), {
       journal,
-      at,
+      at: { ...at, drawingId: landed.drawingId, layerId: landed.layerId },
+      isWetInk: true,
     });
     mover.float(landed, piece);
   }

@@ -81,7 +81,7 @@ const strokeMessageSchema = z.discriminatedUnion('type', [
     /** How many came before these, so that a viewer can tell a repeat or a gap. */
     from: z.int().min(0).max(STROKE_LIMITS.samples),
     samples: z
-      .array(z.number())
+      .array(z.number().min(-1e9).max(1e9))
       .max(STROKE_LIMITS.samplesInMessage * NUMBERS_IN_SAMPLE)
       .refine(({ length }) => length % NUMBERS_IN_SAMPLE === 0, 'A sample is six numbers.'),
     isLast: z.boolean().optional(),

@@ -6,26 +6,29 @@ export interface Throttle {
   cancel(): void;
 }
 
-export function throttle(clock: Clock, gapMs: number, run: () => void): Throttle {
-  let ranAtMs = -Infinity;
+/** With a `burst`, that many may come close together, and the gap only has to hold on average. */
+export function throttle(clock: Clock, gapMs: number, run: () => void, burst = 1): Throttle {
+  let dueAtMs = -Infinity;
   let timer: unknown;
 
-  function runNow(): void {
+  function cancel(): void {
+    clock.clearTimeout(timer);
     timer = undefined;
-    ranAtMs = clock.now();
+  }
+
+  function runNow(): void {
+    cancel();
+    dueAtMs = Math.max(dueAtMs, clock.now() - (burst - 1) * gapMs) + gapMs;
     run();
   }
 
   return {
     request() {
-      if (timer !== undefined) return;
-      const waitMs = ranAtMs + gapMs - clock.now();
-      if (waitMs > 0) timer = clock.setTimeout(runNow, waitMs);
-      else runNow();
+      const waitMs = dueAtMs - clock.now();
+      // On a busy page a timer is late, so it is not waited for once its time has come.
+      if (waitMs <= 0) runNow();
+      else timer ??= clock.setTimeout(runNow, waitMs);
     },
-    cancel() {
-      clock.clearTimeout(timer);
-      timer = undefined;
-    },
+    cancel,
   };
 }

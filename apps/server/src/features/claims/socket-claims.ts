@@ -2,7 +2,7 @@ import type { ClaimRequest } from '@pegbar/model';
 import { timestamp } from '../../platform/clock.ts';
 import { announceClaims } from '../live/announce.ts';
 import type { Visit } from '../live/visit.ts';
-import { currentLock } from '../locks/lock-rows.ts';
+import { findLockRow } from '../locks/lock-rows.ts';
 import { listClaims, setClaims } from './claim-rows.ts';
 
 /** Takes a socket's requests for layers, and gives its layers up when it closes. */
@@ -17,7 +17,8 @@ export function followClaims({ services, connection, admission, id: shotId, peer
   function write({ serial, layers }: ClaimRequest): Promise<void> {
     return database.write(async (db) => {
       const nowMs = clock();
-      const isTogether = (await currentLock(db, shotId, timestamp(nowMs)))?.together ?? false;
+      // Draw together outlasts a holder who has left, while the lock passes to one of the others.
+      const isTogether = ((await findLockRow(db, shotId))?.togetherUntil ?? '') > timestamp(nowMs);
       await setClaims(db, { shotId, userId, peerId }, isTogether ? layers : [], nowMs);
       announceClaims(db, shotId, await listClaims(db, shotId, timestamp(nowMs)), { peerId, serial });
     });

@@ -2,6 +2,8 @@ import { frameOf, type Outlet } from './outlet.ts';
 
 /** A write costs far more than its bytes do, so a busy room gathers messages for this long. A quiet one does not wait. */
 const GATHER_MS = 8;
+/** With this few sockets, there is too little to save. */
+const FEW_OUTLETS = 3;
 
 interface Pending {
   readonly frame: Buffer;
@@ -25,7 +27,7 @@ export class Broadcast {
     if (this.outlets.size === 0) return;
     if (this.#pending.push({ frame: frameOf(text), author, mayBeDropped }) > 1) return;
     const waitMs = this.#sentAtMs + GATHER_MS - performance.now();
-    if (waitMs > 0) setTimeout(this.#flush, waitMs);
+    if (waitMs > 0 && this.outlets.size > FEW_OUTLETS) setTimeout(this.#flush, waitMs);
     else setImmediate(this.#flush);
   }
 

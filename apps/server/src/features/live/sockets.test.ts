@@ -159,6 +159,11 @@ test.each([
   ['is not JSON', ['{'], SOCKET_CLOSED.badMessage],
   ['only the server may send', [JSON.stringify({ type: 'lock', lock: null })], SOCKET_CLOSED.badMessage],
   ['has half a sample', [JSON.stringify({ ...SAMPLES, samples: [1, 2] })], SOCKET_CLOSED.badMessage],
+  [
+    'has an endless coordinate',
+    [JSON.stringify({ ...SAMPLES, samples: [1e308, 2, 1, 0, 0, 0] })],
+    SOCKET_CLOSED.badMessage,
+  ],
   ['is over 64 KB', [' '.repeat(SOCKET_MESSAGE_BYTES + 1)], 1009],
   ['comes in a flood', Array<string>(10_000).fill('{"type":"presence","frame":1}'), SOCKET_CLOSED.tooFast],
 ])('a message that %s closes that socket alone', async (_, texts, code) => {
