@@ -1,76 +1,38 @@
-import {
-  ancestorsOf,
-  childrenOf,
-  descendantsOf,
-  maskFor,
-  newLayer,
-  withDependents,
-  type LayerFields,
-  type LayerNode,
-} from '@pegbar/model';
+import type { LayerNode } from '@pegbar/model';
 import { foldName } from '../file-names/index.ts';
 import { heldContent, type HeldSequence } from '../holds/index.ts';
 import type { Loss, ShotDocument } from '../shot-document.ts';
 import { celKey, celLosses, celsOf } from './cel-names.ts';
 import { heldTrack } from './held-track.ts';
+import { layerIndex, type LayerIndex } from './layer-index.ts';
 import type { Timesheet, Track } from './read-timesheet.ts';
 
 // Clip Studio saves a cut as a PSD in which a track is a folder, at any depth, and a cel is a layer or folder in it.
 
-type Layers = readonly LayerNode[];
-
-const celsIn = (layers: Layers, folder: LayerNode) =>
-  childrenOf(layers, folder.id).filter(({ maskOf }) => maskOf === null);
-
 /** Tracks and folders both run bottom to top, which pairs up those of one name. */
-function trackFolders(layers: Layers, tracks: readonly Track[]): Map<LayerNode, Track> {
-  const groups = descendantsOf(layers, null).filter(({ kind }) => kind === 'group');
+function trackFolders(layers: LayerIndex, tracks: readonly Track[]): Map<LayerNode, Track> {
   const folders = new Map<LayerNode, Track>();
   for (const track of tracks) {
     const keys = new Set(celsOf(track).map((cel) => celKey(cel, track.name)));
-    const named = groups.filter(
+    const named = layers.groups.filter(
       (group) =>
         foldName(group.name) === foldName(track.name) &&
-        ![group, ...ancestorsOf(layers, group)].some((each) => folders.has(each)),
+        ![group, ...layers.foldersAround(group)].some((each) => folders.has(each)),
     );
     const holdsCel = (group: LayerNode) =>
-      celsIn(layers, group).some(({ name }) => keys.has(celKey(name, track.name)));
+      layers.itemsIn(group.id).some(({ name }) => keys.has(celKey(name, track.name)));
     const folder = named.find(holdsCel) ?? named[0];
     if (folder) folders.set(folder, track);
   }
   return folders;
 }
 
-function changesItsLayers(layers: Layers, group: LayerNode): boolean {
-  const blends = [group, ...descendantsOf(layers, group.id)].some(({ blendMode }) => blendMode !== 'normal');
-  return group.opacity < 1 || maskFor(layers, group) !== undefined || (!group.passThrough && blends);
-}
-
-/** Some siblings as a drawing's layers, inside those of their folders that change how they look. */
-function liftedOut(layers: Layers, siblings: Layers): LayerFields[] {
-  const folders = ancestorsOf(layers, siblings[0]!).filter((group) => changesItsLayers(layers, group));
-  const kept = new Set([
-    ...siblings.flatMap((layer) => withDependents(layers, layer)),
-    ...folders.flatMap((group) => [group, maskFor(layers, group) ?? group]),
-  ]);
-  return descendantsOf(layers, null)
-    .filter((layer) => kept.has(layer))
-    .map((layer) =>
-      // Without its order key, since layers of several levels may now be siblings.
-      newLayer({
-        ...layer,
-        visible: layer.visible || folders.includes(layer),
-        parentGroupId: ancestorsOf(layers, layer).find((group) => kept.has(group))?.id ?? null,
-      }),
-    );
-}
-
-function trackSequence(layers: Layers, folder: LayerNode, track: Track, losses: Loss[]): HeldSequence {
-  const byKey = new Map(celsIn(layers, folder).map((cel) => [celKey(cel.name, track.name), cel]));
+function trackSequence(layers: LayerIndex, folder: LayerNode, track: Track, losses: Loss[]): HeldSequence {
+  const byKey = new Map(layers.itemsIn(folder.id).map((cel) => [celKey(cel.name, track.name), cel]));
   const used = new Map(celsOf(track).map((name) => [name, byKey.get(celKey(name, track.name))]));
   const shown = new Set(used.values());
   const missing = celsOf(track).filter((name) => !used.get(name));
-  const unused = celsIn(layers, folder).flatMap((cel) => (shown.has(cel) ? [] : [cel.name]));
+  const unused = layers.itemsIn(folder.id).flatMap((cel) => (shown.has(cel) ? [] : [cel.name]));
   losses.push(...celLosses(track, missing, unused));
   if (folder.clipped)
     losses.push({ where: track.name, message: 'A track cannot be clipped to what is below it.' });
@@ -79,17 +41,17 @@ function trackSequence(layers: Layers, folder: LayerNode, track: Track, losses: 
   return heldTrack(track, (name) => {
     const cel = used.get(name);
     return (
-      cel && liftedOut(layers, [cel]).map((each) => (each.id === cel.id ? { ...each, visible: true } : each))
+      cel && layers.liftedOut([cel]).map((each) => (each.id === cel.id ? { ...each, visible: true } : each))
     );
   });
 }
 
 /** Sets a layered picture in motion. What lies between its tracks is held throughout. Nothing, if it has no track. */
 export function withCelsInLayers(sheet: Timesheet, picture: ShotDocument) {
-  const layers = picture.content.sequences[0]?.drawings[0]?.layers ?? [];
+  const layers = layerIndex(picture.content.sequences[0]?.drawings[0]?.layers ?? []);
   const folders = trackFolders(layers, sheet.tracks);
   if (folders.size === 0) return undefined;
-  const around = new Set([...folders.keys()].flatMap((folder) => ancestorsOf(layers, folder)));
+  const around = new Set([...folders.keys()].flatMap((folder) => layers.foldersAround(folder)));
   const losses: Loss[] = [];
 
   function sequencesIn(groupId: string | null, hidden: boolean): HeldSequence[] {
@@ -97,10 +59,10 @@ export function withCelsInLayers(sheet: Timesheet, picture: ShotDocument) {
     const still: LayerNode[] = [];
     function holdStill(): void {
       if (still.length === 0) return;
-      const holds = [{ layers: liftedOut(layers, still), frames: sheet.frames }];
+      const holds = [{ layers: layers.liftedOut(still), frames: sheet.frames }];
       sequences.push({ name: still.splice(0)[0]!.name, hidden, holds });
     }
-    for (const child of childrenOf(layers, groupId).filter(({ maskOf }) => maskOf === null)) {
+    for (const child of layers.itemsIn(groupId)) {
       const [track, isHidden] = [folders.get(child), hidden || !child.visible];
       if (track || around.has(child)) holdStill();
       if (track) sequences.push({ ...trackSequence(layers, child, track, losses), hidden: isHidden });

@@ -8,6 +8,7 @@ import {
   withCelsInLayers,
   type Timesheet,
 } from '@pegbar/formats/timesheet';
+import { LIMITS } from '@pegbar/model';
 import { kindByName, stemOf } from './file-kinds.ts';
 import { inPairs } from './in-pairs.ts';
 import { leftOut } from './left-out.ts';
@@ -40,7 +41,9 @@ async function withCelsInFiles(sheet: Timesheet, tree: FileTree, name: string, o
 }
 
 async function withCelsInPsd(sheet: Timesheet, path: string, name: string, options: ReadOptions) {
-  const { documents, losses } = await readLayered(path, 'psd', name, options);
+  const { documents, losses } = await readLayered(path, 'psd', name, options, {
+    mostLayers: LIMITS.drawingsInShot,
+  });
   const cut = withCelsInLayers(sheet, documents[0]!);
   return cut && { shot: cut.shot, losses: [...losses, ...cut.losses] };
 }

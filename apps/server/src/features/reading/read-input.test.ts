@@ -13,6 +13,8 @@ import { folderWith, picturesOf, read, timingOf } from '../../testing/read-shots
 import { makeWav } from '../../testing/sound-files.ts';
 import { tempFolder } from '../../testing/temp-folder.ts';
 
+const TEST_FILES = process.env.PEGBAR_TEST_FILES;
+
 const shade = (value: number) => makePng({ shade: value });
 const near = (color: readonly number[]) => [...color, 255].map((value) => expect.closeTo(value, -1));
 const shotJson = (file: string, fields = {}) =>
@@ -170,3 +172,24 @@ test('what is too large, absent, empty or zipped twice is refused, and a cancell
   await expect(read(await zipWith('a.zip', { 'b.zip': inner }))).rejects.toThrow('“b.zip” by itself');
   await expect(read(join(folder, '1.png'), { signal: AbortSignal.abort() })).rejects.toThrow(/abort/);
 });
+
+test.skipIf(!TEST_FILES)(
+  "Clip Studio's cut, from PEGBAR_TEST_FILES, has its cels on their frames",
+  async () => {
+    const { documents, losses } = await read([
+      `${TEST_FILES}/psd/c001.psd`,
+      `${TEST_FILES}/timesheets/c001.xdts`,
+    ]);
+    const { content } = documents[0]!;
+    const tracks = content.sequences.map(({ name, drawings }) =>
+      [
+        name,
+        ...drawings.map(
+          ({ layers, holdFrames }) => `${layers.filter((each) => each.bitmapKey).length}×${holdFrames}`,
+        ),
+      ].join(' '),
+    );
+    expect(tracks).toEqual(['用紙 4×6', 'A 1×3 0×3', 'B 0×3 5×3', 'A 2×3 0×3', '_撮影指示 5×6']);
+    expect([documents.length, losses, brokenInvariants(content)]).toEqual([1, [], []]);
+  },
+);
