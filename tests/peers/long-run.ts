@@ -1,11 +1,13 @@
-// `npm run prove peers -- [--seed N]`: our files, opened by other programs. It needs Krita and xvfb-run.
+// `npm run prove peers -- [--seed N]`: our files, opened by other programs. It needs Krita, xvfb-run and ImageMagick.
 import { mkdtemp, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { parseArgs } from 'node:util';
+import { provePictures } from './exported-pictures.ts';
 import { proveLayeredFile } from './layered-files.ts';
 
 const PROOFS: Record<string, (seed: number, folder: string) => Promise<object>> = {
+  'Exports in ImageMagick and ffmpeg': provePictures,
   'PSD in Krita': (seed, folder) => proveLayeredFile('psd', seed, folder),
   'OpenRaster in Krita': (seed, folder) => proveLayeredFile('ora', seed, folder),
 };

@@ -1,16 +1,16 @@
-import { EXPORT_ENDINGS, exportRequestSchema, type ExportRequest } from '@pegbar/model';
+import { EXPORT_ENDINGS, exportRequestSchema, type ExportFormat, type ExportRequest } from '@pegbar/model';
 import { extname, sep } from 'node:path';
 import { OperatorError } from '../platform/errors.ts';
 import type { ExportFlags } from './export-options.ts';
 
 const ENDINGS = Object.values(EXPORT_ENDINGS).filter((ending) => ending !== undefined);
 
-function formatOf(out: string): string {
+function formatOf(out: string): ExportFormat {
   if (out.endsWith('/') || out.endsWith(sep)) return 'pngs';
   const [format] =
     Object.entries(EXPORT_ENDINGS).find(([, ending]) => ending === extname(out).toLowerCase()) ?? [];
   if (!format) throw new OperatorError(`--out must end in ${ENDINGS.join(', ')}, or in / for numbered PNGs.`);
-  return format;
+  return format as ExportFormat;
 }
 
 function rangeOf(text: string) {
@@ -26,6 +26,10 @@ export function exportRequestOf({ out, format, frames, ...switches }: ExportFlag
     frames: frames === undefined ? undefined : rangeOf(frames),
   });
   if (error) throw new OperatorError(`--${String(error.issues[0]!.path[0])}: ${error.issues[0]!.message}`);
+  const ending = EXPORT_ENDINGS[data.format];
+  if (ending !== EXPORT_ENDINGS[formatOf(out)]) {
+    throw new OperatorError(`For ${data.format}, --out must end in ${ending ?? '/'}.`);
+  }
   if (data.bySequence && data.format !== 'pngs') {
     throw new OperatorError('--by-sequence is for numbered PNGs, so --out must end in /.');
   }

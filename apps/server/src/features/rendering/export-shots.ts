@@ -49,7 +49,7 @@ export async function exportShots(
   request: ExportRequest,
   options: ExportOptions,
 ): Promise<Loss[]> {
-  const { ffmpeg, onProgress, film, cacheDir, background } = options;
+  const { ffmpeg, onProgress, film, cacheDir, background = false } = options;
   const flaw = exportFlaw(documents, request);
   if (flaw) throw new FormatError(flaw);
   const losses: Loss[] = [];

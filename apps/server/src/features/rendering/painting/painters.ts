@@ -17,12 +17,13 @@ interface Thread {
 
 /** One export's drawing threads. Unlike a pool's, each can be sent the frames that share the bitmaps it holds. */
 export class Painters {
-  readonly count = Math.min(MOST_THREADS, availableParallelism());
+  readonly count: number;
   readonly #threads: Thread[] = [];
   readonly #stopped = new Int32Array(new SharedArrayBuffer(4));
   readonly #background: boolean;
 
-  constructor({ background = false }: { background?: boolean | undefined } = {}) {
+  constructor({ background = false, threads = Math.min(MOST_THREADS, availableParallelism()) } = {}) {
+    this.count = threads;
     this.#background = background;
   }
 

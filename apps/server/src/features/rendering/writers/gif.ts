@@ -2,6 +2,7 @@ import { basename } from 'node:path';
 import { framesIn, titleOf } from '../cuts.ts';
 import type { ExportJob } from '../export-job.ts';
 import { frameSizeOf, holdsOfAll, type Hold } from '../holds.ts';
+import { clearEveryFrame } from './gif-disposal.ts';
 import { rawFrames, rawVideoInput } from './raw-video.ts';
 
 /** A GIF counts hundredths of a second, and browsers slow down any frame of fewer than two. */
@@ -41,10 +42,18 @@ export async function writeGif(job: ExportJob, path: string): Promise<void> {
   const colors = isOneShot
     ? ['-i', 'palette.png', '-lavfi', USE_PALETTE]
     : ['-lavfi', `split[a][b];[a]palettegen=stats_mode=single[p];[b][p]${USE_PALETTE}:new=1`];
+  // On paper, a frame holds only what differs from the one before.
+  const wholeFrames = request.transparent ? ['-gifflags', '0'] : [];
   const hundredthsOf = (shown: number) => Math.round((shown * 100) / fps);
   const lastDelay = hundredthsOf(frames) - hundredthsOf(frames - 1);
   await job.ffmpeg(
-    [input, colors, ['-loop', '0', '-final_delay', String(lastDelay), '-f', 'gif', basename(path)]],
+    [
+      input,
+      colors,
+      wholeFrames,
+      ['-loop', '0', '-final_delay', String(lastDelay), '-f', 'gif', basename(path)],
+    ],
     rawFrames(job, holds(), count),
   );
+  if (request.transparent) await clearEveryFrame(path);
 }
