@@ -248,7 +248,7 @@ test('forged, unsigned, expired and signed-out tokens open nothing', async () =>
 test('a request that was let in is refused if its sender is removed while its body arrives', async () => {
   const slowRoutes = routesWhere(
     ([, outsider, , , admin], route) => outsider === 404 && admin !== 404 && ROUTES[route]![1] !== undefined,
-  ).filter((route) => route !== 'PATCH /shots/{id}/lock');
+  );
   const leaver = await signedIn(server, newAddress());
   const scene = await newScene(server);
   await server.addMember(scene.filmId, leaver.user.id, 'admin');
