@@ -86,8 +86,9 @@ export async function fillServer(server: TestServer, providers: ProviderStandIn)
     ...(await addShotWithHistory(server, admin, filmId)),
   ];
 
-  // With upkeep stopped, a deleted film stays as a crash would leave it.
+  // With upkeep stopped, an export and a deleted film stay as a crash would leave them.
   await server.services.chores.close();
+  await admin.json('POST', `/films/${filmId}/exports`, { format: 'pegbar' });
   await admin.send('DELETE', `/films/${(await newShot(admin)).filmId}`);
   return { admin, filmId, shotId, paths };
 }

@@ -4,6 +4,7 @@ import { accountRoutes } from './features/account/routes.ts';
 import { authRoutes } from './features/auth/routes.ts';
 import { brushRoutes } from './features/brushes/routes.ts';
 import { tipRoutes } from './features/brushes/tip-routes.ts';
+import { exportRoutes } from './features/exports/routes.ts';
 import { filmRoutes } from './features/films/routes.ts';
 import { frameRoutes } from './features/frames/routes.ts';
 import { imageRoutes } from './features/images/routes.ts';
@@ -46,6 +47,7 @@ const FEATURES: readonly ((app: Routes, services: Services) => void | Promise<vo
   soundRoutes,
   soundtrackRoutes,
   importRoutes,
+  exportRoutes,
 ];
 
 export async function addRoutes(app: FastifyInstance, services: Services): Promise<void> {

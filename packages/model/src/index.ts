@@ -28,6 +28,7 @@ export * from './records/shot.ts';
 export * from './records/sound.ts';
 
 export * from './wire/brushes.ts';
+export * from './wire/export-jobs.ts';
 export * from './wire/exports.ts';
 export * from './wire/films.ts';
 export * from './wire/imports.ts';

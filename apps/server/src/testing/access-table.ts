@@ -151,6 +151,14 @@ export const ROUTES: Record<string, readonly [Statuses, body?: unknown]> = {
   'POST /palette-colors/import': [users(400)],
   'POST /films/{id}/colors/import': [members(400)],
   'POST /brush-presets/import': [users(400)],
+  'POST /shots/{id}/exports': [members(201), { format: 'pegbar' }],
+  'POST /films/{id}/exports': [members(201), made(({ shot }) => shot().then(() => ({ format: 'pegbar' })))],
+  'GET /exports': [users()],
+  'GET /exports/{id}': [owner()],
+  'DELETE /exports/{id}': [owner(204)],
+  'POST /exports/{id}/link': [owner()],
+  // A bearer token does not stand in for the link's own.
+  'GET /exports/{id}/file': [anyone(400)],
 
   'GET /palette-colors': [users()],
   'POST /palette-colors': [users(201), SAMPLE_COLOR],
@@ -189,6 +197,7 @@ export const REAL_IDS: Record<string, (scene: Scene) => string | Promise<string>
   layers: async ({ shot }) => (await shot()).layerId,
   versions: ({ versionId }) => versionId(),
   frames: () => '1',
+  exports: ({ exportId }) => exportId(),
   sounds: async ({ sound }) => (await sound()).key.split('/').at(-1)!,
   users: async ({ callers }) => (await callers.artist()).user.id,
   tips: ({ tipId }) => tipId(),

@@ -1,5 +1,6 @@
 import type { Sound } from '@pegbar/model';
 import { clientOf, type Client } from './client.ts';
+import { finishedExport } from './finished-export.ts';
 import { newShot } from './new-shot.ts';
 import { newTeam } from './new-team.ts';
 import { makePng } from './png.ts';
@@ -49,6 +50,10 @@ export async function newScene(server: TestServer) {
     invitation: lazy(() => team.invite()),
     sound: lazy(() => admin.json<Sound>('POST', `/films/${filmId}/sounds`, SAMPLE_WAV)),
     versionId: lazy(async () => idOfNew(admin, `/shots/${(await shot()).id}/versions`, { name: 'Rough' })),
+    exportId: lazy(async () => {
+      const [owner, { id }] = [await artist(), await shot()];
+      return (await finishedExport(owner, `/shots/${id}`, { format: 'pegbar' })).id;
+    }),
     filmColorId: artists(`/films/${filmId}/colors`, { ...SAMPLE_COLOR, name: 'Sky' }),
     paletteColorId: artists('/palette-colors', SAMPLE_COLOR),
     presetId: artists('/brush-presets', { ...SAMPLE_BRUSH, tool: 'brush' }),

@@ -34,6 +34,8 @@ export const USER_OF = {
   user: (_db: Queries, id: string) => Promise.resolve(id),
   colour: ownerInList('paletteColors'),
   brush: ownerInList('brushPresets'),
+  export: async (db: Queries, id: string) =>
+    (await db.selectFrom('exports').select('userId').where('id', '=', id).executeTakeFirst())?.userId,
 } satisfies Record<string, OwnerLookUp>;
 
 export interface FilmAccess {

@@ -45,6 +45,7 @@ export async function referencesOfNothing(db: Queries): Promise<string[]> {
     .where('expiresAt', 'is', null)
     .where('scopeId', 'not in', db.selectFrom('shots').select('id'))
     .where('scopeId', 'not in', db.selectFrom('films').select('id'))
+    .where('scopeId', 'not in', db.selectFrom('exportSources').select('exportId'))
     .execute();
   return strays.map(({ scopeId }) => `Files are kept for ${scopeId}, which is neither a shot nor a film.`);
 }

@@ -11,6 +11,8 @@ const PASSING: readonly (keyof Tables)[] = [
   'shotLocks',
   'layerClaims',
   'fileRemovals',
+  // Their results are not in a backup. Upkeep lets go of what they held.
+  'exports',
 ];
 
 /** A backup cannot know who has signed out since, or which link was used or withdrawn. */

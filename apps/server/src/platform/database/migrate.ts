@@ -12,6 +12,7 @@ import * as invitationsAndMail from './migrations/0007-invitations-and-mail.ts';
 import * as fileReferences from './migrations/0008-file-references.ts';
 import * as versions from './migrations/0009-versions.ts';
 import * as locks from './migrations/0010-locks.ts';
+import * as exportJobs from './migrations/0011-exports.ts';
 
 /** They run in the order of their names. A released migration never changes: add another. */
 export const MIGRATIONS: Readonly<Record<string, Migration>> = {
@@ -25,6 +26,7 @@ export const MIGRATIONS: Readonly<Record<string, Migration>> = {
   '0008-file-references': fileReferences,
   '0009-versions': versions,
   '0010-locks': locks,
+  '0011-exports': exportJobs,
 };
 
 async function namesAlreadyRun(db: Queries): Promise<string[]> {

@@ -1,10 +1,11 @@
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { useStore } from 'zustand';
 import { useEditor } from '@/features/editor/editor-context';
 import { Button } from '@/ui/button';
 import { Dialog } from '@/ui/dialog';
+import { ProgressBar } from '@/ui/progress-bar';
 import { Text } from '@/ui/text';
-import { colors, radius, space } from '@/ui/tokens';
+import { space } from '@/ui/tokens';
 import { counted } from '@/ui/wording';
 
 function ProgressDialog() {
@@ -19,15 +20,7 @@ function ProgressDialog() {
       onClose={across.cancel}
       actions={<Button label="Cancel" onPress={across.cancel} />}
     >
-      <View
-        role="progressbar"
-        aria-label="Drawings done"
-        aria-valuenow={done}
-        aria-valuemax={total}
-        style={styles.track}
-      >
-        <View style={[styles.done, { width: `${(100 * done) / total}%` }]} />
-      </View>
+      <ProgressBar label="Drawings done" done={done} total={total} />
       <Text secondary tabular>
         {done} of {counted(total, 'drawing')}
       </Text>
@@ -62,6 +55,4 @@ export function AcrossTask() {
 
 const styles = StyleSheet.create({
   prompt: { flexShrink: 1, paddingLeft: space.lg, paddingVertical: space.xs },
-  track: { height: 6, borderRadius: radius.round, overflow: 'hidden', backgroundColor: colors.border },
-  done: { flex: 1, backgroundColor: colors.accent },
 });

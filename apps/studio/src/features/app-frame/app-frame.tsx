@@ -7,6 +7,7 @@ import { StatusBar } from 'expo-status-bar';
 import { useEffect, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { ExportHost } from '@/features/export/export-host';
 import { keepSavingWhileSignedIn } from '@/features/saving/workspace';
 import { queryClient, refreshResources } from '@/features/server-data/query-client';
 import { RequireSession } from '@/features/sign-in/require-session';
@@ -25,8 +26,15 @@ const theme = { ...DarkTheme, colors: { ...DarkTheme.colors, background: colors.
 const screenOptions = { headerShown: false, gestureEnabled: false };
 
 function screenLayout({ route, children }: { route: { name: string }; children: ReactNode }) {
-  const screen = <OverlayHost>{children}</OverlayHost>;
-  return PUBLIC_ROUTES.includes(route.name) ? screen : <RequireSession>{screen}</RequireSession>;
+  if (PUBLIC_ROUTES.includes(route.name)) return <OverlayHost>{children}</OverlayHost>;
+  return (
+    <RequireSession>
+      <OverlayHost>
+        {children}
+        <ExportHost />
+      </OverlayHost>
+    </RequireSession>
+  );
 }
 
 /** What surrounds every screen. The router itself provides the safe area. */

@@ -2,6 +2,7 @@ import { useRef, useState } from 'react';
 import type { View } from 'react-native';
 import { useStore } from 'zustand';
 import { useClipboardItems } from '@/features/canvas/clipboard-menu';
+import { useEditorExportItem } from '@/features/export/use-editor-export-item';
 import { useLockItems } from '@/features/locks/use-lock-items';
 import { useOpenHistory } from '@/features/versions/history-host';
 import { useHardwareKeys } from '@/platform/hardware-keys';
@@ -50,7 +51,14 @@ export function MoreButton() {
   const close = () => setShowing(undefined);
   const help = { label: 'Gestures and keys', icon: Keyboard, onPress: () => setShowing('shortcuts') };
   const history = { label: 'Version history', icon: History, onPress: useOpenHistory() };
-  const items = [...useLockItems(), history, ...useClipboardItems(), ...useViewItems(), help];
+  const items = [
+    ...useLockItems(),
+    history,
+    useEditorExportItem(),
+    ...useClipboardItems(),
+    ...useViewItems(),
+    help,
+  ];
   useHardwareKeys(({ combo, down }) => {
     if (combo === '?' && down) help.onPress();
     return combo === '?';

@@ -1,5 +1,6 @@
 import { durationLabel, type Shot } from '@pegbar/model';
 import { router } from 'expo-router';
+import { exportShotItem } from '@/features/export/subject';
 import { ShotPeople } from '@/features/live/shot-people';
 import { useKeepShotItems } from '@/features/offline/keep-items';
 import { ShotOfflineBadge } from '@/features/offline/offline-badge';
@@ -28,6 +29,7 @@ export function ShotCard({ shot, shotCount, onAction }: ShotCardProps) {
     ...forAdmins('later', { label: 'Move later', icon: ArrowRight }, shot.position < shotCount - 1),
     ...forAdmins('place', { label: 'Move to…', icon: Hash }, shotCount > 2),
     { label: 'Watch', icon: Eye, onPress: () => router.navigate(`/shot/${shot.id}?watch=1`) },
+    exportShotItem(shot),
     ...useKeepShotItems(shot),
     ...forAdmins('delete', { label: 'Delete', icon: Trash2, danger: true }),
   ];

@@ -1,0 +1,117 @@
+import type { ShotDocument } from '@pegbar/formats';
+import type { FilmFacts } from '@pegbar/formats/shot-folder';
+import { layersIn, type Shot, type ShotContent, type Soundtrack } from '@pegbar/model';
+import { setImmediate as nextTurn } from 'node:timers/promises';
+import { inChunks, type Database, type Queries } from '../../platform/database/database.ts';
+import { discardUnnamed } from '../media/file-rows.ts';
+import { addFileReferences, keysOfSound } from '../media/references.ts';
+import { findShot } from '../shots/shot-rows.ts';
+import { UNFINISHED, type ExportRow } from './export-rows.ts';
+
+// An export reads only its own copies of the records. They are the holders of its files, and its id is their scope.
+
+export interface ShotSource {
+  readonly shot: Shot;
+  readonly content: ShotContent;
+}
+
+export interface FilmSource {
+  readonly facts: FilmFacts;
+  readonly soundtrack: Soundtrack | null;
+  /** Those that are exported, in order, each with the length of the shots before it. */
+  readonly shots: readonly { readonly id: string; readonly placeFrames: number }[];
+}
+
+export interface Sources {
+  readonly film: FilmSource;
+  readonly shots: ReadonlyMap<string, ShotSource>;
+}
+
+async function keep(db: Queries, exportId: string, sourceId: string, source: object, keys: string[]) {
+  const record = JSON.stringify(source);
+  await db
+    .insertInto('exportSources')
+    .values({ exportId, sourceId, record })
+    .onConflict((conflict) => conflict.columns(['exportId', 'sourceId']).doUpdateSet({ record }))
+    .execute();
+  await addFileReferences(db, { scopeId: exportId, holderId: sourceId }, keys);
+}
+
+export function keepShot(db: Queries, exportId: string, source: ShotSource): Promise<void> {
+  const { sequences, soundClips } = source.content;
+  return keep(db, exportId, source.shot.id, source, [
+    ...layersIn(sequences).flatMap(({ bitmapKey }) => bitmapKey ?? []),
+    ...soundClips.flatMap(({ sound }) => keysOfSound(sound)),
+  ]);
+}
+
+export function keepFilm(db: Queries, exportId: string, filmId: string, source: FilmSource): Promise<void> {
+  return keep(db, exportId, filmId, source, source.soundtrack ? keysOfSound(source.soundtrack.sound) : []);
+}
+
+/** A shot at a time, so that other people's saves get in between. */
+export async function loadSources(database: Database, { id, filmId }: ExportRow): Promise<Sources> {
+  async function load<Source>(sourceId: string): Promise<Source> {
+    await nextTurn();
+    const { record } = await database.read((db) =>
+      db
+        .selectFrom('exportSources')
+        .select('record')
+        .where('exportId', '=', id)
+        .where('sourceId', '=', sourceId)
+        .executeTakeFirstOrThrow(),
+    );
+    return JSON.parse(record) as Source;
+  }
+  const film = await load<FilmSource>(filmId);
+  const shots = new Map<string, ShotSource>();
+  for (const shot of film.shots) shots.set(shot.id, await load(shot.id));
+  return { film, shots };
+}
+
+export function documentsOf({ film, shots }: Sources, readFile: ShotDocument['readFile']): ShotDocument[] {
+  const soundtrack = film.soundtrack ?? undefined;
+  return film.shots.map(({ id, placeFrames }) => {
+    const { shot, content } = shots.get(id)!;
+    const { name, width, height, fps } = shot;
+    const offsetFrames = content.soundtrackUse.offsetFrames ?? (soundtrack ? placeFrames : null);
+    const soundtrackUse = { ...content.soundtrackUse, offsetFrames };
+    return { name, width, height, fps, content: { ...content, soundtrackUse }, soundtrack, readFile };
+  });
+}
+
+/** The sources of exports that have ended, or are gone. */
+export function spentSources(db: Queries) {
+  return db
+    .selectFrom('exportSources')
+    .select(['exportId', 'sourceId'])
+    .where('exportId', 'not in', db.selectFrom('exports').select('id').where('status', 'in', UNFINISHED));
+}
+
+/** Lets a source's files go, and leaves each as it would be had no export held it. */
+export async function dropSource(db: Queries, exportId: string, sourceId: string, at: string): Promise<void> {
+  await db
+    .deleteFrom('exportSources')
+    .where('exportId', '=', exportId)
+    .where('sourceId', '=', sourceId)
+    .execute();
+  const held = await db
+    .deleteFrom('fileReferences')
+    .where('scopeId', '=', exportId)
+    .where('holderId', '=', sourceId)
+    .returning('key')
+    .execute();
+  const isAlive =
+    (await findShot(db, sourceId)) ??
+    (await db.selectFrom('films').select('id').where('id', '=', sourceId).executeTakeFirst());
+  for (const keys of inChunks(held.map(({ key }) => key))) {
+    // A deleted shot's files go now. Any other that is waiting for the collector keeps its time.
+    const files = db.selectFrom('files').select('key').where('key', 'in', keys);
+    const due = await (isAlive ? files.where('collectAt', 'is', null) : files).execute();
+    await discardUnnamed(
+      db,
+      due.map(({ key }) => key),
+      at,
+    );
+  }
+}
