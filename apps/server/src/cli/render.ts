@@ -5,7 +5,7 @@ import type { RenderFlags } from './render-input.ts';
 
 async function render(inputs: string[], flags: RenderFlags): Promise<void> {
   // The threads start while the rest of the code loads.
-  const painters = new Painters();
+  const painters = new Painters({ fonts: flags.burnIn ?? false });
   painters.warmUp();
   try {
     const { renderInput } = await import('./render-input.ts');

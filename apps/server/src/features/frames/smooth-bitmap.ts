@@ -1,14 +1,17 @@
 import { createCanvas, type Canvas, type Image, type SKRSContext2D } from '@napi-rs/canvas';
 import type { Transform } from '@pegbar/model';
 import { compose, invert, smoothedRect, translation, type Size } from '@pegbar/render/compositor';
+import { releaseCanvas } from './release.ts';
 
 // The app draws a resampled bitmap with Skia's decal edges and mipmaps. Here a pattern has such edges but no
 // mipmaps, and `drawImage` the reverse, so the mipmaps are made by hand, in the way that Skia makes them.
 
 type Bitmap = Image | Canvas;
 
-function redrawn(bitmap: Bitmap, { width, height }: Size, transform: Transform): Canvas {
+/** Each canvas that is made is added to `made`. */
+function redrawn(bitmap: Bitmap, { width, height }: Size, transform: Transform, made: Canvas[]): Canvas {
   const canvas = createCanvas(width, height);
+  made.push(canvas);
   const context = canvas.getContext('2d');
   context.imageSmoothingQuality = 'low';
   context.transform(...transform);
@@ -16,13 +19,13 @@ function redrawn(bitmap: Bitmap, { width, height }: Size, transform: Transform):
   return canvas;
 }
 
-function halved(bitmap: Bitmap): Canvas {
+function halved(bitmap: Bitmap, made: Canvas[]): Canvas {
   // An odd side is first made even by averaging neighbours, which gives the weights 1, 2, 1 in the end.
   const [oddX = 0, oddY = 0] = [bitmap.width, bitmap.height].map((side) => (side > 1 ? side % 2 : 0));
   const size = { width: bitmap.width - oddX, height: bitmap.height - oddY };
-  const even = oddX || oddY ? redrawn(bitmap, size, [1, 0, 0, 1, -oddX / 2, -oddY / 2]) : bitmap;
+  const even = oddX || oddY ? redrawn(bitmap, size, [1, 0, 0, 1, -oddX / 2, -oddY / 2], made) : bitmap;
   const [width, height] = [Math.ceil(size.width / 2), Math.ceil(size.height / 2)];
-  return redrawn(even, { width, height }, [width / size.width, 0, 0, height / size.height, 0, 0]);
+  return redrawn(even, { width, height }, [width / size.width, 0, 0, height / size.height, 0, 0], made);
 }
 
 /** How many times to halve a bitmap before drawing it. A fraction mixes two sizes. */
@@ -48,10 +51,12 @@ export function drawSmoothly(context: SKRSContext2D, image: Image, transform: Tr
     context.restore();
   }
 
+  const made: Canvas[] = [];
   const level = mipmapLevel(image, transform);
   // A pattern of an `Image` is filtered in a way of its own once it is reduced; one of a canvas is not.
-  let larger = level > 0 ? redrawn(image, image, translation(0, 0)) : image;
-  for (let i = 1; i <= level; i++) larger = halved(larger);
+  let larger = level > 0 ? redrawn(image, image, translation(0, 0), made) : image;
+  for (let i = 1; i <= level; i++) larger = halved(larger, made);
   add(larger, 1 - (level % 1));
-  if (level % 1 > 0) add(halved(larger), level % 1);
+  if (level % 1 > 0) add(halved(larger, made), level % 1);
+  made.forEach(releaseCanvas);
 }

@@ -5,6 +5,7 @@ import { resolve } from 'node:path';
 import { buffer } from 'node:stream/consumers';
 import type { Ffmpeg } from '../../platform/ffmpeg.ts';
 import { cutsOf } from './cuts.ts';
+import { trimCache } from './encode-cache.ts';
 import { exportFlaw } from './export-flaw.ts';
 import type { ExportJob, Writer } from './export-job.ts';
 import { Painters } from './painting/painters.ts';
@@ -53,7 +54,7 @@ export async function exportShots(
   const flaw = exportFlaw(documents, request);
   if (flaw) throw new FormatError(flaw);
   const losses: Loss[] = [];
-  const painters = options.painters ?? new Painters({ background });
+  const painters = options.painters ?? new Painters({ background, fonts: request.burnIn });
   // A failure in one part of the work must stop the parts that run beside it.
   const ending = new AbortController();
   const signal = AbortSignal.any([options.signal, ending.signal]);
@@ -64,6 +65,7 @@ export async function exportShots(
     film,
     scratch,
     cacheDir,
+    background,
     painters,
     signal,
     cuts: cutsOf(documents, request.frames),
@@ -90,5 +92,6 @@ export async function exportShots(
     throw options.signal.aborted ? options.signal.reason : error;
   } finally {
     if (!options.painters) await painters.close();
+    if (cacheDir) await trimCache(cacheDir);
   }
 }

@@ -1,5 +1,7 @@
 import type { Problem } from '@pegbar/model';
-import { STATUS_CODES } from 'node:http';
+
+// An `import` would load Node's whole fetch client too, which is a tenth of `pegbar render`'s start-up.
+const { STATUS_CODES } = process.getBuiltinModule('node:http');
 
 type Extras = Omit<Problem, 'status' | 'title' | 'detail'>;
 

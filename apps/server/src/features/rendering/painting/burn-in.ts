@@ -31,12 +31,13 @@ export function drawBurnIn(canvas: Canvas, { name, frame }: BurnIn): void {
     context.fillStyle = '#000000b3';
     context.fill();
     context.fillStyle = '#ffffff';
-    context.fillText(text, x + margin, top + boxHeight / 2, textWidth);
+    context.fillText(text, x + margin + textWidth / 2, top + boxHeight / 2, textWidth);
     context.restore();
   }
 
   context.save();
   context.font = `${textPx}px "${FAMILY}", sans-serif`;
+  context.textAlign = 'center';
   context.textBaseline = 'middle';
   const widthOf = (text: string) => Math.ceil(context.measureText(text).width);
   const digits = String(frame).padStart(4, '0');

@@ -16,11 +16,6 @@ const LEAST_REMEMBERED_BYTES = MB / 16;
 /** About how large a finished picture is, beside its decoded frame. */
 const SHARE_OF_FRAME = { png: 1 / 2, rgba: 1, yuv420p: 3 / 8, yuva444p10le: 2 };
 
-interface Studio {
-  readonly painters: Painters;
-  readonly signal: AbortSignal;
-}
-
 /** A picture that is being drawn, or is finished. Its memory is given back as soon as its last user has left. */
 class Painting {
   readonly bytes: Promise<Uint8Array>;
@@ -48,7 +43,7 @@ class Painting {
  */
 export async function* paintInOrder<Item extends Wanted>(
   items: AsyncIterable<Item> | Iterable<Item>,
-  { painters, signal }: Studio,
+  { painters, signal }: { painters: Painters; signal: AbortSignal },
 ): AsyncGenerator<Item & { readonly bytes: Uint8Array }> {
   const feeds: ThreadFeed[] = [];
   const remembered = new LRUCache<string, Painting>({
@@ -88,9 +83,4 @@ export async function* paintInOrder<Item extends Wanted>(
   }
   yield* giveAllBut(0);
   remembered.clear();
-}
-
-export function paintOne(wanted: Wanted, { painters, signal }: Studio): Promise<Uint8Array> {
-  signal.throwIfAborted();
-  return new ThreadFeed(painters, 0).paint(wanted, { holdLayers: false });
 }

@@ -1,94 +1,13 @@
-import { createCanvas, type Canvas } from '@napi-rs/canvas';
-import type { Size } from '@pegbar/render/compositor';
 import { on } from 'node:events';
 import { setImmediate } from 'node:timers/promises';
 import { parentPort, workerData } from 'node:worker_threads';
 import { lowerPriorityOfThread } from '../../../platform/priority.ts';
-import { addPaper, drawWithCanvas } from '../../frames/draw-with-canvas.ts';
-import { releaseCanvas, releasePixels } from '../../frames/release.ts';
-import { writePng } from '../png/write-png.ts';
-import { drawBurnIn } from './burn-in.ts';
-import { DamagedFile, LayerFile } from './layer-file.ts';
-import type { PaintJob, PaintOutcome, Picture } from './picture.ts';
-import { yuv420Of, yuva444Of } from './video-planes.ts';
+import { paint } from './easel.ts';
+import type { PaintJob } from './picture.ts';
 
 // Loads none of the model, whose schemas would take longer to build than a second of film takes to draw.
 
 const { background, stopped } = workerData as { background: boolean; stopped: Int32Array };
-const held = new Map<string, LayerFile>();
-/** Fresh memory costs more than drawing on it does, so the last frame's canvas is used again. */
-let spare: Canvas | undefined;
-
-function placed(shot: Canvas, { within }: Picture): Canvas {
-  if (!within) return shot;
-  const canvas = createCanvas(within.size.width, within.size.height);
-  const context = canvas.getContext('2d');
-  context.imageSmoothingQuality = 'medium';
-  context.drawImage(shot, within.place.x, within.place.y, within.place.width, within.place.height);
-  return canvas;
-}
-
-function encoded(
-  data: Uint8Array | Uint8ClampedArray,
-  size: Size,
-  { encoding, transparent }: Picture,
-): Uint8Array {
-  const pixels = new Int32Array(data.buffer, data.byteOffset, data.length / 4);
-  switch (encoding) {
-    case 'png':
-      return writePng(pixels, size, transparent);
-    case 'rgba':
-      return new Uint8Array(data);
-    case 'yuv420p':
-      return yuv420Of(pixels, size);
-    case 'yuva444p10le':
-      return yuva444Of(pixels);
-  }
-}
-
-function finished(shot: Canvas, picture: Picture): Uint8Array {
-  const canvas = placed(shot, picture);
-  const { width, height } = canvas;
-  if (!picture.transparent) addPaper(canvas);
-  if (picture.burnIn) drawBurnIn(canvas, picture.burnIn);
-  // On paper every pixel is opaque, so the canvas's own premultiplied ones need no converting.
-  const data = picture.transparent
-    ? canvas.getContext('2d').getImageData(0, 0, width, height).data
-    : canvas.data();
-  if (canvas !== shot) releaseCanvas(canvas);
-  const bytes = encoded(data, { width, height }, picture);
-  releasePixels(data);
-  return bytes;
-}
-
-async function paint({ picture, files, keep }: PaintJob): Promise<PaintOutcome> {
-  let lastKey: string | undefined;
-  // A layer has been drawn by the time that the next is asked for.
-  function next(key: string): LayerFile {
-    if (lastKey !== undefined && !keep.has(lastKey)) held.get(lastKey)!.release();
-    lastKey = key;
-    return held.get(key)!;
-  }
-
-  try {
-    for (const [key, bytes] of files) if (!held.has(key)) held.set(key, new LayerFile(key, bytes));
-    spare = await drawWithCanvas(picture.steps, picture.size, {
-      sizeOf: (key) => held.get(key)!.size,
-      decode: (key) => next(key).image(),
-      decodeInk: (key) => next(key).ink(),
-      spare,
-    });
-    return { bytes: finished(spare, picture) };
-  } catch (error) {
-    return error instanceof DamagedFile ? { damagedKey: error.key } : { error: error as Error };
-  } finally {
-    for (const [key, file] of held) {
-      if (keep.has(key)) continue;
-      file.release();
-      held.delete(key);
-    }
-  }
-}
 
 if (background) lowerPriorityOfThread();
 for await (const [job] of on(parentPort!, 'message') as AsyncIterable<[PaintJob | 'stop']>) {
@@ -97,6 +16,6 @@ for await (const [job] of on(parentPort!, 'message') as AsyncIterable<[PaintJob 
   // A small buffer is a slice of Node's pool, which cannot be handed over.
   const ownsBuffer = 'bytes' in outcome && outcome.bytes.length === outcome.bytes.buffer.byteLength;
   parentPort!.postMessage(outcome, ownsBuffer ? [outcome.bytes.buffer as ArrayBuffer] : []);
-  // Native pixels are freed by finalizers, which run only between turns of the event loop.
+  // Finalizers free native memory, and run only between turns of the event loop.
   await setImmediate();
 }

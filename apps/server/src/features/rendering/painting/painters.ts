@@ -8,6 +8,11 @@ const MOST_THREADS = 4;
 /** A thread makes few objects, and needs no more. */
 const LIMITS = { maxYoungGenerationSizeMb: 4 };
 
+/** Looking through the system's fonts takes longer than all the rest of a thread's start. */
+export function threadEnv({ fonts }: { fonts: boolean }): NodeJS.ProcessEnv {
+  return fonts ? process.env : { ...process.env, DISABLE_SYSTEM_FONTS_LOAD: '1' };
+}
+
 interface Thread {
   readonly worker: Worker;
   readonly ended: Promise<unknown>;
@@ -21,10 +26,16 @@ export class Painters {
   readonly #threads: Thread[] = [];
   readonly #stopped = new Int32Array(new SharedArrayBuffer(4));
   readonly #background: boolean;
+  readonly #env: NodeJS.ProcessEnv;
 
-  constructor({ background = false, threads = Math.min(MOST_THREADS, availableParallelism()) } = {}) {
+  constructor({
+    background = false,
+    fonts = true,
+    threads = Math.min(MOST_THREADS, availableParallelism()),
+  } = {}) {
     this.count = threads;
     this.#background = background;
+    this.#env = threadEnv({ fonts });
   }
 
   /** Otherwise a thread starts with its first job. */
@@ -51,7 +62,7 @@ export class Painters {
   #thread(index: number): Thread {
     if (this.#threads[index]) return this.#threads[index];
     const workerData = { background: this.#background, stopped: this.#stopped };
-    const worker = new Worker(PAINT_THREAD, { workerData, resourceLimits: LIMITS });
+    const worker = new Worker(PAINT_THREAD, { workerData, env: this.#env, resourceLimits: LIMITS });
     const ended = once(worker, 'exit')
       .then(
         () => new Error('The drawing thread has ended.'),

@@ -16,12 +16,12 @@ export interface Wanted {
 
 export const decodedBytes = ({ width, height }: Size) => 4 * width * height;
 
-function unusable({ name, content }: ShotDocument, key: string, reason: string): FormatError {
+export function unusable({ name, content }: ShotDocument, key: string, reason: string): FormatError {
   const layer = layersIn(content.sequences).find(({ bitmapKey }) => bitmapKey === key);
   return new FormatError(`The picture of the layer “${layer?.name}” in “${name}” ${reason}.`);
 }
 
-async function readLayers(document: ShotDocument, keys: readonly string[]) {
+export async function readLayers(document: ShotDocument, keys: readonly string[]) {
   const files = new Map<string, Uint8Array>();
   const sizes = new Map<string, number>();
   let totalBytes = 0;
@@ -56,16 +56,16 @@ export class ThreadFeed {
     this.#index = index;
   }
 
-  async paint(wanted: Wanted, { holdLayers = true } = {}): Promise<Uint8Array> {
-    const roomBytes = holdLayers ? Math.max(HELD_BYTES, 2 * decodedBytes(wanted.picture.size)) : 0;
-    const sent = this.#sent.then(() => this.#send(wanted, roomBytes));
+  async paint(wanted: Wanted): Promise<Uint8Array> {
+    const sent = this.#sent.then(() => this.#send(wanted));
     this.#sent = sent;
     const outcome = await (await sent).outcome;
     if ('bytes' in outcome) return outcome.bytes;
     throw 'error' in outcome ? outcome.error : unusable(wanted.document, outcome.damagedKey, 'is damaged');
   }
 
-  async #send({ document, picture }: Wanted, roomBytes: number) {
+  async #send({ document, picture }: Wanted) {
+    const roomBytes = Math.max(HELD_BYTES, 2 * decodedBytes(picture.size));
     const keys = bitmapKeysIn(picture.steps);
     const { files, sizes } = await readLayers(
       document,

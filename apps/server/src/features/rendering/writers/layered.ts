@@ -1,6 +1,7 @@
-import type { ShotDocument } from '@pegbar/formats';
+import { FormatError, type ShotDocument } from '@pegbar/formats';
 import {
   copyOfLayers,
+  emptyContent,
   exposureAt,
   findDrawing,
   newLayer,
@@ -9,11 +10,16 @@ import {
   type LayerNode,
   type SequenceNode,
 } from '@pegbar/model';
-import type { DrawStep, Size } from '@pegbar/render';
 import { randomUUID } from 'node:crypto';
+import { once } from 'node:events';
+import { Worker } from 'node:worker_threads';
 import type { ExportJob, Writer } from '../export-job.ts';
 import { deliveredContent } from '../holds.ts';
-import { paintOne } from '../painting/paint-in-order.ts';
+import { threadEnv } from '../painting/painters.ts';
+import { readLayers, unusable } from '../painting/thread-feed.ts';
+import type { LayeredOutcome, LayeredWork } from './layered-thread.ts';
+
+const LAYERED_THREAD = new URL('./layered-thread.ts', import.meta.url);
 
 interface Subject {
   readonly document: ShotDocument;
@@ -48,21 +54,35 @@ function subjectOf(job: ExportJob): Subject {
   return firstFrame(job);
 }
 
-export function layeredWriter(format: 'psd' | 'ora'): Writer {
+/** On a thread of its own, since packing a large drawing takes seconds, and cannot be done in slices. */
+async function runOnThread(work: LayeredWork, signal: AbortSignal): Promise<LayeredOutcome> {
+  // libvips must be loaded here first, or it is unloaded under its own threads when the worker ends.
+  await import('sharp');
+  signal.throwIfAborted();
+  const worker = new Worker(LAYERED_THREAD, { workerData: work, env: threadEnv({ fonts: false }) });
+  const stop = () => worker.postMessage('stop');
+  signal.addEventListener('abort', stop);
+  const answer = once(worker, 'message') as Promise<[LayeredOutcome]>;
+  const [outcome] = await answer.finally(() => signal.removeEventListener('abort', stop));
+  return outcome;
+}
+
+export function layeredWriter(format: LayeredWork['format']): Writer {
   return async (job, outPath) => {
     const { document, layers } = subjectOf(job);
-    const write =
-      format === 'psd'
-        ? (await import('@pegbar/formats/psd')).writePsd
-        : (await import('@pegbar/formats/openraster')).writeOpenRaster;
-    const flatten = (steps: readonly DrawStep[], { width, height }: Size) =>
-      paintOne(
-        { document, picture: { steps, size: { width, height }, transparent: true, encoding: 'rgba' } },
-        job,
-      );
     const count = job.track(1);
-    for (const loss of await write(document, { layers }, { flatten, outPath, signal: job.signal }))
-      job.lose(loss);
+    const { files } = await readLayers(document, [
+      ...new Set(layers.flatMap(({ bitmapKey }) => bitmapKey ?? [])),
+    ]);
+    const { name, width, height, fps, content } = document;
+    const shot = { name, width, height, fps, content: emptyContent(content.filmId) };
+    const outcome = await runOnThread(
+      { format, shot, layers, files, outPath, background: job.background },
+      job.signal,
+    );
+    if ('damagedKey' in outcome) throw unusable(document, outcome.damagedKey, 'is damaged');
+    if ('refusal' in outcome) throw new FormatError(outcome.refusal);
+    for (const loss of outcome.losses) job.lose(loss);
     count(1);
   };
 }

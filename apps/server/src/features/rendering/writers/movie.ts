@@ -4,7 +4,7 @@ import { createHash } from 'node:crypto';
 import { mkdtemp, rename, rm, writeFile } from 'node:fs/promises';
 import { basename, join } from 'node:path';
 import { framesIn, lengthOf, titleOf } from '../cuts.ts';
-import { addToCache, takeFromCache, trimCache } from '../encode-cache.ts';
+import { addToCache, takeFromCache } from '../encode-cache.ts';
 import type { Cut, ExportJob, Writer } from '../export-job.ts';
 import { frameSizeOf, holdsOf } from '../holds.ts';
 import { hasSound, mixdown, MIXDOWN_INPUT, tracksHeardIn } from '../mixdown.ts';
@@ -105,11 +105,7 @@ export async function writeMovie(job: ExportJob, movie: Movie, path: string): Pr
   const folder = basename(await mkdtemp(join(job.scratch, 'parts-')));
   const pictures = cuts.map((cut, i) => picturePart(job, movie, cut, `${folder}/${i}.${format}`));
   const sounds = cuts.some(hasSound) ? [soundPart(movie, `${folder}/sound.${format}`)] : [];
-  try {
-    await Promise.all([encodeParts(job, pictures), encodeParts(job, sounds)]);
-  } finally {
-    if (job.cacheDir) await trimCache(job.cacheDir);
-  }
+  await Promise.all([encodeParts(job, pictures), encodeParts(job, sounds)]);
 
   let whole = pictures[0]!.name;
   if (pictures.length + sounds.length > 1) {
