@@ -115,3 +115,16 @@ test('both formats hold the merged picture and a thumbnail', async () => {
     height: 10,
   });
 });
+
+test.for(['psd', 'ora'] as const)(
+  'in %s a lone group is isolated, or Krita would draw nothing',
+  async (format) => {
+    const through = (...children: LayerSpec[]) => ({ children });
+    const { layers } = await roundTrip(
+      format,
+      pictureOf([through(through(BASE, through(through(SHADE))))], DOT),
+    );
+    const groups = layers.filter(({ kind }) => kind === 'group');
+    expect(groups.map(({ passThrough }) => passThrough)).toEqual([false, false, true, true]);
+  },
+);

@@ -60,3 +60,11 @@ export function asMaskedGroup(run: ClippingRun): StackLayer {
   ]);
   return { ...group, mask: { ...PLAIN_LAYER, name: nameWithSuffix(name, 'shape'), pixels: flattened } };
 }
+
+/**
+ * Krita draws nothing for a pass-through group that is all that a file or an isolated group holds. With nothing below it to
+ * blend with, it looks the same isolated.
+ */
+export function withLoneGroupIsolated(contents: readonly StackLayer[]): readonly StackLayer[] {
+  return contents.length === 1 ? [{ ...contents[0]!, passThrough: false }] : contents;
+}

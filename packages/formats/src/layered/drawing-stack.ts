@@ -13,6 +13,7 @@ import {
 import sharp from 'sharp';
 import type { Loss, ShotDocument } from '../shot-document.ts';
 import { bytesOf, decodeBitmap, type Bitmap } from './bitmap.ts';
+import { withLoneGroupIsolated } from './clipping.ts';
 import { PLAIN_LAYER, withinReach, type Pixels, type StackLayer, type StackMask } from './stack.ts';
 
 export interface WriteOptions {
@@ -91,5 +92,6 @@ export async function stackOf(document: ShotDocument, { layers }: Drawing, optio
     return level;
   }
 
-  return { stack: await levelOf(null), merged: await rendered(() => layerSteps(layers)).load(), losses };
+  const stack = withLoneGroupIsolated(await levelOf(null));
+  return { stack, merged: await rendered(() => layerSteps(layers)).load(), losses };
 }

@@ -4,6 +4,7 @@ import {
   groupAround,
   isShown,
   onlyCovers,
+  withLoneGroupIsolated,
   type ClippingRun,
 } from '../layered/clipping.ts';
 import type { StackLayer, StackMask } from '../layered/stack.ts';
@@ -42,11 +43,20 @@ function spread(entry: Entry, opacity: number, mask: StackMask | undefined): Ent
 
 function entryOf(layer: StackLayer, losses: Loss[]): Entry {
   const { name, visible, opacity, pixels, mask, clipped, blendMode } = layer;
-  const children = layer.children && entriesOf(layer.children, losses);
+  const isPlain = !clipped && opacity === 1 && !mask;
+  const isolated = !layer.passThrough || (!isPlain && onlyCovers(layer));
+  const contents = layer.children && (isolated ? withLoneGroupIsolated(layer.children) : layer.children);
   const operator = clipped && blendMode === 'normal' ? CLIP : BLEND_OPERATORS[blendMode];
-  const entry = { name, visible, opacity, pixels, operator, children };
-  if (layer.passThrough && !clipped && opacity === 1 && !mask) return entry;
-  if (!layer.passThrough || onlyCovers(layer)) return masked({ ...entry, isolated: true }, mask);
+  const entry = {
+    name,
+    visible,
+    opacity,
+    pixels,
+    operator,
+    isolated,
+    children: contents && entriesOf(contents, losses),
+  };
+  if (isolated || isPlain) return masked(entry, mask);
   if (opacity < 1 || mask?.visible) {
     const message =
       "The group's opacity and mask went to each of its layers, so it may differ where they overlap.";

@@ -1,7 +1,13 @@
 import { writeFile } from 'node:fs/promises';
 import { readPsd, writePsdUint8Array, type Layer, type LayerMaskData } from 'ag-psd';
 import { blankBitmap, croppedToInk, imageOf, ONE_PIXEL, type Bitmap } from '../layered/bitmap.ts';
-import { asMaskedGroup, clippingRuns, onlyCovers, type ClippingRun } from '../layered/clipping.ts';
+import {
+  asMaskedGroup,
+  clippingRuns,
+  onlyCovers,
+  withLoneGroupIsolated,
+  type ClippingRun,
+} from '../layered/clipping.ts';
 import { stackOf, type Drawing, type WriteOptions } from '../layered/drawing-stack.ts';
 import type { StackLayer, StackMask } from '../layered/stack.ts';
 import type { Loss, ShotDocument } from '../shot-document.ts';
@@ -59,17 +65,19 @@ async function psdLayers(
       const message = 'Add became Linear Dodge, which can be dimmer where the layer is partly transparent.';
       losses.push({ where: layer.name, message });
     }
+    const passes = passesThrough(layer);
+    const children = layer.children && (passes ? layer.children : withLoneGroupIsolated(layer.children));
     layers.push({
       ...(await packed(layer)),
       name: layer.name,
       hidden: !layer.visible,
       opacity: layer.opacity,
-      blendMode: passesThrough(layer) ? 'pass through' : psdBlendMode(layer.blendMode),
+      blendMode: passes ? 'pass through' : psdBlendMode(layer.blendMode),
       clipping: layer.clipped,
       transparencyProtected: layer.alphaLocked,
       // Asks for a soft edge to be added rather than faded, as Pegbar does it.
       ...(adds && { transparencyShapesLayer: false }),
-      ...(layer.children && { children: await psdLayers(layer.children, losses, signal) }),
+      ...(children && { children: await psdLayers(children, losses, signal) }),
     });
   }
   return layers;
