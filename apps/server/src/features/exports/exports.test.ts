@@ -2,7 +2,7 @@ import { openZip } from '@pegbar/formats/archive';
 import { readShotFolder } from '@pegbar/formats/shot-folder';
 import { layersIn, type ExportJob, type MemberFilm, type SignedLink } from '@pegbar/model';
 import { existsSync } from 'node:fs';
-import { readdir, rm, writeFile } from 'node:fs/promises';
+import { readdir, rm, statfs, truncate, writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
 import { afterEach, beforeEach, expect, test, vi } from 'vitest';
 import { DAY_MS, MINUTE_MS } from '../../platform/clock.ts';
@@ -17,6 +17,11 @@ import { COLLECT_FILES } from '../media/collector.ts';
 import { CLAIM_MS, claimNext } from './claims.ts';
 import { QUEUE_TOPIC } from './export-rows.ts';
 import { CLEAR_EXPORTS } from './workers.ts';
+
+vi.mock('node:fs/promises', async (original) => {
+  const real = await original<typeof import('node:fs/promises')>();
+  return { ...real, statfs: vi.fn<typeof real.statfs>(real.statfs) };
+});
 
 const PEGBAR = { format: 'pegbar' } as const;
 const PATIENTLY = { timeout: 20_000, interval: 10 };
@@ -57,6 +62,19 @@ function holdExports() {
 async function tidy(): Promise<void> {
   for (const chore of ['make short exports', CLEAR_EXPORTS, COLLECT_FILES])
     await studio.server.services.chores.run(chore);
+}
+
+/** Makes a result large, as a sparse file. */
+async function inflate({ id }: ExportJob, sizeBytes: number): Promise<void> {
+  const { claimId } = await studio.server.services.database.write((db) =>
+    db
+      .updateTable('exports')
+      .set({ sizeBytes })
+      .where('id', '=', id)
+      .returning('claimId')
+      .executeTakeFirstOrThrow(),
+  );
+  await truncate(join(studio.server.dataDir, 'exports', 'work', claimId!, 'result.pegbar'), sizeBytes);
 }
 
 async function newArtist() {
@@ -229,6 +247,22 @@ test('a failure is told in a sentence, with no path of the server', async () => 
   expect(await workFolders()).toEqual([]);
 });
 
+test('exports leave the last of the disk to saves, and old results make room for new ones', async () => {
+  const { admin, server } = studio;
+  const [older, newer] = [
+    await finishedExport(admin, shotPath, PEGBAR),
+    await finishedExport(admin, shotPath, PEGBAR),
+  ];
+  await server.services.database.write((db) => db.updateTable('exports').set({ sizeBytes: 15e9 }).execute());
+  await tidy();
+  expect((await admin.send('GET', `/exports/${older.id}`)).status).toBe(404);
+  // Its record no longer matches its file.
+  expect((await admin.problem('POST', `/exports/${newer.id}/link`)).status).toBe(410);
+
+  vi.mocked(statfs).mockResolvedValueOnce(Object.assign(await statfs(server.dataDir), { bavail: 1 }));
+  expect((await finishedExport(admin, shotPath, PEGBAR)).failure).toMatch(/disk has no room/);
+});
+
 test('a link is for one file and one sign-in, for ten minutes', async () => {
   const { admin, server } = studio;
   const [job, other] = [
@@ -255,15 +289,19 @@ test('a link is for one file and one sign-in, for ten minutes', async () => {
   expect((await follow(link)).status).toBe(403);
 });
 
-test('removing a member ends their exports and their links for good', async () => {
+test('removing a member ends their exports, downloads and links for good', async () => {
   const { admin, server, shot } = studio;
   const artist = await newArtist();
-  const link = await linkTo(await finishedExport(artist, shotPath, PEGBAR), artist);
+  const job = await finishedExport(artist, shotPath, PEGBAR);
+  await inflate(job, 100e6);
+  const link = await linkTo(job, artist);
+  const underWay = await follow(link);
   const held = holdExports();
   await start(artist);
   await held.reached();
   await admin.send('DELETE', `/films/${shot.filmId}/members/${artist.user.id}`);
   expect((await follow(link)).status).toBe(404);
+  await expect(underWay.bytes()).rejects.toThrow('terminated');
 
   await newArtist();
   held.release();

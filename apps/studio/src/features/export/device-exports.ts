@@ -99,7 +99,9 @@ export function openDeviceExports(
   async function restore(): Promise<void> {
     const [stored, entries] = await Promise.all([store.get(CHOICES_KEY), store.entries(FOLLOWED)]);
     if (typeof stored === 'string') choices.setState(choicesSchema.parse(JSON.parse(stored)));
-    const jobs = entries.map(([, text]) => exportJobSchema.parse(JSON.parse(text as string)));
+    const jobs = entries.flatMap(
+      ([, text]) => exportJobSchema.safeParse(JSON.parse(text as string)).data ?? [],
+    );
     jobs.sort((a, b) => a.createdAt.localeCompare(b.createdAt));
     setFollowed((all) => [...jobs.filter(({ id }) => !find(id)).map((job) => ({ job })), ...all]);
     await poll();
