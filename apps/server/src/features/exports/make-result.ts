@@ -1,8 +1,8 @@
 import { FormatError, type Loss } from '@pegbar/formats';
-import { writeZip } from '@pegbar/formats/archive';
+import { packFolder } from '@pegbar/formats/archive';
 import { EXPORT_ENDINGS } from '@pegbar/model';
-import { mkdir, open, readdir, rm, utimes } from 'node:fs/promises';
-import { join, relative, sep } from 'node:path';
+import { mkdir, stat, utimes } from 'node:fs/promises';
+import { join } from 'node:path';
 import type { Services } from '../../services.ts';
 import type { ClaimedExport } from './claims.ts';
 import { requestOf } from './export-rows.ts';
@@ -20,36 +20,11 @@ interface Watcher {
   readonly onProgress: (fraction: number) => void;
 }
 
-async function zipFolder(folder: string, zipPath: string, { signal, onProgress }: Watcher): Promise<void> {
-  const entries = await readdir(folder, { recursive: true, withFileTypes: true });
-  const paths = entries
-    .filter((entry) => entry.isFile())
-    .map(({ parentPath, name }) => join(parentPath, name));
-  const files = paths
-    .sort()
-    .map((copyOf) => ({ path: relative(folder, copyOf).replaceAll(sep, '/'), content: { copyOf } }));
-  await writeZip(zipPath, files, {
-    signal,
-    onProgress: (done, total) => onProgress(1 - ZIP_SHARE + (ZIP_SHARE * done) / total),
-  });
-  await rm(folder, { recursive: true });
-}
-
-async function flushedSize(path: string): Promise<number> {
-  const file = await open(path, 'r+');
-  try {
-    await file.sync();
-    return (await file.stat()).size;
-  } finally {
-    await file.close();
-  }
-}
-
 /** Writes the one file that is downloaded, in the claim's folder. */
 export async function makeResult(
   { database, files, ffmpeg, settings }: ResultNeeds,
   job: ClaimedExport,
-  watcher: Watcher,
+  { signal, onProgress }: Watcher,
 ): Promise<{ sizeBytes: number; losses: readonly Loss[] }> {
   const { work, cache } = exportFolders(settings);
   const [folder, cacheDir] = [join(work, job.claimId), join(cache, job.filmId)];
@@ -74,9 +49,11 @@ export async function makeResult(
     cacheDir,
     background: true,
     ...(job.shotId === null && { film: sources.film.facts }),
-    signal: watcher.signal,
-    onProgress: (done, total) => watcher.onProgress(((isFolder ? 1 - ZIP_SHARE : 1) * done) / total),
+    signal,
+    onProgress: (done, total) => onProgress(((isFolder ? 1 - ZIP_SHARE : 1) * done) / total),
   });
-  if (isFolder) await zipFolder(outPath, result, watcher);
-  return { sizeBytes: await flushedSize(result), losses };
+  const onPacked = (done: number, total: number) => onProgress(1 - ZIP_SHARE + (ZIP_SHARE * done) / total);
+  if (isFolder) await packFolder(outPath, result, { signal, onProgress: onPacked });
+  // Not flushed, which would hold up the flushes of saves. A download checks the size, in case the power was cut.
+  return { sizeBytes: (await stat(result)).size, losses };
 }
