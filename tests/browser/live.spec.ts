@@ -33,11 +33,10 @@ test("a film changes without a refresh, and a viewer has ink before the artist's
   await ana('PATCH', `/shots/${shot.id}`, { name: 'Dawn' });
   await signIn(page, server, 'ana@example.com', `${server.url}/shot/${shot.id}`);
   const drawn = await ShotCanvas.on(page);
-  await expect(
-    viewer.getByRole('group', { name: 'In this shot' }).getByRole('img', { name: 'Ana' }),
-  ).toBeVisible();
+  await expect(button(viewer, 'Dawn')).toBeVisible();
 
-  await button(viewer, 'Dawn').click();
+  await button(viewer, 'Follow Ana').click();
+  await expect(viewer.getByText('Following Ana')).toBeVisible();
   // The two windows are the same size, so the paper lies at the same place.
   const watchedColor = () => screenColor(viewer, drawn.at(300, 400));
   await expect(button(page, 'Follow Ben')).toBeVisible();
@@ -50,9 +49,13 @@ test("a film changes without a refresh, and a viewer has ink before the artist's
   await expect(viewer.getByTestId('pen-names')).toBeEmpty();
   await expect.poll(watchedColor).toEqual(INK);
 
-  await button(viewer, 'Follow Ana').click();
   await button(page, 'Add drawing').click();
   await expect(button(viewer, 'Ana, on frame 3')).toBeVisible();
   await expect(viewer.getByText('frame 3 · 0s')).toBeVisible();
   await expect.poll(watchedColor).toEqual(PAPER);
+
+  await button(viewer, 'Ana, on frame 3').click({ position: { x: 4, y: 22 } });
+  await expect(viewer.getByText('Following Ana')).toBeHidden();
+  await page.getByRole('switch', { name: 'Draw together' }).click();
+  await expect(viewer.getByText('Drawing together')).toBeVisible();
 });

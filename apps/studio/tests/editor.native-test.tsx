@@ -5,6 +5,7 @@ import { pointerDriver } from '@/platform/pointer/testing/pointer-driver';
 import { at, openNewShot, showEditor, shownColor } from './support/editor';
 import { startServer, type ServerProcess } from './support/server';
 import { press, relaunchApp } from './support/studio';
+import { joinAsTeammate } from './support/teammate';
 
 const INK = [30, 27, 32, 255];
 const PAPER = [255, 255, 255, 255];
@@ -69,4 +70,27 @@ test('a stroke drawn while the server is down is there after a relaunch, and is 
   await act(() => server.start());
   await screen.findByRole('button', { name: 'Saved' });
   await act(async () => expect(await savedColor(1, 300, 100)).toEqual(INK));
+});
+
+test("a person follows a teammate from a shot's card, sees their wet ink, and draws beside them", async () => {
+  await openNewShot(server);
+  await press('Back');
+  const mary = await joinAsTeammate(server, 'mary@example.com');
+  mary.send({ type: 'presence', frame: 2 });
+  await press('Follow Mary');
+  await showEditor();
+  await screen.findByText('Following Mary');
+  await screen.findByText('frame 2 · 0s');
+
+  await mary.openToTeam();
+  await screen.findByText('Drawing together');
+  mary.startStroke(100, 500, 100);
+  await expectShown(200, 100, INK);
+  await press('Edit');
+  await screen.findByText('Mary is painting on “Layer 1”.');
+  await press('New layer above');
+  await pointerDriver().penStroke([at(100, 200), at(500, 200)]);
+  await waitFor(async () => expect(await savedColor(1, 300, 200)).toEqual(INK));
+  mary.leave();
+  await expectShown(200, 100, PAPER);
 });

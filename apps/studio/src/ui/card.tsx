@@ -20,7 +20,7 @@ interface CardProps {
   picture: ReactNode;
   /** A short fact on the picture's corner. */
   badge: string;
-  /** Beside the words, such as who is in it. */
+  /** A control of its own on the picture's corner, such as who is in it. */
   aside?: ReactNode;
   onOpen: () => void;
   /** Alt with an arrow key, which moves it without a drag. */
@@ -69,15 +69,12 @@ export function Card({ id, title, detail, picture, badge, aside, onOpen, onStep,
         </Text>
       </View>
       <View style={[styles.below, menu && styles.besideMenu]}>
-        <View style={styles.words}>
-          <Text strong numberOfLines={1}>
-            {title}
-          </Text>
-          <Text id={detailId} size="small" secondary numberOfLines={1}>
-            {detail}
-          </Text>
-        </View>
-        {aside}
+        <Text strong numberOfLines={1}>
+          {title}
+        </Text>
+        <Text id={detailId} size="small" secondary numberOfLines={1}>
+          {detail}
+        </Text>
       </View>
     </Touchable>
   );
@@ -97,6 +94,7 @@ export function Card({ id, title, detail, picture, badge, aside, onOpen, onStep,
       ) : (
         face
       )}
+      {aside && <View style={styles.aside}>{aside}</View>}
       {menu && (
         <IconButton
           ref={menuButton}
@@ -138,14 +136,12 @@ const styles = StyleSheet.create({
     overflow: 'hidden',
     backgroundColor: colors.scrim,
   },
-  words: { flex: 1, gap: 2 },
   below: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: space.sm,
+    gap: 2,
     paddingVertical: space.md,
     paddingHorizontal: space.lg,
   },
+  aside: { position: 'absolute', top: 0, right: 0, maxWidth: '55%', pointerEvents: 'box-none' },
   besideMenu: { paddingRight: sizes.target + space.sm },
   menuButton: { position: 'absolute', right: space.xs, bottom: space.sm },
 });

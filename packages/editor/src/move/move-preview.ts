@@ -33,6 +33,7 @@ export function areUnchanged(
 export function movePreview(editing: Editing, drawingId: string, layers: readonly LayerNode[]) {
   const { graphics, images, previews } = editing;
   const handles: PreviewHandle[] = [];
+  let endClaims: (() => void)[] | undefined;
 
   const inkOf = (layer: LayerNode, { picture, ink }: Look): Ink => ({
     mode: 'paint',
@@ -51,12 +52,18 @@ export function movePreview(editing: Editing, drawingId: string, layers: readonl
   return {
     /** Takes a look for each layer. */
     show(looks: readonly Look[]): void {
+      // As under a pen, or someone's stroke meanwhile would end the move.
+      endClaims ??= layers.map(({ id }) => editing.claims.beginStroke({ drawingId, layerId: id }));
       layers.forEach((layer, i) => {
         const ink = inkOf(layer, looks[i]!);
         if (handles[i]) handles[i].swapInk(ink);
         else handles[i] = previews.show({ ink: { drawingId, layerId: layer.id, ink } });
       });
     },
-    hide: () => handles.splice(0).forEach((handle) => handle.remove()),
+    hide(): void {
+      for (const handle of handles.splice(0)) handle.remove();
+      for (const end of endClaims ?? []) end();
+      endClaims = undefined;
+    },
   };
 }

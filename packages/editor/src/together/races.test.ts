@@ -1,6 +1,6 @@
 import { expect, test } from 'vitest';
 import { INK, OFFLINE, testStudio, until } from '../testing/index.ts';
-import { drawTogether, names } from './testing/draw-together.ts';
+import { drawTogether, heldBy, names } from './testing/draw-together.ts';
 
 const studio = testStudio();
 
@@ -60,4 +60,22 @@ test('layers are still held while the lock passes from a holder who has left', a
   mary.pen.down([100, 100]);
   await until(() => mary.editor.claims.isDecided(mary.layers()[0].id));
   expect(mary.sockets.received.findLast((text) => text.includes('"claims"'))).toContain('"name":"Mary"');
+});
+
+test('a layer is held while it is being moved', async () => {
+  const { artist, mary, settle, rest } = await drawTogether(studio);
+  mary.pen.stroke([100, 100], [300, 300]);
+  await rest();
+  await mary.idle();
+  mary.editor.toolMode.choose('move');
+  mary.pen.down([200, 200]);
+  mary.pen.moveTo([500, 200]);
+  await until(() => heldBy(artist).includes('Mary'));
+  artist.pen.stroke([100, 500]);
+  mary.pen.up();
+  await settle();
+  expect([await artist.pixel(500, 200), artist.messages]).toEqual([
+    INK,
+    [expect.stringContaining('Mary is painting')],
+  ]);
 });

@@ -4,7 +4,7 @@ import { StyleSheet, View, type LayoutRectangle } from 'react-native';
 import { useStore } from 'zustand';
 import { useEditor } from '@/features/editor/editor-context';
 import { LightTableControls } from '@/features/light-table/light-table-controls';
-import { FollowingNote } from '@/features/live/following-note';
+import { LiveNotes } from '@/features/live/live-notes';
 import { PenNames } from '@/features/live/pen-names';
 import { DisplayView } from '@/platform/display/display-view';
 import { PointerArea } from '@/platform/pointer/pointer-area';
@@ -69,7 +69,7 @@ export function Stage() {
         {size && <DisplayView onDisplay={showOn} />}
       </PointerArea>
       <PenNames />
-      <FollowingNote />
+      <LiveNotes />
       <ToolOptions railSide={railSide} />
       <LightTableControls side={railSide === 'left' ? 'right' : 'left'} />
       <StageNotices side={railSide === 'left' ? 'right' : 'left'} />

@@ -1,6 +1,6 @@
 import { UnreachableError } from '@pegbar/sync';
 import { router } from 'expo-router';
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 import { ShotNotOnDevice } from '@/features/offline/not-on-device';
 import { Button } from '@/ui/button';
 import { OverlayHost } from '@/ui/overlay/overlay';
@@ -13,10 +13,16 @@ interface ShotScreenProps {
   shotId: string;
   /** Opens it without taking its lock. */
   watch: boolean;
+  /** The person to start by following. */
+  followId: string | undefined;
 }
 
-function OpenShot({ shotId, watch, onRetry }: ShotScreenProps & { onRetry: () => void }) {
+function OpenShot({ shotId, watch, followId, onRetry }: ShotScreenProps & { onRetry: () => void }) {
   const opening = useOpenEditor(shotId, watch);
+  useEffect(() => {
+    if (followId !== undefined && opening && 'editor' in opening)
+      opening.editor.live.following.start(followId);
+  }, [opening, followId]);
   if (!opening) return <LoadingState label="Opening the shot" />;
   if ('error' in opening) {
     if (opening.error instanceof UnreachableError) return <ShotNotOnDevice onRetry={onRetry} />;

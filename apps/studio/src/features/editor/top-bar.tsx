@@ -8,6 +8,7 @@ import { LayersButton } from '@/features/layers/layers-button';
 import { OnionButton } from '@/features/light-table/onion-button';
 import { PeopleButtons, PeopleOverTitle } from '@/features/live/people-buttons';
 import { useOthers } from '@/features/live/use-people';
+import { TogetherSwitch } from '@/features/locks/together-switch';
 import { CloudButton } from '@/features/saving/cloud-button';
 import { useResource } from '@/features/server-data/resource';
 import { IconButton } from '@/ui/icon-button';
@@ -22,6 +23,8 @@ import { ToolButtons } from './tool-buttons';
 const END_WIDTH = 6 * sizes.target + space.sm;
 /** A small phone on its side just fits it all in one row, without the title. */
 const ONE_ROW_FROM_WIDTH = 650;
+/** In a narrower window, Draw together is only under More. */
+const SWITCH_FROM_WIDTH = 1_100;
 /** How many buttons the bar has room for, for the others in the shot. With none, they show under the title. */
 const roomForPeople = (width: number) =>
   Math.min(3, Math.max(0, Math.floor((width - 862) / (2 * sizes.target))));
@@ -32,6 +35,7 @@ function Title({ isPhone, holdsPeople }: { isPhone: boolean; holdsPeople: boolea
   const filmId = useStore(replica.state, ({ shot }) => shot.filmId);
   const film = useResource<MemberFilm>(`/films/${filmId}`).value;
   const [someone, ...more] = useOthers();
+  const hasSwitch = useWindowDimensions().width >= SWITCH_FROM_WIDTH;
   const showsPeople = holdsPeople && someone !== undefined;
   return (
     <View style={styles.side}>
@@ -49,6 +53,11 @@ function Title({ isPhone, holdsPeople }: { isPhone: boolean; holdsPeople: boolea
         )}
       </View>
       {!isPhone && <MoreButton />}
+      {hasSwitch && (
+        <View style={styles.together}>
+          <TogetherSwitch />
+        </View>
+      )}
     </View>
   );
 }
@@ -86,6 +95,7 @@ const styles = StyleSheet.create({
   side: { flexGrow: 1, flexShrink: 1, flexBasis: END_WIDTH, flexDirection: 'row', alignItems: 'center' },
   end: { flexShrink: 0, justifyContent: 'flex-end' },
   snug: { flexGrow: 0, flexBasis: 'auto' },
+  together: { marginHorizontal: space.sm },
   names: { flexShrink: 1 },
   namesWithPeople: { height: sizes.target, paddingTop: 2 },
 });

@@ -8,13 +8,13 @@ interface AvatarStackProps {
   people: readonly Peer[];
   most: number;
   size?: number;
+  overlap?: number;
 }
 
 const RING = 2;
 
 /** Overlapping avatars. Where there are more than `most`, the last place counts the rest. */
-export function AvatarStack({ people, most, size = 24 }: AvatarStackProps) {
-  const overlap = size / 2;
+export function AvatarStack({ people, most, size = 24, overlap = size / 2 }: AvatarStackProps) {
   const shown = people.length > most ? people.slice(0, most - 1) : people;
   return (
     <View style={[styles.stack, { paddingLeft: overlap }]}>

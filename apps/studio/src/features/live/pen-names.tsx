@@ -1,4 +1,4 @@
-import { memo } from 'react';
+import { memo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 import { useShallow } from 'zustand/react/shallow';
@@ -6,6 +6,8 @@ import { useEditor } from '@/features/editor/editor-context';
 import { personColor } from '@/ui/avatar';
 import { Text } from '@/ui/text';
 import { colors, radius, space } from '@/ui/tokens';
+
+const WIDEST_NAME = 160;
 
 const Name = memo(function Name({ peerId }: { peerId: string }) {
   const { people } = useEditor().live;
@@ -22,14 +24,17 @@ const Name = memo(function Name({ peerId }: { peerId: string }) {
 });
 
 /** Only this one view is rendered as the pen moves. */
-const AtPen = memo(function AtPen({ peerId }: { peerId: string }) {
+const AtPen = memo(function AtPen({ peerId, areaWidth }: { peerId: string; areaWidth: number }) {
   const { live, view } = useEditor();
   const pen = useStore(live.pens, (pens) => pens.get(peerId));
   useStore(view.state, ({ transform }) => transform);
   if (!pen) return null;
   const { x, y } = view.toArea(pen);
+  // Near the right edge it would be cut off, or lie under the width slider.
+  const isFlipped = areaWidth > 0 && x > areaWidth - WIDEST_NAME;
+  const transform = [{ translateX: isFlipped ? x - areaWidth : x }, { translateY: y }];
   return (
-    <View style={[styles.atPen, { transform: [{ translateX: x }, { translateY: y }] }]}>
+    <View style={[styles.atPen, isFlipped ? styles.leftOfPen : styles.rightOfPen, { transform }]}>
       <Name peerId={peerId} />
     </View>
   );
@@ -41,10 +46,16 @@ export function PenNames() {
     useEditor().live.pens,
     useShallow((pens) => [...pens.keys()].sort()),
   );
+  const [width, setWidth] = useState(0);
   return (
-    <View testID="pen-names" aria-hidden style={styles.names}>
+    <View
+      testID="pen-names"
+      aria-hidden
+      onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}
+      style={styles.names}
+    >
       {peerIds.map((peerId) => (
-        <AtPen key={peerId} peerId={peerId} />
+        <AtPen key={peerId} peerId={peerId} areaWidth={width} />
       ))}
     </View>
   );
@@ -52,11 +63,14 @@ export function PenNames() {
 
 const styles = StyleSheet.create({
   names: { position: 'absolute', inset: 0, pointerEvents: 'none' },
-  atPen: { position: 'absolute', top: space.sm, left: space.sm, maxWidth: 160 },
-  tag: {
-    paddingHorizontal: space.sm,
-    paddingVertical: 2,
+  atPen: {
+    position: 'absolute',
+    top: space.sm,
+    maxWidth: WIDEST_NAME,
+    overflow: 'hidden',
     borderRadius: radius.control,
-    borderTopLeftRadius: 2,
   },
+  rightOfPen: { left: space.sm, borderTopLeftRadius: 2 },
+  leftOfPen: { right: space.sm, borderTopRightRadius: 2 },
+  tag: { paddingHorizontal: space.sm, paddingVertical: 2 },
 });

@@ -1,12 +1,12 @@
 import type { Peer } from '@pegbar/model';
-import { useRef, useState } from 'react';
+import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Avatar } from '@/ui/avatar';
 import { IconButton } from '@/ui/icon-button';
-import { Menu } from '@/ui/menu';
 import { colors, radius, sizes } from '@/ui/tokens';
 import { Touchable } from '@/ui/touchable';
 import { AvatarStack } from './avatar-stack';
+import { usePeopleMenu } from './people-menu';
 import { followLabel, useFollowing, useOthers } from './use-people';
 
 function PersonButton({ person }: { person: Peer }) {
@@ -26,36 +26,11 @@ function PersonButton({ person }: { person: Peer }) {
   );
 }
 
-/** For people who have to share one button. */
-function usePeopleMenu(people: readonly Peer[]) {
-  const anchor = useRef<View>(null);
-  const [isOpen, setOpen] = useState(false);
-  const { followedId, toggle } = useFollowing();
-  const items = people.map(({ userId, name }, index) => ({
-    // Two people may have one name, and an item is known by its label.
-    label: people.findIndex((each) => each.name === name) === index ? name : `${name} (${index + 1})`,
-    checked: userId === followedId,
-    onPress: () => toggle(userId),
-  }));
-  const menu = isOpen && (
-    <Menu
-      label="People"
-      caption="Choose someone to follow"
-      anchor={anchor}
-      items={items}
-      onClose={() => setOpen(false)}
-    />
-  );
-  return { anchor, isOpen, open: () => setOpen(true), menu };
-}
-
-const CROWD_LABEL = 'People in this shot';
-
 function CrowdButton({ people }: { people: readonly Peer[] }) {
-  const { anchor, isOpen, open, menu } = usePeopleMenu(people);
+  const { anchor, isOpen, label, press, menu } = usePeopleMenu(people, useFollowing());
   return (
     <>
-      <IconButton ref={anchor} label={CROWD_LABEL} open={isOpen} onPress={open}>
+      <IconButton ref={anchor} label={label} open={isOpen} onPress={press}>
         <AvatarStack people={people} most={2} />
       </IconButton>
       {menu}
@@ -83,19 +58,17 @@ const [FIRST_WIDTH, NEXT_WIDTH] = [22, 15];
 
 /** Where there is no room for another button, this one lies over the title, and shows in place of its second line. */
 export function PeopleOverTitle({ people }: { people: readonly [Peer, ...Peer[]] }) {
-  const { anchor, open, menu } = usePeopleMenu(people);
-  const { toggle } = useFollowing();
+  const { anchor, label, press, menu } = usePeopleMenu(people, useFollowing());
   const [width, setWidth] = useState(0);
   const most = Math.max(1, Math.min(3, 1 + Math.floor((width - FIRST_WIDTH) / NEXT_WIDTH)));
-  const only = people.length === 1 ? people[0] : undefined;
   return (
     <>
       <View style={styles.wantedRoom} />
       <Touchable
         onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}
         ref={anchor}
-        aria-label={only ? followLabel(only) : CROWD_LABEL}
-        onPress={only ? () => toggle(only.userId) : open}
+        aria-label={label}
+        onPress={press}
         style={styles.overTitle}
       >
         <AvatarStack people={people} most={most} size={SMALL} />

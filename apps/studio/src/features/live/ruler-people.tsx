@@ -6,11 +6,12 @@ import { useEditor } from '@/features/editor/editor-context';
 import { CLIPPED } from '@/features/timeline/timeline-styles';
 import { useViewport } from '@/features/timeline/timeline-view';
 import { Avatar } from '@/ui/avatar';
+import { sizes } from '@/ui/tokens';
 import { useFollowing, useOthers } from './use-people';
 
 const SIZE = 20;
 /** People on one frame fan out by this much each, and stand clear of the playhead's flag. */
-const FAN = 12;
+const FAN = 16;
 const FLAG_CLEARANCE = 26;
 
 function Marker({ person }: { person: Peer }) {
@@ -21,21 +22,27 @@ function Marker({ person }: { person: Peer }) {
   );
   const isOnMyFrame = useStore(cursor.state, (state) => state.frame === frame);
   const x = useViewport(({ scrollX, frameWidth, width }) => {
-    const middle = (frame - 0.5) * frameWidth - scrollX;
-    return middle >= 0 && middle <= width ? middle : undefined;
+    const at = (frame - 0.5) * frameWidth - scrollX;
+    return at >= 0 && at <= width ? at : undefined;
   });
   const { toggle } = useFollowing();
   if (x === undefined) return null;
-  const left = x - RULER_HEIGHT / 2 + rank * FAN + (isOnMyFrame ? FLAG_CLEARANCE : 0);
+  const middle = x + rank * FAN + (isOnMyFrame ? FLAG_CLEARANCE : 0);
+  const place = { transform: [{ translateX: middle }] };
+  const onPress = () => toggle(person.userId);
+  // Targets overlap where people are close. The avatars lie above them all, so a tap on one is always its own.
   return (
-    <Pressable
-      role="button"
-      aria-label={`${person.name}, on frame ${frame}`}
-      onPress={() => toggle(person.userId)}
-      style={[styles.marker, { transform: [{ translateX: left }] }]}
-    >
-      <Avatar {...person} size={SIZE} />
-    </Pressable>
+    <>
+      <Pressable
+        role="button"
+        aria-label={`${person.name}, on frame ${frame}`}
+        onPress={onPress}
+        style={[styles.target, place]}
+      />
+      <Pressable aria-hidden tabIndex={-1} onPress={onPress} style={[styles.face, place]}>
+        <Avatar {...person} size={SIZE} />
+      </Pressable>
+    </>
   );
 }
 
@@ -50,13 +57,23 @@ export function RulerPeople({ left }: { left: number }) {
   );
 }
 
-const styles = StyleSheet.create({
-  strip: { position: 'absolute', top: 0, right: 0, height: RULER_HEIGHT, pointerEvents: 'box-none' },
-  marker: {
+const centred = (size: number) =>
+  ({
     position: 'absolute',
-    width: RULER_HEIGHT,
-    height: RULER_HEIGHT,
-    alignItems: 'center',
-    justifyContent: 'center',
+    top: (sizes.target - size) / 2,
+    left: -size / 2,
+    width: size,
+    height: size,
+  }) as const;
+
+const styles = StyleSheet.create({
+  strip: {
+    position: 'absolute',
+    top: (RULER_HEIGHT - sizes.target) / 2,
+    right: 0,
+    height: sizes.target,
+    pointerEvents: 'box-none',
   },
+  target: centred(sizes.target),
+  face: { ...centred(SIZE), zIndex: 1 },
 });
