@@ -22,11 +22,13 @@ export async function runPegbar(args, cwd) {
   const asksForHelp = args.includes('--help') || args.includes('-h');
   const serves = args[0] === 'serve' && !asksForHelp;
   if (serves) await prepareWebApp(toolchain);
-  const needsFfmpeg = serves || (args[0] === 'render' && !asksForHelp);
+  const renders = args[0] === 'render' && !asksForHelp;
   const env = {
-    // Node then keeps what it compiles, which halves a command's start-up.
+    // Node then keeps what it compiles, which shortens a command's start-up.
     NODE_COMPILE_CACHE: process.env.NODE_COMPILE_CACHE || join(cacheFolder(process.env), 'compiled'),
-    ...(needsFfmpeg && (await ffmpegSetting(process.env))),
+    ...((serves || renders) && (await ffmpegSetting(process.env))),
   };
-  return run(toolchain.node(SERVER_MAIN, ...args), { cwd, env });
+  // A render makes few objects, and V8 would let its young generation grow to a tenth of its memory.
+  const flags = renders ? ['--max-semi-space-size=4'] : [];
+  return run(toolchain.node(...flags, SERVER_MAIN, ...args), { cwd, env });
 }
