@@ -25,7 +25,8 @@ interface Painting {
 
 function paceFor({ within, size, encoding }: Picture, mostThreads: number) {
   const frameBytes = decodedBytes(within?.size ?? size);
-  const fitting = (bytes: number, most: number) => Math.max(1, Math.min(most, Math.floor(bytes / frameBytes)));
+  const fitting = (bytes: number, most: number) =>
+    Math.max(1, Math.min(most, Math.floor(bytes / frameBytes)));
   const [threads, run] = [fitting(ALL_THREADS_BYTES, mostThreads), fitting(RUN_BYTES, LONGEST_RUN)];
   const drawnAhead = (threads + 1) * run;
   const seenAhead = Math.max(drawnAhead, fitting(REPEAT_BYTES / SHARE_OF_FRAME[encoding], FARTHEST_REPEAT));
