@@ -6,16 +6,18 @@ import { Touchable } from './touchable';
 interface ToggleButtonProps {
   label: string;
   on: boolean;
+  disabled?: boolean;
   onChange: (on: boolean) => void;
 }
 
 /** A setting that is named by a word, and has the accent fill while it is on. */
-export function ToggleButton({ label, on, onChange }: ToggleButtonProps) {
+export function ToggleButton({ label, on, disabled, onChange }: ToggleButtonProps) {
   return (
     <Touchable
       aria-label={label}
       {...{ 'aria-pressed': on }}
       accessibilityState={{ selected: on }}
+      disabled={disabled}
       onPress={() => onChange(!on)}
       style={[styles.button, on && styles.on]}
     >

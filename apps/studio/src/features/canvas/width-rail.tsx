@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 import { useEditor } from '@/features/editor/editor-context';
 import { useCommand } from '@/features/editor/shortcuts';
+import { useMayEdit } from '@/features/locks/use-may-edit';
 import { IconButton } from '@/ui/icon-button';
 import { Redo2, Undo2 } from '@/ui/icons';
 import { useIsShort } from '@/ui/layout-class';
@@ -43,6 +44,7 @@ function UndoButtons() {
   const { history, input } = useEditor();
   const canUndo = useStore(history.state, (state) => state.canUndo);
   const canRedo = useStore(history.state, (state) => state.canRedo);
+  const mayEdit = useMayEdit();
   const [undo, redo] = [useCommand('Undo'), useCommand('Redo')];
   // A palm rests here while the pen draws.
   const unlessPalm = (press: () => void) => () => {
@@ -50,8 +52,8 @@ function UndoButtons() {
   };
   return (
     <>
-      <IconButton {...undo} onPress={unlessPalm(undo.onPress)} icon={Undo2} disabled={!canUndo} />
-      <IconButton {...redo} onPress={unlessPalm(redo.onPress)} icon={Redo2} disabled={!canRedo} />
+      <IconButton {...undo} onPress={unlessPalm(undo.onPress)} icon={Undo2} disabled={!canUndo || !mayEdit} />
+      <IconButton {...redo} onPress={unlessPalm(redo.onPress)} icon={Redo2} disabled={!canRedo || !mayEdit} />
     </>
   );
 }

@@ -4,6 +4,7 @@ import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 import { useEditor } from '@/features/editor/editor-context';
+import { useMayEdit } from '@/features/locks/use-may-edit';
 import { useResource } from '@/features/server-data/resource';
 import { Button } from '@/ui/button';
 import { IconButton } from '@/ui/icon-button';
@@ -25,8 +26,7 @@ export function ConflictBanner({ conflicts, onPutAway }: BannerProps) {
   const { replica } = editor;
   const isPhone = useLayoutClass() === 'phone';
   const filmId = useStore(replica.state, ({ shot }) => shot.filmId);
-  const isGone = useStore(replica.state, (state) => state.isGone);
-  const mayEdit = useStore(replica.lock.state, () => replica.lock.reasonReadOnly === undefined) && !isGone;
+  const mayEdit = useMayEdit();
   const members = useResource<TeamMember[]>(`/films/${filmId}/members`).value ?? [];
   // By id, so that a conflict which arrives meanwhile cannot slip under the pointer.
   const [chosenId, setChosenId] = useState(conflicts[0]!.copy.id);

@@ -2,6 +2,7 @@ import type { ToolName } from '@pegbar/editor';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
+import { useMayEdit } from '@/features/locks/use-may-edit';
 import { IconButton } from '@/ui/icon-button';
 import { Brush, Eraser, Lasso, Move, PaintBucket, Pipette, Shapes, type LucideIcon } from '@/ui/icons';
 import { useEditor } from './editor-context';
@@ -23,9 +24,13 @@ const TOOLS: readonly ToolLook[] = [
   { tool: 'eyedropper', command: 'Eyedropper', icon: Pipette },
 ];
 
+/** These change nothing, so a viewer has them too. */
+const VIEWER_TOOLS: readonly ToolName[] = ['lasso', 'eyedropper'];
+
 function ToolButton({ tool, command, icon }: ToolLook) {
   const selected = useStore(useEditor().toolMode.state, (state) => state.tool === tool);
-  return <IconButton {...useCommand(command)} icon={icon} selected={selected} />;
+  const disabled = !useMayEdit() && !VIEWER_TOOLS.includes(tool);
+  return <IconButton {...useCommand(command)} icon={icon} selected={selected} disabled={disabled} />;
 }
 
 export function ToolButtons({ children }: { children?: ReactNode }) {

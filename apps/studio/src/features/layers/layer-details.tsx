@@ -2,6 +2,7 @@ import { BLEND_MODES, type LayerNode } from '@pegbar/model';
 import { useEffect, useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useEditor } from '@/features/editor/editor-context';
+import { useMayEdit } from '@/features/locks/use-may-edit';
 import { Icon } from '@/ui/icon';
 import { IconButton } from '@/ui/icon-button';
 import { ChevronDown, Ellipsis, Lock, LockOpen } from '@/ui/icons';
@@ -15,7 +16,7 @@ import { Touchable } from '@/ui/touchable';
 import { BLEND_NAMES, blendNameOf, PASS_THROUGH } from './blend-names';
 import { DETAILS_HEIGHT } from './list-layout';
 
-function BlendButton({ layer }: { layer: LayerNode }) {
+function BlendButton({ layer, disabled }: { layer: LayerNode; disabled: boolean }) {
   const { layers } = useEditor();
   const anchor = useRef<View>(null);
   const [open, setOpen] = useState(false);
@@ -39,6 +40,7 @@ function BlendButton({ layer }: { layer: LayerNode }) {
         ref={anchor}
         aria-label={`Blend mode: ${current}`}
         aria-expanded={open}
+        disabled={disabled}
         onPress={() => setOpen(true)}
         style={styles.blend}
       >
@@ -59,6 +61,7 @@ export function LayerDetails({ layer, onMenu }: { layer: LayerNode; onMenu: (anc
   const isGroup = layer.kind === 'group';
   const isMask = layer.maskOf !== null;
   const more = useRef<View>(null);
+  const disabled = !useMayEdit();
   useEffect(() => layers.endOpacityPreview, [layers]);
 
   return (
@@ -71,11 +74,18 @@ export function LayerDetails({ layer, onMenu }: { layer: LayerNode; onMenu: (anc
           label="Layer opacity"
           value={opacity}
           step={0.01}
+          disabled={disabled}
           onChange={(value) => layers.previewOpacity(id, value)}
           onCommit={(value) => layers.setOpacity(id, value)}
           style={styles.slider}
         />
-        <IconButton ref={more} label="Layer menu" icon={Ellipsis} onPress={() => onMenu(more)} />
+        <IconButton
+          ref={more}
+          label="Layer menu"
+          icon={Ellipsis}
+          disabled={disabled}
+          onPress={() => onMenu(more)}
+        />
       </View>
       <View style={[styles.line, styles.buttons]}>
         {isMask ? (
@@ -84,17 +94,28 @@ export function LayerDetails({ layer, onMenu }: { layer: LayerNode; onMenu: (anc
           </Text>
         ) : (
           <>
-            <BlendButton layer={layer} />
-            <ToggleButton label="Clip" on={clipped} onChange={(on) => layers.update(id, { clipped: on })} />
+            <BlendButton layer={layer} disabled={disabled} />
+            <ToggleButton
+              label="Clip"
+              on={clipped}
+              disabled={disabled}
+              onChange={(on) => layers.update(id, { clipped: on })}
+            />
           </>
         )}
         {!isGroup && (
           <>
-            <ToggleButton label="Mask" on={isMask} onChange={(on) => layers.setMask(id, on)} />
+            <ToggleButton
+              label="Mask"
+              on={isMask}
+              disabled={disabled}
+              onChange={(on) => layers.setMask(id, on)}
+            />
             <IconButton
               label="Alpha lock"
               icon={alphaLocked ? Lock : LockOpen}
               selected={alphaLocked}
+              disabled={disabled}
               onPress={() => layers.update(id, { alphaLocked: !alphaLocked })}
               style={!alphaLocked && styles.control}
             />

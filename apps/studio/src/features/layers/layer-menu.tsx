@@ -1,6 +1,7 @@
 import { nextSlot } from '@pegbar/editor';
 import type { LayerNode } from '@pegbar/model';
 import { useEditor } from '@/features/editor/editor-context';
+import { useMayEdit } from '@/features/locks/use-may-edit';
 import { ArrowDown, ArrowUp, Combine, Copy, FolderPlus, Pencil, Trash2, Ungroup } from '@/ui/icons';
 import { Menu, type MenuItem } from '@/ui/menu';
 import type { Anchor } from '@/ui/overlay/anchored';
@@ -23,6 +24,7 @@ function mergeLabel({ kind, maskOf }: LayerNode): string {
 
 export function LayerMenu({ layer, ids, anchor, askTo, onRename, onClose }: LayerMenuProps) {
   const { layers, cursor } = useEditor();
+  const mayEdit = useMayEdit();
   const all = cursor.current.drawing?.layers ?? [];
   const isAlone = ids.length === 1;
   const move = (label: string, icon: MenuItem['icon'], direction: 'up' | 'down') => ({
@@ -46,14 +48,9 @@ export function LayerMenu({ layer, ids, anchor, askTo, onRename, onClose }: Laye
     },
     { label: 'Delete', icon: Trash2, danger: true, onPress: () => layers.delete(ids) },
   ];
+  const offered = items
+    .filter((item) => item !== false)
+    .map((item) => (mayEdit ? item : { ...item, disabled: true }));
   const subject = isAlone ? layer.name : `${ids.length} layers`;
-  return (
-    <Menu
-      label={subject}
-      caption={subject}
-      anchor={anchor}
-      items={items.filter((item) => item !== false)}
-      onClose={onClose}
-    />
-  );
+  return <Menu label={subject} caption={subject} anchor={anchor} items={offered} onClose={onClose} />;
 }

@@ -5,6 +5,7 @@ import { memo, useId } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 import { useEditor } from '@/features/editor/editor-context';
+import { useMayEdit } from '@/features/locks/use-may-edit';
 import { Avatar } from '@/ui/avatar';
 import { HoldDragArea } from '@/ui/hold-drag/hold-drag-area';
 import { Icon } from '@/ui/icon';
@@ -60,6 +61,7 @@ export const LayerRow = memo(function LayerRow(props: LayerRowProps) {
   const { layer, depth, top, isCurrent, isSelected, holdsCurrent, isCollapsed, isCarried, actions } = props;
   const { layers, claims } = useEditor();
   const holder = useStore(claims.state, () => claims.holderOf(layer.id));
+  const mayEdit = useMayEdit();
   const { id, name, visible } = layer;
   const isGroup = layer.kind === 'group';
   const descriptionId = useId();
@@ -126,6 +128,7 @@ export const LayerRow = memo(function LayerRow(props: LayerRowProps) {
         <IconButton
           label={`${visible ? 'Hide' : 'Show'} ${name}`}
           icon={visible ? Eye : EyeOff}
+          disabled={!mayEdit}
           tint={visible ? undefined : colors.textSecondary}
           onPress={() => layers.update(id, { visible: !visible })}
         />

@@ -2,6 +2,7 @@ import { useState } from 'react';
 import { useEditor } from '@/features/editor/editor-context';
 import type { OpenPanelProps } from '@/features/editor/panel-button';
 import { ImportImageButton } from '@/features/image-import/import-image-button';
+import { useMayEdit } from '@/features/locks/use-may-edit';
 import { ConfirmDialog } from '@/ui/confirm-dialog';
 import { IconButton } from '@/ui/icon-button';
 import { Combine, FolderPlus, Plus } from '@/ui/icons';
@@ -19,6 +20,7 @@ function LayerActions({ askTo }: { askTo: AskTo }) {
     playback.pause();
     run();
   };
+  if (!useMayEdit()) return null;
   return (
     <>
       <ImportImageButton />

@@ -88,9 +88,7 @@ export function LockNotice({ style }: Styled) {
   return (
     <Notice
       icon={isElsewhere ? MonitorSmartphone : Eye}
-      message={
-        isElsewhere ? 'You have this shot open in another tab or on another device.' : 'You are watching.'
-      }
+      message={isElsewhere ? 'You have this shot open somewhere else.' : 'You are watching.'}
       style={style}
     >
       <Button label={isElsewhere ? 'Edit here' : 'Edit'} onPress={() => void lock.edit()} />

@@ -23,6 +23,7 @@ export function RescueActions({ work, onSaved }: { work: StrandedWork; onSaved: 
   const film = useResource<MemberFilm>(`/films/${work.shot.filmId}`).value;
   const [busy, setBusy] = useState<'shot' | 'files'>();
   const [trouble, setTrouble] = useState<string>();
+  const [fileName, setFileName] = useState<string>();
 
   async function saveAsNewShot() {
     const shot = await work.saveAsNewShot();
@@ -37,11 +38,9 @@ export function RescueActions({ work, onSaved }: { work: StrandedWork; onSaved: 
     if (missing > 0) setTrouble(`Left out: ${counted(missing, 'layer')} that this device never had.`);
     else if (Object.keys(files).length === 0) setTrouble('This work has no painted layers.');
     if (Object.keys(files).length === 0) return;
-    await saveFile(
-      `${asFileName(work.shot.name)} drawings.zip`,
-      zipSync(files, { level: 0 }),
-      'application/zip',
-    );
+    const name = `${asFileName(work.shot.name)} drawings.zip`;
+    await saveFile(name, zipSync(files, { level: 0 }), 'application/zip');
+    setFileName(name);
   }
 
   const running = (way: typeof busy, action: () => Promise<void>) => ({
@@ -73,6 +72,9 @@ export function RescueActions({ work, onSaved }: { work: StrandedWork; onSaved: 
           icon={Download}
           {...running('files', saveAsFiles)}
         />
+      )}
+      {fileName !== undefined && (
+        <Text role="status">Once you have “{fileName}” in a safe place, you can discard the work here.</Text>
       )}
       {trouble !== undefined && (
         <Text role="alert" color={colors.danger}>

@@ -25,7 +25,7 @@ const WORDS = {
       'The shot has been deleted, or you are no longer in its film. The work stays here until you save it or discard it.',
   },
   restored: {
-    notice: (name: string) => `This device has its own copy of “${name}”.`,
+    notice: (name: string) => `This device still has “${name}” as it was before a backup was restored.`,
     detail:
       'The server went back to a backup, in which this shot differs or is missing. The copy that this device had stays here until you save it or discard it.',
   },

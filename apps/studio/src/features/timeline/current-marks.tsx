@@ -2,6 +2,7 @@ import { exposureAt, sequenceLength, shotLength } from '@pegbar/model';
 import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 import { useEditor } from '@/features/editor/editor-context';
+import { useMayEdit } from '@/features/locks/use-may-edit';
 import { colors } from '@/ui/tokens';
 import { BLOCK_INSET, BLOCK_RADIUS } from './timeline-styles';
 import { ROW_HEIGHT, useFramesInSight, useLeftOfFrame } from './timeline-view';
@@ -25,6 +26,7 @@ export function CurrentRow() {
 /** Outlines the drawing under the playhead, with the handle that changes its hold. A repeat has no handle. */
 export function CurrentBlock() {
   const { cursor, previews, playback } = useEditor();
+  const mayEdit = useMayEdit();
   const top = useCurrentRowTop();
   const first = useStore(
     cursor.state,
@@ -45,7 +47,7 @@ export function CurrentBlock() {
   return (
     <View style={[styles.place, { top: top + BLOCK_INSET, left: leftOf(first) + 1, width }]}>
       <View style={styles.outline} />
-      {canResize && !isPlaying && <View style={styles.handle} />}
+      {canResize && mayEdit && !isPlaying && <View style={styles.handle} />}
     </View>
   );
 }

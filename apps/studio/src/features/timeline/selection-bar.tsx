@@ -4,6 +4,7 @@ import { useStore } from 'zustand';
 import { AcrossButton } from '@/features/across/across-button';
 import { useEditor } from '@/features/editor/editor-context';
 import { useCommand } from '@/features/editor/shortcuts';
+import { useMayEdit } from '@/features/locks/use-may-edit';
 import { Button } from '@/ui/button';
 import { IconButton } from '@/ui/icon-button';
 import { ArrowLeft, ArrowLeftRight, ArrowRight, ClipboardPaste, Copy, Trash2, X } from '@/ui/icons';
@@ -23,6 +24,7 @@ export function SelectionBar() {
   const canPaste = useStore(timeline.session, ({ copied }) => copied !== undefined);
   const isRoomy = useWindowDimensions().width >= ICONS_FROM_WIDTH;
   const [earlier, later] = [useCommand('Move earlier'), useCommand('Move later')];
+  const mayEdit = useMayEdit();
   if (drawings.length === 0) return null;
   const ids = drawings.map(({ id }) => id);
   const holds = new Set(drawings.map(({ holdFrames }) => holdFrames));
@@ -33,21 +35,26 @@ export function SelectionBar() {
       <Text strong tabular numberOfLines={1} style={styles.count}>
         {isRoomy ? counted(drawings.length, 'drawing') : drawings.length}
       </Text>
-      {RATES.map((name, i) => (
-        <IconButton
-          key={name}
-          label={`On ${name}`}
-          selected={sharedHold === i + 1}
-          onPress={() => timeline.setHold(ids, i + 1)}
-          tint={colors.accent}
-          style={isRoomy ? styles.rate : styles.snugRate}
-        >
-          <Text strong maxFontSizeMultiplier={1.2} color={sharedHold === i + 1 ? colors.accent : colors.icon}>
-            {`On ${i + 1}s`}
-          </Text>
-        </IconButton>
-      ))}
-      {isRoomy && (
+      {mayEdit &&
+        RATES.map((name, i) => (
+          <IconButton
+            key={name}
+            label={`On ${name}`}
+            selected={sharedHold === i + 1}
+            onPress={() => timeline.setHold(ids, i + 1)}
+            tint={colors.accent}
+            style={isRoomy ? styles.rate : styles.snugRate}
+          >
+            <Text
+              strong
+              maxFontSizeMultiplier={1.2}
+              color={sharedHold === i + 1 ? colors.accent : colors.icon}
+            >
+              {`On ${i + 1}s`}
+            </Text>
+          </IconButton>
+        ))}
+      {mayEdit && isRoomy && (
         <>
           <View style={styles.divider} />
           <IconButton {...earlier} icon={ArrowLeft} />
@@ -81,7 +88,7 @@ export function SelectionBar() {
           <View style={styles.divider} />
         </>
       )}
-      <AcrossButton />
+      {mayEdit && <AcrossButton />}
       <MenuButton label="Selection options" menu={DrawingMenu} menuProps={{ drawingId: ids[0]! }} />
     </View>
   );

@@ -3,6 +3,7 @@ import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 import { useEditor } from '@/features/editor/editor-context';
+import { useMayEdit } from '@/features/locks/use-may-edit';
 import { Icon } from '@/ui/icon';
 import { IconButton } from '@/ui/icon-button';
 import { Eye, EyeOff, Lock, Repeat } from '@/ui/icons';
@@ -73,11 +74,13 @@ export const SequenceName = memo(function SequenceName({ sequence, top }: RowPro
 export const SequenceToggles = memo(function SequenceToggles({ sequence, top }: RowProps) {
   const { timeline } = useEditor();
   const { id, name, loop, hidden } = sequence;
+  const mayEdit = useMayEdit();
   return (
     <View style={[styles.toggles, { top }]}>
       <IconButton
         label={`Loop ${name}`}
         selected={loop}
+        disabled={!mayEdit}
         tint={colors.accent}
         onPress={() => timeline.updateSequence(id, { loop: !loop })}
       >
@@ -85,6 +88,7 @@ export const SequenceToggles = memo(function SequenceToggles({ sequence, top }: 
       </IconButton>
       <IconButton
         label={`${hidden ? 'Show' : 'Hide'} ${name}`}
+        disabled={!mayEdit}
         onPress={() => timeline.updateSequence(id, { hidden: !hidden })}
       >
         <Icon

@@ -4,6 +4,7 @@ import { memo, useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 import { useEditor } from '@/features/editor/editor-context';
+import { useMayEdit } from '@/features/locks/use-may-edit';
 import { Icon } from '@/ui/icon';
 import { Plus } from '@/ui/icons';
 import { sizes } from '@/ui/tokens';
@@ -38,7 +39,7 @@ function AppendButton({ sequence }: { sequence: SequenceNode }) {
   const { first, last } = useFramesInSight();
   const leftOf = useLeftOfFrame();
   const left = leftOf(sequenceLength(sequence) + 1);
-  if (left + ROW_HEIGHT < leftOf(first) || left > leftOf(last + 1)) return null;
+  if (!useMayEdit() || left + ROW_HEIGHT < leftOf(first) || left > leftOf(last + 1)) return null;
   return (
     <SurfaceButton
       label={`New drawing at the end of ${sequence.name}`}

@@ -5,6 +5,7 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useStore } from 'zustand';
 import { useEditor } from '@/features/editor/editor-context';
 import { useCommand } from '@/features/editor/shortcuts';
+import { useMayEdit } from '@/features/locks/use-may-edit';
 import { useSoundMenuItems } from '@/features/sound/sound-rows';
 import { Button } from '@/ui/button';
 import { Icon } from '@/ui/icon';
@@ -108,6 +109,7 @@ export const Transport = memo(function Transport() {
   const [addDrawing, addSequence] = [useCommand('Add drawing'), useCommand('Add sequence')];
   const inBetween = useCommand('Insert in-between');
   const soundItems = useSoundMenuItems();
+  const mayEdit = useMayEdit();
   const isPhone = useLayoutClass() === 'phone';
   const isWide = useWindowDimensions().width >= WIDE_FROM_WIDTH;
   return (
@@ -119,15 +121,12 @@ export const Transport = memo(function Transport() {
       </View>
       <PlayButtons withKeys={!isPhone} />
       <View style={[styles.side, styles.end, isPhone && styles.snug]}>
-        {isWide && (
+        {mayEdit && isWide && (
           <Button kind="quiet" icon={Plus} label={addSequence.label} onPress={addSequence.onPress} />
         )}
-        {isWide && <IconButton {...inBetween} icon={BetweenVerticalStart} />}
-        {isPhone ? (
-          <IconButton {...addDrawing} icon={Plus} />
-        ) : (
-          <Button icon={Plus} label={addDrawing.label} onPress={addDrawing.onPress} />
-        )}
+        {mayEdit && isWide && <IconButton {...inBetween} icon={BetweenVerticalStart} />}
+        {mayEdit && isPhone && <IconButton {...addDrawing} icon={Plus} />}
+        {mayEdit && !isPhone && <Button icon={Plus} label={addDrawing.label} onPress={addDrawing.onPress} />}
         <MenuButton label="Timeline options" menu={OptionsMenu} menuProps={{ soundItems }} />
       </View>
     </View>

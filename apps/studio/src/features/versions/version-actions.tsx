@@ -6,6 +6,7 @@ import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 import { useEditor } from '@/features/editor/editor-context';
+import { useMayEdit } from '@/features/locks/use-may-edit';
 import { changeResource } from '@/features/server-data/change-resource';
 import { refreshResources } from '@/features/server-data/query-client';
 import { useResource } from '@/features/server-data/resource';
@@ -67,7 +68,7 @@ export function VersionActions({ commands, version, onDone }: ActionProps & { on
   const { replica } = useEditor();
   const filmId = useStore(replica.state, ({ shot }) => shot.filmId);
   const isAdmin = useResource<MemberFilm>(`/films/${filmId}`).value?.role === 'admin';
-  const canRestore = useStore(replica.lock.state, () => replica.reasonReadOnly === undefined);
+  const canRestore = useMayEdit();
   const [isNaming, setNaming] = useState(false);
   const action = useMutation({
     mutationFn: ({ run, on }: { run: Action; on: Version }) => run(commands, on),

@@ -1,5 +1,6 @@
 import { findDrawing } from '@pegbar/model';
 import { useEditor } from '@/features/editor/editor-context';
+import { useMayEdit } from '@/features/locks/use-may-edit';
 import {
   ArrowLeft,
   ArrowLeftRight,
@@ -26,6 +27,7 @@ import type { TimelineMenuProps } from './menu-props';
 /** For one drawing, or if it is selected, for the whole selection. */
 export function DrawingMenu({ drawingId, ask, ...menu }: TimelineMenuProps & { drawingId: string }) {
   const { timeline, previews, cursor } = useEditor();
+  const mayEdit = useMayEdit();
   const found = findDrawing(previews.content, drawingId);
   if (!found) return null;
   const { selection, session } = timeline;
@@ -45,6 +47,8 @@ export function DrawingMenu({ drawingId, ask, ...menu }: TimelineMenuProps & { d
     : selectedDrawings.length > 0 && cursor.current.sequence?.id === found.sequence.id
       ? { label: 'Select to here', icon: ListChecks, onPress: () => selection.extendTo(drawingId) }
       : { label: 'Select', icon: SquareCheck, onPress: () => selection.pick(drawingId) };
+  const loop = { label: 'Loop these frames', icon: Repeat2, onPress: timeline.loopAtHand };
+  const copy = { label: 'Copy', icon: Copy, onPress: () => timeline.copyDrawings(ids) };
   const ofSelection: MenuItem[] = [
     { label: 'Move earlier', icon: ArrowLeft, onPress: () => timeline.nudgeDrawings(ids, -1) },
     { label: 'Move later', icon: ArrowRight, onPress: () => timeline.nudgeDrawings(ids, 1) },
@@ -54,7 +58,7 @@ export function DrawingMenu({ drawingId, ask, ...menu }: TimelineMenuProps & { d
       disabled: ids.length < 2,
       onPress: () => timeline.reverseDrawings(ids),
     },
-    { label: 'Loop these frames', icon: Repeat2, onPress: timeline.loopAtHand },
+    loop,
   ];
   const inBetween = {
     label: 'Insert in-between',
@@ -78,7 +82,7 @@ export function DrawingMenu({ drawingId, ask, ...menu }: TimelineMenuProps & { d
     markItem('Key', 'key', Diamond),
     markItem('Breakdown', 'breakdown', Circle),
     { label: 'Duplicate', icon: CopyPlus, onPress: () => timeline.duplicateDrawing(ids) },
-    { label: 'Copy', icon: Copy, onPress: () => timeline.copyDrawings(ids) },
+    copy,
     ...(session.getState().copied ? [paste] : []),
     {
       label: hidden ? 'Show' : 'Hide',
@@ -87,9 +91,10 @@ export function DrawingMenu({ drawingId, ask, ...menu }: TimelineMenuProps & { d
     },
     { label: 'Delete', icon: Trash2, danger: true, onPress: () => timeline.deleteDrawing(ids) },
   ];
+  const forViewer = [selecting, ...(isSelected ? [loop] : []), copy];
   const label =
     ids.length > 1
       ? counted(ids.length, 'drawing')
       : `Drawing ${found.sequence.drawings.indexOf(found.drawing) + 1}`;
-  return <Menu {...menu} label={label} caption={label} items={items} />;
+  return <Menu {...menu} label={label} caption={label} items={mayEdit ? items : forViewer} />;
 }

@@ -1,6 +1,7 @@
 import { isKey } from '@pegbar/editor';
 import { shotLength } from '@pegbar/model';
 import { useEditor } from '@/features/editor/editor-context';
+import { useMayEdit } from '@/features/locks/use-may-edit';
 import {
   BetweenVerticalStart,
   ChevronDown,
@@ -31,6 +32,7 @@ export function OptionsMenu({
   const { timeline, cursor, playback, previews } = editor;
   const { keepTiming, collapsed, copied } = timeline.session.getState();
   const { sequence, drawing } = cursor.current;
+  const mayEdit = useMayEdit();
   const stepsByKeys = useLayoutClass() === 'phone' && sequence?.drawings.some(isKey) === true;
   const item = (label: keyof typeof TIMELINE_SHORTCUTS, icon: MenuItem['icon']): MenuItem => ({
     label,
@@ -39,23 +41,23 @@ export function OptionsMenu({
   });
 
   const items: (MenuItem | false)[] = [
-    item('Add sequence', ListPlus),
-    ...soundItems,
-    { ...item('Insert in-between', BetweenVerticalStart), disabled: !drawing },
+    ...(mayEdit ? [item('Add sequence', ListPlus), ...soundItems] : []),
+    mayEdit && { ...item('Insert in-between', BetweenVerticalStart), disabled: !drawing },
     {
       label: 'Select drawings',
       icon: SquareCheck,
       disabled: !drawing,
       onPress: () => drawing && timeline.selection.pick(drawing.id),
     },
-    copied !== undefined && {
-      label: 'Paste drawings',
-      icon: ClipboardPaste,
-      onPress: () => timeline.pasteDrawings(),
-    },
+    mayEdit &&
+      copied !== undefined && {
+        label: 'Paste drawings',
+        icon: ClipboardPaste,
+        onPress: () => timeline.pasteDrawings(),
+      },
     stepsByKeys && item('Previous key', ChevronsLeft),
     stepsByKeys && item('Next key', ChevronsRight),
-    { ...item('Keep timing', Magnet), checked: keepTiming },
+    mayEdit && { ...item('Keep timing', Magnet), checked: keepTiming },
     { ...item('Playback range', Repeat2), checked: playback.state.getState().range !== undefined },
     ...useCutItems(ask, Math.max(1, shotLength(previews.content))),
     timeline.viewport.isZoomed ? item('Reset timeline zoom', Ruler) : item('Fit shot in timeline', Maximize2),

@@ -1,5 +1,6 @@
 import { findSequence, nameSchema } from '@pegbar/model';
 import { useEditor } from '@/features/editor/editor-context';
+import { useMayEdit } from '@/features/locks/use-may-edit';
 import {
   ArrowDown,
   ArrowUp,
@@ -23,6 +24,7 @@ import { OpacityPanel } from './opacity-panel';
 
 export function SequenceMenu({ sequenceId, ask, ...menu }: TimelineMenuProps & { sequenceId: string }) {
   const { timeline, previews, cursor } = useEditor();
+  const mayEdit = useMayEdit();
   const { sequences } = previews.content;
   const sequence = findSequence(previews.content, sequenceId);
   if (!sequence) return null;
@@ -50,6 +52,7 @@ export function SequenceMenu({ sequenceId, ask, ...menu }: TimelineMenuProps & {
   const fade = () =>
     ask((onClose) => <OpacityPanel sequenceId={sequenceId} anchor={menu.anchor} onClose={onClose} />);
 
+  const selectAll = { label: 'Select all drawings', icon: ListChecks, onPress: inIt(timeline.selection.all) };
   const items: (MenuItem | false)[] = [
     { label: 'Rename', icon: Pencil, onPress: rename },
     { label: 'Opacity', icon: Blend, onPress: fade },
@@ -76,11 +79,7 @@ export function SequenceMenu({ sequenceId, ask, ...menu }: TimelineMenuProps & {
       icon: ArrowDown,
       onPress: () => timeline.moveSequence(sequenceId, row + 1),
     },
-    drawings.length > 0 && {
-      label: 'Select all drawings',
-      icon: ListChecks,
-      onPress: inIt(timeline.selection.all),
-    },
+    drawings.length > 0 && selectAll,
     timeline.session.getState().copied !== undefined && {
       label: 'Paste at the end',
       icon: ClipboardPaste,
@@ -89,5 +88,6 @@ export function SequenceMenu({ sequenceId, ask, ...menu }: TimelineMenuProps & {
     { label: 'Duplicate', icon: CopyPlus, onPress: () => timeline.duplicateSequence(sequenceId) },
     { label: 'Delete', icon: Trash2, danger: true, onPress: () => timeline.deleteSequence(sequenceId) },
   ];
-  return <Menu {...menu} label={name} caption={name} items={items.filter((item) => item !== false)} />;
+  const offered = mayEdit ? items.filter((item) => item !== false) : [selectAll];
+  return <Menu {...menu} label={name} caption={name} items={offered} />;
 }
