@@ -290,8 +290,11 @@ export class ShotReplica {
   }
 
   async #save(): Promise<void> {
-    while (this.#uploadHolds.size > 0) await Promise.all(this.#uploadHolds);
-    await this.#talk((outbox) => this.#send(outbox));
+    // A try that a hold calls off has not succeeded, and must not clear the failure before it.
+    do {
+      while (this.#uploadHolds.size > 0) await Promise.all(this.#uploadHolds);
+      await this.#talk((outbox) => this.#send(outbox));
+    } while (this.#uploadHolds.size > 0 && this.#local.outbox.size > 0);
   }
 
   async #send(outbox: Outbox): Promise<void> {

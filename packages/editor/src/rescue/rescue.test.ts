@@ -112,6 +112,16 @@ test('held uploads send no op, even from a save that was under way', async () =>
   expect(await shot.save()).toBe('saved');
 });
 
+test('a retry that a hold calls off leaves the failure, and its way out, on show', async () => {
+  const { mary } = await lockedOut();
+  const { replica } = mary.editor;
+  replica.saveNow();
+  const letGo = replica.holdUploads();
+  await replica.refresh();
+  expect([mary.saveState().obstacle, strandedOn(mary).length]).toEqual(['locked', 1]);
+  letGo();
+});
+
 test('an artist saves locked-out work as a new shot, once though the answer is lost', async () => {
   const { admin, mary } = await lockedOut();
   const [work] = strandedOn(mary);
