@@ -19,6 +19,8 @@ import {
 import { releaseCanvas, releasePixels } from './release.ts';
 import { drawSmoothly } from './smooth-bitmap.ts';
 
+type ColorType = 'unorm8' | 'float16';
+
 export interface PlacedPicture extends Point {
   readonly picture: Image | Canvas;
 }
@@ -29,8 +31,8 @@ export interface CanvasSource {
   decode(key: string): Promise<Image>;
   /** A part of the bitmap that has all its ink, and where that lies in it. */
   decodeInk?(key: string): Promise<PlacedPicture>;
-  /** A canvas that an earlier call gave, which may be drawn on again. */
-  readonly spare?: Canvas | undefined;
+  /** Where a frame's canvases are kept for the next call, which then draws over the one that this call gives. */
+  readonly spares?: Partial<Record<ColorType, Canvas>>;
 }
 
 /** A canvas that lies at `rect` in the frame, and takes the frame's coordinates. */
@@ -42,18 +44,24 @@ interface Sheet {
 
 const ONE_PIXEL: Size = { width: 1, height: 1 };
 
-function newSheet(rect: Rect, colorType: 'unorm8' | 'float16'): Sheet {
+function newSheet(rect: Rect, colorType: ColorType): Sheet {
   const canvas = createCanvas(rect.width, rect.height);
   const context = canvas.getContext('2d', { colorType });
   context.translate(-rect.x, -rect.y);
   return { rect, canvas, context };
 }
 
-function resultSheet(rect: Rect, spare: Canvas | undefined): Sheet {
-  if (spare?.width !== rect.width || spare.height !== rect.height) return newSheet(rect, 'unorm8');
-  const context = spare.getContext('2d');
-  context.clearRect(0, 0, rect.width, rect.height);
-  return { rect, canvas: spare, context };
+function frameSheet(size: Size, colorType: ColorType, spares: CanvasSource['spares'] = {}): Sheet {
+  const [rect, spare] = [rectOfSize(size), spares[colorType]];
+  if (spare?.width === size.width && spare.height === size.height) {
+    const context = spare.getContext('2d');
+    context.clearRect(0, 0, size.width, size.height);
+    return { rect, canvas: spare, context };
+  }
+  if (spare) releaseCanvas(spare);
+  const sheet = newSheet(rect, colorType);
+  spares[colorType] = sheet.canvas;
+  return sheet;
 }
 
 function operationOf(operator: Operator) {
@@ -86,8 +94,8 @@ export async function drawWithCanvas(
 ): Promise<Canvas> {
   // In 8 bits native Skia rounds coarsely, and through groups that adds up to a picture unlike the app's.
   const isFlat = steps.every((step) => step.type === 'bitmap' && isWholePixelShift(step.transform));
-  const result = resultSheet(rectOfSize(size), source.spare);
-  const frame = isFlat ? result : newSheet(result.rect, 'float16');
+  const result = frameSheet(size, 'unorm8', source.spares);
+  const frame = isFlat ? result : frameSheet(size, 'float16', source.spares);
   const open: { sheet: Sheet; mix: Mix }[] = [];
   const top = () => open.at(-1)?.sheet ?? frame;
 
@@ -139,7 +147,7 @@ export async function drawWithCanvas(
   for (const call of calls) await call();
   if (isFlat) return result.canvas;
   result.context.drawImage(frame.canvas, 0, 0);
-  releaseCanvas(frame.canvas);
+  if (!source.spares) releaseCanvas(frame.canvas);
   return result.canvas;
 }
 

@@ -11,8 +11,8 @@ import { yuv420Of, yuva444Of } from './video-planes.ts';
 // Runs on a drawing thread, one job at a time.
 
 const held = new Map<string, LayerFile>();
-/** Fresh memory costs more than drawing on it does, so the last frame's canvas is used again. */
-let spare: Canvas | undefined;
+/** Fresh memory costs more than drawing on it does, so the last frame's canvases are used again. */
+const spares = {};
 
 function placed(shot: Canvas, { within }: Picture): Canvas {
   if (!within) return shot;
@@ -67,13 +67,13 @@ export async function paint({ picture, files, keep }: PaintJob): Promise<PaintOu
 
   try {
     for (const [key, bytes] of files) if (!held.has(key)) held.set(key, new LayerFile(key, bytes));
-    spare = await drawWithCanvas(picture.steps, picture.size, {
+    const shot = await drawWithCanvas(picture.steps, picture.size, {
       sizeOf: (key) => held.get(key)!.size,
       decode: (key) => next(key).image(),
       decodeInk: (key) => next(key).ink(),
-      spare,
+      spares,
     });
-    return { bytes: finished(spare, picture) };
+    return { bytes: finished(shot, picture) };
   } catch (error) {
     return error instanceof DamagedFile ? { damagedKey: error.key } : { error: error as Error };
   } finally {

@@ -68,6 +68,7 @@ function readTables(reader: BitReader): [symbols: Uint16Array, distances: Uint16
 function inflateBlock(reader: BitReader, out: Uint8Array, start: number): number {
   const [symbols, distances] = readTables(reader);
   const { view } = reader;
+  const words = new DataView(out.buffer, out.byteOffset, out.length);
   const { bases: lengthBases, extraBits: lengthBits } = LENGTHS;
   const { bases: distanceBases, extraBits: distanceBits } = DISTANCES;
   for (let at = start, atBit = reader.atBit; ;) {
@@ -95,7 +96,11 @@ function inflateBlock(reader: BitReader, out: Uint8Array, start: number): number
     if (!(distance <= at && end <= out.length)) throw new RangeError('A match lies outside the picture.');
     if (distance === 1 && out[at - 1] === 0) at = end;
     else if (length >= SHORT_MATCH && distance >= length) out.copyWithin(at, at - distance, end - distance);
-    else for (; at < end; at++) out[at] = out[at - distance]!;
+    else {
+      if (distance >= 4)
+        for (; at + 4 <= end; at += 4) words.setInt32(at, words.getInt32(at - distance, true), true);
+      for (; at < end; at++) out[at] = out[at - distance]!;
+    }
     at = end;
   }
 }
