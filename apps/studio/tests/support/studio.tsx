@@ -44,12 +44,17 @@ export async function fill(label: string, text: string, { submit = false } = {})
   await userEvent.type(field, text, { submitEditing: submit });
 }
 
+/** Jest takes seconds to print an element in a failed `expect`, and a wait fails many times. */
+export async function untilGone(query: () => unknown): Promise<void> {
+  await waitFor(() => expect(query() === null).toBe(true));
+}
+
 export async function signIn(server: ServerProcess, email: string): Promise<void> {
   await fill('Server address', `localhost:${server.port}/`);
   await fill('Email', email, { submit: true });
   await screen.findByLabelText('Code');
   await fill('Code', (await server.signInMail(email)).code, { submit: true });
-  await waitFor(() => expect(screen.queryByLabelText('Code')).toBeNull());
+  await untilGone(() => screen.queryByLabelText('Code'));
 }
 
 /** From Films. It ends on the new film's screen. */
