@@ -49,7 +49,7 @@ async function unzipped(job: ExportJob) {
   return openZip(path);
 }
 
-/** Stops exports at their first picture. */
+/** Stops small .pegbar exports, which the server's own process makes, at their first picture. */
 function holdExports() {
   const { files } = studio.server.services;
   const read = files.read.bind(files);
@@ -197,6 +197,20 @@ test('cancelling stops the work and clears it away, and the queue is bounded', a
   expect(studio.server.log).toEqual([]);
 });
 
+test('cancelling ends the process that is drawing', async () => {
+  const { admin } = studio;
+  await admin.json('PATCH', shotPath, { cutFrames: 86_400 });
+  const { id } = await admin.json<ExportJob>('POST', `${shotPath}/exports`, { format: 'pngs', burnIn: true });
+  const work = join(studio.server.dataDir, 'exports');
+  const hasFrame = async () =>
+    (await readdir(work, { recursive: true }).catch(() => [])).some((name) => name.endsWith('.png'));
+  await vi.waitUntil(hasFrame, PATIENTLY);
+  await admin.send('DELETE', `/exports/${id}`);
+  await studio.server.services.chores.run('make long exports');
+  await tidy();
+  expect([await workFolders(), studio.server.log]).toEqual([[], []]);
+});
+
 test('an export that a stop interrupts is made after the restart', async () => {
   const { admin, server } = studio;
   const held = holdExports();
@@ -238,7 +252,7 @@ test.each([
 
 test('a failure is told in a sentence, with no path of the server', async () => {
   await rm(join(studio.server.dataDir, studio.key));
-  const job = await finishedExport(studio.admin, shotPath, PEGBAR);
+  const job = await finishedExport(studio.admin, shotPath, { format: 'png' });
   expect(job).toMatchObject({
     status: 'failed',
     failure: expect.stringMatching(/^A picture or a sound is missing/),

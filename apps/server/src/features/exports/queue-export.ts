@@ -10,9 +10,10 @@ import { listRows } from '../lists/list-rows.ts';
 import { exportFlaw } from '../rendering/export-flaw.ts';
 import { findShot, listShots, requireShot, shotOf } from '../shots/shot-rows.ts';
 import { findSoundtrack } from '../sound/soundtracks.ts';
+import { documentsOf, type FilmSource, type ShotSource } from './documents.ts';
 import { deleteExport, KEPT_MS, QUEUE_TOPIC, UNFINISHED, type ExportRow } from './export-rows.ts';
 import { exportFileName, isStill } from './file-name.ts';
-import { documentsOf, keepFilm, keepShot, type FilmSource, type ShotSource } from './sources.ts';
+import { keepFilm, keepShot } from './sources.ts';
 
 const MOST_UNFINISHED = { ofUser: 8, inAll: 200 };
 /** After this, a server that died while it was copying has left nothing. */

@@ -1,25 +1,23 @@
-import { FormatError } from '@pegbar/formats';
 import type { FastifyBaseLogger } from 'fastify';
 import { statfs } from 'node:fs/promises';
 import { timestamp } from '../../platform/clock.ts';
-import { isStorageFull } from '../../platform/errors.ts';
 import { HttpProblem } from '../../platform/http/problem.ts';
 import type { Services } from '../../services.ts';
 import { userTopic } from '../live/topics.ts';
 import { CLAIM_MS, endedAt, failedWith, updateClaimed, type ClaimedExport } from './claims.ts';
 import { exportTopic, type ExportRow } from './export-rows.ts';
+import { foreseenFailure, NO_ROOM } from './failures.ts';
 import { makeResult, type ResultNeeds } from './make-result.ts';
 
 const REPORT_EVERY_MS = 500;
 /** An export never takes the last of the disk, which saves need. */
 const SPARED_BYTES = 500e6;
-const NO_ROOM = 'The server’s disk has no room for this export.';
 
 export type RunNeeds = ResultNeeds & Pick<Services, 'bus' | 'clock'>;
 
 function failureIn(error: unknown, log: FastifyBaseLogger): string {
-  if (error instanceof FormatError || error instanceof HttpProblem) return error.message;
-  if (isStorageFull(error)) return NO_ROOM;
+  const foreseen = foreseenFailure(error);
+  if (foreseen) return foreseen;
   log.error({ err: error }, 'An export failed.');
   return 'Something went wrong on the server. Its log says what.';
 }

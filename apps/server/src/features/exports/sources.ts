@@ -1,31 +1,13 @@
-import type { ShotDocument } from '@pegbar/formats';
-import type { FilmFacts } from '@pegbar/formats/shot-folder';
-import { layersIn, type Shot, type ShotContent, type Soundtrack } from '@pegbar/model';
+import { layersIn } from '@pegbar/model';
 import { setImmediate as nextTurn } from 'node:timers/promises';
 import { inChunks, type Database, type Queries } from '../../platform/database/database.ts';
 import { discardUnnamed } from '../media/file-rows.ts';
 import { addFileReferences, keysOfSound } from '../media/references.ts';
 import { findShot } from '../shots/shot-rows.ts';
+import type { FilmSource, ShotSource, Sources } from './documents.ts';
 import { UNFINISHED, type ExportRow } from './export-rows.ts';
 
 // An export reads only its own copies of the records. They are the holders of its files, and its id is their scope.
-
-export interface ShotSource {
-  readonly shot: Shot;
-  readonly content: ShotContent;
-}
-
-export interface FilmSource {
-  readonly facts: FilmFacts;
-  readonly soundtrack: Soundtrack | null;
-  /** Those that are exported, in order, each with the length of the shots before it. */
-  readonly shots: readonly { readonly id: string; readonly placeFrames: number }[];
-}
-
-export interface Sources {
-  readonly film: FilmSource;
-  readonly shots: ReadonlyMap<string, ShotSource>;
-}
 
 async function keep(db: Queries, exportId: string, sourceId: string, source: object, keys: string[]) {
   const record = JSON.stringify(source);
@@ -37,12 +19,15 @@ async function keep(db: Queries, exportId: string, sourceId: string, source: obj
   await addFileReferences(db, { scopeId: exportId, holderId: sourceId }, keys);
 }
 
-export function keepShot(db: Queries, exportId: string, source: ShotSource): Promise<void> {
-  const { sequences, soundClips } = source.content;
-  return keep(db, exportId, source.shot.id, source, [
+export function keysOfShot({ content: { sequences, soundClips } }: ShotSource): string[] {
+  return [
     ...layersIn(sequences).flatMap(({ bitmapKey }) => bitmapKey ?? []),
     ...soundClips.flatMap(({ sound }) => keysOfSound(sound)),
-  ]);
+  ];
+}
+
+export function keepShot(db: Queries, exportId: string, source: ShotSource): Promise<void> {
+  return keep(db, exportId, source.shot.id, source, keysOfShot(source));
 }
 
 export function keepFilm(db: Queries, exportId: string, filmId: string, source: FilmSource): Promise<void> {
@@ -67,17 +52,6 @@ export async function loadSources(database: Database, { id, filmId }: ExportRow)
   const shots = new Map<string, ShotSource>();
   for (const shot of film.shots) shots.set(shot.id, await load(shot.id));
   return { film, shots };
-}
-
-export function documentsOf({ film, shots }: Sources, readFile: ShotDocument['readFile']): ShotDocument[] {
-  const soundtrack = film.soundtrack ?? undefined;
-  return film.shots.map(({ id, placeFrames }) => {
-    const { shot, content } = shots.get(id)!;
-    const { name, width, height, fps } = shot;
-    const offsetFrames = content.soundtrackUse.offsetFrames ?? (soundtrack ? placeFrames : null);
-    const soundtrackUse = { ...content.soundtrackUse, offsetFrames };
-    return { name, width, height, fps, content: { ...content, soundtrackUse }, soundtrack, readFile };
-  });
 }
 
 /** The sources of exports that have ended, or are gone. */

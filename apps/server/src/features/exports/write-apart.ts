@@ -1,0 +1,65 @@
+import { FormatError, type Loss } from '@pegbar/formats';
+import { fork } from 'node:child_process';
+import { once } from 'node:events';
+import { lowerPriorityOf } from '../../platform/priority.ts';
+import type { Sources } from './documents.ts';
+import type { ResultOrder, Watcher } from './write-result.ts';
+
+const WRITER = new URL('./writer-process.ts', import.meta.url);
+/** For a writer that was asked to stop. */
+const KILLED_AFTER_MS = 2_000;
+
+export interface WriterOrder extends ResultOrder {
+  readonly dataDir: string;
+  readonly ffmpeg: string;
+  readonly paintsMany: boolean;
+}
+
+type Outcome = { readonly losses: Loss[] } | { readonly failure: string | undefined; readonly log: string };
+export type FromWriter = Outcome | { readonly progress: number };
+
+/**
+ * `writeResult`, in a process of the lowest priority. Threads would not do: they share the server's file threads and
+ * garbage collectors, which saves wait for, and a crash in one would end the server.
+ */
+export async function writeApart(
+  order: WriterOrder,
+  { film, shots }: Sources,
+  { signal, onProgress }: Watcher,
+): Promise<Loss[]> {
+  signal.throwIfAborted();
+  const child = fork(WRITER, { execArgv: [], stdio: ['ignore', 'ignore', 'inherit', 'ipc'] });
+  if (child.pid !== undefined) lowerPriorityOf(child.pid);
+  const exited = once(child, 'exit');
+  let killer: ReturnType<typeof setTimeout> | undefined;
+  function stop(): void {
+    if (child.connected) child.disconnect();
+    killer ??= setTimeout(() => child.kill('SIGKILL'), KILLED_AFTER_MS);
+  }
+
+  // It waits to be let go, so it cannot exit before its outcome has been read.
+  let outcome: Outcome | undefined;
+  child.on('message', (message: FromWriter) => {
+    if ('progress' in message) return onProgress(message.progress);
+    outcome = message;
+    stop();
+  });
+
+  /** A shot at a time, so that other people's saves get in between. A failure to send shows as the exit. */
+  async function sendOrder(): Promise<void> {
+    for (const message of [order, film, ...film.shots.map(({ id }) => shots.get(id)!)]) {
+      if (child.connected) await new Promise((sent) => child.send(message, sent));
+    }
+  }
+
+  signal.addEventListener('abort', stop);
+  void sendOrder();
+  await exited.finally(() => {
+    signal.removeEventListener('abort', stop);
+    clearTimeout(killer);
+  });
+  if (outcome && 'losses' in outcome) return outcome.losses;
+  signal.throwIfAborted();
+  if (outcome?.failure) throw new FormatError(outcome.failure);
+  throw new Error(outcome?.log ?? `The export’s process ended with ${child.signalCode ?? child.exitCode}.`);
+}
