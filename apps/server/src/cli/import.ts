@@ -9,6 +9,7 @@ import { Readable } from 'node:stream';
 import type { ReadableStream } from 'node:stream/web';
 import type { Watcher } from '../features/backup/stored-files.ts';
 import { OperatorError } from '../platform/errors.ts';
+import { showLosses } from './export-outcome.ts';
 import { formFor } from './import-form.ts';
 import { shareDone, terminalWatcher } from './long-work.ts';
 import { remoteServer } from './remote-server.ts';
@@ -58,9 +59,7 @@ async function importInputs(inputs: string[], { film: filmId, name, panels }: Im
     });
     const init = { method: 'POST', headers: { accept: IMPORT_LINES_TYPE }, body: form, signal };
     const result = await resultIn(await server.send(`${path}/shots/import?${query}`, init), watcher);
-    for (const { where, message } of [...losses, ...result.losses]) {
-      console.error(`${where}: ${message}`.replace(/\p{Cc}/gu, ' '));
-    }
+    showLosses([...losses, ...result.losses]);
     for (const { id } of result.shots) console.log(id);
   } catch (error) {
     throw error instanceof FormatError ? new OperatorError(error.message) : error;

@@ -1,7 +1,7 @@
 import { once } from 'node:events';
 import { request, type IncomingMessage } from 'node:http';
 import { REAL_IDS, ROUTES, type BodyMaker } from './access-table.ts';
-import type { Client } from './client.ts';
+import { contentTypeOf, type Client } from './client.ts';
 import type { Scene } from './studio-scene.ts';
 
 export type Request = [method: string, path: string, body: unknown];
@@ -33,7 +33,7 @@ export function beginRequest({ address }: { address: string }, token: string, [m
   const bytes = Buffer.isBuffer(body) ? body : Buffer.from(body === undefined ? '' : JSON.stringify(body));
   const headers = {
     authorization: `Bearer ${token}`,
-    'content-type': Buffer.isBuffer(body) ? 'image/png' : 'application/json',
+    'content-type': contentTypeOf(body),
     'content-length': bytes.length,
   };
   const sending = request(address, { method, path, headers, agent: false });

@@ -1,4 +1,4 @@
-import type { Client } from './client.ts';
+import { EMPTY_FORM, type Client } from './client.ts';
 import { newAddress } from './new-team.ts';
 import { makePng } from './png.ts';
 import { SAMPLE_BRUSH, SAMPLE_COLOR, SAMPLE_WAV, type Scene } from './studio-scene.ts';
@@ -145,12 +145,12 @@ export const ROUTES: Record<string, readonly [Statuses, body?: unknown]> = {
   'DELETE /films/{id}/soundtrack': [admins(204)],
 
   // Whoever is let in is told that the form has no file.
-  'POST /films/import': [users(400)],
-  'POST /films/{id}/shots/import': [admins(400)],
-  'POST /shots/{id}/prepare-import': [members(400)],
-  'POST /palette-colors/import': [users(400)],
-  'POST /films/{id}/colors/import': [members(400)],
-  'POST /brush-presets/import': [users(400)],
+  'POST /films/import': [users(400), EMPTY_FORM],
+  'POST /films/{id}/shots/import': [admins(400), EMPTY_FORM],
+  'POST /shots/{id}/prepare-import': [members(400), EMPTY_FORM],
+  'POST /palette-colors/import': [users(400), EMPTY_FORM],
+  'POST /films/{id}/colors/import': [members(400), EMPTY_FORM],
+  'POST /brush-presets/import': [users(400), EMPTY_FORM],
   'POST /shots/{id}/exports': [members(201), { format: 'pegbar' }],
   'POST /films/{id}/exports': [members(201), made(({ shot }) => shot().then(() => ({ format: 'pegbar' })))],
   'GET /exports': [users()],

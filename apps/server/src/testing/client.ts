@@ -11,6 +11,16 @@ export interface Client {
   problem(method: string, path: string, body?: unknown): Promise<Problem>;
 }
 
+/** A multipart form with no file in it. */
+export const EMPTY_FORM = Buffer.from(
+  '--b\r\ncontent-disposition: form-data; name="path"\r\n\r\na\r\n--b--\r\n',
+);
+
+export function contentTypeOf(body: unknown): string {
+  if (body === EMPTY_FORM) return 'multipart/form-data; boundary=b';
+  return Buffer.isBuffer(body) ? 'image/png' : 'application/json';
+}
+
 export async function problemIn(response: Response): Promise<Problem> {
   expect(response.headers.get('content-type')).toMatch(/^application\/problem\+json/);
   const problem = problemSchema.parse(await response.json());
@@ -22,12 +32,11 @@ export function clientOf({ address }: { address: string }, token?: string): Clie
   const send: Client['send'] = (method, path, body) => {
     const headers = new Headers(token ? { authorization: `Bearer ${token}` } : {});
     if (body === undefined) return fetch(address + path, { method, headers });
-    const isPng = Buffer.isBuffer(body);
-    headers.set('content-type', isPng ? 'image/png' : 'application/json');
+    headers.set('content-type', contentTypeOf(body));
     return fetch(address + path, {
       method,
       headers,
-      body: isPng ? new Uint8Array(body) : JSON.stringify(body),
+      body: Buffer.isBuffer(body) ? new Uint8Array(body) : JSON.stringify(body),
     });
   };
   return {

@@ -1,10 +1,11 @@
-import { sourceOf } from './browser-file';
+import type { ChosenFile } from './chosen-file';
+import { droppedFile, filesAmong } from './dropped-folders';
 import type { ImageSource } from './image-source';
 
 /** Reports files that are dropped or pasted on the page, and pastes without a file, until the returned function is called. */
 export function onFilesDropped(
-  receive: (files: ImageSource[]) => void,
-  onOtherPaste: () => void,
+  receive: (files: (ImageSource & ChosenFile)[]) => void,
+  onOtherPaste?: () => void,
 ): () => void {
   const listening = new AbortController();
   // On Linux the middle button, which moves the view here, also pastes.
@@ -13,7 +14,14 @@ export function onFilesDropped(
   function take(event: Event, data: DataTransfer | null): void {
     if (!data?.files.length) return;
     event.preventDefault();
-    receive(Array.from(data.files, sourceOf));
+    const files = Array.from(data.files, (file) => droppedFile(file));
+    const entries = Array.from(data.items).flatMap((item) => item.webkitGetAsEntry() ?? []);
+    if (!entries.some(({ isDirectory }) => isDirectory)) return receive(files);
+    // A folder that cannot be listed goes on as a file, whose failure the user is then told of.
+    filesAmong(entries).then(
+      (found) => found.length > 0 && receive(found),
+      () => receive(files),
+    );
   }
 
   function acceptDrag(event: DragEvent): void {
@@ -27,7 +35,7 @@ export function onFilesDropped(
     const isTyping = event.target instanceof Element && event.target.closest('input, textarea') !== null;
     if (isTyping || isMiddleButton) return;
     if (event.clipboardData?.files.length) take(event, event.clipboardData);
-    else onOtherPaste();
+    else onOtherPaste?.();
   }
 
   const { signal } = listening;

@@ -1,5 +1,6 @@
 import type { StrokeToolName } from '@pegbar/editor';
 import { StyleSheet, View } from 'react-native';
+import { ImportBrushesButton } from '@/features/import/library-buttons';
 import { ListStatus } from '@/features/server-data/list-status';
 import { Text } from '@/ui/text';
 import { space } from '@/ui/tokens';
@@ -36,6 +37,7 @@ export function LibraryPage({ tool }: { tool: StrokeToolName }) {
         list={saved}
         whenEmpty={`Tune any ${tool} and save it, to have it here on all your devices.`}
       />
+      <ImportBrushesButton tool={tool} />
     </View>
   );
 }

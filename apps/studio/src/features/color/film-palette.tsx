@@ -1,6 +1,7 @@
 import { nameSchema } from '@pegbar/model';
 import { useState } from 'react';
 import { useEditor } from '@/features/editor/editor-context';
+import { ImportPaletteButton } from '@/features/import/library-buttons';
 import { ListStatus } from '@/features/server-data/list-status';
 import { refreshResources } from '@/features/server-data/query-client';
 import { useSession } from '@/features/sign-in/session';
@@ -25,7 +26,12 @@ export function FilmPalette() {
   return (
     <PanelSection
       title="Film palette"
-      actions={<IconButton label="Add to film palette" icon={Plus} onPress={() => setNaming(true)} />}
+      actions={
+        <>
+          <ImportPaletteButton label="Import to film palette" path={palette.path} />
+          <IconButton label="Add to film palette" icon={Plus} onPress={() => setNaming(true)} />
+        </>
+      }
     >
       <ListStatus
         list={palette}

@@ -5,6 +5,7 @@ import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 import { useEditor } from '@/features/editor/editor-context';
+import { ImportPaletteButton } from '@/features/import/library-buttons';
 import { changeResource } from '@/features/server-data/change-resource';
 import { ListStatus } from '@/features/server-data/list-status';
 import { useSession } from '@/features/sign-in/session';
@@ -79,6 +80,7 @@ export function PersonalPalette() {
               onPress={() => remove(current)}
             />
           )}
+          <ImportPaletteButton label="Import to my palette" path={palette.path} />
           <IconButton
             label="Add to my palette"
             icon={Plus}

@@ -3,6 +3,7 @@ import type { View } from 'react-native';
 import { useStore } from 'zustand';
 import { useClipboardItems } from '@/features/canvas/clipboard-menu';
 import { useEditorExportItem } from '@/features/export/use-editor-export-item';
+import { useImportItem } from '@/features/import/use-import-item';
 import { useLockItems } from '@/features/locks/use-lock-items';
 import { useOpenHistory } from '@/features/versions/history-host';
 import { useHardwareKeys } from '@/platform/hardware-keys';
@@ -54,6 +55,7 @@ export function MoreButton() {
   const items = [
     ...useLockItems(),
     history,
+    useImportItem(),
     useEditorExportItem(),
     ...useClipboardItems(),
     ...useViewItems(),

@@ -2,6 +2,7 @@ import { StyleSheet, View } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 import { Stage } from '@/features/canvas/stage';
 import { useImageDrop } from '@/features/image-import/use-image-drop';
+import { ImportDialog } from '@/features/import/import-dialog';
 import { Timeline } from '@/features/timeline/timeline';
 import { HistoryHost } from '@/features/versions/history-host';
 import { colors } from '@/ui/tokens';
@@ -25,6 +26,7 @@ export function ShotEditor() {
         </View>
         <Timeline />
       </OnePanelAtATime>
+      <ImportDialog />
     </SafeAreaView>
   );
 }

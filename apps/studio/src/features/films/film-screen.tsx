@@ -2,6 +2,7 @@ import { durationLabel, type MemberFilm, type Shot } from '@pegbar/model';
 import { isGone } from '@pegbar/sync';
 import { router } from 'expo-router';
 import { useState } from 'react';
+import { ImportShotsButton } from '@/features/import/import-shots-button';
 import { useFilmChannel } from '@/features/live/film-channel';
 import { StrandedNotices } from '@/features/saving/stranded-notice';
 import { useResource } from '@/features/server-data/resource';
@@ -64,6 +65,7 @@ export function FilmScreen({ filmId }: { filmId: string }) {
       onBack={backToFilms}
       actions={
         <>
+          {canAddShot && <ImportShotsButton filmId={film.id} />}
           {canAddShot && shots.value && <NewShotButton filmId={film.id} shots={shots.value} />}
           <FilmMenuButton film={film} onGone={backToFilms} />
         </>

@@ -3,6 +3,7 @@ import { router } from 'expo-router';
 import { useState } from 'react';
 import { AccountButton } from '@/features/account/account-button';
 import { NameOffer } from '@/features/account/name-offer';
+import { ImportShotsButton } from '@/features/import/import-shots-button';
 import { StrandedNotices } from '@/features/saving/stranded-notice';
 import { useResource } from '@/features/server-data/resource';
 import { ResourceView } from '@/features/server-data/resource-view';
@@ -45,6 +46,7 @@ export function FilmsScreen() {
       subtitle={count > 0 ? counted(count, 'film') : undefined}
       actions={
         <>
+          <ImportShotsButton />
           {count > 0 && newFilm}
           <AccountButton />
         </>

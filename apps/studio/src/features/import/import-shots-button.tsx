@@ -1,0 +1,34 @@
+import { useIsFocused } from 'expo-router';
+import { useEffect } from 'react';
+import { useSession } from '@/features/sign-in/session';
+import { onFilesDropped } from '@/platform/dropped-files';
+import { Button } from '@/ui/button';
+import { IconButton } from '@/ui/icon-button';
+import { Import } from '@/ui/icons';
+import { useLayoutClass } from '@/ui/layout-class';
+import { ImportDialog } from './import-dialog';
+import { importShots } from './import-shots';
+import { isImportShowing } from './import-state';
+import { chooseAndImport } from './run-import';
+
+/** Makes new shots of a film, or without one, a new film. While it shows, files can be dropped on the page. */
+export function ImportShotsButton({ filmId }: { filmId?: string }) {
+  const { api } = useSession();
+  const isFocused = useIsFocused();
+  useEffect(
+    () =>
+      isFocused ? onFilesDropped((files) => isImportShowing() || importShots(api, files, filmId)) : undefined,
+    [api, filmId, isFocused],
+  );
+  const Control = useLayoutClass() === 'phone' ? IconButton : Button;
+  return (
+    <>
+      <Control
+        label="Import"
+        icon={Import}
+        onPress={() => chooseAndImport((files) => importShots(api, files, filmId))}
+      />
+      <ImportDialog />
+    </>
+  );
+}
