@@ -56,6 +56,29 @@ test('a loop’s repeats are not drawn again', async () => {
   expect([(await filesIn(path)).length, shot.reads.length]).toEqual([30, 2]);
 });
 
+test('a nearly empty full-frame layer is drawn where its ink lies', async () => {
+  const size = { width: 640, height: 480 };
+  const ink = Buffer.from(Array.from({ length: 4 * 50 * 40 }, (_, i) => (i % 4 === 3 ? 255 : (i * 7) % 200)));
+  const placed = (left: number, top: number) =>
+    sharp(ink, { raw: { width: 50, height: 40, channels: 4 } }).extend({
+      left,
+      top,
+      right: 590 - left,
+      bottom: 440 - top,
+      background: '#00000000',
+    });
+  const shot = await sampleShot(SIZE, size);
+  const back = shot.content.sequences[0]!;
+  const layer = { ...back.drawings[0]!.layers[0]!, transform: [1, 0, 0, 1, -20, 30] as const };
+  shot.files.set(layer.bitmapKey!, await placed(301, 203).png().toBuffer());
+  const sequences = [{ ...back, drawings: [{ ...back.drawings[0]!, layers: [layer] }] }];
+  const { path } = await run([{ ...shot, content: { ...shot.content, sequences } }], {
+    format: 'png',
+    transparent: true,
+  });
+  expect((await rgbaOf(path)).equals(await placed(281, 233).raw().toBuffer())).toBe(true);
+});
+
 test('a film is numbered straight through, and a shot of another size is fitted into it', async () => {
   const shots = [await sampleShot({ width: 32, height: 16 }), await sampleShot({ width: 8, height: 8 })];
   const { path } = await run(shots, { format: 'pngs', frames: { first: 11, last: 12 } }, { film: FILM });
