@@ -54,12 +54,16 @@ export function importRoutes(app: Routes, services: Services): void {
     upload: Upload,
     task: Pick<ReaderTask, 'filmId' | 'name' | 'fitTo' | 'panels'>,
   ): Promise<Staged> {
-    return inTurn(() => {
-      upload.onProgress({ stage: 'reading', done: 0 });
-      return readApart(
-        { ...task, paths: pathsOf(upload), scratch: upload.scratch, ffmpeg: settings.ffmpeg },
-        upload,
-      );
+    const { signal, scratch, onProgress } = upload;
+    return new Promise((resolve, reject) => {
+      // An import that is cancelled while it waits frees its files at once.
+      const leaveQueue = () => reject(signal.reason);
+      signal.addEventListener('abort', leaveQueue);
+      inTurn(() => {
+        signal.removeEventListener('abort', leaveQueue);
+        onProgress({ stage: 'reading', done: 0 });
+        return readApart({ ...task, paths: pathsOf(upload), scratch, ffmpeg: settings.ffmpeg }, upload);
+      }).then(resolve, reject);
     });
   }
 

@@ -22,6 +22,10 @@ export function areSeveralImages(files: Named): boolean {
   return real.length > 1 && real.every(({ name }) => IMAGE.test(name));
 }
 
+/** Each becomes a shot in any case, and as a panel it gets a panel's length. */
+export const areLayeredPanels = (files: Named) =>
+  files.length > 1 && files.every(({ name }) => /\.(ps[db]|ora)$/i.test(name));
+
 /** One GIF, or images whose names differ only in their numbers. */
 export function mayBeFrames(files: Named): boolean {
   if (files.length === 1) return /\.gif$/i.test(files[0]!.name);

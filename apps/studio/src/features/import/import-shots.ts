@@ -5,7 +5,7 @@ import { refreshResources } from '@/features/server-data/query-client';
 import { revealShot } from '@/features/shots/shot-to-reveal';
 import type { ChosenFile } from '@/platform/chosen-file';
 import { counted } from '@/ui/wording';
-import { areSeveralImages } from './file-kinds';
+import { areLayeredPanels, areSeveralImages } from './file-kinds';
 import { askHowToImport, runImport } from './run-import';
 
 /** As new shots of a film, or without one, as a new film. */
@@ -21,7 +21,7 @@ export function importShots(api: ServerApi, files: readonly ChosenFile[], intoFi
         return { summary: `Created a film with ${count}`, next: () => router.navigate(`/film/${filmId}`) };
       },
     });
-  if (!areSeveralImages(files)) return start(false);
+  if (!areSeveralImages(files)) return start(areLayeredPanels(files));
   askHowToImport(files, [
     {
       label: 'As frames',
