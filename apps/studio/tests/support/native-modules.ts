@@ -41,6 +41,9 @@ jest.mock('react-native-worklets', () => require('react-native-worklets/src/mock
 // Expo's fetch is native too. Node's keeps to the same standard.
 globalThis.fetch = Reflect.get(globalThis, 'nodeFetch');
 
+// The preset's clock is itself a mock, which would give nothing once a test had spied on it and restored it.
+performance.now = () => Date.now();
+
 // Skia's own stand-in draws with CanvasKit, but its picture view is a plain view that takes no pictures.
 jest.mock('@shopify/react-native-skia', () => {
   const { Component } = require('react');
