@@ -2,9 +2,10 @@ import { openZip } from '@pegbar/formats/archive';
 import { readShotFolder } from '@pegbar/formats/shot-folder';
 import { layersIn, type ExportJob, type MemberFilm, type SignedLink } from '@pegbar/model';
 import { existsSync } from 'node:fs';
-import { readdir, rm, statfs, truncate, writeFile } from 'node:fs/promises';
+import fs, { readdir, rm, truncate, writeFile } from 'node:fs/promises';
+import { syncBuiltinESMExports } from 'node:module';
 import { join } from 'node:path';
-import { afterEach, beforeEach, expect, test, vi } from 'vitest';
+import { afterEach, beforeEach, expect, onTestFinished, test, vi } from 'vitest';
 import { DAY_MS, MINUTE_MS } from '../../platform/clock.ts';
 import { clientOf, signedIn, type Client } from '../../testing/client.ts';
 import { endOfExport, finishedExport } from '../../testing/finished-export.ts';
@@ -17,11 +18,6 @@ import { COLLECT_FILES } from '../media/collector.ts';
 import { CLAIM_MS, claimNext } from './claims.ts';
 import { QUEUE_TOPIC } from './export-rows.ts';
 import { CLEAR_EXPORTS } from './workers.ts';
-
-vi.mock('node:fs/promises', async (original) => {
-  const real = await original<typeof import('node:fs/promises')>();
-  return { ...real, statfs: vi.fn<typeof real.statfs>(real.statfs) };
-});
 
 const PEGBAR = { format: 'pegbar' } as const;
 const PATIENTLY = { timeout: 20_000, interval: 10 };
@@ -273,7 +269,13 @@ test('exports leave the last of the disk to saves, and old results make room for
   // Its record no longer matches its file.
   expect((await admin.problem('POST', `/exports/${newer.id}/link`)).status).toBe(410);
 
-  vi.mocked(statfs).mockResolvedValueOnce(Object.assign(await statfs(server.dataDir), { bavail: 1 }));
+  const nearlyFull = Object.assign(await fs.statfs(server.dataDir), { bavail: 1 });
+  const statfs = vi.spyOn(fs, 'statfs').mockResolvedValue(nearlyFull);
+  syncBuiltinESMExports();
+  onTestFinished(() => {
+    statfs.mockRestore();
+    syncBuiltinESMExports();
+  });
   expect((await finishedExport(admin, shotPath, PEGBAR)).failure).toMatch(/disk has no room/);
 });
 
