@@ -63,3 +63,18 @@ jest.mock('@shopify/react-native-skia', () => {
 jest.mock('../../../../node_modules/react-native-audio-api/lib/module/specs/NativeAudioAPIModule', () => ({
   ...require('./native-audio'),
 }));
+
+jest.mock('../../../../node_modules/expo-image-picker/src/ExponentImagePicker', () => ({
+  launchImageLibraryAsync: () => require('./system-sheets').sheets.pickImage(),
+  getMediaLibraryPermissionsAsync: async () => ({ status: 'denied' }),
+}));
+
+jest.mock('../../../../node_modules/expo-document-picker/build/ExpoDocumentPicker', () => ({
+  getDocumentAsync: () => require('./system-sheets').sheets.pickDocument(),
+}));
+
+jest.mock('../../../../node_modules/expo-sharing/build/SharingNativeModule', () => ({
+  shareAsync: (uri: string) => require('./system-sheets').sheets.share(uri),
+}));
+
+jest.mock('expo-clipboard', () => ({ setStringAsync: jest.fn(() => Promise.resolve(true)) }));

@@ -1,16 +1,12 @@
-import { afterEach, beforeEach, expect, jest, test } from '@jest/globals';
+import { afterEach, beforeEach, expect, test } from '@jest/globals';
 import { screen, waitFor } from '@testing-library/react-native';
 import { File, Paths } from 'expo-file-system';
-import { makeWav } from '../../server/src/testing/sound-files';
-import { openNewShot } from './support/editor';
-import { played } from './support/native-audio';
-import { startServer, type ServerProcess } from './support/server';
-import { press } from './support/studio';
-
-const mockPick = jest.fn<() => Promise<unknown>>();
-jest.mock('../../../node_modules/expo-document-picker/build/ExpoDocumentPicker', () => ({
-  getDocumentAsync: () => mockPick(),
-}));
+import { makeWav } from '../../../../server/src/testing/sound-files';
+import { openNewShot } from '../../support/editor';
+import { played } from '../../support/native-audio';
+import { startServer, type ServerProcess } from '../../support/server';
+import { press } from '../../support/studio';
+import { sheets } from '../../support/system-sheets';
 
 let server: ServerProcess;
 beforeEach(async () => {
@@ -24,7 +20,7 @@ test('a sound that is picked gets a row, and plays through the native output in 
   file.write(
     new Uint8Array(makeWav({ seconds: 1, channels: 2, valueAt: (_, channel) => 0.25 + channel / 4 })),
   );
-  mockPick.mockResolvedValue({ canceled: false, assets: [{ uri: file.uri, name: 'voice.wav' }] });
+  sheets.pickDocument.mockResolvedValue({ canceled: false, assets: [{ uri: file.uri, name: 'voice.wav' }] });
   await openNewShot(server);
   await press('Timeline options');
   await press('Import sound', 'menuitem');

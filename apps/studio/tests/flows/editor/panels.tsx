@@ -1,9 +1,9 @@
 import { afterEach, beforeEach, expect, test } from '@jest/globals';
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { pointerDriver } from '@/platform/pointer/testing/pointer-driver';
-import { at, openNewShot, shownColor } from './support/editor';
-import { startServer, type ServerProcess } from './support/server';
-import { fill, press } from './support/studio';
+import { at, openNewShot, shownColor } from '../../support/editor';
+import { startServer, type ServerProcess } from '../../support/server';
+import { fill, press } from '../../support/studio';
 
 let server: ServerProcess;
 beforeEach(async () => {

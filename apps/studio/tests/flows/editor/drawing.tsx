@@ -2,10 +2,10 @@ import { afterEach, beforeEach, expect, test } from '@jest/globals';
 import { Skia } from '@shopify/react-native-skia';
 import { act, screen, waitFor } from '@testing-library/react-native';
 import { pointerDriver } from '@/platform/pointer/testing/pointer-driver';
-import { at, openNewShot, showEditor, shownColor } from './support/editor';
-import { startServer, type ServerProcess } from './support/server';
-import { press, relaunchApp } from './support/studio';
-import { joinAsTeammate } from './support/teammate';
+import { at, openNewShot, showEditor, shownColor } from '../../support/editor';
+import { startServer, type ServerProcess } from '../../support/server';
+import { press, relaunchApp } from '../../support/studio';
+import { joinAsTeammate } from '../../support/teammate';
 
 const INK = [30, 27, 32, 255];
 const PAPER = [255, 255, 255, 255];

@@ -3,15 +3,10 @@ import { Skia } from '@shopify/react-native-skia';
 import { screen, waitFor } from '@testing-library/react-native';
 import { File, Paths } from 'expo-file-system';
 import { Linking } from 'react-native';
-import { openNewShot, shownColor } from './support/editor';
-import { startServer, type ServerProcess } from './support/server';
-import { press } from './support/studio';
-
-const mockLaunchPicker = jest.fn<() => Promise<unknown>>();
-jest.mock('../../../node_modules/expo-image-picker/src/ExponentImagePicker', () => ({
-  launchImageLibraryAsync: () => mockLaunchPicker(),
-  getMediaLibraryPermissionsAsync: async () => ({ status: 'denied' }),
-}));
+import { openNewShot, shownColor } from '../../support/editor';
+import { startServer, type ServerProcess } from '../../support/server';
+import { press } from '../../support/studio';
+import { sheets } from '../../support/system-sheets';
 
 let server: ServerProcess;
 beforeEach(async () => {
@@ -31,7 +26,7 @@ function blueSquareFile(): File {
 
 test('denied permission offers Settings, and a photo that is then chosen becomes a layer', async () => {
   const openSettings = jest.spyOn(Linking, 'openSettings').mockResolvedValue();
-  mockLaunchPicker
+  sheets.pickImage
     .mockRejectedValueOnce(new Error('Missing photo library permission'))
     .mockResolvedValueOnce({ canceled: false, assets: [{ uri: blueSquareFile().uri, fileName: 'Sky.png' }] });
   await openNewShot(server);

@@ -3,9 +3,9 @@ import { NO_PICTURE, pictureOf, type MemberFilm, type Shot, type ShotSnapshot } 
 import { createServerApi } from '@pegbar/sync';
 import { act, screen, waitFor } from '@testing-library/react-native';
 import { pointerDriver } from '@/platform/pointer/testing/pointer-driver';
-import { at, openNewShot, showEditor, shownColor } from './support/editor';
-import { startServer, type ServerProcess } from './support/server';
-import { addShot, createFilm, launchApp, press, relaunchApp, signIn } from './support/studio';
+import { at, openNewShot, showEditor, shownColor } from '../../support/editor';
+import { startServer, type ServerProcess } from '../../support/server';
+import { addShot, createFilm, launchApp, press, relaunchApp, signIn } from '../../support/studio';
 
 const INK = [30, 27, 32, 255];
 

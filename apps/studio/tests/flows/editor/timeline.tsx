@@ -3,9 +3,9 @@ import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { DeviceEventEmitter } from 'react-native';
 import { PointerType, State } from 'react-native-gesture-handler';
 import { getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
-import { openNewShot } from './support/editor';
-import { startServer, type ServerProcess } from './support/server';
-import { press } from './support/studio';
+import { openNewShot } from '../../support/editor';
+import { startServer, type ServerProcess } from '../../support/server';
+import { press } from '../../support/studio';
 
 let server: ServerProcess;
 beforeEach(async () => {

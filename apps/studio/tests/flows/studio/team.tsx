@@ -1,10 +1,8 @@
 import { afterEach, beforeEach, expect, jest, test } from '@jest/globals';
 import { screen } from '@testing-library/react-native';
 import { setStringAsync } from 'expo-clipboard';
-import { startServer, type ServerProcess } from './support/server';
-import { createFilm, fill, launchApp, press, relaunchApp, signIn } from './support/studio';
-
-jest.mock('expo-clipboard', () => ({ setStringAsync: jest.fn(() => Promise.resolve(true)) }));
+import { startServer, type ServerProcess } from '../../support/server';
+import { createFilm, fill, launchApp, press, relaunchApp, signIn } from '../../support/studio';
 
 let server: ServerProcess;
 beforeEach(async () => {

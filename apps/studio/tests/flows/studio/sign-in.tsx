@@ -3,9 +3,9 @@ import { fireEvent, screen } from '@testing-library/react-native';
 import { Platform } from 'react-native';
 import { appLink, routeForLink } from '@/features/sign-in/app-links';
 import { useSignInState } from '@/features/sign-in/session';
-import { appleSheet } from './support/native-sign-in';
-import { startProviderStandIn, startServer } from './support/server';
-import { launchApp, press, relaunchApp } from './support/studio';
+import { appleSheet } from '../../support/native-sign-in';
+import { startProviderStandIn, startServer } from '../../support/server';
+import { launchApp, press, relaunchApp } from '../../support/studio';
 
 const STUDIO = 'server=https%3A%2F%2Fstudio.test';
 const routeFor = (path: string) => routeForLink({ path, initial: false });

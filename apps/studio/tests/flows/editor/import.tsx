@@ -1,25 +1,25 @@
-import { afterEach, beforeEach, jest, test } from '@jest/globals';
+import { afterEach, beforeEach, test } from '@jest/globals';
 import { screen } from '@testing-library/react-native';
-import { openNewShot } from './support/editor';
-import { deviceFiles, NativeFormData, NativeUpload } from './support/native-upload';
-import { startServer, type ServerProcess } from './support/server';
-import { press } from './support/studio';
+import { openNewShot } from '../../support/editor';
+import { deviceFiles, NativeFormData, NativeUpload } from '../../support/native-upload';
+import { startServer, type ServerProcess } from '../../support/server';
+import { press } from '../../support/studio';
+import { sheets } from '../../support/system-sheets';
 
-const mockPick = jest.fn<() => Promise<unknown>>();
-jest.mock('../../../node_modules/expo-document-picker/build/ExpoDocumentPicker', () => ({
-  getDocumentAsync: () => mockPick(),
-}));
-
+const { XMLHttpRequest, FormData } = globalThis;
 let server: ServerProcess;
 beforeEach(async () => {
   Object.assign(globalThis, { XMLHttpRequest: NativeUpload, FormData: NativeFormData });
   server = await startServer();
 });
-afterEach(() => server.dispose());
+afterEach(() => {
+  Object.assign(globalThis, { XMLHttpRequest, FormData });
+  return server.dispose();
+});
 
 function pickNext(name: string, text: string): void {
   deviceFiles.set('file:///cache/picked', text);
-  mockPick.mockResolvedValue({
+  sheets.pickDocument.mockResolvedValue({
     canceled: false,
     assets: [{ uri: 'file:///cache/picked', name, size: text.length }],
   });

@@ -1,8 +1,8 @@
 import { afterEach, beforeEach, expect, test } from '@jest/globals';
 import { act, screen, waitFor } from '@testing-library/react-native';
-import { keychain } from './support/keychain';
-import { startServer, type ServerProcess } from './support/server';
-import { addShot, createFilm, fill, launchApp, press, relaunchApp, signIn } from './support/studio';
+import { keychain } from '../../support/keychain';
+import { startServer, type ServerProcess } from '../../support/server';
+import { addShot, createFilm, fill, launchApp, press, relaunchApp, signIn } from '../../support/studio';
 
 let server: ServerProcess;
 beforeEach(async () => {

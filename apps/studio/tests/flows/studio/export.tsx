@@ -1,14 +1,10 @@
-import { afterEach, beforeEach, expect, jest, test } from '@jest/globals';
+import { afterEach, beforeEach, expect, test } from '@jest/globals';
 import { screen, waitFor } from '@testing-library/react-native';
 import { File } from 'expo-file-system';
-import { openNewShot } from './support/editor';
-import { startServer, type ServerProcess } from './support/server';
-import { press } from './support/studio';
-
-const mockShare = jest.fn<(uri: string) => Promise<void>>();
-jest.mock('../../../node_modules/expo-sharing/build/SharingNativeModule', () => ({
-  shareAsync: (uri: string) => mockShare(uri),
-}));
+import { openNewShot } from '../../support/editor';
+import { startServer, type ServerProcess } from '../../support/server';
+import { press } from '../../support/studio';
+import { sheets } from '../../support/system-sheets';
 
 let server: ServerProcess;
 beforeEach(async () => {
@@ -30,9 +26,9 @@ test('an export waits for unsent work, and ends in the share sheet', async () =>
   await press('Export');
   // On a slow machine, it has ended too late to open the sheet unasked.
   await press('Share');
-  await waitFor(() => expect(mockShare).toHaveBeenCalled());
+  await waitFor(() => expect(sheets.share).toHaveBeenCalled());
   await screen.findByRole('button', { name: 'Saved' });
-  const file = new File(mockShare.mock.calls[0][0]);
+  const file = new File(sheets.share.mock.calls[0][0]);
   // Expo's stand-in writes the address in place of what it would have fetched.
   const download = await fetch((await file.text()).replace('mock:', ''));
   expect([file.name, (await download.text()).slice(0, 2)]).toEqual(['Ball.pegbar', 'PK']);

@@ -2,9 +2,9 @@ import { afterEach, beforeEach, expect, test } from '@jest/globals';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { State } from 'react-native-gesture-handler';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
-import { openNewShot } from './support/editor';
-import { startServer, type ServerProcess } from './support/server';
-import { press } from './support/studio';
+import { openNewShot } from '../../support/editor';
+import { startServer, type ServerProcess } from '../../support/server';
+import { press } from '../../support/studio';
 
 let server: ServerProcess;
 beforeEach(async () => {

@@ -1,0 +1,3 @@
+import { runFlowsIn } from './support/flows';
+
+runFlowsIn('studio');
