@@ -45,7 +45,7 @@ export async function fill(label: string, text: string, { submit = false } = {})
 }
 
 /** Jest takes seconds to print an element in a failed `expect`, and a wait fails many times. */
-export async function untilGone(query: () => unknown): Promise<void> {
+async function untilGone(query: () => unknown): Promise<void> {
   await waitFor(() => expect(query() === null).toBe(true));
 }
 

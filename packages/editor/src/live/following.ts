@@ -1,7 +1,7 @@
-import type { ShotPresence } from '@pegbar/model';
+import type { FrameRange, ShotPresence } from '@pegbar/model';
 import { createStore } from 'zustand/vanilla';
 import type { Editing } from '../editing/editing.ts';
-import type { FrameRange, Playback } from '../timeline/playback.ts';
+import type { Playback } from '../timeline/playback.ts';
 import type { People } from './people.ts';
 
 /** Playback that is this near to the leader's is left alone, since each correction makes the sound stutter. */

@@ -4,7 +4,6 @@ import { createStore } from 'zustand/vanilla';
 import type { Previews } from '../editing/previews.ts';
 import { FRAMES_PAST_THE_END, type Cursor } from './cursor.ts';
 
-export type { FrameRange };
 export type Direction = 'forward' | 'backward';
 
 /** The frame that lies `count` frames on from `frame`, looping within a range. */
