@@ -13,7 +13,9 @@ function sentenceFor(error: unknown, out: string): string | undefined {
   if (error instanceof FfmpegError) return `ffmpeg failed: ${error.message.trim().split('\n')[0]}`;
   if (isStorageFull(error)) return `There is not enough room to write ${out}.`;
   const isRefused = /^(EACCES|EPERM|EROFS|ENAMETOOLONG|EISDIR|ENOTDIR)$/.test(codeOf(error) ?? '');
-  return isRefused ? `${out} could not be made (${(error as Error).message}).` : undefined;
+  // Some folders, such as /proc, refuse a new one by saying that they do not exist.
+  const hasNoPlace = (error as NodeJS.ErrnoException | undefined)?.syscall === 'mkdtemp';
+  return isRefused || hasNoPlace ? `${out} could not be made (${(error as Error).message}).` : undefined;
 }
 
 /** What to throw when writing `out` has failed. */

@@ -33,5 +33,10 @@ export function exportRequestOf({ out, format, frames, ...switches }: ExportFlag
   if (data.bySequence && data.format !== 'pngs') {
     throw new OperatorError('--by-sequence is for numbered PNGs, so --out must end in /.');
   }
+  if (switches.movies !== undefined && data.format !== 'editing') {
+    throw new OperatorError(
+      '--movies is for --format editing. For one movie, the ending of --out picks its format.',
+    );
+  }
   return data;
 }

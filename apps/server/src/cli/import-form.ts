@@ -8,9 +8,6 @@ import { basename, dirname, join, resolve } from 'node:path';
 import { kindOfFile } from '../features/reading/file-kinds.ts';
 import { readInput } from '../features/reading/read-input.ts';
 import type { ReadOptions } from '../features/reading/read-options.ts';
-import { ffmpegAt } from '../platform/ffmpeg.ts';
-
-type Options = Pick<ReadOptions, 'scratch' | 'signal' | 'name' | 'fitTo'>;
 
 interface Part {
   readonly name: string;
@@ -48,20 +45,17 @@ async function formOf(parts: readonly Part[]): Promise<FormData> {
 }
 
 /** A timesheet may lie among anything, so it is read here, and only the cels that it names leave this machine. */
-async function packedCut(path: string, options: Options) {
-  const { documents, losses } = await readInput([path], {
-    ...options,
-    ffmpeg: ffmpegAt(process.env.PEGBAR_FFMPEG || 'ffmpeg'),
-  });
+async function packedCut(path: string, options: ReadOptions) {
+  const { documents, losses } = await readInput([path], options);
   const packed = { name: 'cut.pegbar', path: join(options.scratch, 'cut.pegbar') };
-  await writeZip(packed.path, pegbarFiles(documents), options);
+  await writeZip(packed.path, pegbarFiles(documents), { signal: options.signal });
   return { form: await formOf([packed]), losses };
 }
 
 /** The upload for some files or a folder. The files are read only as it is sent. */
 export async function formFor(
   inputs: readonly string[],
-  options: Options,
+  options: ReadOptions,
 ): Promise<{ form: FormData; losses: readonly Loss[] }> {
   const paths = inputs
     .map((input) => resolve(input))

@@ -1,16 +1,15 @@
 import { FormatError } from '@pegbar/formats';
 import { IMPORT_LINES_TYPE, type ImportedShots, type ImportLine, type MemberFilm } from '@pegbar/model';
 import { Command } from 'commander';
-import { mkdtemp, rm } from 'node:fs/promises';
-import { tmpdir } from 'node:os';
-import { join } from 'node:path';
 import { createInterface } from 'node:readline';
 import { Readable } from 'node:stream';
 import type { ReadableStream } from 'node:stream/web';
 import type { Watcher } from '../features/backup/stored-files.ts';
 import { OperatorError } from '../platform/errors.ts';
+import { HttpProblem } from '../platform/http/problem.ts';
 import { showLosses } from './export-outcome.ts';
 import { formFor } from './import-form.ts';
+import { withLocalReading } from './local-reading.ts';
 import { shareDone, terminalWatcher } from './long-work.ts';
 import { remoteServer } from './remote-server.ts';
 
@@ -50,9 +49,8 @@ async function importInputs(inputs: string[], { film: filmId, name, panels }: Im
   const film = await server.json<MemberFilm>('GET', path, undefined, signal);
   if (film.role !== 'admin') throw new OperatorError("Only the film's admins can add shots.");
 
-  const scratch = await mkdtemp(join(tmpdir(), 'pegbar-import-'));
-  try {
-    const { form, losses } = await formFor(inputs, { scratch, signal, name, fitTo: film });
+  await withLocalReading(signal, async (options) => {
+    const { form, losses } = await formFor(inputs, { ...options, name, fitTo: film });
     const query = new URLSearchParams({
       ...(name !== undefined && { name }),
       ...(panels && { panels: 'true' }),
@@ -61,11 +59,11 @@ async function importInputs(inputs: string[], { film: filmId, name, panels }: Im
     const result = await resultIn(await server.send(`${path}/shots/import?${query}`, init), watcher);
     showLosses([...losses, ...result.losses]);
     for (const { id } of result.shots) console.log(id);
-  } catch (error) {
-    throw error instanceof FormatError ? new OperatorError(error.message) : error;
-  } finally {
-    await rm(scratch, { recursive: true, force: true, maxRetries: 3 });
-  }
+  }).catch((error: unknown) => {
+    throw error instanceof FormatError || error instanceof HttpProblem
+      ? new OperatorError(error.message)
+      : error;
+  });
 }
 
 export const importCommand = new Command('import')

@@ -29,9 +29,11 @@ test('render takes a shot folder and a sound, under any names, and a failure is 
   await writeFile(join(folder, 'pipe:0'), makeWav({ seconds: 1, valueAt: sampleSound }));
   const out = "new #1?/-i it's %d.MOV";
 
-  const [made, refused] = await Promise.all([
+  const [made, refused, silent, unheard] = await Promise.all([
     render(folder, '.', '--out', out, '--frames', '3-4', '--audio', 'pipe:0'),
     render(folder, '.', '--out', 'frames/', '--frames', '7'),
+    render(folder, '.', '--out', 'new #1?/a.png', '--audio', 'pipe:0'),
+    render(folder, '.', '--out', 'a.mp4', '--audio', 'gone.wav'),
   ]);
   expect(made).toMatchObject({ code: 0, stdout: `${out}\n` });
   expect(refused).toEqual({
@@ -39,6 +41,8 @@ test('render takes a shot folder and a sound, under any names, and a failure is 
     stdout: '',
     stderr: 'There is no frame 7: the shot ends at frame 6.\n',
   });
+  expect(silent).toMatchObject({ code: 0, stderr: 'pipe:0: This format has no sound, so it is left out.\n' });
+  expect(unheard).toMatchObject({ code: 1, stderr: 'There is no sound file “gone.wav”.\n' });
   expect((await readdir(folder)).sort()).toEqual(['1.png', 'new #1?', 'pipe:0', 'shot.json']);
   const sound = await soundOf(join(folder, out));
   expect(sound).toHaveLength(4_000);
@@ -63,4 +67,5 @@ test('the ending picks the format, and a wrong flag is named', () => {
   );
   expect(() => exportRequestOf({ out: 'a.gif', frames: 'all' })).toThrow('such as 49 or 49-72');
   expect(() => exportRequestOf({ out: 'a.mp4', format: 'editing' })).toThrow('--out must end in /');
+  expect(() => exportRequestOf({ out: 'a.mp4', movies: 'mov' })).toThrow('--movies is for --format editing');
 });

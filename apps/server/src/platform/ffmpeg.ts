@@ -7,7 +7,7 @@ import { HttpProblem } from './http/problem.ts';
 import { lowerPriorityOf } from './priority.ts';
 
 const NOT_INSTALLED =
-  'The server needs ffmpeg for this. Whoever runs it can install that with “sudo apt-get install ffmpeg”, “brew install ffmpeg” or “winget install ffmpeg”.';
+  'Pegbar needs ffmpeg for this. Whoever runs it can install that with “sudo apt-get install ffmpeg”, “brew install ffmpeg” or “winget install ffmpeg”.';
 const KEPT_LOG_CHARACTERS = 16_000;
 
 /** ffmpeg ran and gave up. The message is its log, which may quote paths of this machine. */

@@ -1,18 +1,28 @@
+import type { Loss } from '@pegbar/formats';
 import { LIMITS, type SequenceNode, type ShotContent } from '@pegbar/model';
 
 const within = (value: number, most: number) => Math.min(Math.max(value, 1), most);
 
-/** For another frame rate: each drawing and sound starts at the same time, as nearly as whole frames allow. */
-export function retimed(content: ShotContent, ratio: number): ShotContent {
+/**
+ * For another frame rate: each drawing and sound starts at the same time, as nearly as whole frames allow. No drawing
+ * is dropped or added, so a sequence whose holds cannot be that short or long drifts, and is reported.
+ */
+export function retimed(content: ShotContent, ratio: number, lose: (loss: Loss) => void): ShotContent {
   const scaled = (frames: number) => Math.round(frames * ratio);
-  function retime({ drawings }: SequenceNode) {
-    let [before, after] = [0, 0];
-    return drawings.map((drawing) => {
+  function retime({ name, drawings }: SequenceNode) {
+    let [before, after, drift] = [0, 0, 0];
+    const timed = drawings.map((drawing) => {
       before += drawing.holdFrames;
       const holdFrames = within(scaled(before) - after, LIMITS.holdFrames);
       after += holdFrames;
+      drift = Math.max(drift, Math.abs(after - scaled(before)));
       return { ...drawing, holdFrames };
     });
+    if (drift > 1) {
+      const message = `A drawing is held for 1 to ${LIMITS.holdFrames} frames, so some are up to ${drift} frames out of time.`;
+      lose({ where: name, message });
+    }
+    return timed;
   }
   const offset = (frames: number) =>
     Math.sign(frames) * Math.min(scaled(Math.abs(frames)), LIMITS.soundOffsetFrames);

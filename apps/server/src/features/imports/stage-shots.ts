@@ -123,11 +123,12 @@ export async function stageShots(
         where: name,
         message: `Its ${fps} frames a second are retimed to ${SHOT_DEFAULTS.fps}.`,
       });
+    const lose = ({ where, message }: Loss) => void notices.push({ where: `${name}, ${where}`, message });
     shots.push({
       name,
       width,
       height,
-      content: isRetimed ? retimed(own, SHOT_DEFAULTS.fps / fps) : own,
+      content: isRetimed ? retimed(own, SHOT_DEFAULTS.fps / fps, lose) : own,
       soundtrack: soundtrack && {
         ...soundtrack,
         sound: { ...soundtrack.sound, key: keys.get(soundtrack.sound.key)! },

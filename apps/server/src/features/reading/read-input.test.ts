@@ -193,3 +193,18 @@ test.skipIf(!TEST_FILES)(
     expect([documents.length, losses, brokenInvariants(content)]).toEqual([1, [], []]);
   },
 );
+
+test('among several files, a loss and a refusal each name their own', async () => {
+  const drawing = (size: number) =>
+    zipWith(`${size}.ora`, {
+      'stack.xml': `<image w="${size}" h="2"><stack><layer name="Ink" src="a.png" composite-op="svg:hue"/></stack></image>`,
+      'a.png': shade(1),
+    });
+  const [small, wide, huge] = [await drawing(2), await drawing(3), await drawing(5000)];
+  expect((await read(small)).losses).toMatchObject([{ where: 'Ink' }]);
+  expect((await read([small, wide])).losses).toMatchObject([
+    { where: '2.ora, Ink' },
+    { where: '3.ora, Ink' },
+  ]);
+  await expect(read([small, huge])).rejects.toThrow('“5000.ora”: The picture is 5,000 × 2 pixels');
+});

@@ -1,5 +1,5 @@
 import { FormatError } from '@pegbar/formats';
-import { folderOf, subtree, type FileTree } from '@pegbar/formats/archive';
+import { folderOf, quoted, subtree, type FileTree } from '@pegbar/formats/archive';
 import { byNaturalOrder } from '@pegbar/formats/file-names';
 import { FILM_FILE, SHOT_FILE, type Reading } from '@pegbar/formats/shot-folder';
 import { LIMITS } from '@pegbar/model';
@@ -34,15 +34,36 @@ function requireRoomForShots(count: number): void {
   if (count > LIMITS.shotsInFilm) throw new FormatError(`A film holds at most ${LIMITS.shotsInFilm} shots.`);
 }
 
-async function inTurn(parts: readonly (() => Promise<Reading>)[], { signal }: ReadOptions): Promise<Reading> {
+interface Part {
+  /** Its file or folder. Loose images have none, and name themselves. */
+  readonly path?: string;
+  readonly read: () => Promise<Reading>;
+}
+
+/** Among several files, a layer's name or a refusal must say which one it is about. */
+async function readNamed({ path, read }: Part): Promise<Reading> {
+  if (!path) return read();
+  const name = posix.basename(path);
+  const reading = await read().catch((cause: unknown) => {
+    if (!(cause instanceof FormatError) || cause.message.includes(quoted(name))) throw cause;
+    throw new FormatError(`${quoted(name)}: ${cause.message}`, { cause });
+  });
+  const losses = reading.losses.map((loss) => ({
+    ...loss,
+    where: loss.where === name ? name : `${name}, ${loss.where}`,
+  }));
+  return { ...reading, losses };
+}
+
+async function inTurn(parts: readonly Part[], { signal }: ReadOptions): Promise<Reading> {
+  if (parts.length === 1) return parts[0]!.read();
   requireRoomForShots(parts.length);
   const readings: Reading[] = [];
-  for (const read of parts) {
+  for (const part of parts) {
     signal.throwIfAborted();
-    readings.push(await read());
+    readings.push(await readNamed(part));
     requireRoomForShots(readings.reduce((sum, { documents }) => sum + documents.length, 0));
   }
-  if (readings.length === 1) return readings[0]!;
   const films = readings.flatMap(({ film }) => film ?? []);
   return {
     documents: readings.flatMap(({ documents }) => documents),
@@ -103,22 +124,25 @@ export async function readTree(
   ];
   const sound = images.length > 0 && !options.panels ? ofKinds(rest, 'sound')[0] : undefined;
 
-  const parts = [
-    ...stored.map(
-      (at) => () => readAnyShotFolder(subtree(tree, at), posix.basename(at) || (name ?? ''), options),
-    ),
-    ...sheets.map((path) => async () => {
-      const { readCut } = await import('./read-cut.ts');
-      const liesBeside = sheets.some((other) => other !== path && folderOf(other) === folderOf(path));
-      return readCut(
-        subtree(tree, folderOf(path)),
-        posix.basename(path),
-        { name: stemOf(path), liesBeside },
-        options,
-      );
-    }),
-    ...(images.length > 0 ? [() => readPictures(tree, { images, sound }, name, options)] : []),
-    ...alone.map((path) => async () => readAlone(await tree.onDisk(path, options.scratch))),
+  async function readSheet(path: string): Promise<Reading> {
+    const { readCut } = await import('./read-cut.ts');
+    const liesBeside = sheets.some((other) => other !== path && folderOf(other) === folderOf(path));
+    return readCut(
+      subtree(tree, folderOf(path)),
+      posix.basename(path),
+      { name: stemOf(path), liesBeside },
+      options,
+    );
+  }
+
+  const parts: Part[] = [
+    ...stored.map((path) => ({
+      path,
+      read: () => readAnyShotFolder(subtree(tree, path), posix.basename(path) || (name ?? ''), options),
+    })),
+    ...sheets.map((path) => ({ path, read: () => readSheet(path) })),
+    ...(images.length > 0 ? [{ read: () => readPictures(tree, { images, sound }, name, options) }] : []),
+    ...alone.map((path) => ({ path, read: async () => readAlone(await tree.onDisk(path, options.scratch)) })),
   ];
   if (parts.length === 0) throw new FormatError(`There is nothing to import in that. ${IMPORTABLE}`);
   const reading = await inTurn(parts, options);

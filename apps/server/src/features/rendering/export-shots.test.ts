@@ -5,6 +5,7 @@ import { join } from 'node:path';
 import sharp from 'sharp';
 import { expect, test } from 'vitest';
 import { ffmpegAt } from '../../platform/ffmpeg.ts';
+import { read } from '../../testing/read-shots.ts';
 import { tempFolder } from '../../testing/temp-folder.ts';
 import { readInput } from '../reading/read-input.ts';
 import { differenceOf, ffmpeg, inFrames, onPaper, soundError, soundOf } from './testing/decoding.ts';
@@ -176,4 +177,13 @@ test('what cannot be exported is refused in a sentence', async () => {
   await expect(run([shot], { format: 'mp4' }, { ffmpeg: ffmpegAt('no-such-ffmpeg') })).rejects.toThrow(
     'needs ffmpeg',
   );
+});
+
+test('several shots of no film make a film’s .pegbar, and a burn-in that it cannot have is reported', async () => {
+  const { path, losses } = await run([await sampleShot(SIZE), await sampleShot(SIZE)], {
+    format: 'pegbar',
+    burnIn: true,
+  });
+  expect(losses).toMatchObject([{ where: 'Burn-in' }]);
+  expect(await read(path)).toMatchObject({ film: { title: 'Sample', ...SIZE }, documents: [SIZE, SIZE] });
 });

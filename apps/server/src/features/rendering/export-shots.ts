@@ -25,6 +25,9 @@ const WRITERS: Record<ExportFormat, () => Promise<Writer>> = {
   pegbar: async () => (await import('./writers/pegbar.ts')).writePegbar,
 };
 
+/** These hold drawings, and not frames. */
+const WITHOUT_BURN_IN: readonly ExportFormat[] = ['psd', 'ora', 'compositing', 'pegbar'];
+
 export interface ExportOptions {
   /** A file, or a folder for a format with no ending. Missing folders are made, and a file of that name is replaced. */
   readonly outPath: string;
@@ -54,6 +57,9 @@ export async function exportShots(
   const flaw = exportFlaw(documents, request);
   if (flaw) throw new FormatError(flaw);
   const losses: Loss[] = [];
+  if (request.burnIn && WITHOUT_BURN_IN.includes(request.format)) {
+    losses.push({ where: 'Burn-in', message: 'This format keeps drawings as they are, so it is left out.' });
+  }
   const painters = options.painters ?? new Painters({ background, fonts: request.burnIn });
   // A failure in one part of the work must stop the parts that run beside it.
   const ending = new AbortController();

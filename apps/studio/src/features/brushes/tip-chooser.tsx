@@ -54,7 +54,7 @@ export function TipChooser({ tool }: { tool: StrokeToolName }) {
     if (file) adding.mutate(file.bytes);
   }
 
-  const tips = [...BUILT_IN_TIPS, ...ownTips.map(({ key }, i) => ({ key, name: `Photo ${i + 1}` }))];
+  const tips = [...BUILT_IN_TIPS, ...ownTips.map(({ key }, i) => ({ key, name: `Custom ${i + 1}` }))];
   return (
     <View style={styles.chooser}>
       <View role="radiogroup" aria-label="Tips" style={styles.tips}>

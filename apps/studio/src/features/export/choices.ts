@@ -30,7 +30,7 @@ export const FORMATS: Record<ExportFormat, { name: string; detail: string; switc
     detail: 'A numbered picture for each frame, in a zip.',
     switches: ['bySequence', ...OF_PICTURES],
   },
-  psd: { name: 'PSD', detail: 'With its layers, for Photoshop, Krita and others.', switches: ['guides'] },
+  psd: { name: 'PSD', detail: 'With its layers, for Photoshop and Clip Studio.', switches: ['guides'] },
   ora: { name: 'OpenRaster', detail: 'With its layers, for Krita, GIMP and MyPaint.', switches: ['guides'] },
   compositing: {
     name: 'For compositing',
