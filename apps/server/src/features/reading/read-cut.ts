@@ -9,7 +9,7 @@ import {
   type Timesheet,
 } from '@pegbar/formats/timesheet';
 import { LIMITS } from '@pegbar/model';
-import { kindByName, stemOf } from './file-kinds.ts';
+import { kindByName, stemOf, type FileKind } from './file-kinds.ts';
 import { inPairs } from './in-pairs.ts';
 import { leftOut } from './left-out.ts';
 import { pictureStore } from './picture-store.ts';
@@ -18,6 +18,7 @@ import type { ReadOptions } from './read-options.ts';
 import { withSound } from './read-sound.ts';
 
 const MOST_SHEET_BYTES = 64 * 2 ** 20;
+const OTHER_WORK: readonly (FileKind | undefined)[] = ['psd', 'zip', 'animation', 'video', 'sound'];
 
 async function withCelsInFiles(sheet: Timesheet, tree: FileTree, name: string, options: ReadOptions) {
   const images = tree.paths.filter((path) => kindByName(path) === 'image');
@@ -72,7 +73,13 @@ export async function readCut(
     !inFiles.hasCels &&
     (await withCelsInPsd(sheet, await tree.onDisk(psd, options.scratch), name, options));
   const cut = inPsd || inFiles;
-  const unread = leftOut([...(psd && !inPsd ? [psd] : []), ...(liesBeside ? [] : inFiles.strays)]);
+  const others = tree.paths.filter(
+    (path) => !path.includes('/') && path !== psd && path !== sound && OTHER_WORK.includes(kindByName(path)),
+  );
+  const unread = leftOut([
+    ...(psd && !inPsd ? [psd] : []),
+    ...(liesBeside ? [] : [...inFiles.strays, ...others]),
+  ]);
   const shot = sound
     ? await withSound(cut.shot, await tree.onDisk(sound, options.scratch), options)
     : cut.shot;

@@ -146,6 +146,8 @@ test('a timesheet is read with its cels and sound, zipped or where it lies; a mi
     [],
     [{ outFrame: 6 }],
   ]);
+  const crowded = await read(await folderWith({ ...files, 'a.wav': 'x', 'b.wav': 'x', 'test.mov': 'x' }));
+  expect(crowded.losses.map(({ where }) => where).sort()).toEqual(['A', 'a.wav', 'b.wav', 'test.mov']);
 });
 
 test.each([

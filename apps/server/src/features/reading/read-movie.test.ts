@@ -38,7 +38,7 @@ test('a video comes upright, in its colours, at 24 frames a second, with holds a
   const second = await quartered(64, 32).flip().png().toBuffer();
   const folder = await folderWith({ '1.png': await quartered(64, 32).png().toBuffer(), '2.png': second });
   const args = [
-    '-framerate 2 -i %d.png -itsoffset 0.5 -f lavfi -i aevalsrc=0.5:s=48000:d=0.5 -c:a pcm_s16le',
+    '-framerate 2 -i %d.png -itsoffset 0.5 -f lavfi -i aevalsrc=0.5:s=48000:d=0.5 -map 0 -map 1 -map 1 -c:a pcm_s16le',
     '-vf tpad=stop=1:stop_mode=clone,fps=30,scale=out_color_matrix=bt709,format=yuv420p -colorspace bt709 -t 1 -c:v libx264 -crf 12 a.mov',
   ];
   await buffer(ffmpegAt('ffmpeg')(args.join(' ').split(' '), new AbortController().signal, { cwd: folder }));
@@ -53,7 +53,10 @@ test('a video comes upright, in its colours, at 24 frames a second, with holds a
   expect([shot, pictures, losses]).toMatchObject([
     { width: 32, height: 64 },
     [{ holdFrames: 12 }, { holdFrames: 12 }],
-    [{ message: expect.stringContaining('faster than 24') }],
+    [
+      { message: expect.stringContaining('faster than 24') },
+      { message: 'Only its first sound track is kept.' },
+    ],
   ]);
   const errors = [QUARTERS[2], QUARTERS[0]].flatMap((color, i) =>
     color.map((value, c) => Math.abs(pictures[i]!.pixelAt(6, 6)[c]! - value)),

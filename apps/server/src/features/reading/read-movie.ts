@@ -66,7 +66,7 @@ export async function readMovie(
   gifDelaysMs: readonly number[] | undefined,
   options: ReadOptions,
 ): Promise<Reading> {
-  const { seconds, fps, hasSound, isHdr, isNoisy } = await videoFacts(path, options);
+  const { seconds, fps, soundTracks, isHdr, isNoisy } = await videoFacts(path, options);
   const timing = gifDelaysMs && gifHolds(gifDelaysMs);
   const statedFrames = timing?.reduce((sum, each) => sum + each) ?? (seconds && Math.round(seconds * FPS));
   requireShortEnough(statedFrames ?? 0);
@@ -90,7 +90,8 @@ export async function readMovie(
     messages.push(`It runs faster than ${FPS} frames a second, so some of its frames are left out.`);
   }
   if (isHdr) messages.push('Its HDR colours are brought within sRGB.');
-  if (hasSound) {
+  if (soundTracks > 1) messages.push('Only its first sound track is kept.');
+  if (soundTracks > 0) {
     const soundPath = join(await mkdtemp(join(options.scratch, 'sound-')), `${safeFileName(name)}.flac`);
     if (await extractSound(path, soundPath, options)) shot = await withSound(shot, soundPath, options);
     else messages.push('Its sound cannot be read, and is left out.');

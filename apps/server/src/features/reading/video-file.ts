@@ -19,7 +19,7 @@ const PAM_END = 'ENDHDR\n';
 export interface VideoFacts {
   readonly seconds: number | undefined;
   readonly fps: number;
-  readonly hasSound: boolean;
+  readonly soundTracks: number;
   readonly isHdr: boolean;
   readonly isNoisy: boolean;
 }
@@ -72,7 +72,7 @@ export async function videoFacts(path: string, { ffmpeg, signal }: ReadOptions):
   return {
     seconds: time?.reduce((sum, part) => sum * 60 + Number(part), 0),
     fps: Number(/([\d.]+) fps/.exec(video)?.[1] ?? 0),
-    hasSound: streams.some((line) => line.includes(': Audio: ')),
+    soundTracks: streams.filter((line) => line.includes(': Audio: ')).length,
     isHdr: /arib-std-b67|smpte2084/.test(video),
     isNoisy: NOISY_CODECS.test(/: Video: (\w+)/.exec(video)?.[1] ?? ''),
   };
