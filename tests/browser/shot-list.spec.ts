@@ -51,7 +51,11 @@ test('acceptance check 4: by touch, and then by mouse, pen and keyboard', async 
   pen,
 }) => {
   const { saved } = await openFilmWith(page, server, ['A', 'B', 'C']);
-  const shows = (...names: string[]) => expect.poll(() => shownOrder(page)).toEqual(names);
+  // A drag shows its order before the drop, and a sliding card passes through others, so the server is asked too.
+  async function shows(...names: string[]) {
+    await expect.poll(saved).toEqual(names);
+    await expect.poll(() => shownOrder(page)).toEqual(names);
+  }
   const path = async (from: string, to: string) =>
     line(await middleOf(button(page, from)), await middleOf(button(page, to)), 4);
 
@@ -64,7 +68,6 @@ test('acceptance check 4: by touch, and then by mouse, pen and keyboard', async 
   await fingers.hold(1, await middleOf(button(page, 'A')));
   await page.getByRole('menuitem', { name: 'Duplicate' }).tap();
   await shows('C', 'A', 'A copy', 'B');
-  await expect.poll(saved).toEqual(['C', 'A', 'A copy', 'B']);
   await page.reload();
   await shows('C', 'A', 'A copy', 'B');
 
@@ -83,7 +86,6 @@ test('acceptance check 4: by touch, and then by mouse, pen and keyboard', async 
   await choose(page, 'A', 'Delete');
   await button(page, 'Delete').click();
   await shows('B', 'A copy', 'C');
-  await expect.poll(saved).toEqual(['B', 'A copy', 'C']);
 
   await page.route('**/shots/*', (route) => route.abort());
   await choose(page, 'C', 'Move earlier');
