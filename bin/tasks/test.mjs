@@ -2,13 +2,16 @@ import { join } from 'node:path';
 import { ensureFfmpeg } from '../launcher/ffmpeg.mjs';
 import { prepareCheckout, prepareWebApp } from '../launcher/pegbar-command.mjs';
 import { ROOT } from '../launcher/places.mjs';
-import { runInSeries } from '../launcher/processes.mjs';
+import { runInSeries, runQuietly } from '../launcher/processes.mjs';
 import { Failure, say, secondsSince } from '../launcher/report.mjs';
 import { ensureChromium } from './chromium.mjs';
 
 const TYPED_PROJECTS = ['.', 'apps/studio', 'bin'];
 
 const STEPS_WITH_A_SERVER = new Set(['unit', 'native', 'browser']);
+
+/** These leave most cores idle, so a full run has them go on beside the others. */
+const ONE_CORE_STEPS = ['format', 'bundles'];
 
 const studioScript = (tools, name, args) => tools.npm('run', name, '--workspace=apps/studio', '--', ...args);
 
@@ -37,6 +40,22 @@ export function chooseSteps(words) {
   throw new Failure(`There is no test step "${words[firstOther]}": choose from ${all.join(', ')}.`);
 }
 
+/** `runCommand` gives whether a command passed. */
+async function runStep(name, commands, runCommand) {
+  const startMs = performance.now();
+  let passed = true;
+  for (const command of await commands()) if (!(await runCommand(command))) passed = false;
+  return { name, passed, seconds: secondsSince(startMs) };
+}
+
+/** Its output shows only if it fails, so that it does not mix with that of the step in front. */
+function runAside(name, command) {
+  return runQuietly(command, `The step "${name}" failed.`).then(
+    () => true,
+    (error) => (say(error.message), false),
+  );
+}
+
 /** A failed step does not stop the later ones, so that one run shows all that is wrong. */
 export async function runTests(words) {
   const { names, args } = chooseSteps(words);
@@ -44,16 +63,22 @@ export async function runTests(words) {
   process.env.NODE_COMPILE_CACHE ??= join(ROOT, 'node_modules/.cache/node');
   const toolchain = await prepareCheckout();
   if (names.some((name) => STEPS_WITH_A_SERVER.has(name))) await ensureFfmpeg(process.env);
+  const commandsOf = (name) => () => STEPS[name](toolchain, args);
+
+  const aside = words.length === 0 ? ONE_CORE_STEPS : [];
+  const asideResults = Promise.all(
+    aside.map((name) => runStep(name, commandsOf(name), (command) => runAside(name, command))),
+  );
   const results = [];
-  for (const name of names) {
+  for (const name of names.filter((each) => !aside.includes(each))) {
+    // Two runs of Expo in one checkout share its caches.
+    if (name === 'browser') await asideResults;
     say(`\n── ${name} ──`);
-    const startMs = performance.now();
-    let passed = true;
-    for (const command of await STEPS[name](toolchain, args)) {
-      if ((await runInSeries(command)) !== 0) passed = false;
-    }
-    results.push({ name, passed, seconds: secondsSince(startMs) });
+    results.push(
+      await runStep(name, commandsOf(name), async (command) => (await runInSeries(command)) === 0),
+    );
   }
+  results.push(...(await asideResults));
   say('');
   for (const { name, passed, seconds } of results)
     say(`${passed ? 'passed' : 'FAILED'}  ${name} (${seconds} s)`);

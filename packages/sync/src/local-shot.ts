@@ -17,6 +17,7 @@ import {
   type CopyChange,
 } from './confirmed-copy.ts';
 import { describeRescue } from './describe-rescue.ts';
+import type { StorePut } from './device-store.ts';
 import { LeaseLostError } from './lease.ts';
 import { oneAtATime } from './one-at-a-time.ts';
 import { Outbox, type Unstored } from './outbox.ts';
@@ -147,7 +148,7 @@ export class LocalShot {
     const { epoch, applied, shot, baseRevision, changes } = answer;
     return this.#inTurn(async () => {
       if (epoch !== this.#confirmed.epoch) return false;
-      this.#hear({ shot, baseRevision, changes, outbox: { id: outboxId, applied } });
+      this.hear({ shot, baseRevision, changes, outbox: { id: outboxId, applied } });
       await this.#followHeard(outbox);
       // A copy that is further on has these ops only if they came with an update, or with a fetch.
       if (
@@ -160,9 +161,15 @@ export class LocalShot {
     });
   }
 
+  /** Keeps an update, to be followed along with the next that is taken. */
+  hear(update: ShotUpdate): void {
+    const isChange = update.shot.revision > update.baseRevision;
+    if (isChange && this.#heard.size < MOST_HEARD) this.#heard.set(update.baseRevision, update);
+  }
+
   /** False if updates are missing before it, so that the shot must be fetched. */
   takeUpdate(update: ShotUpdate): Promise<boolean> {
-    this.#hear(update);
+    this.hear(update);
     return this.withOutbox((outbox) =>
       this.#inTurn(async () => {
         await this.#followHeard(outbox);
@@ -195,20 +202,29 @@ export class LocalShot {
     await this.#outbox.secure();
   }
 
-  #hear(update: ShotUpdate): void {
-    const isChange = update.shot.revision > update.baseRevision;
-    if (isChange && this.#heard.size < MOST_HEARD) this.#heard.set(update.baseRevision, update);
+  /** The updates that lead on from the copy, as one write, so that a busy shot is stored and shown once for many. */
+  #nextRun(outboxId: string): CopyChange & { applied: number } {
+    let [copy, applied] = [this.#confirmed, 0];
+    const put: StorePut[] = [];
+    for (let update; (update = this.#heard.get(copy.shot.revision));) {
+      const next = copyAfterUpdate(copy, update);
+      if (update.outbox?.id === outboxId) ({ applied } = update.outbox);
+      // A new snapshot covers the parts that this run has gathered.
+      if (next.copy.updates === 0) return { ...next, applied };
+      put.push(...next.write.put!);
+      ({ copy } = next);
+    }
+    return { copy, write: { put }, applied };
   }
 
   async #followHeard(outbox: Outbox): Promise<void> {
     for (;;) {
       const { revision } = this.#confirmed.shot;
       for (const base of this.#heard.keys()) if (base < revision) this.#heard.delete(base);
-      const update = this.#heard.get(revision);
-      if (!update) return;
-      const change = copyAfterUpdate(this.#confirmed, update);
+      if (!this.#heard.has(revision)) return;
+      const { applied, ...change } = this.#nextRun(outbox.id);
       try {
-        await this.#confirm(outbox, change, update.outbox?.id === outbox.id ? update.outbox.applied : 0);
+        await this.#confirm(outbox, change, applied);
       } catch (error) {
         // A tab with no work of its own only watches: the one that holds the lease stores the same updates.
         if (!(error instanceof LeaseLostError) || outbox !== this.#outbox || outbox.size > 0) throw error;

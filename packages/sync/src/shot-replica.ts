@@ -151,6 +151,11 @@ export class ShotReplica {
       .catch(() => undefined);
   }
 
+  /** The same for one that can wait until the next is received, or until this device's own save is answered. */
+  receiveLater(update: ShotUpdate): void {
+    this.#local.hear(update);
+  }
+
   /** Fetches the shot, to see what others have saved, unless `revision` has arrived by the time that its turn comes. */
   refresh(revision = Infinity): Promise<void> {
     const fetch = async (outbox: Outbox) => {

@@ -18,10 +18,11 @@ import { GuestStrokes } from './guest-strokes.ts';
 import { HeldPictures } from './held-pictures.ts';
 import { EFFORT_A_FRAME } from './stamping-effort.ts';
 
-/** How many strokes are stamped for one frame. While this person draws, it is one for every second frame. */
+/** How many strokes are stamped for one frame. While this person draws, it is one in every few frames. */
 const TURNS_A_FRAME = 6;
+const FRAMES_A_TURN_WHILE_DRAWING = 4;
 /** Each wet stroke costs every frame. While this person draws, further ones wait for room, pen-up or their file. */
-const STROKES_WHILE_DRAWING = 4;
+const STROKES_WHILE_DRAWING = 2;
 /** With this much wet ink in memory, no more is stamped until some of it has been saved. */
 const MOST_INKED_PX = 4 * LIMITS.shotSidePx ** 2;
 
@@ -116,7 +117,9 @@ export class GuestInk {
   }
 
   #takeTurns(showing: readonly GuestStroke[]): boolean {
-    const turns = this.#parts.previews.isShowing ? ++this.#frames % 2 : TURNS_A_FRAME;
+    const turns = this.#parts.previews.isShowing
+      ? Number(this.#frames++ % FRAMES_A_TURN_WHILE_DRAWING === 0)
+      : TURNS_A_FRAME;
     const due = showing.filter((stroke) => stroke.isBehind).sort((a, b) => a.turn - b.turn);
     let effort = 0;
     for (const stroke of due.slice(0, turns)) {

@@ -8,6 +8,7 @@ import { catchUp } from './catch-up.ts';
 import { Following } from './following.ts';
 import { GuestInk } from './guest-ink.ts';
 import { reportOwnPlace } from './own-place.ts';
+import { penFirst } from './pen-first.ts';
 import { People } from './people.ts';
 import { StrokeStream } from './stroke-stream.ts';
 
@@ -33,6 +34,7 @@ export function openLive({ editing, replica, screen, playback, workspace }: Live
   });
   const following = new Following({ ...editing, people, playback });
   const saves = catchUp(replica, clock);
+  const updates = penFirst(replica, editing.previews, clock, (update) => saves.onUpdate(update));
   const place = reportOwnPlace({
     ...editing,
     playback,
@@ -61,7 +63,7 @@ export function openLive({ editing, replica, screen, playback, workspace }: Live
         people.forget(message.peerId);
         return guests.strokes.abandon((peerId) => peerId === message.peerId);
       case 'update':
-        return saves.onUpdate(message);
+        return updates.receive(message);
       case 'revised':
         return saves.onRevised(message.revision);
       case 'lock':
@@ -90,7 +92,7 @@ export function openLive({ editing, replica, screen, playback, workspace }: Live
     stream,
     dispose(): void {
       channel.close();
-      for (const part of [place, saves, following, stream, guests]) part.dispose();
+      for (const part of [place, saves, updates, following, stream, guests]) part.dispose();
     },
   };
 }

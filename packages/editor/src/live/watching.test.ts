@@ -190,7 +190,7 @@ test('the strokes of an artist who vanishes go too', async () => {
   expect(viewer.onScreen(200, 100)).toEqual(PAPER);
 });
 
-test('while I draw, only four strokes of others are started, and the rest show when my pen lifts', async () => {
+test('while I draw, only two strokes of others are started, and the rest show when my pen lifts', async () => {
   const { artist, viewer, seen } = await watchedShot();
   artist.editor.layers.add();
   await artist.save();
@@ -204,7 +204,7 @@ test('while I draw, only four strokes of others are started, and the rest show w
   for (const [, y] of spots) artist.pen.stroke([100, y], [200, y]);
   await delivered(artist, viewer);
   for (let frame = 0; frame < 10; frame++) viewer.drawFrame();
-  expect(await seen(...spots)).toEqual([PAPER, INK, INK, INK, INK]);
+  expect(await seen(...spots)).toEqual([PAPER, PAPER, PAPER, INK, INK]);
   viewer.pen.up();
   expect(await seen(...spots)).toEqual([INK, INK, INK, INK, INK]);
 });

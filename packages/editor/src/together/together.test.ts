@@ -1,9 +1,11 @@
 import { TRANSPARENT } from '@pegbar/render/testing';
 import { expect, test } from 'vitest';
+import { delivered } from '../live/testing/watched-shot.ts';
 import { INK, OFFLINE, testStudio, until } from '../testing/index.ts';
 import { drawTogether, heldBy, names } from './testing/draw-together.ts';
 
 const studio = testStudio();
+const revisionOf = (shot) => shot.editor.replica.state.getState().shot.revision;
 
 test('two people paint two layers of one drawing at once, and neither fetches the shot', async () => {
   const { artist, mary, settle } = await drawTogether(studio);
@@ -21,6 +23,30 @@ test('two people paint two layers of one drawing at once, and neither fetches th
   ]);
   expect([...artist.messages, ...mary.messages]).toEqual([]);
   expect(mary.requests.slice(before).filter((request) => request.includes('/content'))).toEqual([]);
+});
+
+test('saves of other layers wait for my pen to lift, but a change of timing does not', async () => {
+  const { artist, mary, settle } = await drawTogether(studio, 2);
+  mary.timeline.seek(3);
+  mary.pen.down([200, 100]);
+  const [before, asked] = [revisionOf(mary), mary.requests.length];
+  async function saveAndDeliver(change) {
+    change();
+    await artist.save();
+    await delivered(artist, mary);
+  }
+  for (const x of [100, 150]) await saveAndDeliver(() => artist.pen.stroke([x, 100]));
+  expect(revisionOf(mary)).toBe(before);
+  await saveAndDeliver(() => artist.timeline.setHold(artist.drawings()[1].id, 5));
+  await until(() => revisionOf(mary) === before + 3);
+  await saveAndDeliver(() => artist.pen.stroke([300, 100]));
+  mary.pen.up();
+  await until(() => revisionOf(mary) === before + 4);
+  await settle();
+  expect(mary.requests.slice(asked).filter((request) => request.includes('/content'))).toEqual([]);
+  expect((await mary.openElsewhere({ store: mary.store, network: OFFLINE })).content()).toEqual(
+    artist.content(),
+  );
 });
 
 test('a layer is held from pen-down: others cannot paint, delete or merge it, and are told by whom', async () => {
