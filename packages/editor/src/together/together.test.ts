@@ -39,6 +39,7 @@ test('saves of other layers wait for my pen to lift, but a change of timing does
   expect(revisionOf(mary)).toBe(before);
   await saveAndDeliver(() => artist.timeline.setHold(artist.drawings()[1].id, 5));
   await until(() => revisionOf(mary) === before + 3);
+  artist.timeline.seek(1);
   await saveAndDeliver(() => artist.pen.stroke([300, 100]));
   mary.pen.up();
   await until(() => revisionOf(mary) === before + 4);
