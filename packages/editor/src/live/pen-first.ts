@@ -2,7 +2,8 @@ import { isUnchanged, type ShotUpdate } from '@pegbar/model';
 import type { Clock, ShotReplica } from '@pegbar/sync';
 import type { Previews } from '../editing/previews.ts';
 
-const LONGEST_WAIT_MS = 2_000;
+/** Any longer, and strokes that wait for their file would take all the room that there is for new ones. */
+const LONGEST_WAIT_MS = 1_000;
 
 /** While this person's pen is down, saves of other layers are gathered: each would draw the timeline again. */
 export function penFirst(
