@@ -63,7 +63,8 @@ test('keys, in-betweens and colour are drawn at once, and all three and the serv
     await expect(block(keys.page, 3)).toBeVisible();
     await Promise.all([keys.stroke(800, 300), tween.stroke(500, 300), colour.stroke(200, 400)]);
     await Promise.all([keys.stroke(800, 600), tween.stroke(500, 400), colour.stroke(200, 500)]);
-    await button(keys.page, 'Undo').click();
+    // The Undo button would take a press this soon after the pen for a palm.
+    await keys.page.keyboard.press('ControlOrMeta+z');
   });
 
   await test.step('one drops offline while another retimes', async () => {
