@@ -61,3 +61,20 @@ test('a viewer asks to edit and is handed the shot; taken over, their unsent str
   await hers.expectColor(400, 400, INK);
   await canvas.expectColor(400, 400, PAPER);
 });
+
+test('a connection that drops while the encoder loads is no error, and strokes are saved once it is back', async ({
+  page,
+  server,
+  pen,
+}) => {
+  // The page itself loads Skia first, and then its worker does.
+  let loads = 0;
+  await page
+    .context()
+    .route('**/canvaskit.wasm*', (route) => (loads++ === 0 ? route.continue() : route.abort()));
+  const canvas = await openNewShot(page, server);
+  await pen.stroke(line(canvas.at(300, 200), canvas.at(500, 200)));
+  await expect(button(page, 'Save failed')).toBeVisible();
+  await page.context().unroute('**/canvaskit.wasm*');
+  await expectSaved(page);
+});

@@ -27,9 +27,15 @@ function serve(codec: Codec) {
 
 export type CodecWorker = ReturnType<typeof serve>;
 
+function sayFailed(): void {
+  // CanvasKit rejects a second promise for the same failure, which nobody can catch.
+  self.addEventListener('unhandledrejection', (event) => event.preventDefault());
+  self.postMessage('failed');
+}
+
 // The browser's own decoders colour-manage and round, so they would not give back the pixels that were saved.
 CanvasKitInit({ locateFile: () => CANVASKIT_URL }).then((canvasKit) => {
   // The library ships two copies of its types, whose enums do not match each other.
   expose(serve(skiaCodec(JsiSkApi(canvasKit) as unknown as SkiaApi)));
   self.postMessage('ready');
-}, reportError);
+}, sayFailed);

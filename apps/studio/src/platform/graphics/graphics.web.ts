@@ -10,12 +10,17 @@ function startWorker(): Promise<{ codec: Remote<CodecWorker> }> {
   started ??= new Promise((resolve, reject) => {
     // Metro bundles a worker that is named in exactly this way.
     const worker = new Worker(new URL('./codec-worker', window.location.href));
-    worker.addEventListener('message', () => resolve({ codec: wrap<CodecWorker>(worker) }), { once: true });
-    worker.addEventListener('error', () => {
+    function fail(): void {
       worker.terminate();
       started = undefined;
       reject(new Error('Part of Pegbar has not loaded. Check the connection.'));
-    });
+    }
+    worker.addEventListener('error', fail);
+    worker.addEventListener(
+      'message',
+      ({ data }) => (data === 'ready' ? resolve({ codec: wrap<CodecWorker>(worker) }) : fail()),
+      { once: true },
+    );
   });
   return started;
 }
