@@ -1,4 +1,6 @@
 import type { CDPSession } from '@playwright/test';
+import { setTimeout as sleep } from 'node:timers/promises';
+import { PALM_AFTER_PEN_MS } from '../../../packages/editor/src/gestures/thresholds.ts';
 import { SAMPLE_MS, type InputClock } from './input-clock.ts';
 import type { Point } from './paths.ts';
 
@@ -34,6 +36,7 @@ export class Pen {
     await this.#send('mouseMoved', point);
   }
 
+  /** Returns once the app no longer takes a press for the pen's palm, which a quick machine would otherwise beat. */
   async up(afterMs = SAMPLE_MS): Promise<void> {
     const last = this.#tip;
     if (!last) throw new Error('The pen is not down.');
@@ -41,6 +44,7 @@ export class Pen {
     this.#tip = undefined;
     await this.#send('mouseReleased', last);
     this.#clock.lift();
+    await sleep(PALM_AFTER_PEN_MS + SAMPLE_MS);
   }
 
   /** One sample for each point. */
