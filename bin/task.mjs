@@ -5,7 +5,9 @@ import { ROOT } from './launcher/places.mjs';
 import { run, stopWithParent } from './launcher/processes.mjs';
 import { exitWith } from './launcher/report.mjs';
 import { develop } from './tasks/dev.mjs';
+import { runInstallTests } from './tasks/test-install.mjs';
 import { ensureChromium } from './tasks/chromium.mjs';
+import { preparePackage } from './tasks/prepare.mjs';
 import { runProofs } from './tasks/prove.mjs';
 import { runTests } from './tasks/test.mjs';
 
@@ -16,6 +18,8 @@ const TASKS = {
   start: (args) => runPegbar(['serve', ...args], cwd),
   dev: (args) => develop(args, cwd),
   test: runTests,
+  'test:install': runInstallTests,
+  prepare: preparePackage,
   prove: runProofs,
   format: async () => run((await prepareCheckout()).tool('prettier', '--write', '--log-level=warn', '.')),
   bench: async (args) => {

@@ -5,6 +5,9 @@ import { onceAcrossProcesses } from './lock.mjs';
 import { runQuietly } from './processes.mjs';
 import { withProgress } from './report.mjs';
 
+/** When npm installs Pegbar from a git address, it passes its own options down to this install. */
+const INTO_THE_CHECKOUT = ['--global=false', '--install-links=false', '--dry-run=false'];
+
 export async function ensureDependencies(root, toolchain) {
   const stampFile = join(root, 'node_modules/.pegbar-installed');
   // npm picks binaries for the system and the Node that it runs on.
@@ -25,7 +28,14 @@ export async function ensureDependencies(root, toolchain) {
     await withProgress(isWhole ? 'Updating dependencies' : 'Installing dependencies', async () => {
       rmSync(stampFile, { force: true });
       await runQuietly(
-        toolchain.npm(...install, '--include=dev', '--include=optional', '--no-audit', '--no-fund'),
+        toolchain.npm(
+          ...install,
+          ...INTO_THE_CHECKOUT,
+          '--include=dev',
+          '--include=optional',
+          '--no-audit',
+          '--no-fund',
+        ),
         "Pegbar's dependencies could not be installed; npm's reason is above.",
         { cwd: root, env },
       );

@@ -5,6 +5,9 @@ import { fileURLToPath } from 'node:url';
 
 export const ROOT = fileURLToPath(new URL('../..', import.meta.url));
 export const SERVER_MAIN = join(ROOT, 'apps/server/src/cli/main.ts');
+/** An installed package has these two in place of the sources. */
+export const PACKED_MAIN = join(ROOT, 'dist/server/main.js');
+export const PACKED_WEB_APP = join(ROOT, 'dist/web');
 
 export const IS_WINDOWS = process.platform === 'win32';
 

@@ -1,5 +1,6 @@
 import { resolve } from 'node:path';
 import { parseArgs } from 'node:util';
+import { addCompressedCopies } from './compress.mjs';
 import { expo, publishCanvasKit, studioFolder } from './expo.mjs';
 import { addServiceWorker } from './service-worker.mjs';
 
@@ -10,4 +11,6 @@ const { values } = parseArgs({
 
 publishCanvasKit();
 expo(['export', '--platform', 'web', ...process.argv.slice(2)]);
-await addServiceWorker(resolve(studioFolder, String(values['output-dir'])));
+const folder = resolve(studioFolder, String(values['output-dir']));
+await addServiceWorker(folder);
+await addCompressedCopies(folder);

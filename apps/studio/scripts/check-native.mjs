@@ -43,10 +43,15 @@ function checkProjects(folder) {
   ]);
   expectIn('ios/Pegbar/Info.plist', [
     /NSLocalNetworkUsageDescription<\/key>\s*<string>Pegbar/,
+    /NSPhotoLibraryUsageDescription<\/key>\s*<string>Pegbar/,
+    /NSPhotoLibraryAddUsageDescription<\/key>\s*<string>Pegbar/,
     /NSAllowsLocalNetworking<\/key>\s*<true/,
     /UIInterfaceOrientationLandscapeLeft/,
     /<string>pegbar<\/string>/,
   ]);
+  expectIn('ios/Pegbar/SplashScreen.storyboard', [/image="SplashScreenLogo"/]);
+  expectIn('android/app/src/main/res/values/styles.xml', [/@drawable\/splashscreen_logo/]);
+  expectIn('android/app/src/main/res/mipmap-anydpi-v26/ic_launcher.xml', [/<foreground/, /<monochrome/]);
   const asked = ['ios/Pegbar/Info.plist', 'android/app/src/main/AndroidManifest.xml']
     .map((path) => readFileSync(join(copy, path), 'utf8'))
     .join();

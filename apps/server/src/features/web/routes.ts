@@ -6,7 +6,7 @@ import type { Routes } from '../../platform/http/create-http-app.ts';
 import { HttpProblem, notFound } from '../../platform/http/problem.ts';
 
 /** The app routes these itself. The API owns the plural paths. */
-const PAGES = ['/', '/sign-in', '/account', '/film/:id', '/shot/:id', '/invite/:token'];
+const PAGES = ['/', '/sign-in', '/account', '/film/:id', '/shot/:id', '/reel/:id', '/invite/:token'];
 
 /** Expo names a file after its content: `entry-<hash>.js`, `icon.<hash>@2x.png`. */
 const HASHED_NAME = /[.-][0-9a-f]{32}[.@]/;
@@ -16,6 +16,8 @@ export async function webRoutes(app: Routes, webDir: string): Promise<void> {
     serve: false,
     cacheControl: false,
     index: false,
+    // The build leaves a `.br` and a `.gz` beside each file that gains from it.
+    preCompressed: true,
     setHeaders(reply, path) {
       const isHashed = HASHED_NAME.test(basename(path));
       reply.header('cache-control', isHashed ? 'public, max-age=31536000, immutable' : 'no-cache');

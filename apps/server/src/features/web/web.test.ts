@@ -1,5 +1,6 @@
 import { mkdir, writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
+import { brotliCompressSync, gzipSync } from 'node:zlib';
 import { expect, onTestFinished, test } from 'vitest';
 import { problemIn } from '../../testing/client.ts';
 import { startTestServer } from '../../testing/index.ts';
@@ -13,6 +14,8 @@ async function serveApp(env: Record<string, string> = {}) {
   for (const name of ['index.html', 'canvaskit.wasm', BUNDLE, '.hidden', '../private.txt']) {
     await writeFile(join(folder, 'dist', name), `This is ${name}`);
   }
+  await writeFile(join(folder, 'dist', `${BUNDLE}.br`), brotliCompressSync(`This is ${BUNDLE}`));
+  await writeFile(join(folder, 'dist', `${BUNDLE}.gz`), gzipSync(`This is ${BUNDLE}`));
   const server = await startTestServer({ PEGBAR_WEB_DIR: join(folder, 'dist'), ...env });
   onTestFinished(() => server.close());
   return (path: string, init?: RequestInit) => fetch(server.address + path, init);
@@ -38,6 +41,22 @@ test('only files named after their content are cached for good', async () => {
     'no-cache',
   ]);
 });
+
+test.each([
+  ['gzip, deflate, br, zstd', 'br'],
+  ['gzip, deflate', 'gzip'],
+  ['identity', null],
+])(
+  'a browser that accepts "%s" gets the app in %s, and caches tell them apart',
+  async (accepted, encoding) => {
+    const response = await (await serveApp())(`/${BUNDLE}`, { headers: { 'accept-encoding': accepted } });
+    expect(await response.text()).toBe(`This is ${BUNDLE}`);
+    expect(response.headers.get('content-encoding')).toBe(encoding);
+    expect(response.headers.get('content-type')).toContain('javascript');
+    expect(response.headers.get('cache-control')).toContain('immutable');
+    expect(response.headers.get('vary')).toMatch(/accept-encoding/i);
+  },
+);
 
 test('any other path is a problem, and reaches no file outside the app', async () => {
   const get = await serveApp();
