@@ -24,6 +24,7 @@ export * from './ops/written-pictures.ts';
 export * from './records/brush.ts';
 export * from './records/people.ts';
 export * from './records/personal.ts';
+export * from './records/production.ts';
 export * from './records/shot.ts';
 export * from './records/sound.ts';
 
@@ -32,6 +33,7 @@ export * from './wire/export-jobs.ts';
 export * from './wire/exports.ts';
 export * from './wire/films.ts';
 export * from './wire/imports.ts';
+export * from './wire/inbox.ts';
 export * from './wire/live.ts';
 export * from './wire/locks.ts';
 export * from './wire/palettes.ts';

@@ -1,5 +1,6 @@
 export const LIMITS = {
   nameCharacters: 80,
+  briefCharacters: 2_000,
   membersInFilm: 50,
   shotsInFilm: 2_000,
   sequencesInShot: 64,

@@ -1,4 +1,11 @@
-import { withChanges, type Shot, type ShotContent, type ShotSnapshot, type ShotUpdate } from '@pegbar/model';
+import {
+  NEW_PRODUCTION,
+  withChanges,
+  type Shot,
+  type ShotContent,
+  type ShotSnapshot,
+  type ShotUpdate,
+} from '@pegbar/model';
 import { parseStored, sortable, type DeviceStore, type StoreWrite } from './device-store.ts';
 
 /** A shot as the server last confirmed it. It is stored as one snapshot and the changes since. */
@@ -43,7 +50,9 @@ export async function shotsWithCopies(store: DeviceStore): Promise<string[]> {
 export async function loadCopy(store: DeviceStore, shotId: string): Promise<ConfirmedCopy | undefined> {
   const [snapshot, ...updates] = (await store.entries(copyPrefix(shotId))).map(([, value]) => value);
   if (snapshot === undefined) return undefined;
-  return updates.map(parseStored<Update>).reduce(updated, parseStored<ConfirmedCopy>(snapshot));
+  const copy = updates.map(parseStored<Update>).reduce(updated, parseStored<ConfirmedCopy>(snapshot));
+  // An older app stored its shots without these fields.
+  return { ...copy, shot: { ...NEW_PRODUCTION, ...copy.shot } };
 }
 
 export function copyFromSnapshot(previous: ConfirmedCopy | undefined, snapshot: ShotSnapshot): CopyChange {

@@ -9,6 +9,7 @@ import {
 } from '../fields.ts';
 import { LIMITS, SHOT_DEFAULTS } from '../limits.ts';
 import { bitmapKeySchema, IDENTITY, transformSchema } from '../picture.ts';
+import { productionSchema } from './production.ts';
 
 const CUT_RANGE = `Use 1 to ${LIMITS.cutFrames} frames.`;
 export const cutFramesSchema = z.int(CUT_RANGE).min(1, CUT_RANGE).max(LIMITS.cutFrames, CUT_RANGE);
@@ -24,6 +25,7 @@ export const shotSchema = z.object({
   frameCount: z.int().min(0),
   /** A length that an admin has fixed. Without one, the shot is as long as its longest sequence. */
   cutFrames: cutFramesSchema.nullable(),
+  ...productionSchema.shape,
   revision: z.int().min(0),
   updatedAt: timestampSchema,
   updatedBy: z.string(),

@@ -2,6 +2,7 @@ import { z } from 'zod';
 import { sequenceNodeSchema, soundClipNodeSchema } from '../content.ts';
 import { idSchema, nameSchema, positionSchema, sideSchema } from '../fields.ts';
 import { LIMITS } from '../limits.ts';
+import { productionSchema } from '../records/production.ts';
 import { cutFramesSchema } from '../records/shot.ts';
 import { soundtrackUseSchema } from '../records/sound.ts';
 
@@ -11,6 +12,7 @@ export const shotInputSchema = z.object({ name: nameSchema });
 /** `PATCH /shots/{id}`. With a `revision`, it is refused if the shot has changed since. */
 export const shotPatchSchema = shotInputSchema
   .extend({
+    ...productionSchema.shape,
     cutFrames: cutFramesSchema.nullable(),
     position: positionSchema,
     /** Moves it behind that shot, or to the front for null, whatever else has moved meanwhile. */
@@ -22,6 +24,7 @@ export const shotPatchSchema = shotInputSchema
     path: ['position'],
     error: 'Send position or afterShotId, not both.',
   });
+export type ShotPatch = z.infer<typeof shotPatchSchema>;
 
 /** `POST /films/{id}/shots/reorder` */
 export const shotOrderSchema = z.object({

@@ -1,9 +1,6 @@
 import {
   blankSequence,
-  changesBetween,
-  emptyContent,
   shotInputSchema,
-  shotLength,
   shotOrderSchema,
   shotPatchSchema,
   shotSchema,
@@ -16,22 +13,15 @@ import { idParamsSchema, NO_CONTENT, UNCHECKED_ANSWERS } from '../../platform/ht
 import type { Services } from '../../services.ts';
 import { adminsOf, membersOf } from '../access/access.ts';
 import { callerOf } from '../access/guard.ts';
-import { announceShotDeleted, announceShotUpdate } from '../live/announce.ts';
+import { announceShotDeleted } from '../live/announce.ts';
 import { finishRemovals } from '../media/collector.ts';
 import { discardFilesOf } from '../media/references.ts';
 import { firstLineUp } from '../sound/soundtracks.ts';
 import { shotCopyRoutes } from './copy-routes.ts';
+import { patchShot } from './patch-shot.ts';
 import { recordRoutes } from './records/routes.ts';
-import { moveShot, positionOnceAfter, reorderShots } from './shot-order.ts';
-import {
-  appendEmptyShot,
-  listShots,
-  noteShotListChange,
-  requireRevision,
-  requireShot,
-  reviseShot,
-  shotOf,
-} from './shot-rows.ts';
+import { moveShot, reorderShots } from './shot-order.ts';
+import { appendEmptyShot, listShots, noteShotListChange, requireShot, shotOf } from './shot-rows.ts';
 import { takeOps } from './take-ops.ts';
 
 type Needs = Pick<Services, 'database' | 'contents' | 'chores' | 'clock'>;
@@ -110,9 +100,10 @@ export function shotRoutes(app: Routes, services: Needs): void {
   app.patch(
     '/shots/:id',
     {
-      config: { access: adminsOf('shot') },
+      config: { access: membersOf('shot') },
       schema: {
-        summary: 'Rename a shot, move it, or fix its length',
+        summary:
+          "Change a shot's name, place, length, stage, status, assignee, due date or brief. An artist may only set its status, as far as inReview",
         params: idParamsSchema,
         body: shotPatchSchema,
         response: { 200: shotSchema },
@@ -120,35 +111,9 @@ export function shotRoutes(app: Routes, services: Needs): void {
     },
     (request) =>
       database.write(async (db) => {
-        const found = await requireShot(db, request.params.id);
-        const {
-          name = found.name,
-          cutFrames = found.cutFrames,
-          position,
-          afterShotId,
-          revision,
-        } = request.body;
-        requireRevision(found, revision);
         const edit = { userId: callerOf(request).id, at: timestamp(clock()) };
-
-        const wanted = afterShotId === undefined ? position : await positionOnceAfter(db, found, afterShotId);
-        const row = wanted === undefined ? found : await moveShot(db, found, wanted);
-        if (row !== found) await noteShotListChange(db, row.filmId, edit.at);
-        if (name === row.name && cutFrames === row.cutFrames) return shotOf(row);
-
-        // Only a cut that is lifted needs the content.
-        const frameCount =
-          cutFrames === row.cutFrames
-            ? row.frameCount
-            : (cutFrames ?? shotLength(await contents.load(db, { ...row, cutFrames })));
-        const shot = shotOf(await reviseShot(db, row, { name, cutFrames, frameCount }, edit));
-        const nothing = emptyContent(row.filmId);
-        announceShotUpdate(db, {
-          shot,
-          baseRevision: row.revision,
-          changes: changesBetween(nothing, nothing),
-        });
-        return shot;
+        const row = await requireShot(db, request.params.id);
+        return shotOf(await patchShot(db, contents, row, request.body, edit));
       }),
   );
 

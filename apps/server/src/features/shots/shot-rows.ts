@@ -1,10 +1,18 @@
-import { LIMITS, SHOT_DEFAULTS, type Shot } from '@pegbar/model';
+import {
+  changesBetween,
+  emptyContent,
+  LIMITS,
+  NEW_PRODUCTION,
+  SHOT_DEFAULTS,
+  type Production,
+  type Shot,
+} from '@pegbar/model';
 import { randomUUID } from 'node:crypto';
 import type { Queries } from '../../platform/database/database.ts';
 import type { Tables } from '../../platform/database/tables.ts';
 import { HttpProblem, notFound } from '../../platform/http/problem.ts';
 import { updateFilm } from '../films/films.ts';
-import { announceFilmChange, announceShotRevised } from '../live/announce.ts';
+import { announceFilmChange, announceShotRevised, announceShotUpdate } from '../live/announce.ts';
 import { requireLivingFilm } from '../media/discard.ts';
 
 export type ShotRow = Tables['shots'];
@@ -87,6 +95,7 @@ export async function appendEmptyShot(
       fps: SHOT_DEFAULTS.fps,
       ...size,
       cutFrames: null,
+      ...NEW_PRODUCTION,
       ...fields,
       id: id ?? randomUUID(),
       filmId,
@@ -107,11 +116,13 @@ export async function noteShotListChange(db: Queries, filmId: string, at: string
   announceFilmChange(db, filmId, 'shots');
 }
 
+type RevisedFields = Partial<Pick<ShotRow, 'name' | 'cutFrames' | 'frameCount' | keyof Production>>;
+
 /** Every change to a shot ends here, which raises its revision and marks its film as changed. */
 export async function reviseShot(
   db: Queries,
   row: ShotRow,
-  fields: Partial<Pick<ShotRow, 'name' | 'cutFrames' | 'frameCount' | 'contentStamp'>>,
+  fields: RevisedFields & Partial<Pick<ShotRow, 'contentStamp'>>,
   edit: Edit,
 ): Promise<ShotRow> {
   const revised = { ...fields, revision: row.revision + 1, updatedAt: edit.at, updatedBy: edit.userId };
@@ -119,4 +130,18 @@ export async function reviseShot(
   await updateFilm(db, row.filmId, { updatedAt: edit.at });
   announceShotRevised(db, shotOf({ ...row, ...revised }));
   return { ...row, ...revised };
+}
+
+/** For a change that leaves the content alone. Those who have the shot open hear of it too. */
+export async function reviseRecord(
+  db: Queries,
+  row: ShotRow,
+  fields: RevisedFields,
+  edit: Edit,
+): Promise<ShotRow> {
+  const revised = await reviseShot(db, row, fields, edit);
+  const nothing = emptyContent(row.filmId);
+  const changes = changesBetween(nothing, nothing);
+  announceShotUpdate(db, { shot: shotOf(revised), baseRevision: row.revision, changes });
+  return revised;
 }

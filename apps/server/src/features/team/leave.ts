@@ -4,8 +4,10 @@ import type { Queries } from '../../platform/database/database.ts';
 import { HttpProblem } from '../../platform/http/problem.ts';
 import { deleteFilm } from '../films/delete-film.ts';
 import { listFilms } from '../films/films.ts';
+import { clearInboxOfFilm } from '../inbox/notify.ts';
 import { announceAccessChange, announceFilmChange } from '../live/announce.ts';
 import { releaseLocksOf } from '../locks/lock-rows.ts';
+import { unassignShotsOf } from '../production/change-production.ts';
 import type { MailParts } from './invitation-mail.ts';
 import { distrustFormerAdmin } from './invite.ts';
 import { listTeam } from './members.ts';
@@ -57,7 +59,10 @@ export async function removeMember(
   const { filmId, userId } = member;
   await stepDown(db, parts, byUserId, member);
   await db.deleteFrom('members').where('filmId', '=', filmId).where('userId', '=', userId).execute();
-  await releaseLocksOf(db, filmId, userId, timestamp(parts.clock()));
+  const at = timestamp(parts.clock());
+  await releaseLocksOf(db, filmId, userId, at);
+  await unassignShotsOf(db, filmId, userId, { userId: byUserId, at });
+  await clearInboxOfFilm(db, filmId, userId);
   announceAccessChange(db, userId);
   announceFilmChange(db, filmId, 'team');
 }

@@ -13,6 +13,7 @@ import * as fileReferences from './migrations/0008-file-references.ts';
 import * as versions from './migrations/0009-versions.ts';
 import * as locks from './migrations/0010-locks.ts';
 import * as exportJobs from './migrations/0011-exports.ts';
+import * as production from './migrations/0012-production.ts';
 
 /** They run in the order of their names. A released migration never changes: add another. */
 export const MIGRATIONS: Readonly<Record<string, Migration>> = {
@@ -27,6 +28,7 @@ export const MIGRATIONS: Readonly<Record<string, Migration>> = {
   '0009-versions': versions,
   '0010-locks': locks,
   '0011-exports': exportJobs,
+  '0012-production': production,
 };
 
 async function namesAlreadyRun(db: Queries): Promise<string[]> {
