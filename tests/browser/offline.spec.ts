@@ -1,18 +1,9 @@
-import { graphics, pixelAt } from '@pegbar/render/testing';
 import type { Page } from '@playwright/test';
 import { expect, test } from './support/fixtures.ts';
 import { line } from './support/paths.ts';
-import type { ServerProcess } from './support/server-process.ts';
+import { savedColors } from './support/saved-colors.ts';
 import { expectSaved, INK, openNewShot, PAPER, ShotCanvas } from './support/shot-canvas.ts';
 import { addShot, button } from './support/studio.ts';
-
-/** Pixels of the open shot's first frame, as the server renders it. */
-async function savedColors(page: Page, server: ServerProcess, ...points: [number, number][]) {
-  const headers = { authorization: `Bearer ${await server.token('artist@example.com')}` };
-  const answer = await fetch(`${page.url().replace('/shot/', '/shots/')}/frames/1.png`, { headers });
-  const image = await graphics.decodeImage(new Uint8Array(await answer.arrayBuffer()));
-  return points.map(([x, y]) => pixelAt(image, x, y).slice(0, 3));
-}
 
 function storedKeys(page: Page): Promise<string[]> {
   return page.evaluate(async () => {

@@ -26,19 +26,22 @@ function environmentWith(settings: Record<string, string>): NodeJS.ProcessEnv {
 /** `pegbar serve` in a process of its own, on a free port and an empty data folder. */
 export class ServerProcess {
   readonly dataFolder: string;
-  readonly #env: NodeJS.ProcessEnv;
+  /** The script that is run. */
+  readonly #main: string;
+  #env: NodeJS.ProcessEnv;
   readonly #mailsRead = new Map<string, number>();
   #child: ChildProcess | undefined;
   #output = '';
   /** Until the first start, 0 asks for any free one. */
   #port = 0;
 
-  static async create(settings: Record<string, string> = {}): Promise<ServerProcess> {
-    return new ServerProcess(await mkdtemp(join(tmpdir(), 'pegbar-test-')), settings);
+  static async create(settings: Record<string, string> = {}, main?: string): Promise<ServerProcess> {
+    return new ServerProcess(await mkdtemp(join(tmpdir(), 'pegbar-test-')), settings, main);
   }
 
-  constructor(dataFolder: string, settings: Record<string, string>) {
+  constructor(dataFolder: string, settings: Record<string, string>, main = SERVER_MAIN) {
     this.dataFolder = dataFolder;
+    this.#main = main;
     this.#env = environmentWith(settings);
   }
 
@@ -56,9 +59,10 @@ export class ServerProcess {
   }
 
   /** Resolves once it answers. After `stop`, it comes back on the same port with the same data. */
-  async start(): Promise<void> {
+  async start(newSettings: Record<string, string> = {}): Promise<void> {
     if (this.#child) throw new Error('The server is already running.');
-    const args = [SERVER_MAIN, 'serve', '--port', String(this.port), '--data', this.dataFolder];
+    this.#env = { ...this.#env, ...newSettings };
+    const args = [this.#main, 'serve', '--port', String(this.port), '--data', this.dataFolder];
     const printedBefore = this.#output.length;
     const child = spawn(process.execPath, args, { env: this.#env, stdio: ['ignore', 'pipe', 'pipe'] });
     this.#child = child;

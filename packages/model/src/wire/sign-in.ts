@@ -3,7 +3,7 @@ import { emailSchema, nameSchema } from '../fields.ts';
 import { userSchema } from '../records/people.ts';
 
 /** The app sends this number in every request. It rises when app and server can no longer understand each other. */
-export const PROTOCOL = 1;
+export const PROTOCOL = 2;
 export const PROTOCOL_HEADER = 'pegbar-protocol';
 
 export const providerSchema = z.enum(['apple', 'google']);
