@@ -10,7 +10,7 @@ export type SoundTrack = Readonly<SoundClipFields>;
 export const SOUNDTRACK_ID = 'soundtrack';
 
 export function tracksOf(
-  content: ShotContent,
+  content: Pick<ShotContent, 'soundClips' | 'soundtrackUse'>,
   film: Pick<ShotSoundtrack, 'soundtrack' | 'placeFrames'> | undefined,
   fps: number,
 ): readonly SoundTrack[] {

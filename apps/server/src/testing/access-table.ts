@@ -138,6 +138,7 @@ export const ROUTES: Record<string, readonly [Statuses, body?: unknown]> = {
   'GET /media/films/{filmId}/sounds/{soundId}/{n}.wav': [members()],
   'GET /media/films/{filmId}/sounds/{soundId}/peaks.bin': [members()],
   'GET /shots/{id}/soundtrack': [members()],
+  'GET /films/{id}/soundtrack': [members()],
   'PUT /films/{id}/soundtrack': [
     admins(),
     made(async ({ sound }) => ({ name: 'Score', sound: await sound() })),

@@ -8,8 +8,7 @@ import {
   type SoundTrack,
 } from '@pegbar/model';
 import type { Clock } from '@pegbar/sync';
-import type { Cursor } from '../timeline/cursor.ts';
-import type { Playback, Run } from '../timeline/playback.ts';
+import type { Playback, Playhead, Run } from '../timeline/playback.ts';
 import type { AudioOutput } from './audio-output.ts';
 import { GRAIN_FRAMES, mixGrain } from './grain.ts';
 import type { SoundFiles } from './sound-files.ts';
@@ -28,7 +27,7 @@ interface PlayerParts {
   readonly audio: AudioOutput;
   readonly clock: Clock;
   readonly playback: Playback;
-  readonly cursor: Cursor;
+  readonly cursor: Playhead;
   readonly files: SoundFiles;
   readonly tracks: () => readonly SoundTrack[];
   readonly fps: number;

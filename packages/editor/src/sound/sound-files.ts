@@ -37,6 +37,8 @@ export class SoundFiles {
 
   readonly pieceOf = (key: string): Piece | undefined => this.#wanted.get(key) ?? this.#pieces.get(key);
 
+  readonly isLoading = (key: string): boolean => this.#reads.has(key) && !this.pieceOf(key);
+
   /** Brings pieces into memory. */
   want(keys: readonly string[]): void {
     this.#wanted = new Map(keys.map((key) => [key, this.pieceOf(key)]));

@@ -1,8 +1,7 @@
-import { shotLength, type FrameRange } from '@pegbar/model';
+import { shotLength, type FrameRange, type ShotContent } from '@pegbar/model';
 import type { Clock } from '@pegbar/sync';
 import { createStore } from 'zustand/vanilla';
-import type { Previews } from '../editing/previews.ts';
-import { FRAMES_PAST_THE_END, type Cursor } from './cursor.ts';
+import { FRAMES_PAST_THE_END } from './cursor.ts';
 
 export type Direction = 'forward' | 'backward';
 
@@ -30,9 +29,18 @@ interface FollowedSound {
   lastFrame(): number;
 }
 
+/** As much of a cursor as playing needs. */
+export interface Playhead {
+  readonly current: { readonly frame: number };
+  readonly state: {
+    subscribe(listener: (now: { frame: number }, before: { frame: number }) => void): () => void;
+  };
+  seek(frame: number): void;
+}
+
 interface PlaybackParts {
-  readonly cursor: Cursor;
-  readonly previews: Previews;
+  readonly cursor: Playhead;
+  readonly previews: { readonly content: Pick<ShotContent, 'sequences' | 'cutFrames'> };
   readonly clock: Clock;
   readonly fps: number;
 }

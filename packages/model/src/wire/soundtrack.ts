@@ -15,3 +15,6 @@ export const shotSoundtrackSchema = z.object({
   mayChange: z.boolean(),
 });
 export type ShotSoundtrack = z.infer<typeof shotSoundtrackSchema>;
+
+/** `GET /films/{id}/soundtrack` */
+export const filmSoundtrackSchema = shotSoundtrackSchema.pick({ soundtrack: true });

@@ -2,25 +2,28 @@ import { createCanvas, loadImage, type Canvas } from '@napi-rs/canvas';
 import type { DrawStep, Size } from '@pegbar/render';
 import { pngFlaw } from '../media/png-check.ts';
 import { addPaper, drawWithCanvas } from './draw-with-canvas.ts';
+import { releaseCanvas } from './release.ts';
 
 // Runs on a worker thread, and reaches nothing but its input.
 
 export interface FramePicture {
   readonly steps: readonly DrawStep[];
   readonly size: Size;
-  /** The width of the PNG, which is at most the frame's. */
+  /** The width of the file, which is at most the frame's. */
   readonly widthPx: number;
   readonly transparent: boolean;
+  readonly format: 'png' | 'jpeg';
 }
 
 export interface FrameJob extends FramePicture {
   readonly files: ReadonlyMap<string, Uint8Array>;
 }
 
-export type FrameOutcome = { readonly png: Uint8Array } | { readonly damagedKey: string };
+export type FrameOutcome = { readonly file: Uint8Array } | { readonly damagedKey: string };
 
 /** Zlib's fastest level, on rows under PNG's Sub filter. */
 const QUICK_PNG = { compressionLevel: 1, filters: 0x10 };
+const JPEG_QUALITY = 88;
 
 function reduced(frame: Canvas, width: number): Canvas {
   if (width === frame.width) return frame;
@@ -46,5 +49,9 @@ export default async function renderFrame(job: FrameJob): Promise<FrameOutcome> 
   });
   const canvas = reduced(frame, job.widthPx);
   if (!job.transparent) addPaper(canvas);
-  return { png: await canvas.encode('png', QUICK_PNG) };
+  const file = await (job.format === 'png'
+    ? canvas.encode('png', QUICK_PNG)
+    : canvas.encode('jpeg', JPEG_QUALITY));
+  for (const each of new Set([frame, canvas])) releaseCanvas(each);
+  return { file };
 }

@@ -34,7 +34,7 @@ async function jobFor(picture: FramePicture, store: FileStore): Promise<FrameJob
   return { ...picture, files };
 }
 
-/** Gives a picture's PNG. Equal pictures are drawn once, and since files never change, none is ever stale. */
+/** Gives a picture's file. Equal pictures are drawn once, and since files never change, none is ever stale. */
 export function createFrameRenderer(
   store: FileStore,
   jobs: Jobs,
@@ -49,9 +49,9 @@ export function createFrameRenderer(
   async function draw(key: string, picture: FramePicture): Promise<Buffer> {
     const outcome = await jobs.run<FrameJob, FrameOutcome>(FRAME_JOB, () => jobFor(picture, store));
     if ('damagedKey' in outcome) throw unusableFile(outcome.damagedKey, 'damaged');
-    const png = Buffer.from(outcome.png);
-    drawn.set(key, png);
-    return png;
+    const file = Buffer.from(outcome.file);
+    drawn.set(key, file);
+    return file;
   }
 
   return async (picture) => {

@@ -48,6 +48,7 @@ export function createShotFrames({ files, jobs }: Pick<Services, 'files' | 'jobs
       size: { width, height },
       widthPx: Math.min(width, query.width ?? width),
       transparent: query.transparent ?? false,
+      format: 'png',
     });
   };
 }

@@ -1,4 +1,4 @@
-import { shotSoundtrackSchema, soundtrackSchema } from '@pegbar/model';
+import { filmSoundtrackSchema, shotSoundtrackSchema, soundtrackSchema } from '@pegbar/model';
 import { timestamp } from '../../platform/clock.ts';
 import type { Routes } from '../../platform/http/create-http-app.ts';
 import { idParamsSchema, NO_CONTENT } from '../../platform/http/schemas.ts';
@@ -6,6 +6,7 @@ import type { Services } from '../../services.ts';
 import { adminsOf, membersOf } from '../access/access.ts';
 import { callerOf } from '../access/guard.ts';
 import { updateFilm } from '../films/films.ts';
+import { announceFilmChange } from '../live/announce.ts';
 import { findShot, listShots, requireShot, type Edit } from '../shots/shot-rows.ts';
 import { takeOps } from '../shots/take-ops.ts';
 import { roleIn } from '../team/members.ts';
@@ -47,6 +48,19 @@ export function soundtrackRoutes(app: Routes, { database, contents, clock }: Nee
       }),
   );
 
+  app.get(
+    '/films/:id/soundtrack',
+    {
+      config: { access: membersOf('film') },
+      schema: {
+        summary: "A film's soundtrack",
+        params: idParamsSchema,
+        response: { 200: filmSoundtrackSchema },
+      },
+    },
+    ({ params }) => database.read(async (db) => ({ soundtrack: await findSoundtrack(db, params.id) })),
+  );
+
   app.put(
     '/films/:id/soundtrack',
     {
@@ -65,6 +79,7 @@ export function soundtrackRoutes(app: Routes, { database, contents, clock }: Nee
         await requireSound(db, params.id, body.sound, 'sound');
         await setSoundtrack(db, params.id, body, edit.at);
         await updateFilm(db, params.id, { updatedAt: edit.at });
+        announceFilmChange(db, params.id, 'film');
       });
       await lineUpShots(params.id, edit);
       return body;
@@ -86,6 +101,7 @@ export function soundtrackRoutes(app: Routes, { database, contents, clock }: Nee
         const at = timestamp(clock());
         await removeSoundtrack(db, params.id, at);
         await updateFilm(db, params.id, { updatedAt: at });
+        announceFilmChange(db, params.id, 'film');
       });
       reply.code(204);
     },
