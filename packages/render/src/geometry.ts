@@ -34,6 +34,14 @@ export function intersectionOf(a: Rect, b: Rect): Rect | undefined {
   return width > 0 && height > 0 ? { x, y, width, height } : undefined;
 }
 
+export function widened({ x, y, width, height }: Rect, byPx: number): Rect {
+  return { x: x - byPx, y: y - byPx, width: width + 2 * byPx, height: height + 2 * byPx };
+}
+
+export function shiftedBy({ x, y, width, height }: Rect, right: number, down: number): Rect {
+  return { x: x + right, y: y + down, width, height };
+}
+
 export function distanceBetween(a: Point, b: Point): number {
   return Math.hypot(a.x - b.x, a.y - b.y);
 }

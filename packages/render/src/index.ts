@@ -6,6 +6,7 @@ export * from './skia/canvaskit-graphics.ts';
 export * from './skia/codec.ts';
 export * from './skia/enums.ts';
 export * from './skia/graphics.ts';
+export * from './skia/mosaic.ts';
 export * from './skia/draw-with-skia.ts';
 export * from './skia/draw-tinted.ts';
 export * from './steps/frame-steps.ts';

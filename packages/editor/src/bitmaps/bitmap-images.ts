@@ -1,8 +1,9 @@
-import type { Picture } from '@pegbar/model';
+import { LIMITS, type Picture } from '@pegbar/model';
 import type { Bitmap } from '@pegbar/paint';
-import type { Graphics } from '@pegbar/render';
+import { drawToImage, Mosaic, partsOfRaster, rectOfRaster, type Graphics, type Raster } from '@pegbar/render';
 import { MissingFileError, type BitmapFiles, type Clock } from '@pegbar/sync';
 import type { SkImage } from '@shopify/react-native-skia';
+import { drawInBands } from './draw-in-bands.ts';
 import { bytesOf, ImageCache } from './image-cache.ts';
 import { replayJournalEntry } from './journal.ts';
 
@@ -11,6 +12,10 @@ const LOADS_AT_ONCE = 6;
 /** Playback keeps more under way, since each load waits several times for a JS thread that is busy drawing. */
 const LOADS_AT_ONCE_IN_PLAYBACK = 18;
 const RETRY_AFTER_MS = 3_000;
+/** A millisecond or two of copying. */
+const BAND_PIXELS = 500_000;
+/** The rest is room for the strokes that are made before the file's size is known again. */
+const NEARLY_FULL_BYTES = 0.9 * LIMITS.bitmapBytes;
 
 /** In the order in which they are served. Images wanted `ahead` are loaded once, and may be evicted. */
 const URGENCIES = ['edit', 'screen', 'ahead', 'thumbnail'] as const;
@@ -38,6 +43,7 @@ export class BitmapImages {
   readonly #wishes = new Set<Wish>();
   readonly #loading = new Set<string>();
   readonly #failures = new Map<string, unknown>();
+  readonly #nearlyFull = new Set<string>();
   readonly #cache: ImageCache;
   #retryTimer: unknown;
   #usualLoadMs = 0;
@@ -50,8 +56,25 @@ export class BitmapImages {
   }
 
   /** Valid until the next `await`, or for as long as it is claimed. */
-  get(key: string): SkImage | undefined {
+  rasterOf(key: string): Raster | undefined {
     return this.#cache.get(key);
+  }
+
+  /** The same in one piece. After a stroke on a large layer that takes a copy, so what only shows it uses `rasterOf`. */
+  get(key: string): SkImage | undefined {
+    const raster = this.#cache.get(key);
+    if (!(raster instanceof Mosaic)) return raster;
+    const whole = rectOfRaster(raster);
+    const image = drawToImage(this.#graphics, whole, (canvas) =>
+      raster.copyTo(this.#graphics.skia, canvas, whole),
+    );
+    this.#cache.replace(key, image);
+    return image;
+  }
+
+  /** Whether a file is so close to the most that the server takes that it should be given no more paint. */
+  isNearlyFull(key: string): boolean {
+    return this.#nearlyFull.has(key);
   }
 
   bitmapOf({ bitmapKey, transform }: Picture): Bitmap | undefined {
@@ -60,7 +83,7 @@ export class BitmapImages {
   }
 
   /** Takes over a new bitmap's image. */
-  add(key: string, image: SkImage): void {
+  add(key: string, image: Raster): void {
     this.#cache.add(key, image);
   }
 
@@ -83,9 +106,8 @@ export class BitmapImages {
 
   /** Of those that are loaded. */
   bytesOf(keys: readonly string[]): number {
-    return [...new Set(keys)]
-      .flatMap((key) => this.get(key) ?? [])
-      .reduce((sum, image) => sum + bytesOf(image), 0);
+    const parts = keys.flatMap((key) => this.rasterOf(key) ?? []).flatMap(partsOfRaster);
+    return [...new Set(parts)].reduce((sum, part) => sum + bytesOf(part), 0);
   }
 
   statusOf(keys: readonly string[]): ImageStatus {
@@ -122,13 +144,18 @@ export class BitmapImages {
   }
 
   async encodePng(key: string): Promise<Uint8Array> {
-    return this.#withImage(key, (image) => this.#graphics.encodePng(image));
+    return this.#weighed(key, await this.#withImage(key, (image) => this.#graphics.encodePng(image)));
   }
 
   dispose(): void {
     this.#clock.clearTimeout(this.#retryTimer);
     this.#wishes.clear();
     this.#cache.clear();
+  }
+
+  #weighed(key: string, png: Uint8Array): Uint8Array {
+    if (png.length > NEARLY_FULL_BYTES) this.#nearlyFull.add(key);
+    return png;
   }
 
   #isDue(key: string): boolean {
@@ -174,7 +201,7 @@ export class BitmapImages {
   /** The caller owns the result. */
   async #build(key: string): Promise<SkImage> {
     const file = await this.#files.read(key);
-    if ('png' in file) return this.#graphics.decodeImage(file.png);
+    if ('png' in file) return this.#graphics.decodeImage(this.#weighed(key, file.png));
     const replay = (base?: SkImage) => replayJournalEntry(this.#graphics, file.journal, base);
     if (!file.journal.base) return replay();
     return this.#withImage(file.journal.base.key, replay).catch((error: unknown) => {
@@ -184,10 +211,18 @@ export class BitmapImages {
     });
   }
 
+  /** The cache keeps the mosaic, whose base the GPU has already. */
+  #joinedInBands(mosaic: Mosaic): Promise<SkImage> {
+    const release = this.#cache.hold(mosaic);
+    return drawInBands(this.#graphics, rectOfRaster(mosaic), BAND_PIXELS, (canvas, band) =>
+      mosaic.copyTo(this.#graphics.skia, canvas, band),
+    ).finally(release);
+  }
+
   async #withImage<Result>(key: string, use: (image: SkImage) => Result | Promise<Result>): Promise<Result> {
     const cached = this.#cache.get(key);
-    if (cached) return use(cached);
-    const image = await this.#build(key);
+    if (cached && !(cached instanceof Mosaic)) return use(cached);
+    const image = await (cached ? this.#joinedInBands(cached) : this.#build(key));
     try {
       return await use(image);
     } finally {

@@ -6,9 +6,10 @@ import {
   imageFromPixels,
   intersectionOf,
   isWholePixelShift,
-  readPixels,
+  pixelsOfRaster,
   rectOfSize,
   type Graphics,
+  type Raster,
   type Rect,
 } from '@pegbar/render';
 import type { JournalEntry } from '@pegbar/sync';
@@ -16,14 +17,14 @@ import type { SkImage } from '@shopify/react-native-skia';
 
 /** Describes a new bitmap by how it differs from the picture before it. `changed` is in canvas pixels. */
 export function journalEntryFor(
-  { image, transform }: Bitmap,
+  { image, transform }: Bitmap<Raster>,
   before?: { picture: Picture; changed: Rect },
 ): JournalEntry {
   const size = { width: image.width(), height: image.height() };
   const whole = rectOfSize(size);
   const key = before?.picture.bitmapKey;
   if (!key || !isWholePixelShift(before.picture.transform) || !isWholePixelShift(transform)) {
-    return { ...size, patch: { ...whole, ...readPixels(image, whole) } };
+    return { ...size, patch: { ...whole, ...pixelsOfRaster(image, whole) } };
   }
   const [left, top] = [transform[4], transform[5]];
   const { changed, picture } = before;
@@ -31,7 +32,7 @@ export function journalEntryFor(
   return {
     ...size,
     base: { key, x: picture.transform[4] - left, y: picture.transform[5] - top },
-    patch: area && { ...area, ...readPixels(image, area) },
+    patch: area && { ...area, ...pixelsOfRaster(image, area) },
   };
 }
 

@@ -48,7 +48,7 @@ export function boundsOfSteps(
     if (step.type === 'live') continue;
     let own: Rect | undefined;
     if (step.type === 'bitmap') {
-      const image = images.get(step.key);
+      const image = images.rasterOf(step.key);
       const size = image && { width: image.width(), height: image.height() };
       // A scaled or turned layer is drawn with a soft edge, which reaches past its rectangle.
       const rect =

@@ -1,5 +1,14 @@
-import { findDrawing, findLayer, newLayer, pictureOf, together, type Op, type Picture } from '@pegbar/model';
-import { applyInk, BitmapTooLargeError, type Ink } from '@pegbar/paint';
+import {
+  findDrawing,
+  findLayer,
+  LIMITS,
+  newLayer,
+  pictureOf,
+  together,
+  type Op,
+  type Picture,
+} from '@pegbar/model';
+import { applyInk, applyInkInTiles, BitmapTooLargeError, suitsTiles, type Ink } from '@pegbar/paint';
 import { placeAbove } from '../layers/place-above.ts';
 import { inkInside } from '../selection/selection.ts';
 import type { Editing } from './editing.ts';
@@ -33,9 +42,17 @@ function latest({ previews }: Editing, target: PaintTarget): PaintTarget | undef
   return layer && { ...target, layer };
 }
 
+function inkedLayer({ graphics, images }: Editing, layer: Picture, ink: Ink) {
+  const image = layer.bitmapKey === null ? undefined : images.rasterOf(layer.bitmapKey);
+  const base = image && { image, transform: layer.transform };
+  return base && suitsTiles(base, ink)
+    ? applyInkInTiles(graphics, base, ink)
+    : applyInk(graphics, images.bitmapOf(layer), ink);
+}
+
 function dry(editing: Editing, { drawingId, layer, setup, at }: PaintTarget, ink: Ink): Landing | undefined {
-  const { graphics, images, history } = editing;
-  const painted = applyInk(graphics, images.bitmapOf(layer), ink);
+  const { history } = editing;
+  const painted = inkedLayer(editing, layer, ink);
   if (!painted) return undefined;
   const { journal, repaint } = pixelEdit(editing);
   const step = repaint(drawingId, layer, painted.bitmap, painted.changed);
@@ -84,14 +101,17 @@ function dryWithoutLayer(editing: Editing, { layer }: PaintTarget, ink: Ink) {
 function dryWhereItCan(editing: Editing, found: PaintTarget, ink: Ink): Landing | undefined {
   const claim = editing.claims.holderOf(found.layer.id);
   if (claim) return dryAbove(editing, found, ink, `is being painted by ${claim.name}`);
-  const isEmpty = found.layer.bitmapKey === null;
-  if (!isEmpty && !editing.images.bitmapOf(found.layer))
-    return dryAbove(editing, found, ink, 'has not loaded yet');
+  const { bitmapKey } = found.layer;
+  if (bitmapKey === null) return dry(editing, found, ink);
+  if (!editing.images.rasterOf(bitmapKey)) return dryAbove(editing, found, ink, 'has not loaded yet');
+  if (ink.mode === 'paint' && editing.images.isNearlyFull(bitmapKey))
+    return dryAbove(editing, found, ink, `is close to a layer’s limit of ${LIMITS.bitmapBytes / 2 ** 20} MB`);
   try {
     return dry(editing, found, ink);
   } catch (error) {
-    if (isEmpty || !(error instanceof BitmapTooLargeError)) throw error;
-    return dryAbove(editing, found, ink, 'reaches too far beyond the canvas');
+    if (!(error instanceof BitmapTooLargeError)) throw error;
+    const side = LIMITS.bitmapSidePx.toLocaleString('en');
+    return dryAbove(editing, found, ink, `would pass a layer’s limit of ${side} px a side`);
   }
 }
 

@@ -1,6 +1,6 @@
 import { nextBitmapKey, NO_PICTURE, pictureOf, type Picture, type StepOf } from '@pegbar/model';
 import type { Bitmap } from '@pegbar/paint';
-import type { Rect } from '@pegbar/render';
+import type { Raster, Rect } from '@pegbar/render';
 import type { JournalEntry } from '@pegbar/sync';
 import { journalEntryFor } from '../bitmaps/journal.ts';
 import type { Editing } from './editing.ts';
@@ -19,7 +19,7 @@ export function pixelEdit(editing: Pick<Editing, 'images' | 'previews' | 'random
   const journal = new Map<string, JournalEntry>();
 
   /** Names a bitmap and takes over its image. Outside `changed`, if given, it equals the layer's picture. */
-  function pictureFor(layer: Layer, bitmap: Bitmap | undefined, changed?: Rect): Picture {
+  function pictureFor(layer: Layer, bitmap: Bitmap<Raster> | undefined, changed?: Rect): Picture {
     if (!bitmap) return NO_PICTURE;
     const bitmapKey = newBitmapKey(editing, layer);
     journal.set(bitmapKey, journalEntryFor(bitmap, changed && { picture: layer, changed }));
@@ -30,7 +30,7 @@ export function pixelEdit(editing: Pick<Editing, 'images' | 'previews' | 'random
   function repaint(
     drawingId: string,
     layer: Layer,
-    bitmap: Bitmap | undefined,
+    bitmap: Bitmap<Raster> | undefined,
     changed?: Rect,
   ): StepOf<'setBitmap'> {
     const picture = pictureFor(layer, bitmap, changed);

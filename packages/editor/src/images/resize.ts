@@ -1,5 +1,4 @@
 import {
-  ClipOp,
   FilterMode,
   MipmapMode,
   rectOfSize,
@@ -8,35 +7,13 @@ import {
   type Graphics,
   type Size,
 } from '@pegbar/render';
-import type { SkCanvas, SkImage } from '@shopify/react-native-skia';
+import type { SkImage } from '@shopify/react-native-skia';
+import { drawInBands } from '../bitmaps/draw-in-bands.ts';
 
 /** About a frame's worth of drawing in a browser, with each filter. */
 const LINEAR_BAND_PIXELS = 250_000;
 const CUBIC_BAND_PIXELS = 40_000;
 const CATMULL_ROM = [0, 0.5] as const;
-
-const letOthersRun = () => new Promise((resolve) => setTimeout(resolve, 0));
-
-async function drawInBands(
-  graphics: Graphics,
-  size: Size,
-  bandPixels: number,
-  draw: (canvas: SkCanvas) => void,
-): Promise<SkImage> {
-  const bandRows = Math.ceil(bandPixels / size.width);
-  const surface = graphics.makeSurface(size.width, size.height);
-  const canvas = surface.getCanvas();
-  for (let y = 0; y < size.height; y += bandRows) {
-    await letOthersRun();
-    canvas.save();
-    canvas.clipRect({ x: 0, y, width: size.width, height: bandRows }, ClipOp.Intersect, false);
-    draw(canvas);
-    canvas.restore();
-  }
-  const image = surface.makeImageSnapshot();
-  surface.dispose();
-  return image;
-}
 
 /** Takes over `image`, of which it uses the top left part of size `from`. */
 function resample(graphics: Graphics, image: SkImage, from: Size, to: Size): Promise<SkImage> {

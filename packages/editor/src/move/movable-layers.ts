@@ -1,9 +1,8 @@
 import { IDENTITY, pictureOf, together, type LayerNode, type Op, type Transform } from '@pegbar/model';
-import { compose, transformedBounds, unionOf, type Rect } from '@pegbar/render';
+import { compose, rectOfRaster, transformedBounds, unionOf, type Rect } from '@pegbar/render';
 import type { Editing } from '../editing/editing.ts';
 import type { Box, Movable } from './movable.ts';
 import { areUnchanged, movePreview } from './move-preview.ts';
-import { rectOfImage } from './pieces.ts';
 
 export interface LayersOfDrawing {
   readonly id: string;
@@ -16,8 +15,9 @@ export function boxOfLayers(
 ): Box | undefined {
   const boxes = layers.flatMap((layer) => {
     // A mask is often as large as the canvas, and says nothing of where its layer's artwork is.
-    const image = layers.some(({ id }) => id === layer.maskOf) ? undefined : images.bitmapOf(layer)?.image;
-    return image ? { rect: rectOfImage(image), transform: layer.transform } : [];
+    const key = layers.some(({ id }) => id === layer.maskOf) ? null : layer.bitmapKey;
+    const image = key === null ? undefined : images.rasterOf(key);
+    return image ? { rect: rectOfRaster(image), transform: layer.transform } : [];
   });
   if (boxes.length <= 1) return boxes[0];
   const bounds = boxes.map(({ rect, transform }) => transformedBounds(transform, rect));

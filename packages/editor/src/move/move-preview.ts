@@ -42,7 +42,7 @@ export function movePreview(editing: Editing, drawingId: string, layers: readonl
       if (!areUnchanged(editing, drawingId, [layer])) return;
       canvas.clear(NOTHING);
       drawWithSkia(graphics.skia, canvas, stepsOfPicture(picture), {
-        imageOf: (key) => images.get(key),
+        imageOf: (key) => images.rasterOf(key),
         sampling,
       });
       ink?.draw(canvas, sampling);

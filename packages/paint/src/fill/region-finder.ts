@@ -1,8 +1,8 @@
-import { intersectionOf, rectOfSize, type Pixels, type Point, type Rect } from '@pegbar/render';
+import { intersectionOf, widened, rectOfSize, type Pixels, type Point, type Rect } from '@pegbar/render';
 import { BitGrid, lowestBit, without, type Mask } from './bit-grid.ts';
 import { contoursOf, hillBelow, hilltopOf } from './close-gaps.ts';
 import { Likeness } from './likeness.ts';
-import { widened, windowAround, windowToFit } from './search-window.ts';
+import { windowAround, windowToFit } from './search-window.ts';
 import { flood, race } from './spread.ts';
 
 export interface FillRules {

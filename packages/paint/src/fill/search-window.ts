@@ -1,14 +1,10 @@
-import { intersectionOf, unionOf, type Point, type Rect } from '@pegbar/render';
+import { intersectionOf, unionOf, widened, type Point, type Rect } from '@pegbar/render';
 
 // A search looks only at a window of the picture, so that a small region costs little on a large canvas.
 
 const FIRST_REACH_PX = 128;
 /** Past this share of the picture, searching all of it costs less than risking another try. */
 const LARGEST_SHARE = 0.4;
-
-export function widened({ x, y, width, height }: Rect, byPx: number): Rect {
-  return { x: x - byPx, y: y - byPx, width: width + 2 * byPx, height: height + 2 * byPx };
-}
 
 export function windowAround(pixel: Point, whole: Rect): Rect {
   return windowOver(widened({ ...pixel, width: 1, height: 1 }, FIRST_REACH_PX), whole);

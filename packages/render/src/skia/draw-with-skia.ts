@@ -1,5 +1,5 @@
 import type { Transform } from '@pegbar/model';
-import type { SkCanvas, SkImage, SkPaint } from '@shopify/react-native-skia';
+import type { SkCanvas, SkPaint } from '@shopify/react-native-skia';
 import { compose, isWholePixelShift, rectOfSize, transformedBounds, type Size } from '../geometry.ts';
 import { smoothedRect } from '../smoothing.ts';
 import type { DrawStep } from '../steps/draw-step.ts';
@@ -7,11 +7,12 @@ import { drawSteps } from '../steps/draw-steps.ts';
 import { EVERYWHERE, type StepCanvas } from '../steps/step-canvas.ts';
 import { ClipOp, FilterMode, MipmapMode, TileMode } from './enums.ts';
 import type { SkiaApi } from './graphics.ts';
+import { Mosaic, type Raster } from './mosaic.ts';
 import { opaqueFilter, paintFor } from './paints.ts';
 
 export interface SkiaSource {
   /** An image that is not loaded is left out, along with whatever it masks or is the base of. */
-  imageOf(key: string): SkImage | undefined;
+  imageOf(key: string): Raster | undefined;
   /** Draws a live layer's pixels, in canvas coordinates: on nothing, unless it only adds. It may be called twice for one picture. */
   drawLive?(layerId: string, canvas: SkCanvas): void;
   /** Whether a live layer neither erases nor cuts anything, and so needs no group of its own. */
@@ -29,7 +30,7 @@ function viewOf(canvas: SkCanvas): Transform {
   return [a, b, c, d, e, f];
 }
 
-function sizeOf(image: SkImage): Size {
+function sizeOf(image: Raster): Size {
   return { width: image.width(), height: image.height() };
 }
 
@@ -39,21 +40,33 @@ function skiaStepCanvas(skia: SkiaApi, canvas: SkCanvas, source: SkiaSource): St
 
   // `drawImage` would repeat the outermost pixels up to a hard edge. A decal fades into nothing instead,
   // just as the layer would if it had not been cropped to its ink.
-  function drawSmoothly(image: SkImage, transform: Transform, paint: SkPaint) {
+  function drawSmoothly(image: Raster, transform: Transform, paint: SkPaint) {
     const rect = smoothedRect(sizeOf(image), compose(view, transform));
     if (!rect) return;
     const [a, b, c, d, e, f] = transform;
-    const { Decal } = TileMode;
     const mipmaps =
       source.withoutMipmaps && isWholePixelShift(transform) ? MipmapMode.None : MipmapMode.Linear;
-    const shader = image.makeShaderOptions(Decal, Decal, FilterMode.Linear, mipmaps);
-    paint.setShader(shader);
     canvas.save();
     canvas.concat([a, c, e, b, d, f, 0, 0, 1]);
-    canvas.drawRect(rect, paint);
+    if (image instanceof Mosaic) {
+      image.draw(skia, canvas, rect, paint, { filter: FilterMode.Linear, mipmaps });
+    } else {
+      const shader = image.makeShaderOptions(TileMode.Decal, TileMode.Decal, FilterMode.Linear, mipmaps);
+      paint.setShader(shader);
+      canvas.drawRect(rect, paint);
+      paint.setShader(null);
+      shader.dispose();
+    }
     canvas.restore();
-    paint.setShader(null);
-    shader.dispose();
+  }
+
+  function drawSharply(image: Raster, x: number, y: number, paint: SkPaint) {
+    if (!(image instanceof Mosaic)) return canvas.drawImage(image, x, y, paint);
+    canvas.save();
+    canvas.translate(x, y);
+    const sampling = { filter: FilterMode.Nearest, mipmaps: MipmapMode.None };
+    image.draw(skia, canvas, rectOfSize(sizeOf(image)), paint, sampling);
+    canvas.restore();
   }
 
   return {
@@ -66,8 +79,7 @@ function skiaStepCanvas(skia: SkiaApi, canvas: SkCanvas, source: SkiaSource): St
       const image = source.imageOf(key);
       if (!image) return;
       const paint = paintFor(skia, mix);
-      if (keepsPixels && isWholePixelShift(transform))
-        canvas.drawImage(image, transform[4], transform[5], paint);
+      if (keepsPixels && isWholePixelShift(transform)) drawSharply(image, transform[4], transform[5], paint);
       else drawSmoothly(image, transform, paint);
     },
     drawLive: source.drawLive && ((layerId) => source.drawLive?.(layerId, canvas)),
