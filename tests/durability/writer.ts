@@ -106,10 +106,10 @@ export function createWriter({ api, userId, ledger, random, recover }: WriterPar
     const { made, change } = source
       ? await create('duplicates', list, `/shots/${source.id}/duplicate`, {}, isNew)
       : await create('new shots', list, list, { name: 'Shot' }, isNew);
-    const { shot, sequences, soundClips, soundtrackUse } = await read<ShotSnapshot>(
+    const { shot, sequences, camera, soundClips, soundtrackUse } = await read<ShotSnapshot>(
       `/shots/${made.id}/content`,
     );
-    const content = { filmId, sequences, soundClips, soundtrackUse };
+    const content = { filmId, sequences, ...(camera && { camera }), soundClips, soundtrackUse };
     if (source)
       assert.deepEqual(withoutIds(content), withoutIds(latest(source).content), 'A duplicate differs.');
     const states = [{ ...change, content, revision: shot.revision, applied: 0 }];

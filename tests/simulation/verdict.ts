@@ -51,12 +51,12 @@ export async function settle(world: World, tabs: readonly Tab[]): Promise<void> 
 export async function judge(world: World, tabs: readonly Tab[]): Promise<void> {
   const { server, shotId, timeline, ledger } = world;
   const { person } = tabs[0]!.device;
-  const { shot, sequences, soundClips, soundtrackUse } = await server.json<ShotSnapshot>(
+  const { shot, sequences, camera, soundClips, soundtrackUse } = await server.json<ShotSnapshot>(
     person,
     'GET',
     `/shots/${shotId}/content`,
   );
-  const truth = { sequences, soundClips, soundtrackUse };
+  const truth = { sequences, camera, soundClips, soundtrackUse };
   for (const problem of brokenInvariants({ ...truth, filmId: shot.filmId })) world.fail(problem);
 
   const layers = layersIn(sequences);
@@ -73,6 +73,7 @@ export async function judge(world: World, tabs: readonly Tab[]): Promise<void> {
     );
     const shown = {
       sequences: content.sequences,
+      camera: content.camera,
       soundClips: content.soundClips,
       soundtrackUse: content.soundtrackUse,
     };

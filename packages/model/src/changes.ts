@@ -1,7 +1,14 @@
 import { z } from 'zod';
-import { soundClipNodeSchema, type DrawingNode, type SequenceNode, type ShotContent } from './content.ts';
+import {
+  soundClipNodeSchema,
+  withCamera,
+  type DrawingNode,
+  type SequenceNode,
+  type ShotContent,
+} from './content.ts';
 import { idSchema } from './fields.ts';
 import { byOrder, orderSchema, type Ordered } from './order.ts';
+import { keysSchema } from './records/motion.ts';
 import { drawingFieldsSchema, layerFieldsSchema, sequenceFieldsSchema } from './records/shot.ts';
 import { soundtrackUseSchema } from './records/sound.ts';
 
@@ -23,6 +30,8 @@ export const shotChangesSchema = z.object({
   soundClips: changesTo(soundClipNodeSchema),
   /** Only if it changed. */
   soundtrackUse: soundtrackUseSchema.optional(),
+  /** All its keys, and only if they changed. */
+  camera: keysSchema.optional(),
 });
 export type ShotChanges = z.infer<typeof shotChangesSchema>;
 
@@ -37,8 +46,8 @@ function notIn<T>(items: readonly T[], others: readonly T[]): T[] {
 }
 
 function sameRow<Row extends object>(a: Row, b: Row): boolean {
-  // Fields are scalars, lists of numbers, or a clip's sound.
-  return (Object.keys(a) as (keyof Row)[]).every(
+  // Either may leave out a field that is at its default.
+  return (Object.keys({ ...a, ...b }) as (keyof Row)[]).every(
     (key) =>
       a[key] === b[key] || (typeof a[key] === 'object' && JSON.stringify(a[key]) === JSON.stringify(b[key])),
   );
@@ -76,12 +85,15 @@ export function changesBetween(before: ShotContent, after: ShotContent): ShotCha
     layers: diffRows(old.layers, current.layers),
     soundClips: diffRows(before.soundClips, after.soundClips),
     ...(!sameRow(before.soundtrackUse, after.soundtrackUse) && { soundtrackUse: after.soundtrackUse }),
+    ...(!sameRow({ keys: before.camera }, { keys: after.camera }) && { camera: after.camera ?? [] }),
   };
 }
 
-export function isUnchanged({ soundtrackUse, ...tables }: ShotChanges): boolean {
+export function isUnchanged({ soundtrackUse, camera, ...tables }: ShotChanges): boolean {
   return (
-    !soundtrackUse && Object.values(tables).every(({ put, deleted }) => put.length + deleted.length === 0)
+    !soundtrackUse &&
+    !camera &&
+    Object.values(tables).every(({ put, deleted }) => put.length + deleted.length === 0)
   );
 }
 
@@ -134,5 +146,6 @@ export function withChanges(content: ShotContent, changes: ShotChanges): ShotCon
     return same ? sequence : { ...sequence, drawings };
   });
   const soundClips = childMerger(changes.soundClips, (clip) => ['', clip] as const)('', content.soundClips);
-  return { ...content, sequences, soundClips, soundtrackUse: changes.soundtrackUse ?? content.soundtrackUse };
+  const soundtrackUse = changes.soundtrackUse ?? content.soundtrackUse;
+  return withCamera({ ...content, sequences, soundClips, soundtrackUse }, changes.camera ?? content.camera);
 }

@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { orderSchema } from './order.ts';
+import type { Key } from './records/motion.ts';
 import {
   drawingFieldsSchema,
   layerFieldsSchema,
@@ -38,6 +39,8 @@ export interface ShotContent {
   readonly cutFrames?: number | null;
   /** Bottom first. */
   readonly sequences: readonly SequenceNode[];
+  /** The camera's keys. Left out while there are none. */
+  readonly camera?: readonly Key[];
   readonly soundClips: readonly SoundClipNode[];
   readonly soundtrackUse: Readonly<SoundtrackUse>;
 }
@@ -90,6 +93,13 @@ export function layersIn(sequences: readonly SequenceNode[]): LayerNode[] {
 
 export function withSequence(content: ShotContent, sequence: SequenceNode): ShotContent {
   return { ...content, sequences: replaced(content.sequences, sequence) };
+}
+
+export function withCamera(
+  { camera: _camera, ...content }: ShotContent,
+  keys: readonly Key[] = [],
+): ShotContent {
+  return keys.length > 0 ? { ...content, camera: keys } : content;
 }
 
 export function withDrawing(content: ShotContent, sequence: SequenceNode, drawing: DrawingNode): ShotContent {

@@ -10,6 +10,13 @@ export const LIMITS = {
   holdFrames: 240,
   /** An hour. */
   cutFrames: 86_400,
+  /** In one sequence, or the camera. */
+  keysInTrack: 1_000,
+  keyOffsetPx: 100_000,
+  /** Times larger, or smaller. */
+  keyScale: 100,
+  keyDegrees: 36_000,
+  parallax: 4,
   shotSidePx: 4_096,
   bitmapSidePx: 8_192,
   bitmapBytes: 64 * 1024 * 1024,

@@ -1,5 +1,6 @@
 import {
   NEW_PRODUCTION,
+  withCamera,
   withChanges,
   type Shot,
   type ShotContent,
@@ -56,11 +57,11 @@ export async function loadCopy(store: DeviceStore, shotId: string): Promise<Conf
 }
 
 export function copyFromSnapshot(previous: ConfirmedCopy | undefined, snapshot: ShotSnapshot): CopyChange {
-  const { shot, epoch, sequences, soundClips, soundtrackUse } = snapshot;
+  const { shot, epoch, sequences, camera, soundClips, soundtrackUse } = snapshot;
   const isSame = previous?.shot.revision === shot.revision && previous.shot.updatedAt === shot.updatedAt;
   if (isSame && previous.epoch === epoch) return { copy: previous, write: {} };
   const content = { filmId: shot.filmId, cutFrames: shot.cutFrames, sequences, soundClips, soundtrackUse };
-  return asSnapshot({ shot, epoch, content, updates: 0 }, previous);
+  return asSnapshot({ shot, epoch, content: withCamera(content, camera), updates: 0 }, previous);
 }
 
 /** For an update that leads on from the copy's revision. */

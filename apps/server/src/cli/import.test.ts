@@ -17,7 +17,7 @@ test('pegbar import prints the new shot’s id, warns of what is left out, and f
   await mkdir(join(cwd, 'Vogel ü/bird'), { recursive: true });
   await writeFile(join(cwd, 'Vogel ü/bird/50%.png'), makePng());
   const sequences = [{ name: 'Bird', drawings: [{ holdFrames: 5, layers: [{ file: 'bird/50%.png' }] }] }];
-  await writeFile(join(cwd, 'Vogel ü/shot.json'), JSON.stringify({ sequences, camera: [{ frame: 1 }] }));
+  await writeFile(join(cwd, 'Vogel ü/shot.json'), JSON.stringify({ sequences, fps: 12 }));
   await writeFile(join(cwd, 'notes.txt'), 'Dear team,');
   const pegbarImport = (input: string) =>
     promisify(execFile)(
@@ -35,7 +35,10 @@ test('pegbar import prints the new shot’s id, warns of what is left out, and f
   ]);
   const shots = await admin.json<Shot[]>('GET', `/films/${filmId}/shots`);
   expect(shots).toMatchObject([{ name: 'Vogel ü', frameCount: 5 }]);
-  expect(done).toEqual({ stdout: `${shots[0]!.id}\n`, stderr: 'Vogel ü: Its camera keys are left out.\n' });
+  expect(done).toEqual({
+    stdout: `${shots[0]!.id}\n`,
+    stderr: 'Vogel ü: Its 12 frames a second are retimed to 24.\n',
+  });
   expect(failed).toMatchObject({
     code: 1,
     stdout: '',

@@ -16,7 +16,7 @@ export function reasonLocked({ name }: SequenceNode): string {
 function sequencesChangedBy(content: ShotContent, step: Step): (SequenceNode | undefined)[] {
   if (step.type === 'updateSequence' || step.type === 'moveSequence') return [];
   return [
-    'sequenceId' in step ? findSequence(content, step.sequenceId) : undefined,
+    'sequenceId' in step && step.sequenceId !== null ? findSequence(content, step.sequenceId) : undefined,
     'drawingId' in step ? findDrawing(content, step.drawingId)?.sequence : undefined,
   ];
 }

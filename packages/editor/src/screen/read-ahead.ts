@@ -1,11 +1,16 @@
 import { exposureAt, shotLength, type ShotContent } from '@pegbar/model';
-import { bitmapKeysIn, frameSteps, sequenceSteps } from '@pegbar/render';
+import { bitmapKeysIn, sequenceSteps } from '@pegbar/render';
 import type { BitmapImages, ImageClaim } from '../bitmaps/bitmap-images.ts';
 import { frameAfter, type Playback } from '../timeline/playback.ts';
 
 /** Frames that are asked for beyond the first one that can still arrive in time. */
 const FRAMES_AHEAD = 7;
 const LONGEST_LEAD_FRAMES = 48;
+
+function keysAt(content: ShotContent, frame: number): string[] {
+  const shotFrames = shotLength(content);
+  return bitmapKeysIn(content.sequences.flatMap((sequence) => sequenceSteps(sequence, frame, shotFrames)));
+}
 
 /** The drawings on either side of each sequence's current one. */
 function keysAround(content: ShotContent, frame: number): string[] {
@@ -41,7 +46,7 @@ export class ReadAhead {
       const lead = Math.min(Math.ceil(this.#images.usualLoadMs / frameMs), LONGEST_LEAD_FRAMES);
       this.#comingFrames = direction
         ? Array.from({ length: FRAMES_AHEAD }, (_, i) =>
-            bitmapKeysIn(frameSteps(content, frameAfter(frame, lead + i + 1, direction, loop))),
+            keysAt(content, frameAfter(frame, lead + i + 1, direction, loop)),
           )
         : [];
     }

@@ -57,7 +57,7 @@ export async function drive(server: TestServer, token: string, shotId: string, o
     /** The artwork without its paper, with straight alpha. */
     async pixel(x: number, y: number, frame = editor.cursor.current.frame): Promise<number[]> {
       await idle();
-      const steps = frameSteps(content(), frame);
+      const steps = frameSteps(content(), frame, editor.canvasSize);
       const claim = images.claim('edit');
       claim.want(bitmapKeysIn(steps));
       await until(() => images.statusOf(bitmapKeysIn(steps)) !== 'loading');

@@ -15,7 +15,8 @@ type Imported = Pick<ImportedContent, 'sequences' | 'soundClips'>;
 
 /** One picture, such as a PSD, is a drawing. All else keeps its own timing. */
 export function isOneDrawing({ sequences, soundClips }: Imported): boolean {
-  return sequences.length === 1 && sequences[0]!.drawings.length === 1 && soundClips.length === 0;
+  const [only, another] = sequences;
+  return only?.drawings.length === 1 && !only.keys && !another && soundClips.length === 0;
 }
 
 export function importCommands(

@@ -73,7 +73,7 @@ function monkey({ editor, pen, wait, drawFrame }: Shot, random: Random) {
 }
 
 async function pixelsOf({ content, workspace: { images } }: Shot, frame: number): Promise<string> {
-  const steps = frameSteps(content(), frame);
+  const steps = frameSteps(content(), frame, editor.canvasSize);
   const keys = bitmapKeysIn(steps);
   images.claim('edit').want(keys);
   await until(() => images.statusOf(keys) !== 'loading');

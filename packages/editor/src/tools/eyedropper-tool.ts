@@ -90,7 +90,7 @@ function drawLoupe(skia: SkiaApi, canvas: SkCanvas, { at, pixels, hex }: Loupe, 
 export function eyedropperTool(parts: EyedropperParts): Tool {
   const { graphics, images, canvasSize, previews, cursor, screen, view, toolMode, settings, notify } = parts;
   let loupe: Loupe | undefined;
-  const steps = () => frameSteps(previews.content, cursor.current.frame);
+  const steps = () => frameSteps(previews.content, cursor.current.frame, canvasSize);
 
   screen.addOverlay(
     (canvas) => loupe && drawLoupe(graphics.skia, canvas, loupe, settings.state.getState().color.hex),

@@ -81,9 +81,19 @@ export function openVersionPlayer(
       if (!version) return present(replica.state.getState().content);
       try {
         const path = `/shots/${shotId}/versions/${version.id}/content`;
-        const { sequences, soundClips, soundtrackUse } = await platform.api.json<VersionContent>('GET', path);
+        const { sequences, camera, soundClips, soundtrackUse } = await platform.api.json<VersionContent>(
+          'GET',
+          path,
+        );
         if (request !== latestRequest) return;
-        const content = { filmId, cutFrames: version.cutFrames, sequences, soundClips, soundtrackUse };
+        const content = {
+          filmId,
+          cutFrames: version.cutFrames,
+          sequences,
+          camera,
+          soundClips,
+          soundtrackUse,
+        };
         present(content, hasChosenFrame || playback.direction ? undefined : version.posterFrame);
       } catch (error) {
         if (request !== latestRequest) return;

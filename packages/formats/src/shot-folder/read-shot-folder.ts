@@ -12,7 +12,6 @@ import {
   storedShotSchema,
   versionSchema,
   type FilmFacts,
-  type StoredShot,
 } from './schema.ts';
 import { contentOf } from './stored-content.ts';
 
@@ -37,14 +36,6 @@ function storedReader(tree: FileTree) {
   };
 }
 
-function lossesOf({ camera, sequences }: StoredShot, { name, content }: ShotDocument): Loss[] {
-  const keyed = content.sequences.filter((_, i) => sequences[i]!.keys.length > 0);
-  return [
-    ...(camera.length > 0 ? [{ where: name, message: 'Its camera keys are left out.' }] : []),
-    ...keyed.map((each) => ({ where: each.name, message: 'Its keys are left out, so it does not move.' })),
-  ];
-}
-
 /**
  * Reads a shot or a film from the top of a tree, and none of its pictures or sounds yet. `name` is for one that
  * has none. `convert` sees each picture of a shot that Pegbar did not write.
@@ -59,11 +50,11 @@ export async function readShotFolder(tree: FileTree, name: string, convert?: Con
     throw new FormatError(`${quoted(FILM_FILE)} lists a shot twice.`);
   }
 
-  const [documents, losses]: [ShotDocument[], Loss[]] = [[], []];
+  const documents: ShotDocument[] = [];
   for (const path of paths) {
     const { stored, isOurs } = await readStored(path, storedShotSchema);
     const soundtrack = film?.soundtrack ?? stored.soundtrack;
-    const shot: ShotDocument = {
+    documents.push({
       name: nameFromText(stored.name ?? '') ?? nameFromText(name) ?? 'Shot',
       width: stored.width,
       height: stored.height,
@@ -71,15 +62,13 @@ export async function readShotFolder(tree: FileTree, name: string, convert?: Con
       content: contentOf(stored, files, isOurs ? undefined : convert),
       soundtrack: soundtrack && { name: soundtrack.name, sound: files.sound(soundtrack.sound) },
       readFile: files.readFile,
-    };
-    documents.push(shot);
-    losses.push(...lossesOf(stored, shot));
+    });
   }
-  if (!film) return { documents, losses };
+  if (!film) return { documents, losses: [] };
   const title = nameFromText(film.title ?? '') ?? nameFromText(name) ?? 'Film';
   return {
     documents,
-    losses,
+    losses: [],
     film: { title, width: film.width, height: film.height, palette: film.palette },
   };
 }

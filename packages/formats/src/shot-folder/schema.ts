@@ -1,9 +1,13 @@
 import {
   cutFramesSchema,
   drawingFieldsSchema,
+  EASINGS,
   filmColorInputSchema,
+  keySchema,
+  keysSchema,
   layerFieldsSchema,
   LIMITS,
+  motionSettingsSchema,
   nameSchema,
   sequenceFieldsSchema,
   SHOT_DEFAULTS,
@@ -47,9 +51,26 @@ const drawingSchema = anyCaseObject({
   layers: listOf(layerSchema),
 });
 
+/** "ease-in" is easeIn. "ease" and "easeInOut" are other programs' words for eased. */
+function easingAsOurs(word: unknown): unknown {
+  const letters = typeof word === 'string' ? word.toLowerCase().replace(/[^a-z]/g, '') : undefined;
+  if (letters === 'ease' || letters === 'easeinout') return 'eased';
+  return EASINGS.find((easing) => easing.toLowerCase() === letters) ?? word;
+}
+
+const storedKeysSchema = listOf(
+  anyCaseObject({
+    ...keySchema.shape,
+    easing: z.preprocess(easingAsOurs, keySchema.shape.easing),
+  }),
+)
+  .transform((keys): z.input<typeof keysSchema> => keys.toSorted((a, b) => a.frame - b.frame))
+  .pipe(keysSchema);
+
 const sequenceSchema = anyCaseObject({
-  keys: listOf(z.unknown()),
   ...sequenceFieldsSchema.omit({ id: true }).shape,
+  keys: storedKeysSchema,
+  pivot: anyCaseObject(motionSettingsSchema.shape.pivot.shape).optional(),
   name,
   drawings: listOf(drawingSchema),
 });
@@ -76,7 +97,7 @@ export const storedShotSchema = anyCaseObject({
   ...size,
   fps: z.int().min(1).max(240).default(SHOT_DEFAULTS.fps),
   cutFrames: cutFramesSchema.nullable().default(null),
-  camera: listOf(z.unknown()),
+  camera: storedKeysSchema,
   sequences: z.array(z.unknown(), 'List the sequences of the shot.').pipe(listOf(sequenceSchema).unwrap()),
   soundClips: listOf(soundClipSchema).refine(
     ({ length }) => length <= LIMITS.soundClipsInShot,

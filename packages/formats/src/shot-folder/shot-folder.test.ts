@@ -116,16 +116,35 @@ test('a shot.json reads the same with a BOM, other line ends, other letter case 
   for (const variant of variants) expect(await essenceOf((await read(variant)).documents[0]!)).toEqual(plain);
 });
 
-test('keys and a camera, which a shot cannot hold, are reported', async () => {
-  const { losses } = await read({
-    camera: [{ frame: 1 }],
-    sequences: [{ name: 'Bird', keys: [{ frame: 1 }] }],
+test('keys and a camera are read in any order and any case, and take their defaults', async () => {
+  const { documents, losses } = await read({
+    camera: [
+      { frame: 9, X: 2.5, easing: 'Hold' },
+      { frame: 1, scale: 2, easing: 'ease-in-out' },
+    ],
+    sequences: [
+      { keys: [{ frame: 3, opacity: 0 }], parallax: 0.5 },
+      { keys: [], parallax: 1 },
+    ],
   });
-  expect(losses.map(({ where }) => where)).toEqual(['Folder', 'Bird']);
+  const { camera, sequences } = documents[0]!.content;
+  const rest = { x: 0, y: 0, scale: 1, rotation: 0, opacity: 1 };
+  expect(camera).toEqual([
+    { ...rest, frame: 1, scale: 2, easing: 'eased' },
+    { ...rest, frame: 9, x: 2.5, easing: 'hold' },
+  ]);
+  expect(sequences[0]).toMatchObject({
+    keys: [{ ...rest, frame: 3, opacity: 0, easing: 'linear' }],
+    parallax: 0.5,
+  });
+  expect(Object.keys(sequences[1]!)).not.toContain('keys');
+  expect(losses).toEqual([]);
 });
 
 test.each([
   ['not valid JSON, at line 2', '{\n"width" 3}'],
+  ['at camera: List keys in order, one to a frame.', { camera: [{ frame: 2 }, { frame: 2 }], sequences: [] }],
+  ['at sequences[0].keys[0].scale: Use 0.01 to 100.', { sequences: [{ keys: [{ frame: 1, scale: 0 }] }] }],
   ['a newer Pegbar', { version: 2 }],
   ['at width: Use 1 to 4096 pixels.', { width: 5000, sequences: [] }],
   ['at sequences[0].drawings[0].layers[0].blendMode', shotOf({ blendMode: 'burn' })],

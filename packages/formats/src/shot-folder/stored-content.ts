@@ -2,6 +2,7 @@ import {
   layerTreeFlaw,
   LIMITS,
   nameFromText,
+  withMotion,
   withOrders,
   type LayerNode,
   type ShotContent,
@@ -62,7 +63,7 @@ function flawOf(layers: readonly LayerNode[]): string | undefined {
 
 export function contentOf(shot: StoredShot, files: NamedFiles, convert?: ConvertImage): ShotContent {
   requireWithinLimits(shot);
-  const sequences = shot.sequences.map(({ keys: _, ...sequence }, s) => {
+  const sequences = shot.sequences.map((sequence, s) => {
     const name = nameFromText(sequence.name ?? '') ?? `Sequence ${s + 1}`;
     const drawings = sequence.drawings.map((drawing, d) => {
       const layers = layersOf(drawing.layers, files, convert);
@@ -70,7 +71,7 @@ export function contentOf(shot: StoredShot, files: NamedFiles, convert?: Convert
       if (flaw) throw new FormatError(`Drawing ${d + 1} of ${quoted(name)} has a mistake: ${flaw}`);
       return { ...drawing, id: randomUUID(), layers };
     });
-    return { ...sequence, id: randomUUID(), name, drawings: withOrders(drawings) };
+    return { ...withMotion(sequence, {}), id: randomUUID(), name, drawings: withOrders(drawings) };
   });
   const clips = shot.soundClips.map((clip) => ({
     ...clip,
@@ -81,6 +82,7 @@ export function contentOf(shot: StoredShot, files: NamedFiles, convert?: Convert
     filmId: files.filmId,
     cutFrames: shot.cutFrames,
     sequences: withOrders(sequences),
+    ...(shot.camera.length > 0 && { camera: shot.camera }),
     soundClips: withOrders(clips),
     soundtrackUse: shot.soundtrackUse,
   };

@@ -73,8 +73,8 @@ function storedShot(shot: ShotDocument, media: Media, folder: string) {
     ...clip,
     sound: media.sound(shot, clip.sound),
   }));
-  const { cutFrames = null, soundtrackUse } = content;
-  return { name, width, height, fps, cutFrames, sequences, soundClips, soundtrackUse };
+  const { cutFrames = null, camera, soundtrackUse } = content;
+  return { name, width, height, fps, cutFrames, camera, sequences, soundClips, soundtrackUse };
 }
 
 /** The files of a shot folder, which zipped are a `.pegbar`: of a film, or without `film` of one shot. */

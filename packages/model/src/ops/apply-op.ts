@@ -2,6 +2,7 @@ import type { ShotContent } from '../content.ts';
 import { parseBitmapKey } from '../picture.ts';
 import type { Outcome } from './checks.ts';
 import { addDrawing, deleteDrawing, moveDrawing, setHold, updateDrawing } from './drawing-steps.ts';
+import { deleteKey, setKey, updateKey, updateMotion } from './key-steps.ts';
 import { addLayer, deleteLayer, moveLayer, setBitmap, updateLayer } from './layer-steps.ts';
 import { stepsOf, together, type Op, type Step, type StepOf } from './op.ts';
 import { Refusal } from './refusal.ts';
@@ -14,6 +15,10 @@ const STEPS: { [Type in Step['type']]: (content: ShotContent, step: StepOf<Type>
   updateSequence,
   moveSequence,
   deleteSequence,
+  setKey,
+  updateKey,
+  deleteKey,
+  updateMotion,
   addDrawing,
   setHold,
   updateDrawing,

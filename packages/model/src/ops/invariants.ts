@@ -1,4 +1,5 @@
 import type { LayerNode, ShotContent } from '../content.ts';
+import type { Key } from '../records/motion.ts';
 
 // Written from the rules, and using none of the code that it checks.
 // Counts are left out, because rescued work may pass any limit.
@@ -8,6 +9,12 @@ type Report = (problem: string) => void;
 function checkRising(siblings: readonly { id: string; order: string }[], report: Report): void {
   siblings.forEach(({ id, order }, i) => {
     if (i > 0 && !(siblings[i - 1]!.order < order)) report(`${id} does not sort after its neighbour`);
+  });
+}
+
+function checkKeys(holder: string, keys: readonly Key[] = [], report: Report): void {
+  keys.forEach(({ frame }, i) => {
+    if (frame <= (keys[i - 1]?.frame ?? 0)) report(`${holder} has a key out of order at frame ${frame}`);
   });
 }
 
@@ -43,7 +50,7 @@ function checkLayer(layer: LayerNode, layers: readonly LayerNode[], filmId: stri
 }
 
 /** All that is wrong with a shot. No op, applied or merged, may make this other than empty. */
-export function brokenInvariants({ filmId, sequences, soundClips }: ShotContent): string[] {
+export function brokenInvariants({ filmId, sequences, camera, soundClips }: ShotContent): string[] {
   const problems: string[] = [];
   const report: Report = (problem) => void problems.push(problem);
   const drawings = sequences.flatMap((sequence) => sequence.drawings);
@@ -64,9 +71,11 @@ export function brokenInvariants({ filmId, sequences, soundClips }: ShotContent)
     if (!(clip.inFrame >= 1 && clip.inFrame <= clip.outFrame)) report(`${clip.id} has no frames`);
     if (!clip.sound.key.startsWith(`films/${filmId}/`)) report(`${clip.id} plays another film's sound`);
   }
+  checkKeys('the camera', camera, report);
   checkRising(sequences, report);
   for (const sequence of sequences) {
     checkName(sequence, report);
+    checkKeys(sequence.id, sequence.keys, report);
     checkRising(sequence.drawings, report);
   }
   for (const { id, holdFrames, layers } of drawings) {

@@ -3,6 +3,7 @@ import { findDrawing, findSequence, type ShotContent } from '../content.ts';
 import { samePicture } from '../picture.ts';
 import { applyOp, namesOnlyOwnFiles } from './apply-op.ts';
 import { copyHolding, layerAt, withoutCopiesSeenBy } from './conflict-copies.ts';
+import { keyAt } from './key-steps.ts';
 import { stepsOf, type Op, type Step, type StepOf } from './op.ts';
 import { Refusal } from './refusal.ts';
 import { rescue } from './rescue.ts';
@@ -36,7 +37,8 @@ function isMoot(content: ShotContent, step: Step): boolean {
   if (step.type === 'setBitmap' || step.type === 'addLayer' || step.type === 'addDrawing') return false;
   if ('layerId' in step) return !layerAt(content, step);
   if ('drawingId' in step) return !findDrawing(content, step.drawingId);
-  return 'sequenceId' in step && !findSequence(content, step.sequenceId);
+  if ('frame' in step) return !keyAt(content, step.sequenceId, step.frame);
+  return 'sequenceId' in step && step.sequenceId !== null && !findSequence(content, step.sequenceId);
 }
 
 /** So a new drawing keeps its place, though the neighbour whose hold it also set is gone. */

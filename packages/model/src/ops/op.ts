@@ -3,6 +3,7 @@ import { idSchema } from '../fields.ts';
 import { LIMITS } from '../limits.ts';
 import { orderSchema, placeSchema } from '../order.ts';
 import { pictureSchema } from '../picture.ts';
+import { keyFrameSchema, keySchema, keySettingsSchema, motionSettingsSchema } from '../records/motion.ts';
 import {
   drawingFieldsSchema,
   drawingSettingsSchema,
@@ -44,11 +45,19 @@ const step = <Type extends string, Shape extends z.ZodRawShape>(type: Type, shap
 
 const [sequenceId, drawingId, layerId, place] = [idSchema, idSchema, idSchema, placeSchema];
 
+/** Null names the camera. */
+const track = { sequenceId: idSchema.nullable() };
+
 const steps = [
   step('addSequence', { place, sequence: newSequenceSchema }),
   step('updateSequence', { sequenceId, set: sequenceSettingsSchema.partial().strict() }),
   step('moveSequence', { sequenceId, place }),
   step('deleteSequence', { sequenceId, saw }),
+
+  step('setKey', { ...track, key: keySchema }),
+  step('updateKey', { ...track, frame: keyFrameSchema, set: keySettingsSchema.partial().strict() }),
+  step('deleteKey', { ...track, frame: keyFrameSchema }),
+  step('updateMotion', { sequenceId, set: motionSettingsSchema.partial().strict() }),
 
   step('addDrawing', { sequenceId, place, drawing: newDrawingSchema }),
   step('setHold', { drawingId, holdFrames: holdFramesSchema }),

@@ -9,6 +9,7 @@ import {
 } from '../fields.ts';
 import { LIMITS, SHOT_DEFAULTS } from '../limits.ts';
 import { bitmapKeySchema, IDENTITY, transformSchema } from '../picture.ts';
+import { motionSchema } from './motion.ts';
 import { productionSchema } from './production.ts';
 
 const CUT_RANGE = `Use 1 to ${LIMITS.cutFrames} frames.`;
@@ -84,6 +85,7 @@ export const sequenceFieldsSchema = z.object({
   guide: sequence.guide.default(false),
   /** Holds late work whose place was deleted. It does not count towards the shot's length. */
   recovered: z.boolean().default(false),
+  ...motionSchema.partial().shape,
 });
 export type SequenceFields = z.infer<typeof sequenceFieldsSchema>;
 

@@ -9,6 +9,7 @@ import {
 import { childrenOf, withDependents } from '../layer-tree.ts';
 import { applyOp } from '../ops/apply-op.ts';
 import { picturesSeenIn } from '../ops/checks.ts';
+import { keysOf } from '../ops/key-steps.ts';
 import { together, type Op, type Step, type StepOf } from '../ops/op.ts';
 import { Refusal } from '../ops/refusal.ts';
 import { placeAfter, type Ordered, type Place } from '../order.ts';
@@ -17,6 +18,7 @@ import { BLEND_MODES } from '../records/shot.ts';
 import {
   randomDrawing,
   randomHold,
+  randomKey,
   randomLayer,
   randomName,
   randomPicture,
@@ -77,6 +79,18 @@ const someMixing = (author: Author) =>
     level: 2 * author.random.fraction(),
   });
 
+function someTrack(author: Author): string | null {
+  const { content, random, sequence } = author;
+  return content.sequences.length > 0 && random.chance(0.6) ? idOf(author, sequence) : null;
+}
+
+function someKey({ content, random, slips }: Author) {
+  const keys = [null, ...content.sequences.map(({ id }) => id)].flatMap((sequenceId) =>
+    keysOf(content, sequenceId).map(({ frame }) => ({ sequenceId, frame })),
+  );
+  return { ...random.pick(keys)!, ...(slips() && { frame: 99 }) };
+}
+
 const MAKERS: { [Type in Step['type']]: (author: Author) => Omit<StepOf<Type>, 'type'> } = {
   addSequence: (a) => ({
     place: placeAmong(a, a.content.sequences),
@@ -98,6 +112,14 @@ const MAKERS: { [Type in Step['type']]: (author: Author) => Omit<StepOf<Type>, '
     place: placeAmong(a, a.content.sequences, a.sequence),
   }),
   deleteSequence: (a) => ({ sequenceId: idOf(a, a.sequence), saw: seenIn(a, layersIn([a.sequence])) }),
+
+  setKey: (a) => ({ sequenceId: someTrack(a), key: randomKey(a.random) }),
+  updateKey: (a) => ({ ...someKey(a), set: someOf(a, randomKey(a.random)) }),
+  deleteKey: someKey,
+  updateMotion: (a) => ({
+    sequenceId: idOf(a, a.sequence),
+    set: someOf(a, { parallax: a.random.pick([0, 0.5, 1]), pivot: { x: a.random.pick([0, 40]), y: 0 } }),
+  }),
 
   addDrawing: (a) => ({
     sequenceId: idOf(a, a.sequence),
@@ -204,13 +226,25 @@ const NEED_LAYER = [
 const FOR_SOUND = ['addSoundClip', 'updateSoundtrackUse'] as const;
 const NEED_CLIP = ['updateSoundClip', 'updateSoundClip', 'deleteSoundClip'] as const;
 
+const NEED_KEY = ['updateKey', 'updateKey', 'deleteKey'] as const;
+
+function typesForMotion({ camera, sequences }: ShotContent): Step['type'][] {
+  const hasKey = camera !== undefined || sequences.some(({ keys }) => keys);
+  return [
+    'setKey',
+    'setKey',
+    ...(sequences[0] ? (['updateMotion'] as const) : []),
+    ...(hasKey ? NEED_KEY : []),
+  ];
+}
+
 function randomStep(content: ShotContent, random: Random, slipChance: number): Step {
   const sequence = random.pick(content.sequences);
   const drawing = random.pick(sequence?.drawings ?? []);
   const layer = random.pick(drawing?.layers ?? []);
   const clip = random.pick(content.soundClips);
-  const type = random.chance(0.1)
-    ? random.pick<Step['type']>([...FOR_SOUND, ...(clip ? NEED_CLIP : [])])
+  const type = random.chance(0.2)
+    ? random.pick<Step['type']>([...FOR_SOUND, ...(clip ? NEED_CLIP : []), ...typesForMotion(content)])
     : random.pick<Step['type']>([
         'addSequence',
         ...(sequence ? NEED_SEQUENCE : []),

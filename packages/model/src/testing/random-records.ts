@@ -2,6 +2,7 @@ import { LIMITS } from '../limits.ts';
 import { newDrawing, newLayer, newSequence } from '../new-records.ts';
 import type { NewDrawing, NewSequence } from '../ops/op.ts';
 import { nextBitmapKey, NO_PICTURE, type Picture } from '../picture.ts';
+import { EASINGS, type Key } from '../records/motion.ts';
 import type { LayerFields } from '../records/shot.ts';
 import { soundClipFieldsSchema, type SoundClipFields } from '../records/sound.ts';
 import { soundKey } from '../sound-files.ts';
@@ -56,6 +57,18 @@ function randomLayers(random: Random, filmId: string, parentGroupId: string | nu
 
 export function randomDrawing(random: Random, filmId: string): NewDrawing {
   return newDrawing({ id: random.id(), holdFrames: randomHold(random) }, randomLayers(random, filmId, null));
+}
+
+export function randomKey(random: Random): Key {
+  return {
+    frame: random.integer(1, 12),
+    x: random.integer(-400, 400) / 4,
+    y: random.integer(-100, 100),
+    scale: random.pick([0.5, 1, 1.25]),
+    rotation: random.pick([0, 30, -400]),
+    opacity: random.fraction(),
+    easing: random.pick(EASINGS),
+  };
 }
 
 /** It names a sound that does not exist. */

@@ -4,6 +4,7 @@ import { sequenceNodeSchema, soundClipNodeSchema } from '../content.ts';
 import { idSchema } from '../fields.ts';
 import { LIMITS } from '../limits.ts';
 import { opSchema, stepsOf } from '../ops/op.ts';
+import { keysSchema } from '../records/motion.ts';
 import { shotSchema } from '../records/shot.ts';
 import { soundtrackUseSchema } from '../records/sound.ts';
 
@@ -19,6 +20,7 @@ const syncState = {
 export const shotSnapshotSchema = z.object({
   ...syncState,
   sequences: z.array(sequenceNodeSchema).readonly(),
+  camera: keysSchema.optional(),
   soundClips: z.array(soundClipNodeSchema).readonly(),
   soundtrackUse: soundtrackUseSchema,
 });

@@ -3,6 +3,7 @@ import { sequenceNodeSchema, soundClipNodeSchema } from '../content.ts';
 import { idSchema, nameSchema, positionSchema, sideSchema } from '../fields.ts';
 import { LIMITS } from '../limits.ts';
 import { productionSchema } from '../records/production.ts';
+import { keysSchema } from '../records/motion.ts';
 import { cutFramesSchema } from '../records/shot.ts';
 import { soundtrackUseSchema } from '../records/sound.ts';
 
@@ -44,6 +45,7 @@ export const shotFromContentSchema = shotInputSchema.extend({
   height: sideSchema,
   cutFrames: cutFramesSchema.nullable(),
   sequences: z.array(sequenceNodeSchema).readonly(),
+  camera: keysSchema.optional(),
   soundClips: z
     .array(soundClipNodeSchema)
     .max(LIMITS.soundClipsInShot, `A shot holds at most ${LIMITS.soundClipsInShot} sounds.`)

@@ -34,7 +34,7 @@ export const versionPatchSchema = versionSchema.pick({ name: true });
 
 /** `GET /shots/{id}/versions/{versionId}/content` */
 export const versionContentSchema = shotSnapshotSchema
-  .pick({ sequences: true, soundClips: true, soundtrackUse: true })
+  .pick({ sequences: true, camera: true, soundClips: true, soundtrackUse: true })
   .extend({ version: versionSchema });
 export type VersionContent = z.infer<typeof versionContentSchema>;
 

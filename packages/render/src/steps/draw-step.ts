@@ -17,6 +17,8 @@ export interface BitmapStep extends Blending {
 export interface LiveStep extends Blending {
   readonly type: 'live';
   readonly layerId: string;
+  /** Where its sequence has been moved to. The caller draws as if it had not. */
+  readonly transform?: Transform;
 }
 
 /** Steps that are drawn on nothing, and then blended as one picture. */

@@ -1,4 +1,10 @@
-import { emptyContent, type DrawingNode, type SequenceNode, type ShotContent } from '@pegbar/model';
+import {
+  emptyContent,
+  type DrawingNode,
+  type SequenceNode,
+  type ShotContent,
+  SHOT_DEFAULTS,
+} from '@pegbar/model';
 import { expect, test } from 'vitest';
 import { translation } from '../geometry.ts';
 import { filled, renderWithSkia, sceneOf, type LayerSpec } from '../testing/index.ts';
@@ -38,7 +44,9 @@ test('a frame shows the held drawing of each visible sequence, bottom first', ()
     { drawings: [drawing(ink('c'), 2), drawing(ink('d'), 1, true), drawing(ink('e'))] },
     { drawings: [drawing(ink('f'), 5)], hidden: true },
   );
-  const shown = [1, 2, 3, 4, 5, 6].map((frame) => bitmapKeysIn(frameSteps(content, frame)).join(''));
+  const shown = [1, 2, 3, 4, 5, 6].map((frame) =>
+    bitmapKeysIn(frameSteps(content, frame, SHOT_DEFAULTS)).join(''),
+  );
   expect(shown).toEqual(['ac', 'bc', 'a', 'be', 'a', '']);
 });
 
@@ -51,7 +59,9 @@ test('a blend mode sees lower sequences', () => {
     ['yellow', filled([255, 255, 0, 1])],
     ['cyan', filled([0, 255, 255, 1])],
   ]);
-  const { data } = renderWithSkia(frameSteps(content, 1), bitmaps, { size: { width: 1, height: 1 } });
+  const { data } = renderWithSkia(frameSteps(content, 1, SHOT_DEFAULTS), bitmaps, {
+    size: { width: 1, height: 1 },
+  });
   expect([...data]).toEqual([0, 255, 0, 255]);
 });
 
@@ -62,9 +72,11 @@ test("a sequence's opacity fades its layers as one picture, and a guide is left 
     ['red', filled([255, 0, 0, 1])],
     ['blue', filled([0, 0, 255, 1])],
   ]);
-  const { data } = renderWithSkia(frameSteps(content, 1), bitmaps, { size: { width: 1, height: 1 } });
+  const { data } = renderWithSkia(frameSteps(content, 1, SHOT_DEFAULTS), bitmaps, {
+    size: { width: 1, height: 1 },
+  });
   expect([data[0], Math.round(data[3]! / 2.55)]).toEqual([0, 50]);
-  expect(frameSteps(withoutGuides(content), 1)).toEqual([]);
+  expect(frameSteps(withoutGuides(content), 1, SHOT_DEFAULTS)).toEqual([]);
 });
 
 test('a fingerprint follows the picture, not the layers that make it', () => {

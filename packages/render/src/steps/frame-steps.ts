@@ -1,13 +1,22 @@
-import { exposureAt, shotLength, type SequenceNode, type ShotContent } from '@pegbar/model';
+import {
+  cameraAt,
+  exposureAt,
+  placementAt,
+  shotLength,
+  type SequenceNode,
+  type ShotContent,
+} from '@pegbar/model';
+import type { Size } from '../geometry.ts';
 import type { DrawStep } from './draw-step.ts';
-import { passedThrough } from './grouping.ts';
+import { flattened, passedThrough } from './grouping.ts';
 import { layerSteps, type StepOptions } from './layer-steps.ts';
+import { placedSteps } from './placed-steps.ts';
 
 function faded(steps: DrawStep[], { opacity }: SequenceNode): DrawStep[] {
   return opacity === 0 ? [] : passedThrough(steps, opacity);
 }
 
-/** What one sequence shows at a frame. A loop repeats until `shotFrames`. */
+/** What one sequence shows at a frame, where it was drawn. A loop repeats until `shotFrames`. */
 export function sequenceSteps(
   sequence: SequenceNode,
   frame: number,
@@ -26,8 +35,13 @@ export function withoutGuides(content: ShotContent): ShotContent {
   };
 }
 
-/** All the sequences at a frame, without the paper. */
-export function frameSteps(content: ShotContent, frame: number, options?: StepOptions): DrawStep[] {
+/** All the sequences at a frame, as the camera sees them, without the paper. */
+export function frameSteps(content: ShotContent, frame: number, size: Size): DrawStep[] {
   const shotFrames = shotLength(content);
-  return content.sequences.flatMap((sequence) => sequenceSteps(sequence, frame, shotFrames, options));
+  const { opacity } = cameraAt(content, frame, size);
+  if (opacity === 0) return [];
+  const steps = content.sequences.flatMap((sequence) =>
+    placedSteps(sequenceSteps(sequence, frame, shotFrames), placementAt(content, sequence, frame, size)),
+  );
+  return opacity === 1 ? steps : flattened(steps, { blend: 'normal', opacity });
 }

@@ -55,6 +55,7 @@ export async function saveAsNewShot(
       height,
       cutFrames,
       sequences: withoutFiles(content, lost),
+      camera: content.camera,
       soundClips: content.soundClips,
       soundtrackUse: content.soundtrackUse,
     });

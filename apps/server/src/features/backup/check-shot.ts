@@ -10,6 +10,7 @@ import {
 import type { z } from 'zod';
 import type { Queries } from '../../platform/database/database.ts';
 import { keysOfSound } from '../media/references.ts';
+import { SINGLE_KINDS, SINGLES } from '../shots/content-rows.ts';
 import type { ShotRow } from '../shots/shot-rows.ts';
 import { versionsOfShot } from '../versions/version-rows.ts';
 import { referenceProblems, type Use } from './check-references.ts';
@@ -40,6 +41,9 @@ function readRecords(records: readonly StoredRecord[], problems: string[]): Shot
     if (kind === 'soundtrackUse') {
       changes.soundtrackUse = parsed(shotChangesSchema.shape.soundtrackUse, record ?? '');
       if (!changes.soundtrackUse) problems.push('its use of the soundtrack cannot be read');
+    } else if (kind === 'camera') {
+      changes.camera = parsed(shotChangesSchema.shape.camera, record ?? '');
+      if (!changes.camera) problems.push('its camera cannot be read');
     } else if (record === null) changes[kind].deleted.push(recordId);
     else {
       const row = parsed(shotChangesSchema.shape[kind].shape.put.element, record);
@@ -56,8 +60,10 @@ async function presentRecords(db: Queries, shotId: string): Promise<StoredRecord
     const rows = await db.selectFrom(kind).select(['id', 'record']).where('shotId', '=', shotId).execute();
     lists.push(rows.map(({ id, record }) => ({ kind, recordId: id, record })));
   }
-  const uses = await db.selectFrom('soundtrackUses').select('record').where('shotId', '=', shotId).execute();
-  lists.push(uses.map(({ record }) => ({ kind: 'soundtrackUse', recordId: '', record })));
+  for (const kind of SINGLE_KINDS) {
+    const rows = await db.selectFrom(SINGLES[kind]).select('record').where('shotId', '=', shotId).execute();
+    lists.push(rows.map(({ record }) => ({ kind, recordId: '', record })));
+  }
   return lists.flat();
 }
 

@@ -44,7 +44,7 @@ export function createShotFrames({ files, jobs }: Pick<Services, 'files' | 'jobs
     if (n > lastFrame)
       throw new HttpProblem(404, `There is no frame ${n}: the shot ends at frame ${lastFrame}.`);
     return render({
-      steps: frameSteps(query.guides ? content : withoutGuides(content), n),
+      steps: frameSteps(query.guides ? content : withoutGuides(content), n, { width, height }),
       size: { width, height },
       widthPx: Math.min(width, query.width ?? width),
       transparent: query.transparent ?? false,

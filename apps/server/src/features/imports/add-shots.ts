@@ -98,9 +98,12 @@ export function contentToAdd({ shots, losses }: Staged, soundtrack: Soundtrack |
         },
       ]
     : [];
+  const ofCamera = content.camera
+    ? [{ where: shot.name, message: 'Its camera keys are not applied to this shot.' }]
+    : [];
   return {
     sequences: content.sequences,
     soundClips: content.soundClips,
-    losses: [...losses, ...ofSound, ...ofCut],
+    losses: [...losses, ...ofSound, ...ofCut, ...ofCamera],
   };
 }

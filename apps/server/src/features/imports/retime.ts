@@ -1,5 +1,5 @@
 import type { Loss } from '@pegbar/formats';
-import { LIMITS, type SequenceNode, type ShotContent } from '@pegbar/model';
+import { LIMITS, withCamera, withMotion, type Key, type SequenceNode, type ShotContent } from '@pegbar/model';
 
 const within = (value: number, most: number) => Math.min(Math.max(value, 1), most);
 
@@ -24,13 +24,23 @@ export function retimed(content: ShotContent, ratio: number, lose: (loss: Loss) 
     }
     return timed;
   }
+  function retimeKeys(where: string, keys: readonly Key[] = []): Key[] {
+    const moved = keys.map((key) => ({ ...key, frame: within(scaled(key.frame - 1) + 1, LIMITS.cutFrames) }));
+    const kept = moved.filter(({ frame }, i) => frame !== moved[i + 1]?.frame);
+    if (kept.length < keys.length)
+      lose({ where, message: 'Of keys that now fall on one frame, the last is kept.' });
+    return kept;
+  }
   const offset = (frames: number) =>
     Math.sign(frames) * Math.min(scaled(Math.abs(frames)), LIMITS.soundOffsetFrames);
   const { cutFrames, soundtrackUse } = content;
   return {
-    ...content,
+    ...withCamera(content, retimeKeys('Camera', content.camera)),
     cutFrames: cutFrames ? within(scaled(cutFrames), LIMITS.cutFrames) : null,
-    sequences: content.sequences.map((sequence) => ({ ...sequence, drawings: retime(sequence) })),
+    sequences: content.sequences.map((sequence) => ({
+      ...withMotion(sequence, { keys: retimeKeys(sequence.name, sequence.keys) }),
+      drawings: retime(sequence),
+    })),
     soundClips: content.soundClips.map((clip) => {
       const inFrame = offset(clip.inFrame - 1) + 1;
       return {

@@ -1,6 +1,14 @@
 import type { Reading } from '@pegbar/formats/shot-folder';
 import type { ShotDocument } from '@pegbar/formats';
-import type { Transform } from '@pegbar/model';
+import {
+  IDENTITY,
+  motionOf,
+  withCamera,
+  withMotion,
+  type Key,
+  type SequenceNode,
+  type Transform,
+} from '@pegbar/model';
 import { sizeToFit, type Size } from '@pegbar/render';
 
 /** Where something of this size lies when it is as large as a canvas allows, and in its middle. */
@@ -13,8 +21,18 @@ export function fitted(size: Size, canvas: Size, [a, b, c, d, e, f]: Transform):
 }
 
 function fittedShot(shot: ShotDocument, { width, height }: Size): ShotDocument {
+  const [across, , , down] = fitted(shot, { width, height }, IDENTITY);
+  const scaled = <Offset extends Pick<Key, 'x' | 'y'>>(offset: Offset) => ({
+    ...offset,
+    x: offset.x * across,
+    y: offset.y * down,
+  });
+  function withMotionScaled(sequence: SequenceNode): SequenceNode {
+    const { keys, pivot } = motionOf(sequence);
+    return withMotion(sequence, { keys: keys.map(scaled), pivot: scaled(pivot) });
+  }
   const sequences = shot.content.sequences.map((sequence) => ({
-    ...sequence,
+    ...withMotionScaled(sequence),
     drawings: sequence.drawings.map((drawing) => ({
       ...drawing,
       layers: drawing.layers.map((layer) =>
@@ -24,7 +42,12 @@ function fittedShot(shot: ShotDocument, { width, height }: Size): ShotDocument {
       ),
     })),
   }));
-  return { ...shot, width, height, content: { ...shot.content, sequences } };
+  return {
+    ...shot,
+    width,
+    height,
+    content: withCamera({ ...shot.content, sequences }, shot.content.camera?.map(scaled)),
+  };
 }
 
 /** Scales shots of another size by their layers' transforms, so that no pixel is lost. */

@@ -1,6 +1,7 @@
-import { exposureAt, shotLength, type SequenceNode, type ShotContent } from '@pegbar/model';
-import { frameSteps, sequenceSteps, sizeToFit, withoutGuides, type Size } from '@pegbar/render';
+import { exposureAt, poseAt, shotLength, type SequenceNode, type ShotContent } from '@pegbar/model';
+import { frameSteps, sizeToFit, withoutGuides, type Size } from '@pegbar/render';
 import { setImmediate } from 'node:timers/promises';
+import { isDeepStrictEqual } from 'node:util';
 import type { Cut, ExportJob } from './export-job.ts';
 import type { Encoding, Picture } from './painting/picture.ts';
 import type { Wanted } from './painting/thread-feed.ts';
@@ -50,14 +51,19 @@ export async function* holdsOf(
   const { encoding, transparent, sequence } = look;
   const shown = sequence ? [sequence] : content.sequences.filter(({ hidden }) => !hidden);
   const drawingsAt = (frame: number) => shown.map((each) => exposureAt(each, frame, shotFrames)?.drawing);
+  const tracks = [content.camera, ...shown.map(({ keys }) => keys)].filter((keys) => keys !== undefined);
+  const posesAt = (frame: number) => tracks.map((keys) => poseAt(keys, frame));
+  const drawn = { ...content, sequences: shown, cutFrames: shotFrames };
 
   for (let frame = first, sliceEnd = first + FRAMES_IN_SLICE; frame <= last;) {
-    const drawings = drawingsAt(frame);
-    const stillShows = (later: number) => drawingsAt(later).every((drawing, i) => drawing === drawings[i]);
+    const [drawings, poses] = [drawingsAt(frame), posesAt(frame)];
+    const stillShows = (later: number) =>
+      drawingsAt(later).every((drawing, i) => drawing === drawings[i]) &&
+      isDeepStrictEqual(posesAt(later), poses);
     const burnIn = job.request.burnIn ? { name: document.name, frame } : undefined;
     let frames = 1;
     while (!burnIn && frame + frames <= last && stillShows(frame + frames)) frames++;
-    const steps = sequence ? sequenceSteps(sequence, frame, shotFrames) : frameSteps(content, frame);
+    const steps = frameSteps(drawn, frame, size);
     const picture = { steps, size, within: fitted(size, look.size), transparent, burnIn, encoding };
     yield { document, picture, frames };
     frame += frames;

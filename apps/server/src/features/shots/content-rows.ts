@@ -5,32 +5,43 @@ import type { ShotRow } from './shot-rows.ts';
 const TABLES = ['sequences', 'drawings', 'layers', 'soundClips'] as const;
 type Table = (typeof TABLES)[number];
 
+/** The records of which a shot has one at most, and their tables. */
+export const SINGLES = { soundtrackUse: 'soundtrackUses', camera: 'cameras' } as const;
+type Single = keyof typeof SINGLES;
+type SingleTable = (typeof SINGLES)[Single];
+export const SINGLE_KINDS = Object.keys(SINGLES) as Single[];
+
 export async function readContent(db: Queries, { id, filmId }: ShotRow): Promise<ShotContent> {
   // Records were checked on their way in. A field that the model gains reaches old ones by a migration.
   async function allOf<Name extends Table>(table: Name) {
     const rows = await db.selectFrom<Table>(table).select('record').where('shotId', '=', id).execute();
     return { put: rows.map(({ record }): unknown => JSON.parse(record)), deleted: [] } as ShotChanges[Name];
   }
-  const use = await db
-    .selectFrom('soundtrackUses')
-    .select('record')
-    .where('shotId', '=', id)
-    .executeTakeFirst();
+  async function onlyOf<Name extends Single>(name: Name) {
+    const row = await db
+      .selectFrom<SingleTable>(SINGLES[name])
+      .select('record')
+      .where('shotId', '=', id)
+      .executeTakeFirst();
+    return (row && JSON.parse(row.record)) as ShotChanges[Name];
+  }
   return withChanges(emptyContent(filmId), {
     sequences: await allOf('sequences'),
     drawings: await allOf('drawings'),
     layers: await allOf('layers'),
     soundClips: await allOf('soundClips'),
-    soundtrackUse: use && (JSON.parse(use.record) as ShotChanges['soundtrackUse']),
+    soundtrackUse: await onlyOf('soundtrackUse'),
+    camera: await onlyOf('camera'),
   });
 }
 
 /** Touches this shot's rows only, whatever ids the changes hold. */
 export async function writeChanges(db: Queries, shotId: string, changes: ShotChanges): Promise<void> {
-  if (changes.soundtrackUse) {
-    const record = JSON.stringify(changes.soundtrackUse);
+  for (const kind of SINGLE_KINDS) {
+    if (!changes[kind]) continue;
+    const record = JSON.stringify(changes[kind]);
     await db
-      .insertInto('soundtrackUses')
+      .insertInto(SINGLES[kind])
       .values({ shotId, record })
       .onConflict((conflict) => conflict.column('shotId').doUpdateSet({ record }))
       .execute();

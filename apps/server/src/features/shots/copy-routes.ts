@@ -54,8 +54,8 @@ export function shotCopyRoutes(app: Routes, { database, contents, clock }: Needs
     },
     (request, reply) => {
       const filmId = request.params.id;
-      const { sequences, soundClips, soundtrackUse, ...fields } = request.body;
-      const content = { sequences, soundClips, soundtrackUse };
+      const { sequences, camera, soundClips, soundtrackUse, ...fields } = request.body;
+      const content = { sequences, camera, soundClips, soundtrackUse };
       requireSoundContent(content);
       return database.write(async (db) => {
         const earlier = await findShot(db, fields.id);

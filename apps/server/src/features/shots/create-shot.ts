@@ -11,7 +11,7 @@ interface ShotSource extends Pick<Shot, 'filmId' | 'name' | 'width' | 'height' |
   /** Without one, or if that shot is gone, the new one comes last. */
   readonly afterShotId?: string | undefined;
   /** A sound tree, whose files the film has. */
-  readonly content: Pick<ShotContent, 'sequences' | 'soundClips' | 'soundtrackUse'>;
+  readonly content: Pick<ShotContent, 'sequences' | 'camera' | 'soundClips' | 'soundtrackUse'>;
 }
 
 /** Copies the content's records under new ids, and shares its files. Call it inside `database.write`. */

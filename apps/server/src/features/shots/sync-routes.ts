@@ -48,11 +48,11 @@ export function shotSyncRoutes(
       database.read(async (db) => {
         const { outboxId } = request.query;
         const row = await requireShot(db, request.params.id);
-        const { sequences, soundClips, soundtrackUse } = await contents.load(db, row);
+        const { sequences, camera, soundClips, soundtrackUse } = await contents.load(db, row);
         const applied = outboxId
           ? await lastTaken(db, { shotId: row.id, userId: callerOf(request).id, outboxId })
           : 0;
-        return { shot: shotOf(row), epoch, applied, sequences, soundClips, soundtrackUse };
+        return { shot: shotOf(row), epoch, applied, sequences, camera, soundClips, soundtrackUse };
       }),
   );
 

@@ -2,6 +2,7 @@ import { changesBetween, withChanges, type ShotChanges, type ShotContent } from 
 import { inChunks, type Queries } from '../../platform/database/database.ts';
 import type { Tables } from '../../platform/database/tables.ts';
 import { addFileReferences, keysOfSound, type FileHolder } from '../media/references.ts';
+import { SINGLE_KINDS } from '../shots/content-rows.ts';
 import type { VersionRow } from './version-rows.ts';
 
 // A version copies nothing when it is kept. The first change to a record after that gives the version the record as
@@ -16,8 +17,11 @@ function pastRecordsIn(changes: ShotChanges): PastRecord[] {
     ...changes[kind].put.map((row) => ({ kind, recordId: row.id, record: JSON.stringify(row) })),
     ...changes[kind].deleted.map((recordId) => ({ kind, recordId, record: null })),
   ]);
-  if (!changes.soundtrackUse) return records;
-  return [...records, { kind: 'soundtrackUse', recordId: '', record: JSON.stringify(changes.soundtrackUse) }];
+  const singles = SINGLE_KINDS.filter((kind) => changes[kind]);
+  return [
+    ...records,
+    ...singles.map((kind) => ({ kind, recordId: '', record: JSON.stringify(changes[kind]) })),
+  ];
 }
 
 /** Records were checked on their way into the shot. A field that the model gains reaches old ones by a migration. */
@@ -29,13 +33,17 @@ function changesIn(records: readonly PastRecord[]): ShotChanges {
       deleted: own.flatMap(({ recordId, record }) => (record === null ? recordId : [])),
     } as ShotChanges[Kind];
   }
-  const use = records.find(({ kind }) => kind === 'soundtrackUse')?.record;
+  function onlyOf<Kind extends (typeof SINGLE_KINDS)[number]>(kind: Kind) {
+    const record = records.find((each) => each.kind === kind)?.record;
+    return (record ? JSON.parse(record) : undefined) as ShotChanges[Kind];
+  }
   return {
     sequences: listOf('sequences'),
     drawings: listOf('drawings'),
     layers: listOf('layers'),
     soundClips: listOf('soundClips'),
-    soundtrackUse: use ? (JSON.parse(use) as ShotChanges['soundtrackUse']) : undefined,
+    soundtrackUse: onlyOf('soundtrackUse'),
+    camera: onlyOf('camera'),
   };
 }
 

@@ -1,10 +1,15 @@
 import {
   layersIn,
+  keysOf,
   LIMITS,
+  motionOf,
+  NO_MOTION,
   pictureOf,
   picturesSeenIn,
   placeOf,
+  stepsToKeys,
   together,
+  withMotion,
   type DrawingNode,
   type LayerNode,
   type Op,
@@ -41,7 +46,9 @@ function misplaced(present: ReadonlyMap<string, Ordered>, wanted: readonly Order
 
 /** Those of the wanted settings that are not so already, if there are any. */
 function differing<Settings extends object>(now: NoInfer<Settings>, wanted: Settings) {
-  const entries = Object.entries(wanted).filter(([field, value]) => now[field as keyof Settings] !== value);
+  const entries = Object.entries(wanted).filter(
+    ([field, value]) => !isDeepStrictEqual(now[field as keyof Settings], value),
+  );
   return entries.length > 0 ? (Object.fromEntries(entries) as Partial<Settings>) : undefined;
 }
 
@@ -65,9 +72,19 @@ function* drawingSteps(now: DrawingNode, wanted: DrawingNode): Generator<Step> {
 }
 
 function* sequenceSteps(now: SequenceNode, wanted: SequenceNode): Generator<Step> {
-  const { id: sequenceId, drawings, order: _order, recovered: _recovered, ...settings } = wanted;
+  const {
+    id: sequenceId,
+    drawings,
+    order: _order,
+    recovered: _recovered,
+    ...settings
+  } = withMotion(wanted, NO_MOTION);
   const set = differing(now, settings);
   if (set) yield { type: 'updateSequence', sequenceId, set };
+  const { keys, ...motion } = motionOf(wanted);
+  const moved = differing(motionOf(now), motion);
+  if (moved) yield { type: 'updateMotion', sequenceId, set: moved };
+  yield* stepsToKeys(motionOf(now).keys, keys, sequenceId);
 
   const [targets, staying] = [byId(drawings), new Map<string, DrawingNode>()];
   for (const drawing of now.drawings) {
@@ -89,9 +106,9 @@ function deletion(sequence: SequenceNode): Step {
   return { type: 'deleteSequence', sequenceId: sequence.id, saw: picturesSeenIn(layersIn([sequence])) };
 }
 
-function* pictureSteps(now: ShotContent, { sequences }: ShotContent): Generator<Step> {
+function* pictureSteps(now: ShotContent, { sequences }: ShotContent, room: number): Generator<Step> {
   const [present, targets] = [byId(now.sequences), byId(sequences)];
-  const mostSteps = Math.min(MOST_STEPS_IN_SEQUENCE, STEPS_TO_SHARE / sequences.length);
+  const mostSteps = Math.min(MOST_STEPS_IN_SEQUENCE, room / sequences.length);
   const moving = misplaced(present, sequences);
   yield* now.sequences.filter(({ id }) => !targets.has(id)).map(deletion);
   for (const sequence of sequences) {
@@ -124,7 +141,12 @@ function* soundSteps(now: ShotContent, { soundClips, soundtrackUse }: ShotConten
  * left alone, so that late work still finds its place.
  */
 export function restoreOp(now: ShotContent, wanted: ShotContent): Op {
-  const steps = [...pictureSteps(now, wanted), ...soundSteps(now, wanted)];
+  const camera = stepsToKeys(keysOf(now, null), keysOf(wanted, null), null);
+  const steps = [
+    ...pictureSteps(now, wanted, STEPS_TO_SHARE - camera.length),
+    ...camera,
+    ...soundSteps(now, wanted),
+  ];
   // Deletions go first: they free the ids, and the room under each limit.
   return together([...steps.filter(isDeletion), ...steps.filter((step) => !isDeletion(step))]);
 }

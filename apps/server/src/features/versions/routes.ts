@@ -127,8 +127,8 @@ export function versionRoutes(app: Routes, services: Needs): void {
     ({ params }) =>
       database.read(async (db) => {
         const { version, content } = await loadVersion(db, params);
-        const { sequences, soundClips, soundtrackUse } = content;
-        return { version: await shownVersion(db, version), sequences, soundClips, soundtrackUse };
+        const { sequences, camera, soundClips, soundtrackUse } = content;
+        return { version: await shownVersion(db, version), sequences, camera, soundClips, soundtrackUse };
       }),
   );
 

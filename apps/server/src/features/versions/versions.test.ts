@@ -31,8 +31,9 @@ beforeAll(async () => {
 });
 afterAll(() => server.close());
 
-const treeOf = ({ sequences, soundClips, soundtrackUse }: Omit<ShotContent, 'filmId'>) => ({
+const treeOf = ({ sequences, camera, soundClips, soundtrackUse }: Omit<ShotContent, 'filmId'>) => ({
   sequences,
+  camera,
   soundClips,
   soundtrackUse,
 });

@@ -36,6 +36,7 @@ export interface Tables
   drawings: ContentTable;
   layers: ContentTable;
   soundClips: ContentTable;
+  cameras: { shotId: string; record: string };
   soundtrackUses: { shotId: string; record: string };
   soundtracks: { filmId: string; name: string; soundKey: string; samples: number };
   outboxes: { shotId: string; userId: string; outboxId: string; lastNumber: number };

@@ -81,7 +81,7 @@ export function layeredShot(shot: Shot) {
 
     /** The frame's premultiplied pixels. */
     picture(): Uint8Array {
-      const steps = frameSteps(shot.content(), 1);
+      const steps = frameSteps(shot.content(), 1, shot.editor.canvasSize);
       using image = drawToImage(graphics, WATCHED, (canvas) =>
         drawWithSkia(graphics.skia, canvas, steps, { imageOf: (key) => images.get(key) }),
       );
