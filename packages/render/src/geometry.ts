@@ -81,8 +81,12 @@ export function scaleOf([a, b, c, d]: Transform): number {
   return Math.sqrt(Math.abs(a * d - b * c));
 }
 
-export function isWholePixelShift([a, b, c, d, e, f]: Transform): boolean {
-  return a === 1 && b === 0 && c === 0 && d === 1 && Number.isInteger(e) && Number.isInteger(f);
+export function isShift([a, b, c, d]: Transform): boolean {
+  return a === 1 && b === 0 && c === 0 && d === 1;
+}
+
+export function isWholePixelShift(transform: Transform): boolean {
+  return isShift(transform) && Number.isInteger(transform[4]) && Number.isInteger(transform[5]);
 }
 
 export function cornersOf({ x, y, width, height }: Rect): [Point, Point, Point, Point] {

@@ -11,3 +11,4 @@ export * from './skia/draw-with-skia.ts';
 export * from './skia/draw-tinted.ts';
 export * from './steps/frame-steps.ts';
 export * from './steps/layer-steps.ts';
+export * from './steps/placed-steps.ts';

@@ -1,8 +1,15 @@
-import type { Transform } from '@pegbar/model';
+import { IDENTITY, type Transform } from '@pegbar/model';
 import type { SkCanvas, SkPaint } from '@shopify/react-native-skia';
-import { compose, isWholePixelShift, rectOfSize, transformedBounds, type Size } from '../geometry.ts';
+import {
+  compose,
+  isShift,
+  isWholePixelShift,
+  rectOfSize,
+  transformedBounds,
+  type Size,
+} from '../geometry.ts';
 import { smoothedRect } from '../smoothing.ts';
-import type { DrawStep } from '../steps/draw-step.ts';
+import type { DrawStep, LiveStep } from '../steps/draw-step.ts';
 import { drawSteps } from '../steps/draw-steps.ts';
 import { EVERYWHERE, type StepCanvas } from '../steps/step-canvas.ts';
 import { ClipOp, FilterMode, MipmapMode, TileMode } from './enums.ts';
@@ -13,7 +20,7 @@ import { opaqueFilter, paintFor } from './paints.ts';
 export interface SkiaSource {
   /** An image that is not loaded is left out, along with whatever it masks or is the base of. */
   imageOf(key: string): Raster | undefined;
-  /** Draws a live layer's pixels, in canvas coordinates: on nothing, unless it only adds. It may be called twice for one picture. */
+  /** Draws a live layer's pixels, in its sequence's coordinates: on nothing, unless it only adds. It may be called twice for one picture. */
   drawLive?(layerId: string, canvas: SkCanvas): void;
   /** Whether a live layer neither erases nor cuts anything, and so needs no group of its own. */
   readonly liveOnlyAdds?: ((layerId: string) => boolean) | undefined;
@@ -36,7 +43,17 @@ function sizeOf(image: Raster): Size {
 
 function skiaStepCanvas(skia: SkiaApi, canvas: SkCanvas, source: SkiaSource): StepCanvas {
   const view = viewOf(canvas);
-  const keepsPixels = source.sampling === 'pixels' || isWholePixelShift(view);
+  const keepsPixels = (transform: Transform) =>
+    source.sampling === 'pixels'
+      ? isShift(transform)
+      : isWholePixelShift(view) && isWholePixelShift(transform);
+
+  function drawLive({ layerId, transform: [a, b, c, d, e, f] = IDENTITY }: LiveStep) {
+    canvas.save();
+    canvas.concat([a, c, e, b, d, f, 0, 0, 1]);
+    source.drawLive?.(layerId, canvas);
+    canvas.restore();
+  }
 
   // `drawImage` would repeat the outermost pixels up to a hard edge. A decal fades into nothing instead,
   // just as the layer would if it had not been cropped to its ink.
@@ -44,8 +61,7 @@ function skiaStepCanvas(skia: SkiaApi, canvas: SkCanvas, source: SkiaSource): St
     const rect = smoothedRect(sizeOf(image), compose(view, transform));
     if (!rect) return;
     const [a, b, c, d, e, f] = transform;
-    const mipmaps =
-      source.withoutMipmaps && isWholePixelShift(transform) ? MipmapMode.None : MipmapMode.Linear;
+    const mipmaps = source.withoutMipmaps && isShift(transform) ? MipmapMode.None : MipmapMode.Linear;
     canvas.save();
     canvas.concat([a, c, e, b, d, f, 0, 0, 1]);
     if (image instanceof Mosaic) {
@@ -79,10 +95,10 @@ function skiaStepCanvas(skia: SkiaApi, canvas: SkCanvas, source: SkiaSource): St
       const image = source.imageOf(key);
       if (!image) return;
       const paint = paintFor(skia, mix);
-      if (keepsPixels && isWholePixelShift(transform)) drawSharply(image, transform[4], transform[5], paint);
+      if (keepsPixels(transform)) drawSharply(image, transform[4], transform[5], paint);
       else drawSmoothly(image, transform, paint);
     },
-    drawLive: source.drawLive && ((layerId) => source.drawLive?.(layerId, canvas)),
+    drawLive: source.drawLive && drawLive,
     liveOnlyAdds: source.liveOnlyAdds,
     beginGroup(group) {
       canvas.save();

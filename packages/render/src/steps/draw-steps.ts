@@ -74,7 +74,7 @@ function drawStep(canvas: StepCanvas, step: DrawStep, backdropIsSolid = false, o
     case 'bitmap':
       return canvas.drawBitmap(step, group);
     case 'live': {
-      const draw = () => canvas.drawLive?.(step.layerId);
+      const draw = () => canvas.drawLive?.(step);
       const isPlain = group.operator === 'normal' && group.opacity === 1;
       return isPlain && canvas.liveOnlyAdds?.(step.layerId) ? draw() : inGroup(canvas, group, draw);
     }

@@ -1,6 +1,6 @@
 import type { BlendMode } from '@pegbar/model';
 import type { Rect } from '../geometry.ts';
-import type { BitmapStep } from './draw-step.ts';
+import type { BitmapStep, LiveStep } from './draw-step.ts';
 
 /** A layer's blend modes, and three of Porter and Duff's operators under their names on the web. */
 export type Operator = BlendMode | 'source-atop' | 'destination-in' | 'destination-over';
@@ -26,7 +26,7 @@ export interface StepCanvas {
   /** The whole canvas pixels that a bitmap can touch, smoothing included; none if it is not at hand. */
   boundsOf(bitmap: BitmapStep): Rect | undefined;
   drawBitmap(bitmap: BitmapStep, mix: Mix): void;
-  drawLive?(layerId: string): void;
+  drawLive?(live: LiveStep): void;
   /** Whether a live layer neither erases nor cuts anything, and so needs no group of its own. */
   readonly liveOnlyAdds?: ((layerId: string) => boolean) | undefined;
   /** Sends drawing to a buffer of its own, which `endGroup` mixes into the one before. */
