@@ -9,6 +9,7 @@ import { runInstallTests } from './tasks/test-install.mjs';
 import { ensureChromium } from './tasks/chromium.mjs';
 import { preparePackage } from './tasks/prepare.mjs';
 import { runProofs } from './tasks/prove.mjs';
+import { runClusterTests } from './tasks/test-cluster.mjs';
 import { runTests } from './tasks/test.mjs';
 
 // npm moves to the root before it runs a script, but paths in the arguments start where the user was.
@@ -18,6 +19,7 @@ const TASKS = {
   start: (args) => runPegbar(['serve', ...args], cwd),
   dev: (args) => develop(args, cwd),
   test: runTests,
+  'test:cluster': runClusterTests,
   'test:install': runInstallTests,
   prepare: preparePackage,
   prove: runProofs,

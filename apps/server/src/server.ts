@@ -68,12 +68,12 @@ export async function startServer(
   { print, clock, log }: Surroundings,
 ): Promise<RunningServer> {
   const app = await createHttpApp(settings, log);
-  const storage = await openStorage(settings.dataDir);
+  const storage = await openStorage(settings);
   const jobs = createJobs();
   const chores = createChores((chore, err) => app.log.error({ err, chore }, 'A chore failed.'));
   const mailer = openMailer({ ...storage, settings, chores, clock, print, log: app.log });
   app.addHook('onClose', () => Promise.all([jobs.close(), chores.close(), mailer.close()]));
-  const stop = () => closeGracefully(app).finally(() => storage.database.close());
+  const stop = () => closeGracefully(app).finally(() => storage.close());
 
   // Kept once known: a server that is closing no longer has an address.
   let { port } = settings;

@@ -11,14 +11,14 @@ import { dataOption } from './data-option.ts';
 async function printToken(address: string, flags: SettingFlags): Promise<void> {
   const { data: email, error } = emailSchema.safeParse(address);
   if (error) throw new OperatorError(error.issues[0]!.message);
-  const storage = await openStorage(readSettings(process.env, flags).dataDir);
+  const storage = await openStorage(readSettings(process.env, flags));
   const { database } = storage;
   try {
     const user = await database.write((db) => accountFor(db, email, timestamp(Date.now())));
     const tokens = await createSessionTokens(storage, Date.now);
     console.log(await tokens.issue(user.id));
   } finally {
-    await database.close();
+    await storage.close();
   }
 }
 

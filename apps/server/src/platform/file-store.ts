@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { link, mkdir, open, readdir, readFile, rm, rmdir, stat } from 'node:fs/promises';
+import { access, link, mkdir, open, readdir, readFile, rm, rmdir, stat } from 'node:fs/promises';
 import { dirname, join, posix } from 'node:path';
 import { DAY_MS } from './clock.ts';
 import { codeOf } from './errors.ts';
@@ -14,6 +14,8 @@ export interface FileStore {
   /** With all that is in it. `folder` is the start of keys, such as `films/…`. */
   removeFolder(folder: string): Promise<void>;
   keysIn(folder: string): AsyncIterable<string>;
+  /** Rejects unless it answers. */
+  ping(): Promise<void>;
 }
 
 /** At least one folder deep, and with no dot but the extension's, so a key can name nothing but a stored file. */
@@ -21,6 +23,16 @@ const KEY = /^(?:[a-z0-9-]+\/)+[a-z0-9-]+\.[a-z0-9]+$/;
 const FOLDER = /^[a-z0-9-]+(?:\/[a-z0-9-]+)*$/;
 
 export const isFileKey = (key: string) => KEY.test(key);
+
+export function checkedKey(key: string): string {
+  if (!isFileKey(key)) throw new Error(`"${key}" is not a file key.`);
+  return key;
+}
+
+export function checkedFolder(folder: string): string {
+  if (!FOLDER.test(folder)) throw new Error(`"${folder}" is not a folder of files.`);
+  return folder;
+}
 
 async function unlessMissing<Result>(work: Promise<Result>): Promise<Result | undefined> {
   try {
@@ -71,20 +83,18 @@ async function sweep(folder: string): Promise<void> {
   }
 }
 
-export async function openDiskStore(root: string): Promise<FileStore> {
-  const incoming = join(root, '.incoming');
-  await mkdir(incoming, { recursive: true });
+/** Makes and gives the data folder's place for what is being received or written. */
+export async function prepareIncoming(dataDir: string): Promise<string> {
+  const incoming = join(dataDir, '.incoming');
+  await mkdir(incoming, { recursive: true, mode: 0o700 });
   await sweep(incoming);
+  return incoming;
+}
 
-  function pathOf(key: string): string {
-    if (!isFileKey(key)) throw new Error(`"${key}" is not a file key.`);
-    return join(root, key);
-  }
-
-  function folderPathOf(folder: string): string {
-    if (!FOLDER.test(folder)) throw new Error(`"${folder}" is not a folder of files.`);
-    return join(root, folder);
-  }
+export async function openDiskStore(root: string): Promise<FileStore> {
+  const incoming = await prepareIncoming(root);
+  const pathOf = (key: string) => join(root, checkedKey(key));
+  const folderPathOf = (folder: string) => join(root, checkedFolder(folder));
 
   async function remove(key: string): Promise<void> {
     await rm(pathOf(key), { force: true });
@@ -136,5 +146,7 @@ export async function openDiskStore(root: string): Promise<FileStore> {
     },
 
     keysIn,
+
+    ping: () => access(incoming),
   };
 }

@@ -7,8 +7,9 @@ import { migrate } from './database/migrate.ts';
 import { isDamagedDatabase } from './database/sqlite-file.ts';
 import { openSqlite } from './database/sqlite.ts';
 import { codeOf, isStorageFull, OperatorError } from './errors.ts';
-import { openDiskStore, type FileStore } from './file-store.ts';
+import { openDiskStore, prepareIncoming, type FileStore } from './file-store.ts';
 import { loadInstallation, type Installation } from './installation.ts';
+import type { Settings } from './settings/settings.ts';
 
 /** All that processes share. */
 export interface Storage {
@@ -16,6 +17,7 @@ export interface Storage {
   readonly bus: Bus;
   readonly files: FileStore;
   readonly installation: Installation;
+  close(): Promise<void>;
 }
 
 export const DATABASE_NAME = 'pegbar.sqlite';
@@ -41,8 +43,7 @@ export function explainStorageError(error: unknown, dataDir: string): unknown {
   return error;
 }
 
-/** Creates or upgrades the data folder as needed. Several processes may do so at once. */
-export async function openStorage(dataDir: string): Promise<Storage> {
+async function openDataFolder(dataDir: string): Promise<Storage> {
   refuseUnfinishedRestore(dataDir);
   let database: Database | undefined;
   try {
@@ -51,9 +52,22 @@ export async function openStorage(dataDir: string): Promise<Storage> {
     const bus = localBus();
     database = await openSqlite(join(dataDir, DATABASE_NAME), bus);
     await migrate(database);
-    return { database, bus, files, installation: await loadInstallation(database) };
+    const installation = await loadInstallation(database);
+    return { database, bus, files, installation, close: database.close.bind(database) };
   } catch (error) {
     await database?.close();
     throw explainStorageError(error, dataDir);
   }
+}
+
+/** Creates or upgrades the storage as needed. Several processes may do so at once. */
+export async function openStorage({
+  dataDir,
+  cluster,
+}: Pick<Settings, 'dataDir' | 'cluster'>): Promise<Storage> {
+  if (!cluster) return openDataFolder(dataDir);
+  await prepareIncoming(dataDir).catch((error: unknown) =>
+    Promise.reject(explainStorageError(error, dataDir)),
+  );
+  return (await import('./cluster/cluster-storage.ts')).openClusterStorage(cluster);
 }

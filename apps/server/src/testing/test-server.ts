@@ -9,11 +9,14 @@ import { timestamp } from '../platform/clock.ts';
 import { readSettings } from '../platform/settings/settings.ts';
 import { startServer, type RunningServer } from '../server.ts';
 import type { Services } from '../services.ts';
+import { newClusterPlace } from './cluster-place.ts';
 
 export interface TestServer {
   /** Such as `http://127.0.0.1:40123`. */
   readonly address: string;
   readonly dataDir: string;
+  /** Its `PEGBAR_*` settings, with which a command or another server reaches the same data. */
+  readonly env: Record<string, string>;
   /** What the server printed: one entry for each mail. */
   readonly mail: readonly string[];
   readonly log: readonly string[];
@@ -30,22 +33,27 @@ export interface TestServer {
   close(): Promise<void>;
 }
 
-/** A real server on a free loopback port, with a data folder of its own. `env` holds `PEGBAR_*` settings. */
-export async function startTestServer(env: Record<string, string> = {}): Promise<TestServer> {
+/**
+ * A real server on a free loopback port, with data of its own. `env` holds `PEGBAR_*` settings. Under
+ * `npm run test:cluster` its data is on the cluster's engines, unless the test is about the `embedded` ones.
+ */
+export async function startTestServer(
+  env: Record<string, string> = {},
+  { embedded = false } = {},
+): Promise<TestServer> {
+  const place = embedded || env.PEGBAR_DATABASE_URL ? undefined : await newClusterPlace();
+  const variables = { PEGBAR_FFMPEG: findFfmpeg(process.env), ...place?.env, ...env };
   const dataDir = await mkdtemp(join(tmpdir(), 'pegbar-test-'));
   const mail: string[] = [];
   const log: string[] = [];
   let clockOffsetMs = 0;
   const clock = () => Date.now() + clockOffsetMs;
   const startOn = (port: number) =>
-    startServer(
-      readSettings({ PEGBAR_FFMPEG: findFfmpeg(process.env), ...env }, { port: String(port), data: dataDir }),
-      {
-        print: (text) => mail.push(text),
-        clock,
-        log: (line) => log.push(line),
-      },
-    );
+    startServer(readSettings(variables, { port: String(port), data: dataDir }), {
+      print: (text) => mail.push(text),
+      clock,
+      log: (line) => log.push(line),
+    });
 
   let running: RunningServer | undefined = await startOn(0);
   const { port } = running;
@@ -65,6 +73,7 @@ export async function startTestServer(env: Record<string, string> = {}): Promise
   return {
     address,
     dataDir,
+    env: { ...place?.env, ...env, PEGBAR_DATA_DIR: dataDir },
     mail,
     log,
     get services() {
@@ -88,6 +97,7 @@ export async function startTestServer(env: Record<string, string> = {}): Promise
     },
     async close() {
       await stop();
+      await place?.remove();
       await rm(dataDir, { recursive: true, force: true });
     },
   };

@@ -141,7 +141,7 @@ test('nothing opens a folder that is being restored into, and a stopped restore 
   const stopping = new AbortController();
   let attempts: Promise<PromiseSettledResult<unknown>[]> | undefined;
   function onProgress() {
-    attempts = Promise.allSettled([openStorage(folder), problemsIn(folder)]);
+    attempts = Promise.allSettled([openStorage({ dataDir: folder, cluster: undefined }), problemsIn(folder)]);
     stopping.abort(new Error('Stopped.'));
   }
   await expect(restoreBackup(good, folder, { signal: stopping.signal, onProgress })).rejects.toThrow(

@@ -95,28 +95,33 @@ async function readFilm(db: Queries, { filmId, userId, shotId }: ExportRow) {
  * have changed meanwhile, so the export is of the film as it stands in that one write.
  */
 async function copyAndQueue({ database, contents, clock }: Needs, row: ExportRow, request: ExportRequest) {
-  const shots = new Map<string, ShotSource>();
-  async function copy(db: Queries, shotId: string): Promise<void> {
+  const copied = new Map<string, ShotSource>();
+  /** Adds to `copies`, which count only once their write has committed. */
+  async function copy(db: Queries, shotId: string, copies: Map<string, ShotSource>): Promise<void> {
     const shot = await findShot(db, shotId);
     if (!shot) return;
     const source = { shot: shotOf(shot), content: await contents.load(db, shot) };
     await keepShot(db, row.id, source);
-    shots.set(shotId, source);
+    copies.set(shotId, source);
   }
 
   const toCopy = row.shotId ? [] : await database.read((db) => listShots(db, row.filmId));
-  while (toCopy.length > 0) {
-    await database.write(async (db) => {
-      const untilMs = performance.now() + COPIED_IN_WRITE_MS;
-      do await copy(db, toCopy.pop()!.id);
-      while (toCopy.length > 0 && performance.now() < untilMs);
+  for (let start = 0; start < toCopy.length;) {
+    const done = await database.write(async (db) => {
+      const [copies, untilMs] = [new Map<string, ShotSource>(), performance.now() + COPIED_IN_WRITE_MS];
+      let end = start;
+      do await copy(db, toCopy[end++]!.id, copies);
+      while (end < toCopy.length && performance.now() < untilMs);
+      return { copies, end };
     });
+    for (const [id, source] of done.copies) copied.set(id, source);
+    start = done.end;
   }
 
   return database.write(async (db) => {
-    const film = await readFilm(db, row);
+    const [film, shots] = [await readFilm(db, row), new Map(copied)];
     for (const { id, revision } of film.shots)
-      if (shots.get(id)?.shot.revision !== revision) await copy(db, id);
+      if (shots.get(id)?.shot.revision !== revision) await copy(db, id, shots);
     await keepFilm(db, row.id, row.filmId, film);
     const unread = () => Promise.reject(new Error('No file is read before the export runs.'));
     const flaw = exportFlaw(documentsOf({ film, shots }, unread), request);

@@ -1,7 +1,7 @@
 import pLimit from 'p-limit';
 import type { Queries } from '../../platform/database/database.ts';
 import type { Services } from '../../services.ts';
-import { storeOnce, type StoredFile } from '../media/store-once.ts';
+import { removeUnrecorded, storeOnce, type StoredFile } from '../media/store-once.ts';
 import type { Upload } from './uploads.ts';
 
 /** Leaves two of Node's four threads for files to the drawings that are being saved. */
@@ -36,7 +36,7 @@ export async function keepFiles<Result>(
     await requireStillWanted();
     return await database.write((db) => record(db, stored));
   } catch (error) {
-    for (const { key } of stored) await files.remove(key).catch(() => 'The collector finds it.');
+    await removeUnrecorded(files, stored, error);
     throw error;
   }
 }

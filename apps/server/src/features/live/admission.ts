@@ -41,6 +41,7 @@ export async function admitSocket(
 
   connection.onClose(() => clearTimeout(timer));
   connection.onClose(services.bus.subscribe(userTopic(admission.user.id), checkAgain));
+  await services.bus.settle();
   // Once more, since they may have been removed before we were listening.
   await check();
   return admission;

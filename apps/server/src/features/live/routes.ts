@@ -3,9 +3,11 @@ import { randomUUID } from 'node:crypto';
 import type { IncomingMessage } from 'node:http';
 import type { Duplex } from 'node:stream';
 import { WebSocketServer } from 'ws';
+import { GAP_TOPIC } from '../../platform/bus.ts';
 import type { Routes } from '../../platform/http/create-http-app.ts';
 import type { Services } from '../../services.ts';
 import { admitSocket } from './admission.ts';
+import { CatchUp } from './catch-up.ts';
 import { Connection } from './connection.ts';
 import { enterFilm } from './film-socket.ts';
 import { Rooms } from './rooms.ts';
@@ -14,6 +16,8 @@ import { enterShot } from './shot-socket.ts';
 export const SOCKET_SWEEP = 'socket sweep';
 const SWEEP_MS = 5_000;
 const GOING_AWAY = 1001;
+const SERVICE_RESTART = 1012;
+const CATCH_UP = 'catch sockets up';
 
 const ENTER = { film: enterFilm, shot: enterShot };
 const SOCKET_PATH = new RegExp(`^/ws/(${Object.keys(ENTER).join('|')})s/([^/?]+)(?:\\?|$)`);
@@ -21,9 +25,10 @@ export const SOCKET_ROUTES = Object.keys(ENTER).map((of) => `/ws/${of}s/{id}`);
 
 /** The two sockets. Anyone may connect, but hears nothing until a member's token has come in a hello. */
 export function liveRoutes(app: Routes, services: Services): void {
-  const { bus, chores, clock } = services;
+  const { database, bus, chores, clock } = services;
   const server = new WebSocketServer({ noServer: true, maxPayload: SOCKET_MESSAGE_BYTES, autoPong: false });
   const rooms = new Rooms(bus);
+  const catchUp = new CatchUp();
   const connections = new Set<Connection>();
   const onError = (err: unknown) => app.log.error({ err }, 'A socket failed.');
 
@@ -36,7 +41,7 @@ export function liveRoutes(app: Routes, services: Services): void {
       connection.onClose(release);
       return room;
     };
-    await ENTER[of]({ services, connection, admission, id, peerId: randomUUID(), roomOf });
+    await ENTER[of]({ services, connection, admission, id, peerId: randomUUID(), roomOf, catchUp });
   }
 
   function upgrade(request: IncomingMessage, stream: Duplex, head: Buffer): void {
@@ -64,7 +69,15 @@ export function liveRoutes(app: Routes, services: Services): void {
     return Promise.resolve();
   });
 
+  chores.add(CATCH_UP, SWEEP_MS, () => catchUp.sweep(database));
+
+  // A device that connects again reads all that it may have missed.
+  const stopListening = bus.subscribe(GAP_TOPIC, () => {
+    for (const connection of connections) connection.close(SERVICE_RESTART, 'Messages may have been lost.');
+  });
+
   app.addHook('preClose', (done) => {
+    stopListening();
     server.close();
     for (const connection of connections) connection.close(GOING_AWAY, 'The server is stopping.');
     // Without waiting for their answers, which a dead device would never send.

@@ -10,13 +10,14 @@ import { timestamp } from '../../platform/clock.ts';
 import { followClaims } from '../claims/socket-claims.ts';
 import { currentLock } from '../locks/lock-rows.ts';
 import { requireShot } from '../shots/shot-rows.ts';
+import { frameOf } from './outlet.ts';
 import { filmTopic, shotTopic, type RoomMessage } from './topics.ts';
 import { PONG, type Visit } from './visit.ts';
 
 /** `/ws/shots/{id}`: saved changes, the lock, presence, and strokes as they are drawn. */
 export async function enterShot(visit: Visit): Promise<void> {
-  const { services, connection, admission, id, peerId, roomOf } = visit;
-  const { database, installation, clock } = services;
+  const { services, connection, admission, id, peerId, roomOf, catchUp } = visit;
+  const { database, bus, installation, clock } = services;
   const { outlet } = connection;
   const room = roomOf(shotTopic(id));
   let revision = 0;
@@ -32,6 +33,7 @@ export async function enterShot(visit: Visit): Promise<void> {
 
   // Listening starts before reading, so nothing falls between the two, and what was heard is the newer.
   connection.onClose(room.addViewer({ peerId, outlet, hear }));
+  await bus.settle();
   const stored = await database.read(async (db) => ({
     shot: await requireShot(db, id),
     lock: await currentLock(db, id, timestamp(clock())),
@@ -65,6 +67,13 @@ export async function enterShot(visit: Visit): Promise<void> {
         room.publish({ ...message, peerId });
     }
   }
+
+  function onStored(storedRevision: number): void {
+    if (storedRevision <= revision) return;
+    revision = storedRevision;
+    outlet.write(frameOf(JSON.stringify({ type: 'revised', revision } satisfies RoomMessage)));
+  }
+  connection.onClose(catchUp.add({ shotId: id, onStored }));
 
   outlet.start(() => {
     const { epoch } = installation;

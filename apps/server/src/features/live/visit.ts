@@ -1,6 +1,7 @@
 import type { FromShot } from '@pegbar/model';
 import type { Services } from '../../services.ts';
 import type { Admission } from './admission.ts';
+import type { CatchUp } from './catch-up.ts';
 import type { Connection } from './connection.ts';
 import { frameOf } from './outlet.ts';
 import type { Room } from './room.ts';
@@ -15,6 +16,7 @@ export interface Visit {
   readonly peerId: string;
   /** The room is held until the socket closes. */
   readonly roomOf: (topic: string) => Room;
+  readonly catchUp: CatchUp;
 }
 
 export const PONG = frameOf(JSON.stringify({ type: 'pong' } satisfies FromShot));

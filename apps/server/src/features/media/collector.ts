@@ -56,7 +56,10 @@ export function startCollector(app: FastifyInstance, services: Needs): void {
     if (clock() < nextSearchMs) return;
     nextSearchMs = clock() + DAY_MS;
     const found: string[] = [];
-    const queueFound = () => database.write((db) => queueStrays(db, found.splice(0), clock()));
+    function queueFound(): Promise<void> {
+      const keys = found.splice(0);
+      return database.write((db) => queueStrays(db, keys, clock()));
+    }
     for (const folder of ['films', 'users']) {
       for await (const key of files.keysIn(folder)) {
         if (stopping.signal.aborted) return;

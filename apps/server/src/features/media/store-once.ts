@@ -2,6 +2,7 @@ import { setTimeout as sleep } from 'node:timers/promises';
 import { z } from 'zod';
 import { timestamp } from '../../platform/clock.ts';
 import type { Queries } from '../../platform/database/database.ts';
+import { EngineUnavailable } from '../../platform/errors.ts';
 import type { FileStore } from '../../platform/file-store.ts';
 import { HttpProblem } from '../../platform/http/problem.ts';
 import type { Services } from '../../services.ts';
@@ -26,6 +27,17 @@ export async function storeOnce(
   }
   const sha256 = Buffer.from(await crypto.subtle.digest('SHA-256', bytes)).toString('hex');
   return { key, sizeBytes: bytes.length, sha256 };
+}
+
+/** For new files, after `error` kept them from being recorded. What stays behind, the collector finds. */
+export async function removeUnrecorded(
+  files: FileStore,
+  stored: readonly StoredFile[],
+  error: unknown,
+): Promise<void> {
+  // Only the answer to the commit may have been lost.
+  if (error instanceof EngineUnavailable) return;
+  for (const { key } of stored) await files.remove(key).catch(() => undefined);
 }
 
 /** For a key that may have been used before. `record` runs only if no removal of the older file can take this one. */

@@ -12,7 +12,7 @@ import { timestamp } from '../../platform/clock.ts';
 import type { Services } from '../../services.ts';
 import { requireLivingFilm } from '../media/discard.ts';
 import { recordFile } from '../media/file-rows.ts';
-import { storeOnce, type StoredFile } from '../media/store-once.ts';
+import { removeUnrecorded, storeOnce, type StoredFile } from '../media/store-once.ts';
 
 export function peaksOf({ channels, values }: Piece): Uint8Array {
   const run = SAMPLES_IN_PEAK * channels;
@@ -51,7 +51,7 @@ export async function storeSound(
     });
     return { key, samples };
   } catch (error) {
-    await Promise.allSettled(stored.map((file) => files.remove(file.key)));
+    await removeUnrecorded(files, stored, error);
     throw error;
   }
 }

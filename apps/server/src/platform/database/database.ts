@@ -10,8 +10,14 @@ export type Work<Result> = (db: Queries) => Promise<Result>;
 export interface Database {
   /** The work sees one consistent state. */
   read<Result>(work: Work<Result>): Promise<Result>;
-  /** Writes run one after another. Resolves once the work is durable; if it throws, it has changed nothing. */
-  write<Result>(work: Work<Result>): Promise<Result>;
+  /**
+   * Writes act as if they ran one after another. Resolves once the work is durable. If it throws, it has changed
+   * nothing, unless the error is `EngineUnavailable`. Work that collides with another's is undone and runs again, so
+   * it must change nothing outside `db`. Work that is `alone` runs once, and holds up all other writes.
+   */
+  write<Result>(work: Work<Result>, options?: { readonly alone?: boolean }): Promise<Result>;
+  /** Rejects unless it answers. */
+  ping(): Promise<void>;
   close(): Promise<void>;
 }
 

@@ -86,6 +86,7 @@ export async function openSqlite(path: string, bus = localBus()): Promise<Databa
   return {
     read: (work) => kysely.transaction().setAccessMode('read only').execute(work),
     write: groupCommits(kysely, bus),
+    ping: () => kysely.executeQuery(CompiledQuery.raw('pragma schema_version')).then(() => undefined),
     // Kysely closes only a database that it has queried.
     close: () => kysely.destroy().then(() => void sqlite.close()),
   };

@@ -1,6 +1,6 @@
 import type { ConnectionError, FastifyReply, FastifyRequest } from 'fastify';
 import type { Socket } from 'node:net';
-import { codeOf, isStorageFull } from '../errors.ts';
+import { codeOf, EngineUnavailable, isStorageFull } from '../errors.ts';
 import { fieldProblem, HttpProblem } from './problem.ts';
 
 export const PROBLEM_TYPE = 'application/problem+json';
@@ -12,6 +12,9 @@ function statusOf(error: unknown): number {
 export function problemFor(error: unknown, request: FastifyRequest): HttpProblem {
   if (error instanceof HttpProblem) return error;
   if (isStorageFull(error)) return new HttpProblem(507, "The server's disk is full.");
+  if (error instanceof EngineUnavailable) {
+    return new HttpProblem(503, 'The server cannot reach its storage. Try again in a moment.');
+  }
   switch (codeOf(error) ?? '') {
     case 'FST_ERR_CTP_EMPTY_JSON_BODY':
     case 'FST_ERR_CTP_INVALID_JSON_BODY':

@@ -1,6 +1,7 @@
 import envPaths from 'env-paths';
 import { resolve } from 'node:path';
 import { z } from 'zod';
+import { readClusterSettings, type ClusterSettings } from './cluster-settings.ts';
 import { commaList } from './comma-list.ts';
 import { readMailSettings, type MailSettings } from './mail-settings.ts';
 import { readSignInSettings, type SignInSettings } from './sign-in-settings.ts';
@@ -37,7 +38,9 @@ export interface Settings {
   readonly port: number;
   /** Listen on every interface, not only on loopback. */
   readonly lan: boolean;
+  /** In a cluster, it holds only work in progress and caches. */
   readonly dataDir: string;
+  readonly cluster: ClusterSettings | undefined;
   readonly webDir: string;
   /** The address that links use, if people do not reach the server where it listens. */
   readonly publicUrl: string | undefined;
@@ -75,6 +78,7 @@ export function readSettings(env: NodeJS.ProcessEnv, flags: SettingFlags): Setti
     trustedProxies: variable('PEGBAR_TRUSTED_PROXIES', proxiesSchema) ?? [],
     ffmpeg: variable('PEGBAR_FFMPEG', z.string()) ?? 'ffmpeg',
     logLevel: variable('PEGBAR_LOG_LEVEL', logLevelSchema) ?? 'warn',
+    cluster: readClusterSettings(variable),
     mail: readMailSettings(variable),
     signIn: readSignInSettings(variable),
   };

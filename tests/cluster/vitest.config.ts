@@ -1,0 +1,21 @@
+import { defineConfig } from 'vitest/config';
+import { ROOT } from '../../bin/launcher/places.mjs';
+import embedded from '../../vitest.config.ts';
+
+/** These start no server, so the engines make no difference to them. */
+const WITHOUT_STORAGE = [
+  'apps/server/src/features/{reading,rendering}/**',
+  'apps/server/src/cli/render.test.ts',
+];
+
+export default defineConfig({
+  root: ROOT,
+  test: {
+    ...embedded.test,
+    include: ['tests/cluster/*.cluster.ts', 'apps/server/**/*.test.ts'],
+    exclude: ['**/node_modules/**', ...WITHOUT_STORAGE],
+    globalSetup: 'tests/cluster/set-up.ts',
+    testTimeout: 60_000,
+    hookTimeout: 60_000,
+  },
+});
