@@ -47,7 +47,18 @@ async function addTeam(server: TestServer, providers: ProviderStandIn, admin: Pe
   return [`/films/${filmId}/members`, `/films/${filmId}/invitations`];
 }
 
-/** A shot with a sound, a version, a lock and a claim, beside the one that the devices draw on. */
+async function addNotes(admin: Person, filmId: string, shotPath: string): Promise<void> {
+  const drawOver = { key: `films/${filmId}/draw-overs/${randomUUID()}.png`, transform: [1, 0, 0, 1, 20, 30] };
+  await admin.json('PUT', `/media/${drawOver.key}`, makePng());
+  const add = (note: object) =>
+    admin.json<{ id: string }>('POST', `${shotPath}/notes`, { frame: 1, ...note });
+  const { id } = await add({ text: 'Higher, 高く', drawOver });
+  await admin.json('POST', `/notes/${id}/replies`, { text: 'Done' });
+  await admin.json('PATCH', `/notes/${id}`, { resolved: true });
+  await admin.send('DELETE', `/notes/${(await add({ text: 'Never mind' })).id}`);
+}
+
+/** A shot with a sound, a version, notes, a lock and a claim, beside the one that the devices draw on. */
 async function addShotWithHistory(server: TestServer, admin: Person, filmId: string): Promise<string[]> {
   const wav = makeWav({ seconds: 0.05, valueAt: (sample) => Math.sin(sample / 10) / 2 });
   const sound = await admin.json<Sound>('POST', `/films/${filmId}/sounds`, wav);
@@ -61,13 +72,14 @@ async function addShotWithHistory(server: TestServer, admin: Person, filmId: str
   await admin.json('POST', `${path}/ops`, {
     ops: [shot.paint(clean, rough), shot.hold(4), { type: 'addSoundClip', place: { after: null }, clip }],
   });
+  await addNotes(admin, filmId, path);
   await admin.json('POST', `${path}/lock`, {});
   await admin.json('PATCH', `${path}/lock`, { together: true });
   const socket = await openSocket(server, `/ws${path}`, admin.token);
   await socket.next('welcome');
   socket.send({ type: 'claim', serial: 1, layers: [{ drawingId: shot.drawingId, layerId: shot.layerId }] });
   await vi.waitUntil(() => socket.all('claims').some(({ claims }) => claims.length > 0), 20_000);
-  return ['content', 'soundtrack', 'versions', `versions/${version.id}/content`].map(
+  return ['content', 'soundtrack', 'notes', 'versions', `versions/${version.id}/content`].map(
     (end) => `${path}/${end}`,
   );
 }

@@ -12,6 +12,7 @@ import { importRoutes } from './features/imports/routes.ts';
 import { liveRoutes } from './features/live/routes.ts';
 import { lockRoutes } from './features/locks/routes.ts';
 import { mediaRoutes } from './features/media/routes.ts';
+import { noteRoutes } from './features/notes/routes.ts';
 import { onionRoutes } from './features/onion/routes.ts';
 import { paletteRoutes } from './features/palettes/routes.ts';
 import { shotRoutes } from './features/shots/routes.ts';
@@ -36,6 +37,7 @@ const FEATURES: readonly ((app: Routes, services: Services) => void | Promise<vo
   shotSyncRoutes,
   lockRoutes,
   versionRoutes,
+  noteRoutes,
   liveRoutes,
   mediaRoutes,
   frameRoutes,

@@ -12,6 +12,7 @@ import { openLightTable } from './light-table/index.ts';
 import { openLive } from './live/index.ts';
 import { moveTool } from './move/move-tool.ts';
 import { Mover } from './move/mover.ts';
+import { openNotes } from './notes/open-notes.ts';
 import { Screen } from './screen/screen.ts';
 import { Thumbnails } from './screen/thumbnails.ts';
 import { View } from './screen/view.ts';
@@ -71,7 +72,8 @@ export async function openEditor(workspace: Workspace, shotId: string, options: 
 
   const lightTable = openLightTable({ shotId, editing, screen, view, playback, platform });
   const sound = openSound({ editing, playback, replica, workspace });
-  const live = openLive({ editing, replica, screen, playback, workspace });
+  const notes = openNotes({ shotId, editing, screen, view, playback, workspace });
+  const live = openLive({ editing, notes: notes.list, replica, screen, playback, workspace });
 
   const toolMode = new ToolMode();
   const mover = new Mover(editing, toolMode, screen.redraw);
@@ -120,6 +122,7 @@ export async function openEditor(workspace: Workspace, shotId: string, options: 
     across,
     lightTable,
     sound,
+    notes,
     live,
     view,
     screen,
@@ -138,6 +141,7 @@ export async function openEditor(workspace: Workspace, shotId: string, options: 
       playback.pause();
       for (const part of [
         live,
+        notes,
         claims,
         across,
         sound,

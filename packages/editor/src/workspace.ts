@@ -1,8 +1,9 @@
 import { createStrokeEngine } from '@pegbar/paint';
-import { BitmapFiles, DeviceCache, OfflineShots, OpenShots } from '@pegbar/sync';
+import { BitmapFiles, DeviceCache, NoteOutbox, OfflineShots, OpenShots } from '@pegbar/sync';
 import { BitmapImages } from './bitmaps/bitmap-images.ts';
 import { openBrushLibrary } from './brushes/index.ts';
 import { loadFillSettings } from './fill/index.ts';
+import { loadNotePen } from './notes/note-pen.ts';
 import type { Platform } from './platform.ts';
 import { loadPreferences } from './preferences.ts';
 import { createClipboard } from './selection/clipboard.ts';
@@ -30,6 +31,8 @@ export async function openWorkspace(device: Platform) {
     forget: (key) => images.forget(key),
     holdFiles: cache.holdFiles,
   });
+  const notes = await NoteOutbox.open({ ...platform, files, shots });
+  const notePen = await loadNotePen(platform);
   const offline = new OfflineShots({ ...platform, cache, shots, soundFilesOf });
   return {
     platform,
@@ -41,10 +44,13 @@ export async function openWorkspace(device: Platform) {
     images,
     strokes,
     shots,
+    notes,
+    notePen,
     cache,
     offline,
     async close(): Promise<void> {
       offline.stop();
+      notes.close();
       await shots.close();
       await cache.close();
       brushes.dispose();

@@ -14,6 +14,10 @@ export * from './sound-mix.ts';
 export * from './sound-tracks.ts';
 export * from './timing.ts';
 
+export * from './notes/anchors.ts';
+export * from './notes/mentions.ts';
+export * from './notes/note.ts';
+
 export * from './ops/apply-op.ts';
 export { picturesSeenIn, type Outcome } from './ops/checks.ts';
 export * from './ops/invariants.ts';

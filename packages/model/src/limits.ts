@@ -40,6 +40,10 @@ export const LIMITS = {
   /** Twice the recorded amplitude. */
   soundLevel: 2,
   onionSkinsASide: 6,
+  notesInShot: 5_000,
+  repliesToNote: 200,
+  noteCharacters: 4_000,
+  noteFrame: 10_000_000,
   opsInBatch: 500,
   /** Counts each step of a `together` op. */
   stepsInBatch: 5_000,

@@ -131,6 +131,18 @@ export const ROUTES: Record<string, readonly [Statuses, body?: unknown]> = {
   'POST /shots/{id}/versions/{versionId}/restore': [members()],
   'POST /shots/{id}/versions/{versionId}/duplicate': [admins(201)],
 
+  'GET /films/{id}/note-counts': [members()],
+  'GET /shots/{id}/notes': [members()],
+  'POST /shots/{id}/notes': [members(201), { frame: 1, text: 'Lower' }],
+  'GET /notes/{id}': [members()],
+  'PATCH /notes/{id}': [members(), { resolved: true }],
+  // The note and the reply are the artist's own.
+  'DELETE /notes/{id}': [members(204)],
+  'POST /notes/{id}/replies': [members(201), { text: 'Done' }],
+  'DELETE /notes/{id}/replies/{replyId}': [members(204)],
+  'PUT /media/films/{filmId}/draw-overs/{fileId}.png': [members(), makePng()],
+  'GET /media/films/{filmId}/draw-overs/{fileId}.png': [members()],
+
   'PUT /media/films/{filmId}/layers/{layerId}/{revision}.png': [members(), makePng()],
   'GET /media/films/{filmId}/layers/{layerId}/{revision}.png': [members()],
   'POST /images/convert': [users(), makePng()],
@@ -197,6 +209,9 @@ export const REAL_IDS: Record<string, (scene: Scene) => string | Promise<string>
   drawings: async ({ shot }) => (await shot()).drawingId,
   layers: async ({ shot }) => (await shot()).layerId,
   versions: ({ versionId }) => versionId(),
+  notes: ({ noteId }) => noteId(),
+  replies: ({ replyId }) => replyId(),
+  'draw-overs': ({ drawOverId }) => drawOverId(),
   frames: () => '1',
   exports: ({ exportId }) => exportId(),
   sounds: async ({ sound }) => (await sound()).key.split('/').at(-1)!,

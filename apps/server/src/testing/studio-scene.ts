@@ -29,6 +29,9 @@ export async function newScene(server: TestServer) {
   const artist = lazy(() => team.member('artist'));
   const shot = lazy(() => newShot(admin, filmId));
   const artists = (path: string, body: object) => lazy(async () => idOfNew(await artist(), path, body));
+  const noteId = lazy(async () =>
+    idOfNew(await artist(), `/shots/${(await shot()).id}/notes`, { frame: 1, text: 'Higher' }),
+  );
 
   return {
     filmId,
@@ -50,6 +53,17 @@ export async function newScene(server: TestServer) {
     invitation: lazy(() => team.invite()),
     sound: lazy(() => admin.json<Sound>('POST', `/films/${filmId}/sounds`, SAMPLE_WAV)),
     versionId: lazy(async () => idOfNew(admin, `/shots/${(await shot()).id}/versions`, { name: 'Rough' })),
+    noteId,
+    replyId: lazy(async () => {
+      const id = crypto.randomUUID();
+      await (await artist()).json('POST', `/notes/${await noteId()}/replies`, { id, text: 'Like this?' });
+      return id;
+    }),
+    drawOverId: lazy(async () => {
+      const id = crypto.randomUUID();
+      await admin.json('PUT', `/media/films/${filmId}/draw-overs/${id}.png`, makePng());
+      return id;
+    }),
     exportId: lazy(async () => {
       const [owner, { id }] = [await artist(), await shot()];
       return (await finishedExport(owner, `/shots/${id}`, { format: 'pegbar' })).id;

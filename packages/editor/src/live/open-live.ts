@@ -1,5 +1,5 @@
 import type { FromShot, HeldLock } from '@pegbar/model';
-import { NO_REALTIME, type ShotReplica } from '@pegbar/sync';
+import { NO_REALTIME, type ShotNotes, type ShotReplica } from '@pegbar/sync';
 import type { Editing } from '../editing/editing.ts';
 import type { Screen } from '../screen/screen.ts';
 import type { Playback } from '../timeline/playback.ts';
@@ -15,13 +15,14 @@ import { StrokeStream } from './stroke-stream.ts';
 interface LiveParts {
   readonly editing: Editing;
   readonly replica: ShotReplica;
+  readonly notes: ShotNotes;
   readonly screen: Screen;
   readonly playback: Playback;
   readonly workspace: Pick<Workspace, 'platform' | 'strokes'>;
 }
 
 /** The others in the shot: where they are, their strokes and their saves. It hands each message to its part. */
-export function openLive({ editing, replica, screen, playback, workspace }: LiveParts) {
+export function openLive({ editing, replica, notes, screen, playback, workspace }: LiveParts) {
   const { clock, realtime = NO_REALTIME } = workspace.platform;
   const channel = realtime.shot(replica.state.getState().shot.id, { onMessage, onDown });
   const people = new People();
@@ -56,6 +57,7 @@ export function openLive({ editing, replica, screen, playback, workspace }: Live
         place.repeat();
         editing.claims.connect({ peerId: message.peerId, send: (request) => channel.send(request) });
         saves.onWelcome(message);
+        void notes.refresh();
         return onLock(message.lock);
       case 'presence':
         return people.see(message) ? stream.repeat() : undefined;
@@ -70,6 +72,8 @@ export function openLive({ editing, replica, screen, playback, workspace }: Live
         return onLock(message.lock);
       case 'claims':
         return editing.claims.receive(message);
+      case 'noted':
+        return void notes.refresh(message.noteId);
       case 'layerSaved':
       case 'pong':
         return;
@@ -83,6 +87,8 @@ export function openLive({ editing, replica, screen, playback, workspace }: Live
     people.startAfresh(undefined);
     editing.claims.connect(undefined);
     saves.onDown(isGone);
+    // Where sockets never get through, notes still do.
+    if (!isGone) void notes.refresh();
   }
 
   return {

@@ -138,7 +138,7 @@ export interface Peer {
 type FromEither = { readonly type: 'pong' } | { readonly type: 'left'; readonly peerId: string };
 
 /** Which of a film's resources to fetch again. */
-export type FilmPart = 'film' | 'shots' | 'team';
+export type FilmPart = 'film' | 'shots' | 'team' | 'notes';
 
 export type ShotPresence = Peer & PlaceInShot & { readonly type: 'presence' };
 export type FilmPresence = Peer & { readonly type: 'presence'; readonly shotId: string };
@@ -168,4 +168,6 @@ export type FromShot =
   /** In place of an update that is too large for a message: fetch the shot. */
   | { readonly type: 'revised'; readonly revision: number }
   | { readonly type: 'layerSaved'; readonly layerId: string; readonly revision: number }
+  /** Fetch that note again, or with null all of them. */
+  | { readonly type: 'noted'; readonly noteId: string | null }
   | { readonly type: 'lock'; readonly lock: HeldLock | null };

@@ -13,7 +13,7 @@ export const versionSchema = z.object({
   /** One with a name is never thinned out. */
   name: nameSchema.nullable(),
   /** What it was last kept for. `restore` and `merge` are the shot just before one. */
-  reason: z.enum(['created', 'left', 'timed', 'restore', 'merge', 'named']),
+  reason: z.enum(['created', 'left', 'timed', 'restore', 'merge', 'named', 'note']),
   /** Who changed the shot since the version before. A deleted account has no name. */
   authors: z.array(z.object({ userId: z.string(), name: z.string().nullable() })),
   /** When the first and the last of those changes were made. */

@@ -8,6 +8,8 @@ import {
   KEPT_FILMS,
   KEPT_SHOTS,
   namesIn,
+  notesPath,
+  resourceKey,
   soundtrackKey,
   UNSENT,
   WORK_PREFIXES,
@@ -41,6 +43,7 @@ async function addFilesOf(store: DeviceStore, shotId: string, names: Set<string>
   const parts = [
     ...(await store.entries(`${COPIES}${shotId}/`)),
     ...(await store.entries(soundtrackKey(shotId))),
+    ...(await store.entries(resourceKey(notesPath(shotId)))),
   ];
   for (const [, json] of parts) for (const name of namesIn(json as string)) names.add(name);
 }

@@ -9,8 +9,9 @@ export const FILE_PREFIXES = [PNGS, SOUNDS, THUMBNAILS];
 export const JOURNAL = 'journal/';
 export const PATCHES = 'patch/';
 export const UNSENT = 'unsent/';
+export const NOTE_OUTBOX = 'note-outbox/';
 /** Work that the server does not have. A shot's id comes next in each key. */
-export const WORK_PREFIXES = ['outbox/', 'before-restore/'];
+export const WORK_PREFIXES = ['outbox/', 'before-restore/', NOTE_OUTBOX];
 
 export const COPIES = 'shot/';
 export const KEPT_SHOTS = 'kept/shot/';
@@ -21,10 +22,12 @@ export const soundtrackKey = (shotId: string) => `soundtrack/${shotId}`;
 /** The server's last answer to a GET. */
 export const resourceKey = (path: string) => `resource:${path}`;
 
+export const notesPath = (shotId: string) => `/shots/${shotId}/notes`;
+
 export const startsWithAny = (key: string, prefixes: readonly string[]) =>
   prefixes.some((prefix) => key.startsWith(prefix));
 
-const FILE_NAME = /films\/[\w-]+\/(?:layers\/[\w-]+\/\d+\.png|sounds\/[\w-]+)/g;
+const FILE_NAME = /films\/[\w-]+\/(?:layers\/[\w-]+\/\d+\.png|draw-overs\/[\w-]+\.png|sounds\/[\w-]+)/g;
 
 /** Searching the text is quicker than parsing it, and cannot miss a field that an op or a record gains later. */
 export function namesIn(json: string): string[] {

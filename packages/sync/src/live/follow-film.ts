@@ -6,7 +6,7 @@ import { throttle } from './throttle.ts';
 const FETCH_GAP_MS = 500;
 /** An artist saves every second or so, and each new revision of a shot costs a thumbnail. */
 const SHOTS_GAP_MS = 3_000;
-const EVERY_PART: readonly FilmPart[] = ['film', 'shots', 'team'];
+const EVERY_PART: readonly FilmPart[] = ['film', 'shots', 'team', 'notes'];
 
 export interface FilmFollower {
   /** These are out of date. */

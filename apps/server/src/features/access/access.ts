@@ -27,6 +27,10 @@ export const FILM_OF = {
   sequence: filmOfContent('sequences'),
   drawing: filmOfContent('drawings'),
   layer: filmOfContent('layers'),
+  note: async (db: Queries, id: string) => {
+    const withShots = db.selectFrom('notes').innerJoin('shots', 'shots.id', 'notes.shotId');
+    return (await withShots.select('filmId').where('notes.id', '=', id).executeTakeFirst())?.filmId;
+  },
 } satisfies Record<string, OwnerLookUp>;
 
 /** The same for what is one person's alone: the user that it belongs to. */

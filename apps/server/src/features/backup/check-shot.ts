@@ -1,5 +1,6 @@
 import {
   brokenInvariants,
+  drawOverSchema,
   emptyContent,
   shotChangesSchema,
   shotLength,
@@ -93,7 +94,21 @@ function usesIn({ layers, soundClips }: ShotChanges, versionId?: string): Use[] 
   ];
 }
 
-/** All that is wrong with a shot and its versions. */
+async function usesByNotes(db: Queries, shotId: string, problems: string[]): Promise<Use[]> {
+  const notes = await db
+    .selectFrom('notes')
+    .select(['id', 'drawOver'])
+    .where('shotId', '=', shotId)
+    .execute();
+  return notes.flatMap(({ id, drawOver }) => {
+    if (drawOver === null) return [];
+    const key = parsed(drawOverSchema, drawOver)?.key;
+    if (key === undefined) problems.push(`the draw-over of the note ${id} cannot be read`);
+    return key === undefined ? [] : { holderId: id, key };
+  });
+}
+
+/** All that is wrong with a shot, its versions and its notes. */
 export async function shotProblems(db: Queries, shot: ShotRow): Promise<string[]> {
   const problems: string[] = [];
   const present = readRecords(await presentRecords(db, shot.id), problems);
@@ -116,5 +131,6 @@ export async function shotProblems(db: Queries, shot: ShotRow): Promise<string[]
     found.push(own.map((problem) => `in version ${number}, ${problem}`));
     uses.push(usesIn(past, id));
   }
+  uses.push(await usesByNotes(db, shot.id, problems));
   return [...found.flat(), ...(await referenceProblems(db, shot.id, uses.flat()))];
 }

@@ -47,6 +47,16 @@ export function announceShotUpdate(db: Queries, update: ShotUpdate, before?: Sho
   }
 }
 
+/** With null, any of the shot's notes may have changed. */
+export function announceNoteChange(
+  db: Queries,
+  shot: Pick<Shot, 'id' | 'filmId'>,
+  noteId: string | null,
+): void {
+  announce(db, shotTopic(shot.id), { type: 'noted', noteId });
+  announceFilmChange(db, shot.filmId, 'notes');
+}
+
 export function announceShotDeleted(db: Queries, shotId: string): void {
   announce(db, shotTopic(shotId), { type: 'deleted' });
 }

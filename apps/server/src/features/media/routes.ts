@@ -1,4 +1,4 @@
-import { formatBitmapKey, idSchema, LIMITS } from '@pegbar/model';
+import { formatBitmapKey, formatDrawOverKey, idSchema, LIMITS } from '@pegbar/model';
 import { z } from 'zod';
 import type { Routes } from '../../platform/http/create-http-app.ts';
 import { fieldProblem, notFound } from '../../platform/http/problem.ts';
@@ -12,43 +12,44 @@ import { recordFile } from './file-rows.ts';
 import { pngFlaw } from './png-check.ts';
 import { PNG_TYPES, storeAndRecord, storedFileSchema } from './store-once.ts';
 
-const BITMAP_PATH = '/media/films/:filmId/layers/:layerId/:revision.png';
-
-// A key is rebuilt from these checked parts, and never taken from the address.
-const keyPartsSchema = z.object({
-  filmId: idSchema,
-  layerId: idSchema,
-  revision: z
-    .string()
-    .regex(/^(0|[1-9]\d{0,14})$/, 'Use a whole number of up to 15 digits.')
-    .transform(Number),
-});
-
 type Needs = Pick<Services, 'database' | 'files' | 'chores' | 'clock'>;
 
-export function mediaRoutes(app: Routes, services: Needs): void {
-  const { files } = services;
-  startCollector(app, services);
-  takeBytes(app, PNG_TYPES);
+interface PictureKind<Parts extends { filmId: string }> {
+  readonly path: string;
+  readonly noun: string;
+  readonly parts: z.ZodType<Parts>;
+  /** A key is rebuilt from the checked parts, and never taken from the address. */
+  readonly keyOf: (parts: Parts) => string;
+  /** For a key that holds other bytes. */
+  readonly advice: string;
+}
+
+function pictureRoutes<Parts extends { filmId: string }>(
+  app: Routes,
+  services: Needs,
+  kind: PictureKind<Parts>,
+): void {
+  const { path, noun, parts, keyOf, advice } = kind;
+  const config = { access: membersOf('film', 'filmId') };
 
   app.put(
-    BITMAP_PATH,
+    path,
     {
       bodyLimit: LIMITS.bitmapBytes,
-      config: { access: membersOf('film', 'filmId') },
+      config,
       schema: {
-        summary: "Upload a layer's bitmap. A key is written once",
+        summary: `Upload ${noun}. A key is written once`,
         consumes: PNG_TYPES,
-        params: keyPartsSchema,
+        params: parts,
         body: bytesSchema('Send a PNG.'),
         response: { 200: storedFileSchema },
       },
     },
-    async ({ params, body }) => {
+    async (request) => {
+      const [params, { body }] = [request.params as Parts, request];
       const flaw = await pngFlaw(body);
       if (flaw) throw fieldProblem(400, 'body', flaw);
-      const upload = { key: formatBitmapKey(params), bytes: body, advice: 'Choose a new revision.' };
-      return storeAndRecord(services, upload, async (db, file, at) => {
+      return storeAndRecord(services, { key: keyOf(params), bytes: body, advice }, async (db, file, at) => {
         await requireLivingFilm(db, params.filmId);
         await recordFile(db, file, params.filmId, at);
       });
@@ -56,16 +57,41 @@ export function mediaRoutes(app: Routes, services: Needs): void {
   );
 
   app.get(
-    BITMAP_PATH,
-    {
-      config: { access: membersOf('film', 'filmId') },
-      schema: { summary: "Download a layer's bitmap", params: keyPartsSchema, response: { 200: pngAnswer } },
-    },
+    path,
+    { config, schema: { summary: `Download ${noun}`, params: parts, response: { 200: pngAnswer } } },
     async ({ params }, reply) => {
-      const png = await files.read(formatBitmapKey(params));
+      const png = await services.files.read(keyOf(params as Parts));
       if (!png) throw notFound('file');
       reply.type('image/png');
       return png;
     },
   );
+}
+
+export function mediaRoutes(app: Routes, services: Needs): void {
+  startCollector(app, services);
+  takeBytes(app, PNG_TYPES);
+
+  pictureRoutes(app, services, {
+    path: '/media/films/:filmId/layers/:layerId/:revision.png',
+    noun: "a layer's bitmap",
+    parts: z.object({
+      filmId: idSchema,
+      layerId: idSchema,
+      revision: z
+        .string()
+        .regex(/^(0|[1-9]\d{0,14})$/, 'Use a whole number of up to 15 digits.')
+        .transform(Number),
+    }),
+    keyOf: formatBitmapKey,
+    advice: 'Choose a new revision.',
+  });
+
+  pictureRoutes(app, services, {
+    path: '/media/films/:filmId/draw-overs/:fileId.png',
+    noun: "a note's draw-over",
+    parts: z.object({ filmId: idSchema, fileId: idSchema }),
+    keyOf: ({ filmId, fileId }) => formatDrawOverKey(filmId, fileId),
+    advice: 'Choose a new id.',
+  });
 }

@@ -20,6 +20,7 @@ import { fieldProblem, HttpProblem } from '../../platform/http/problem.ts';
 import { listClaims } from '../claims/claim-rows.ts';
 import { announceShotUpdate } from '../live/announce.ts';
 import { missingAmong } from '../media/file-rows.ts';
+import { leaveNotesInPlace } from '../notes/note-rows.ts';
 import { requireSound } from '../sound/sound-rows.ts';
 import { trackWork } from '../versions/track-work.ts';
 import { idsOfOtherShots } from './content-rows.ts';
@@ -132,6 +133,7 @@ export async function takeOps(
   const claims = (await listClaims(db, row.id, edit.at)).filter(({ userId }) => userId !== edit.userId);
   const next = await (outbox ? mergeAll : applyAll)(db, row.id, before, entries, claims);
   await trackWork(db, row, { ...next, before, outbox, hasCollided: next.notices.length > 0 }, edit);
+  await leaveNotesInPlace(db, row, before, next.changes.drawings.deleted);
   const saved = await contents.save(db, row, next, edit);
 
   if (outbox && key && entries.length > 0) {

@@ -5,6 +5,7 @@ import type { Queries } from '../../platform/database/database.ts';
 import type { Services } from '../../services.ts';
 import { currentLock } from '../locks/lock-rows.ts';
 import { dropFileReferences } from '../media/references.ts';
+import { notedVersionIds } from '../notes/note-rows.ts';
 import { requireShot } from '../shots/shot-rows.ts';
 import { keepVersion, workOn } from './keep-version.ts';
 import { asFileHolder, handDownRecords } from './past-records.ts';
@@ -25,10 +26,16 @@ async function reasonToKeep(db: Queries, shotId: string, nowMs: number) {
   return nowMs - Date.parse(work.startedAt) >= WORK_IN_VERSION_MS ? 'timed' : undefined;
 }
 
+/** A version that a note was made on stays for as long as the note does. */
+async function thinningOf(db: Queries, shotId: string, nowMs: number) {
+  const [versions, noted] = [await versionsOfShot(db, shotId).execute(), await notedVersionIds(db, shotId)];
+  return { versions, due: versionsToThin(versions, nowMs).filter(({ id }) => !noted.has(id)) };
+}
+
 /** Drops the oldest version that the rule lets go. Says whether there are more. */
 async function thinOne(db: Queries, shotId: string, nowMs: number): Promise<boolean> {
-  const versions = await versionsOfShot(db, shotId).execute();
-  const [version, ...others] = versionsToThin(versions, nowMs).reverse();
+  const { versions, due } = await thinningOf(db, shotId, nowMs);
+  const [version, ...others] = due.reverse();
   if (!version) return false;
   const index = versions.indexOf(version);
   const [newer, older] = [versions[index - 1]!, versions[index + 1]];
@@ -80,8 +87,7 @@ export function startVersionUpkeep(app: FastifyInstance, { database, chores, clo
         .execute(),
     );
     await forEachShot(aged, async (shotId) => {
-      const versions = await database.read((db) => versionsOfShot(db, shotId).execute());
-      let hasMore = versionsToThin(versions, clock()).length > 0;
+      let hasMore = (await database.read((db) => thinningOf(db, shotId, clock()))).due.length > 0;
       while (hasMore && !stopping.signal.aborted) {
         hasMore = await database.write((db) => thinOne(db, shotId, clock()));
       }

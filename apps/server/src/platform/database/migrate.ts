@@ -14,6 +14,7 @@ import * as versions from './migrations/0009-versions.ts';
 import * as locks from './migrations/0010-locks.ts';
 import * as exportJobs from './migrations/0011-exports.ts';
 import * as production from './migrations/0012-production.ts';
+import * as notes from './migrations/0013-notes.ts';
 import * as cameras from './migrations/0015-cameras.ts';
 
 /** They run in the order of their names. A released migration never changes: add another. */
@@ -30,6 +31,7 @@ export const MIGRATIONS: Readonly<Record<string, Migration>> = {
   '0010-locks': locks,
   '0011-exports': exportJobs,
   '0012-production': production,
+  '0013-notes': notes,
   '0015-cameras': cameras,
 };
 

@@ -4,6 +4,7 @@ import type { ExportTables } from './tables/exports.ts';
 import type { FileTables } from './tables/files.ts';
 import type { InboxTables } from './tables/inbox.ts';
 import type { LockTables } from './tables/locks.ts';
+import type { NoteTables } from './tables/notes.ts';
 import type { TeamTables } from './tables/team.ts';
 import type { VersionTables } from './tables/versions.ts';
 
@@ -27,7 +28,15 @@ export type ListTableName = 'paletteColors' | 'filmColors' | 'brushPresets';
 
 /** The schema as the last migration leaves it. Times are ISO timestamps. */
 export interface Tables
-  extends AccountTables, TeamTables, FileTables, VersionTables, LockTables, ExportTables, InboxTables {
+  extends
+    AccountTables,
+    TeamTables,
+    FileTables,
+    VersionTables,
+    LockTables,
+    ExportTables,
+    InboxTables,
+    NoteTables {
   /** One row. */
   installation: { id: 1; secret: string; epoch: string };
   /** `contentStamp` is a random name for the present state of the shot's sequences, drawings and layers. */

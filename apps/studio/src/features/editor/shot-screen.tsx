@@ -6,10 +6,11 @@ import { Button } from '@/ui/button';
 import { OverlayHost } from '@/ui/overlay/overlay';
 import { ErrorState, LoadingState } from '@/ui/states';
 import { EditorContext } from './editor-context';
+import type { ShotPlace } from './shot-address';
 import { ShotEditor } from './shot-editor';
 import { useOpenEditor } from './use-open-editor';
 
-interface ShotScreenProps {
+interface ShotScreenProps extends ShotPlace {
   shotId: string;
   /** Opens it without taking its lock. */
   watch: boolean;
@@ -17,12 +18,15 @@ interface ShotScreenProps {
   followId: string | undefined;
 }
 
-function OpenShot({ shotId, watch, followId, onRetry }: ShotScreenProps & { onRetry: () => void }) {
+function OpenShot({ shotId, watch, followId, frame, onRetry }: ShotScreenProps & { onRetry: () => void }) {
   const opening = useOpenEditor(shotId, watch);
   useEffect(() => {
     if (followId !== undefined && opening && 'editor' in opening)
       opening.editor.live.following.start(followId);
   }, [opening, followId]);
+  useEffect(() => {
+    if (frame !== undefined && opening && 'editor' in opening) opening.editor.cursor.seek(frame);
+  }, [opening, frame]);
   if (!opening) return <LoadingState label="Opening the shot" />;
   if ('error' in opening) {
     if (opening.error instanceof UnreachableError) return <ShotNotOnDevice onRetry={onRetry} />;

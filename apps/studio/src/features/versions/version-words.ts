@@ -6,6 +6,7 @@ const REASONS: Record<Version['reason'], string> = {
   timed: 'While editing',
   restore: 'Before a restore',
   merge: 'Before late work was merged',
+  note: 'When a note was left',
   named: 'Kept on request',
 };
 const NAMES_SHOWN = 3;

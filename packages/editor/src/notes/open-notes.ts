@@ -1,0 +1,126 @@
+import { exposureAt, findSequence, shotLength } from '@pegbar/model';
+import { openShotNotes } from '@pegbar/sync';
+import { createStore } from 'zustand/vanilla';
+import type { Editing } from '../editing/editing.ts';
+import type { Screen } from '../screen/screen.ts';
+import type { View } from '../screen/view.ts';
+import type { Playback } from '../timeline/playback.ts';
+import type { Workspace } from '../workspace.ts';
+import { drawOverOverlay } from './draw-overs.ts';
+import { NO_NOTES, placeNotes, type PlacedNote } from './placed-notes.ts';
+
+/** More on one frame would hide the drawing. The newest show, and any other when it is selected. */
+const MOST_DRAW_OVERS_SHOWN = 6;
+
+interface NotesParts {
+  readonly shotId: string;
+  readonly editing: Editing;
+  readonly screen: Screen;
+  readonly view: View;
+  readonly playback: Playback;
+  readonly workspace: Pick<Workspace, 'platform' | 'notes'>;
+}
+
+interface Reading {
+  /** While the notes are being read, the draw-overs at the playhead show. */
+  readonly isReading: boolean;
+  readonly selectedId: string | undefined;
+  /** Their draw-overs show on every frame, until they are resolved. */
+  readonly onLightTable: readonly string[];
+}
+
+/** The open shot's notes: where they are, which is selected, and which draw-overs show. */
+export function openNotes({ shotId, editing, screen, view, playback, workspace }: NotesParts) {
+  const { previews, cursor } = editing;
+  const { store } = workspace.platform;
+  const list = openShotNotes(workspace.platform, workspace.notes, shotId);
+  const placed = createStore(() => NO_NOTES);
+  const state = createStore<Reading>(() => ({ isReading: false, selectedId: undefined, onLightTable: [] }));
+  const drawOvers = drawOverOverlay({ ...editing, screen, view });
+  /** A note that was asked for before it had arrived. */
+  let awaitedId: string | undefined;
+
+  const lightTableKey = `light-table-notes/shot/${shotId}`;
+  store.get(lightTableKey).then(
+    (stored) => stored && state.setState({ onLightTable: JSON.parse(stored as string) as string[] }),
+    () => undefined,
+  );
+
+  function isInSight({ note, frame, sequenceId }: PlacedNote): boolean {
+    const { content } = previews;
+    const sequence = sequenceId === undefined ? undefined : findSequence(content, sequenceId);
+    const shown = sequence && exposureAt(sequence, cursor.current.frame, shotLength(content));
+    return frame === cursor.current.frame || shown?.drawing.id === note.drawingId;
+  }
+
+  const hasOpenDrawOver = ({ note }: PlacedNote) => note.drawOver !== null && !note.resolved;
+
+  /** Runs at each frame of a scrub, so it looks notes up and never goes through them all. */
+  function showDrawOvers(): void {
+    const { isReading, selectedId, onLightTable } = state.getState();
+    const { byId, byFrame } = placed.getState();
+    const selected = byId.get(selectedId ?? '');
+    const atPlayhead = isReading ? (byFrame.get(cursor.current.frame) ?? []) : [];
+    const read =
+      selected && isInSight(selected)
+        ? [selected]
+        : atPlayhead.filter(hasOpenDrawOver).slice(-MOST_DRAW_OVERS_SHOWN);
+    const traced = playback.direction
+      ? []
+      : onLightTable.flatMap((id) => byId.get(id) ?? []).filter(hasOpenDrawOver);
+    drawOvers.show(
+      read.filter((each) => each.note.drawOver && !traced.includes(each)),
+      traced,
+    );
+  }
+
+  /** Goes to a note, now or once it has arrived. */
+  function select(noteId: string | undefined): void {
+    const found = placed.getState().byId.get(noteId ?? '');
+    awaitedId = found ? undefined : noteId;
+    state.setState({ selectedId: noteId });
+    if (!found) return;
+    playback.pause();
+    cursor.seek(found.frame, found.sequenceId);
+  }
+
+  function place(): void {
+    placed.setState(placeNotes(list.state.getState().notes, previews.content, placed.getState()), true);
+    if (awaitedId !== undefined && placed.getState().byId.has(awaitedId)) select(awaitedId);
+    showDrawOvers();
+  }
+  place();
+
+  const stops = [
+    list.state.subscribe(place),
+    previews.state.subscribe(({ content }, before) => content !== before.content && place()),
+    ...[state, cursor.state, playback.state].map((each) => each.subscribe(showDrawOvers)),
+  ];
+
+  return {
+    list,
+    placed,
+    state,
+    drawOvers: drawOvers.state,
+    select,
+
+    setReading(isReading: boolean): void {
+      if (!isReading) select(undefined);
+      state.setState({ isReading });
+    },
+
+    setOnLightTable(noteId: string, isOn: boolean): void {
+      const others = state.getState().onLightTable.filter((id) => id !== noteId);
+      const onLightTable = isOn ? [...others, noteId] : others;
+      state.setState({ onLightTable });
+      // On a full device the choice lasts only while the shot is open.
+      store.write({ put: [[lightTableKey, JSON.stringify(onLightTable)]] }).catch(() => false);
+    },
+
+    dispose(): void {
+      for (const stop of stops) stop();
+      drawOvers.dispose();
+      list.close();
+    },
+  };
+}
