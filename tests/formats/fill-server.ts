@@ -84,6 +84,14 @@ async function addShotWithHistory(server: TestServer, admin: Person, filmId: str
   );
 }
 
+/** An assignment, which reaches the artist's inbox, and mail that is turned off. */
+async function addProduction(admin: Person, filmId: string, shotId: string): Promise<void> {
+  const [, artist] = await admin.json<{ userId: string }[]>('GET', `/films/${filmId}/members`);
+  const plan = { stage: 'rough', assigneeId: artist!.userId, dueDate: '2027-03-31', brief: 'Hold the look.' };
+  await admin.json('PATCH', `/shots/${shotId}`, plan);
+  await admin.json('PUT', '/me/inbox/settings', { email: false });
+}
+
 /** Gives the admin, the empty shot for the devices, and the paths that show what was made. */
 export async function fillServer(server: TestServer, providers: ProviderStandIn) {
   const admin = await signedIn(server, 'admin@example.com');
@@ -97,6 +105,7 @@ export async function fillServer(server: TestServer, providers: ProviderStandIn)
     ...(await addTeam(server, providers, admin, filmId)),
     ...(await addShotWithHistory(server, admin, filmId)),
   ];
+  await addProduction(admin, filmId, shotId);
 
   // With upkeep stopped, an export and a deleted film stay as a crash would leave them.
   await server.services.chores.close();

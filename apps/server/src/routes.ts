@@ -9,12 +9,14 @@ import { filmRoutes } from './features/films/routes.ts';
 import { frameRoutes } from './features/frames/routes.ts';
 import { imageRoutes } from './features/images/routes.ts';
 import { importRoutes } from './features/imports/routes.ts';
+import { inboxRoutes } from './features/inbox/routes.ts';
 import { liveRoutes } from './features/live/routes.ts';
 import { lockRoutes } from './features/locks/routes.ts';
 import { mediaRoutes } from './features/media/routes.ts';
 import { noteRoutes } from './features/notes/routes.ts';
 import { onionRoutes } from './features/onion/routes.ts';
 import { paletteRoutes } from './features/palettes/routes.ts';
+import { productionRoutes } from './features/production/routes.ts';
 import { shotRoutes } from './features/shots/routes.ts';
 import { shotSyncRoutes } from './features/shots/sync-routes.ts';
 import { soundRoutes } from './features/sound/routes.ts';
@@ -38,6 +40,8 @@ const FEATURES: readonly ((app: Routes, services: Services) => void | Promise<vo
   lockRoutes,
   versionRoutes,
   noteRoutes,
+  productionRoutes,
+  inboxRoutes,
   liveRoutes,
   mediaRoutes,
   frameRoutes,

@@ -1,5 +1,6 @@
 import type { Point } from '@pegbar/render';
 import { acrossDrawings } from './across/across.ts';
+import { guardApproval } from './approval/approval-guard.ts';
 import { EditQueue } from './editing/edit-queue.ts';
 import type { Editing } from './editing/editing.ts';
 import { History } from './editing/history.ts';
@@ -50,6 +51,7 @@ export async function openEditor(workspace: Workspace, shotId: string, options: 
   const playback = new Playback({ cursor, previews, clock, fps });
   const claims = new LayerClaims({ replica, cursor, clock, onAnswer: () => queue.wake() });
   const history = new History({ replica, cursor, queue, playback, claims, notify });
+  const approval = guardApproval({ replica, history, queue });
   const releaseUndoFiles = replica.keepFilesOf(() => history.ops);
   const editing: Editing = {
     canvasSize,
@@ -113,6 +115,7 @@ export async function openEditor(workspace: Workspace, shotId: string, options: 
     queue,
     history,
     claims,
+    approval,
     playback,
     timeline: timelineCommands(editing, playback, { replica, workspace }),
     layers: layerCommands(editing),
@@ -143,6 +146,7 @@ export async function openEditor(workspace: Workspace, shotId: string, options: 
         live,
         notes,
         claims,
+        approval,
         across,
         sound,
         lightTable,

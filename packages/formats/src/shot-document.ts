@@ -1,4 +1,4 @@
-import type { ShotContent, Soundtrack } from '@pegbar/model';
+import type { PortableProduction, ShotContent, Soundtrack } from '@pegbar/model';
 
 /** A shot apart from any server: what every import gives, and every export takes. */
 export interface ShotDocument {
@@ -8,6 +8,7 @@ export interface ShotDocument {
   readonly fps: number;
   /** An import makes up its `filmId`, and the keys under it. */
   readonly content: ShotContent;
+  readonly production?: PortableProduction | undefined;
   readonly soundtrack?: Soundtrack | undefined;
   /** A layer's PNG or a piece of a sound, by its key. Files are read as needed, so a long shot is never all in memory. */
   readFile(key: string): Promise<Uint8Array>;

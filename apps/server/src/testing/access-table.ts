@@ -55,6 +55,11 @@ export const ROUTES: Record<string, readonly [Statuses, body?: unknown]> = {
   'GET /me': [users()],
   'PATCH /me': [users(), { displayName: 'Ub' }],
   'DELETE /me': [users(204)],
+  'GET /me/shots': [users()],
+  'GET /me/inbox': [users()],
+  'POST /me/inbox/read': [users(), { through: '2027-01-01T00:00:00Z' }],
+  'GET /me/inbox/settings': [users()],
+  'PUT /me/inbox/settings': [users(), { email: false }],
 
   'GET /films': [users()],
   'POST /films': [users(201), { title: 'Pilot' }],
@@ -82,6 +87,7 @@ export const ROUTES: Record<string, readonly [Statuses, body?: unknown]> = {
   'POST /invitations/{id}/decline': [invitee],
 
   'GET /films/{id}/shots': [members()],
+  'GET /films/{id}/shots.csv': [members()],
   'POST /films/{id}/shots': [admins(201), { name: 'Next' }],
   'POST /films/{id}/shots/reorder': [admins(), made(async ({ shot }) => ({ ids: [(await shot()).id] }))],
   'POST /films/{id}/shots/from-content': [members(201), made((scene) => scene.shotToSave())],

@@ -22,6 +22,10 @@ interface CardProps {
   badge: string;
   /** A control of its own on the picture's corner, such as who is in it. */
   aside?: ReactNode;
+  /** Before the detail, such as a status. */
+  chip?: ReactNode;
+  /** An icon button beside the menu's. */
+  action?: ReactNode;
   onOpen: () => void;
   /** Alt with an arrow key, which moves it without a drag. */
   onStep?: ((direction: 'earlier' | 'later') => void) | undefined;
@@ -35,7 +39,8 @@ const STEP_KEYS: Partial<Record<string, 'earlier' | 'later'>> = {
   ArrowDown: 'later',
 };
 
-export function Card({ id, title, detail, picture, badge, aside, onOpen, onStep, menu }: CardProps) {
+export function Card(props: CardProps) {
+  const { id, title, detail, picture, badge, aside, chip, action, onOpen, onStep, menu } = props;
   const menuButton = useRef<View>(null);
   const [menuAt, setMenuAt] = useState<Anchor>();
   const contextPress = useContextPress(setMenuAt);
@@ -68,13 +73,16 @@ export function Card({ id, title, detail, picture, badge, aside, onOpen, onStep,
           {badge}
         </Text>
       </View>
-      <View style={[styles.below, menu && styles.besideMenu]}>
+      <View style={[styles.below, menu && styles.besideMenu, action !== undefined && styles.besideBoth]}>
         <Text strong numberOfLines={1}>
           {title}
         </Text>
-        <Text id={detailId} size="small" secondary numberOfLines={1}>
-          {detail}
-        </Text>
+        <View id={detailId} style={styles.details}>
+          <CardRemarks value={setRemarks}>{chip}</CardRemarks>
+          <Text size="small" secondary numberOfLines={1} style={styles.detail}>
+            {detail}
+          </Text>
+        </View>
       </View>
     </Touchable>
   );
@@ -95,6 +103,7 @@ export function Card({ id, title, detail, picture, badge, aside, onOpen, onStep,
         face
       )}
       {aside && <View style={styles.aside}>{aside}</View>}
+      {action && <View style={styles.action}>{action}</View>}
       {menu && (
         <IconButton
           ref={menuButton}
@@ -143,5 +152,9 @@ const styles = StyleSheet.create({
   },
   aside: { position: 'absolute', top: 0, right: 0, maxWidth: '55%', pointerEvents: 'box-none' },
   besideMenu: { paddingRight: sizes.target + space.sm },
-  menuButton: { position: 'absolute', right: space.xs, bottom: space.sm },
+  besideBoth: { paddingRight: 2 * sizes.target },
+  details: { flexDirection: 'row', alignItems: 'center', gap: space.sm },
+  detail: { flexShrink: 1 },
+  action: { position: 'absolute', right: sizes.target, bottom: space.md - 2 },
+  menuButton: { position: 'absolute', right: 0, bottom: space.md - 2 },
 });

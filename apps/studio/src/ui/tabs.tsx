@@ -1,3 +1,4 @@
+import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Text } from './text';
 import { colors, space } from './tokens';
@@ -7,9 +8,11 @@ interface TabsProps<Tab extends string> {
   tabs: readonly Tab[];
   selected: Tab;
   onSelect: (tab: Tab) => void;
+  /** Controls at the row's end. */
+  children?: ReactNode;
 }
 
-export function Tabs<Tab extends string>({ tabs, selected, onSelect }: TabsProps<Tab>) {
+export function Tabs<Tab extends string>({ tabs, selected, onSelect, children }: TabsProps<Tab>) {
   return (
     <View style={styles.rule}>
       <View role="tablist" style={styles.tabs}>
@@ -28,12 +31,13 @@ export function Tabs<Tab extends string>({ tabs, selected, onSelect }: TabsProps
           </Touchable>
         ))}
       </View>
+      {children}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  rule: { borderBottomWidth: 1, borderBottomColor: colors.panel },
+  rule: { flexDirection: 'row', gap: space.lg, borderBottomWidth: 1, borderBottomColor: colors.panel },
   // The first label lines up with the content below, and its target reaches past it.
   tabs: { flexDirection: 'row', gap: space.xs, marginHorizontal: -space.md, marginBottom: -1 },
   tab: {

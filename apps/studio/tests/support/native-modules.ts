@@ -78,3 +78,5 @@ jest.mock('../../../../node_modules/expo-sharing/build/SharingNativeModule', () 
 }));
 
 jest.mock('expo-clipboard', () => ({ setStringAsync: jest.fn(() => Promise.resolve(true)) }));
+
+jest.mock('@react-native-community/datetimepicker', () => 'DateTimePicker');

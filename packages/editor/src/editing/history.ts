@@ -49,6 +49,7 @@ export class History {
   readonly #parts: HistoryParts;
   readonly #undos: HistoryStep[] = [];
   readonly #redos: HistoryStep[] = [];
+  readonly #listeners = new Set<(reverse: () => void) => void>();
 
   constructor(parts: HistoryParts) {
     this.#parts = parts;
@@ -67,6 +68,12 @@ export class History {
   /** Why no edit can begin at present, if so. */
   get reasonReadOnly(): string | undefined {
     return this.#parts.replica.reasonReadOnly;
+  }
+
+  /** Tells of each edit, undo and redo as it joins the outbox, with the way to take it back. Returns the way to stop. */
+  onStep(listener: (reverse: () => void) => void): () => void {
+    this.#listeners.add(listener);
+    return () => this.#listeners.delete(listener);
   }
 
   /** Call it at pen-down. */
@@ -94,6 +101,7 @@ export class History {
     claims.noteEdit(op);
     options.select?.();
     this.#add(this.#step(outcome.inverse, before, options.at ?? cursor.place()));
+    this.#tellOfStep(this.#undos);
     return true;
   }
 
@@ -156,8 +164,14 @@ export class History {
       claims.noteEdit(step.op);
       to.push(this.#step(outcome.inverse, step.showReversed, step.show));
       cursor.goTo(step.show);
+      this.#tellOfStep(to);
     }
     this.#publish();
+  }
+
+  #tellOfStep(addedTo: readonly HistoryStep[]): void {
+    for (const listener of this.#listeners)
+      listener(() => (addedTo === this.#undos ? this.undo() : this.redo()));
   }
 
   #publish(): void {

@@ -59,6 +59,7 @@ export async function readShotFolder(tree: FileTree, name: string, convert?: Con
       width: stored.width,
       height: stored.height,
       fps: stored.fps,
+      production: stored.production,
       content: contentOf(stored, files, isOurs ? undefined : convert),
       soundtrack: soundtrack && { name: soundtrack.name, sound: files.sound(soundtrack.sound) },
       readFile: files.readFile,

@@ -10,6 +10,8 @@ import {
   motionSettingsSchema,
   nameSchema,
   sequenceFieldsSchema,
+  NEW_PRODUCTION,
+  productionSchema,
   SHOT_DEFAULTS,
   sideSchema,
   soundClipFieldsSchema,
@@ -85,6 +87,7 @@ const soundClipSchema = anyCaseObject({
 
 const soundtrack = anyCaseObject({ name: nameSchema, sound: storedSoundSchema }).optional();
 const use = soundtrackUseSchema.shape;
+const production = productionSchema.shape;
 const size = {
   width: sideSchema.default(SHOT_DEFAULTS.width),
   height: sideSchema.default(SHOT_DEFAULTS.height),
@@ -97,6 +100,12 @@ export const storedShotSchema = anyCaseObject({
   ...size,
   fps: z.int().min(1).max(240).default(SHOT_DEFAULTS.fps),
   cutFrames: cutFramesSchema.nullable().default(null),
+  production: anyCaseObject({
+    stage: production.stage.default(NEW_PRODUCTION.stage),
+    status: production.status.default(NEW_PRODUCTION.status),
+    dueDate: production.dueDate.default(null),
+    brief: production.brief.default(''),
+  }).optional(),
   camera: storedKeysSchema,
   sequences: z.array(z.unknown(), 'List the sequences of the shot.').pipe(listOf(sequenceSchema).unwrap()),
   soundClips: listOf(soundClipSchema).refine(

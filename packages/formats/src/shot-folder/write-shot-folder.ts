@@ -54,7 +54,7 @@ function storedLayers(layers: readonly LayerNode[], fileOf: (key: string, index:
 }
 
 function storedShot(shot: ShotDocument, media: Media, folder: string) {
-  const { name, width, height, fps, content } = shot;
+  const { name, width, height, fps, production, content } = shot;
   const folderFor = uniqueNamer();
   for (const taken of ['sounds', SHOT_FILE, FILM_FILE]) folderFor(taken);
   const sequences = content.sequences.map(({ id: _id, order: _order, drawings, ...sequence }) => {
@@ -74,7 +74,7 @@ function storedShot(shot: ShotDocument, media: Media, folder: string) {
     sound: media.sound(shot, clip.sound),
   }));
   const { cutFrames = null, camera, soundtrackUse } = content;
-  return { name, width, height, fps, cutFrames, camera, sequences, soundClips, soundtrackUse };
+  return { name, width, height, fps, cutFrames, production, camera, sequences, soundClips, soundtrackUse };
 }
 
 /** The files of a shot folder, which zipped are a `.pegbar`: of a film, or without `film` of one shot. */

@@ -40,6 +40,9 @@ export const productionSchema = z.object({
 });
 export type Production = z.infer<typeof productionSchema>;
 
+/** What goes into a file. An assignee means nothing on another server. */
+export type PortableProduction = Omit<Production, 'assigneeId'>;
+
 export const NEW_PRODUCTION: Production = {
   stage: 'boards',
   status: 'todo',
@@ -53,10 +56,34 @@ export function maySetStatus(role: Role, status: Status): boolean {
 }
 
 /** Those that judge the artwork as it stands, so a named version is kept of it. */
-export function isMilestone(status: Status): status is 'inReview' | 'retake' | 'approved' {
-  return status !== 'todo' && status !== 'inProgress';
+export function isMilestone(status: string): status is 'inReview' | 'retake' | 'approved' {
+  return status === 'inReview' || status === 'retake' || status === 'approved';
 }
 
 export function stageAfter(stage: Stage): Stage | undefined {
   return STAGES[STAGES.indexOf(stage) + 1];
+}
+
+export interface StageProgress {
+  readonly stage: Stage;
+  /** The frames of the shots that are approved in this stage, or have moved past it. */
+  readonly doneFrames: number;
+  /** Of those that are in it, by status. */
+  readonly frames: Readonly<Record<Status, number>>;
+}
+
+const noFrames = () => Object.fromEntries(STATUSES.map((status) => [status, 0])) as Record<Status, number>;
+
+/** Counts film, not shots: a ten-second shot is more work than a cutaway. */
+export function progressByStage(
+  shots: readonly (Pick<Production, 'stage' | 'status'> & { frameCount: number })[],
+): StageProgress[] {
+  const stages = STAGES.map((stage) => ({ stage, doneFrames: 0, frames: noFrames() }));
+  for (const { stage, status, frameCount } of shots) {
+    const index = STAGES.indexOf(stage);
+    stages[index]!.frames[status] += frameCount;
+    for (const done of stages.slice(0, status === 'approved' ? index + 1 : index))
+      done.doneFrames += frameCount;
+  }
+  return stages;
 }

@@ -53,3 +53,13 @@ export function describeEntry({ kind, actorName, shotName, stage }: InboxEntry):
     reply: `${who} replied to a note on ${shot}`,
   }[kind];
 }
+
+/** On `/ws/users/{id}`. After any but a pong, fetch the inbox again. */
+export interface FromInbox {
+  readonly type: 'welcome' | 'inbox' | 'pong';
+}
+
+/** The app's page for an entry. It opens without taking the shot's lock. */
+export function entryAddress({ shotId, frame, noteId }: InboxEntry) {
+  return `/shot/${shotId}?watch=1&frame=${frame}${noteId ? `&note=${noteId}` : ''}` as const;
+}

@@ -4,7 +4,7 @@ import { idSchema, nameSchema, positionSchema, sideSchema } from '../fields.ts';
 import { LIMITS } from '../limits.ts';
 import { productionSchema } from '../records/production.ts';
 import { keysSchema } from '../records/motion.ts';
-import { cutFramesSchema } from '../records/shot.ts';
+import { cutFramesSchema, shotSchema } from '../records/shot.ts';
 import { soundtrackUseSchema } from '../records/sound.ts';
 
 /** `POST /films/{id}/shots` */
@@ -53,3 +53,7 @@ export const shotFromContentSchema = shotInputSchema.extend({
   soundtrackUse: soundtrackUseSchema,
 });
 export type ShotFromContent = z.infer<typeof shotFromContentSchema>;
+
+/** `GET /me/shots` */
+export const assignedShotSchema = shotSchema.extend({ filmTitle: nameSchema });
+export type AssignedShot = z.infer<typeof assignedShotSchema>;

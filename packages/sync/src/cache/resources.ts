@@ -1,3 +1,4 @@
+import { NEW_PRODUCTION } from '@pegbar/model';
 import { parseStored, type DeviceStore } from '../device-store.ts';
 import { ProblemError, type ServerApi } from '../server-api.ts';
 import { resourceKey } from './store-keys.ts';
@@ -7,7 +8,10 @@ export const isGone = (error: unknown) => error instanceof ProblemError && error
 /** The server's last answer to a GET, if this device has it. */
 export async function storedResource<Value>(store: DeviceStore, path: string): Promise<Value | undefined> {
   const stored = await store.get(resourceKey(path));
-  return stored === undefined ? undefined : parseStored<Value>(stored);
+  if (stored === undefined) return undefined;
+  if (!path.endsWith('/shots')) return parseStored<Value>(stored);
+  // An older app stored its shots without these fields.
+  return parseStored<object[]>(stored).map((shot) => ({ ...NEW_PRODUCTION, ...shot })) as Value;
 }
 
 /** The copy is a convenience: a full or slow device must not hold up the server's answer. */

@@ -1,4 +1,4 @@
-import type { FromFilm, FromShot, ToFilm, ToShot } from '@pegbar/model';
+import type { FromFilm, FromInbox, FromShot, ToFilm, ToShot } from '@pegbar/model';
 
 /** A line to the others in a film or a shot. Nothing that is saved depends on it. */
 export interface RealtimeChannel<Outgoing> {
@@ -18,9 +18,14 @@ export interface ChannelListener<Incoming> {
 export interface Realtime {
   film(filmId: string, listener: ChannelListener<FromFilm>): RealtimeChannel<ToFilm>;
   shot(shotId: string, listener: ChannelListener<FromShot>): RealtimeChannel<ToShot>;
+  inbox(userId: string, listener: ChannelListener<FromInbox>): RealtimeChannel<never>;
 }
 
 const NO_CHANNEL: RealtimeChannel<unknown> = { send: () => undefined, close: () => undefined };
 
 /** Never connects: nobody else is shown, and everything else works. */
-export const NO_REALTIME: Realtime = { film: () => NO_CHANNEL, shot: () => NO_CHANNEL };
+export const NO_REALTIME: Realtime = {
+  film: () => NO_CHANNEL,
+  shot: () => NO_CHANNEL,
+  inbox: () => NO_CHANNEL,
+};

@@ -132,5 +132,6 @@ export function socketRealtime(parts: SocketParts): Realtime {
   return {
     film: (id, listener) => new SocketChannel(parts, `/ws/films/${encodeURIComponent(id)}`, listener),
     shot: (id, listener) => new SocketChannel(parts, `/ws/shots/${encodeURIComponent(id)}`, listener),
+    inbox: (id, listener) => new SocketChannel(parts, `/ws/users/${encodeURIComponent(id)}`, listener),
   };
 }

@@ -17,7 +17,7 @@ import { guardRoutes } from './guard.ts';
 
 // The table of routes is in testing/access-table.ts.
 
-const SOCKETS = ['/ws/films/{id}', '/ws/shots/{id}'];
+const SOCKETS = ['/ws/films/{id}', '/ws/shots/{id}', '/ws/users/{id}'];
 const routesWhere = (fits: (statuses: readonly number[], route: string) => boolean) =>
   Object.keys(ROUTES).filter((route) => fits(ROUTES[route]![0], route));
 
@@ -81,14 +81,15 @@ test.each(Object.keys(ROUTES))('%s lets in only those whom it should', async (ro
   expect(await Promise.all(statuses)).toEqual(expected);
 });
 
-test.each(SOCKETS)('%s lets in only members', async (route) => {
+test.each(SOCKETS)('%s lets in only members, or its owner', async (route) => {
   const outcomes = [];
   for (const who of CALLERS) {
     const caller: Partial<Person> = await target.callers[who]();
     outcomes.push(await socketOutcome(route, caller.token));
   }
   const { signedOut, gone } = SOCKET_CLOSED;
-  expect(outcomes).toEqual([signedOut, gone, gone, 'welcome', 'welcome']);
+  const forAdmin = route.includes('/users/') ? gone : 'welcome';
+  expect(outcomes).toEqual([signedOut, gone, gone, 'welcome', forAdmin]);
   expect(await socketOutcome(route, intruder.token, { [recordsIn(route)[0]!]: 'not-an-id' })).toBe(gone);
 });
 

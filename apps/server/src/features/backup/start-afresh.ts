@@ -32,6 +32,8 @@ async function endSignIns(db: Queries): Promise<void> {
 export async function startAfresh(db: Queries, keepSignIns: boolean): Promise<void> {
   await startNewEpoch(db);
   for (const table of PASSING) await db.deleteFrom(table).execute();
+  // They may have been mailed since.
+  await db.updateTable('inboxEntries').set({ mailAt: null }).where('mailAt', 'is not', null).execute();
   // The backup's own hold on the files.
   await db.deleteFrom('fileReferences').where('expiresAt', 'is not', null).execute();
   if (!keepSignIns) await endSignIns(db);

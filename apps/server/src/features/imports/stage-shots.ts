@@ -128,6 +128,7 @@ export async function stageShots(
       name,
       width,
       height,
+      production: document.production,
       content: isRetimed ? retimed(own, SHOT_DEFAULTS.fps / fps, lose) : own,
       soundtrack: soundtrack && {
         ...soundtrack,

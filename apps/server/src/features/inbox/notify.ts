@@ -1,12 +1,13 @@
 import type { InboxEntry } from '@pegbar/model';
 import { randomUUID } from 'node:crypto';
-import { MINUTE_MS, timestamp } from '../../platform/clock.ts';
+import { DAY_MS, MINUTE_MS, timestamp } from '../../platform/clock.ts';
 import { publishAfterCommit } from '../../platform/database/after-commit.ts';
 import type { Queries } from '../../platform/database/database.ts';
 import type { Edit, ShotRow } from '../shots/shot-rows.ts';
 
 /** A review brings a run of notes and a verdict, which should share one mail. */
 export const MAIL_AFTER_MS = 10 * MINUTE_MS;
+const KEPT_MS = 180 * DAY_MS;
 const EXCERPT_CHARACTERS = 160;
 
 export const inboxTopic = (userId: string) => `inbox:${userId}`;
@@ -40,6 +41,11 @@ export async function notify(
   const members = await db.selectFrom('members').select('userId').where('filmId', '=', shot.filmId).execute();
   const userIds = members.map(({ userId }) => userId).filter((id) => id !== edit.userId && to.includes(id));
   if (userIds.length === 0) return;
+  await db
+    .deleteFrom('inboxEntries')
+    .where('userId', 'in', userIds)
+    .where('createdAt', '<', timestamp(Date.parse(edit.at) - KEPT_MS))
+    .execute();
   const entry = {
     shotId: shot.id,
     stage: shot.stage,

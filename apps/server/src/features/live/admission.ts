@@ -2,7 +2,7 @@ import type { User } from '@pegbar/model';
 import { decodeJwt } from 'jose';
 import { MINUTE_MS } from '../../platform/clock.ts';
 import type { Services } from '../../services.ts';
-import { membersOf } from '../access/access.ts';
+import { membersOf, ownerOf } from '../access/access.ts';
 import { admit } from '../access/guard.ts';
 import type { Connection } from './connection.ts';
 import { userTopic } from './topics.ts';
@@ -21,9 +21,9 @@ export interface Admission {
 export async function admitSocket(
   services: Services,
   connection: Connection,
-  { token, of, id }: { token: string; of: 'film' | 'shot'; id: string },
+  { token, of, id }: { token: string; of: 'film' | 'shot' | 'user'; id: string },
 ): Promise<Admission> {
-  const admitted = () => admit(services, token, membersOf(of), { id });
+  const admitted = () => admit(services, token, of === 'user' ? ownerOf(of) : membersOf(of), { id });
   const admission: Admission & { user: User } = { user: await admitted() };
   const expiresAtMs = (decodeJwt(token).exp ?? Infinity) * 1000;
   let timer: ReturnType<typeof setTimeout> | undefined;

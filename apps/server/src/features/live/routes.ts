@@ -6,6 +6,7 @@ import { WebSocketServer } from 'ws';
 import { GAP_TOPIC } from '../../platform/bus.ts';
 import type { Routes } from '../../platform/http/create-http-app.ts';
 import type { Services } from '../../services.ts';
+import { enterInbox } from '../inbox/inbox-socket.ts';
 import { admitSocket } from './admission.ts';
 import { CatchUp } from './catch-up.ts';
 import { Connection } from './connection.ts';
@@ -19,11 +20,11 @@ const GOING_AWAY = 1001;
 const SERVICE_RESTART = 1012;
 const CATCH_UP = 'catch sockets up';
 
-const ENTER = { film: enterFilm, shot: enterShot };
+const ENTER = { film: enterFilm, shot: enterShot, user: enterInbox };
 const SOCKET_PATH = new RegExp(`^/ws/(${Object.keys(ENTER).join('|')})s/([^/?]+)(?:\\?|$)`);
 export const SOCKET_ROUTES = Object.keys(ENTER).map((of) => `/ws/${of}s/{id}`);
 
-/** The two sockets. Anyone may connect, but hears nothing until a member's token has come in a hello. */
+/** The sockets. Anyone may connect, but hears nothing until a member's token has come in a hello. */
 export function liveRoutes(app: Routes, services: Services): void {
   const { database, bus, chores, clock } = services;
   const server = new WebSocketServer({ noServer: true, maxPayload: SOCKET_MESSAGE_BYTES, autoPong: false });
@@ -46,7 +47,7 @@ export function liveRoutes(app: Routes, services: Services): void {
 
   function upgrade(request: IncomingMessage, stream: Duplex, head: Buffer): void {
     const [, of, id] = SOCKET_PATH.exec(request.url ?? '') ?? [];
-    if (!id || (of !== 'film' && of !== 'shot')) return void stream.destroy();
+    if (!id || (of !== 'film' && of !== 'shot' && of !== 'user')) return void stream.destroy();
     server.handleUpgrade(request, stream, head, (socket) => {
       const connection = new Connection({ socket, stream, clock, onError });
       connections.add(connection);

@@ -31,7 +31,9 @@ export function shotCopyRoutes(app: Routes, { database, contents, clock }: Needs
       return database.write(async (db) => {
         const row = await requireShot(db, request.params.id);
         const { id: afterShotId, name, ...source } = row;
-        const copy = { ...source, afterShotId, name: nameWithSuffix(name, 'copy') };
+        // The copy is new work: nobody has it yet, and nobody has judged it.
+        const production = { stage: row.stage, brief: row.brief };
+        const copy = { ...source, production, afterShotId, name: nameWithSuffix(name, 'copy') };
         const content = await contents.load(db, row);
         const edit = { userId: callerOf(request).id, at: timestamp(clock()) };
         return shotOf(await createShotFrom(db, contents, { ...copy, content }, edit));

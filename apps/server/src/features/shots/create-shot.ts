@@ -1,4 +1,11 @@
-import { changesBetween, emptyContent, withChanges, type Shot, type ShotContent } from '@pegbar/model';
+import {
+  changesBetween,
+  emptyContent,
+  withChanges,
+  type PortableProduction,
+  type Shot,
+  type ShotContent,
+} from '@pegbar/model';
 import type { Queries } from '../../platform/database/database.ts';
 import { firstOffset } from '../sound/soundtracks.ts';
 import type { ContentStore } from './content-store.ts';
@@ -10,6 +17,7 @@ interface ShotSource extends Pick<Shot, 'filmId' | 'name' | 'width' | 'height' |
   readonly id?: string;
   /** Without one, or if that shot is gone, the new one comes last. */
   readonly afterShotId?: string | undefined;
+  readonly production?: Partial<PortableProduction> | undefined;
   /** A sound tree, whose files the film has. */
   readonly content: Pick<ShotContent, 'sequences' | 'camera' | 'soundClips' | 'soundtrackUse'>;
 }
@@ -18,11 +26,11 @@ interface ShotSource extends Pick<Shot, 'filmId' | 'name' | 'width' | 'height' |
 export async function createShotFrom(
   db: Queries,
   contents: ContentStore,
-  { id, filmId, name, width, height, cutFrames, afterShotId, content }: ShotSource,
+  { id, filmId, name, width, height, cutFrames, afterShotId, production, content }: ShotSource,
   edit: Edit,
 ): Promise<ShotRow> {
   const position = afterShotId === undefined ? undefined : await positionAfter(db, filmId, afterShotId);
-  const last = await appendEmptyShot(db, filmId, name, edit, { id, width, height, cutFrames });
+  const last = await appendEmptyShot(db, filmId, name, edit, { id, width, height, cutFrames, ...production });
   const row = position === undefined ? last : await moveShot(db, last, position);
 
   const empty = { ...emptyContent(filmId), cutFrames };

@@ -68,7 +68,7 @@ export async function countShots(db: Queries, filmId: string): Promise<number> {
   return (last ?? -1) + 1;
 }
 
-type OwnFields = Partial<Pick<Shot, 'id' | 'width' | 'height' | 'cutFrames'>>;
+type OwnFields = Partial<Pick<Shot, 'id' | 'width' | 'height' | 'cutFrames' | keyof Production>>;
 
 /** Adds a shot with no sequences at the film's end, of the film's size unless it brings its own. */
 export async function appendEmptyShot(

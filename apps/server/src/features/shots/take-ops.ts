@@ -21,6 +21,7 @@ import { listClaims } from '../claims/claim-rows.ts';
 import { announceShotUpdate } from '../live/announce.ts';
 import { missingAmong } from '../media/file-rows.ts';
 import { leaveNotesInPlace } from '../notes/note-rows.ts';
+import { reopenIfApproved } from '../production/reopen-approved.ts';
 import { requireSound } from '../sound/sound-rows.ts';
 import { trackWork } from '../versions/track-work.ts';
 import { idsOfOtherShots } from './content-rows.ts';
@@ -134,7 +135,7 @@ export async function takeOps(
   const next = await (outbox ? mergeAll : applyAll)(db, row.id, before, entries, claims);
   await trackWork(db, row, { ...next, before, outbox, hasCollided: next.notices.length > 0 }, edit);
   await leaveNotesInPlace(db, row, before, next.changes.drawings.deleted);
-  const saved = await contents.save(db, row, next, edit);
+  const saved = await contents.save(db, await reopenIfApproved(db, row, next.changes), next, edit);
 
   if (outbox && key && entries.length > 0) {
     applied = outbox.firstNumber + ops.length - 1;

@@ -6,7 +6,16 @@ import type { Routes } from '../../platform/http/create-http-app.ts';
 import { HttpProblem, notFound } from '../../platform/http/problem.ts';
 
 /** The app routes these itself. The API owns the plural paths. */
-const PAGES = ['/', '/sign-in', '/account', '/film/:id', '/shot/:id', '/reel/:id', '/invite/:token'];
+const PAGES = [
+  '/',
+  '/sign-in',
+  '/account',
+  '/inbox',
+  '/film/:id',
+  '/shot/:id',
+  '/reel/:id',
+  '/invite/:token',
+];
 
 /** Expo names a file after its content: `entry-<hash>.js`, `icon.<hash>@2x.png`. */
 const HASHED_NAME = /[.-][0-9a-f]{32}[.@]/;

@@ -2,6 +2,7 @@ import { provenEmail } from '@pegbar/model';
 import { router } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
+import { MailSetting } from '@/features/inbox/mail-setting';
 import { DeviceStorage } from '@/features/offline/device-storage';
 import { useSession } from '@/features/sign-in/session';
 import { Avatar } from '@/ui/avatar';
@@ -55,6 +56,9 @@ export function AccountScreen() {
               </View>
               <Button label="Change name" icon={Pencil} onPress={() => setShowing('name')} />
             </View>
+          </Section>
+          <Section title="Notifications">
+            <MailSetting />
           </Section>
           <Section title="Storage on this device">
             <DeviceStorage />

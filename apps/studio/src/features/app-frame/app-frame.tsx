@@ -8,6 +8,7 @@ import { useEffect, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { ExportHost } from '@/features/export/export-host';
+import { ShotDialogHost } from '@/features/production/shot-dialog-host';
 import { keepSavingWhileSignedIn } from '@/features/saving/workspace';
 import { queryClient, refreshResources } from '@/features/server-data/query-client';
 import { RequireSession } from '@/features/sign-in/require-session';
@@ -32,6 +33,7 @@ function screenLayout({ route, children }: { route: { name: string }; children: 
       <OverlayHost>
         {children}
         <ExportHost />
+        <ShotDialogHost />
       </OverlayHost>
     </RequireSession>
   );

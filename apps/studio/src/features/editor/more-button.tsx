@@ -5,6 +5,8 @@ import { useClipboardItems } from '@/features/canvas/clipboard-menu';
 import { useEditorExportItem } from '@/features/export/use-editor-export-item';
 import { useImportItem } from '@/features/import/use-import-item';
 import { useLockItems } from '@/features/locks/use-lock-items';
+import { detailsItem } from '@/features/production/status-items';
+import { useOpenShot } from '@/features/production/title-status';
 import { useOpenHistory } from '@/features/versions/history-host';
 import { useHardwareKeys } from '@/platform/hardware-keys';
 import { IconButton } from '@/ui/icon-button';
@@ -54,6 +56,7 @@ export function MoreButton() {
   const history = { label: 'Version history', icon: History, onPress: useOpenHistory() };
   const items = [
     ...useLockItems(),
+    detailsItem(useOpenShot()),
     history,
     useImportItem(),
     useEditorExportItem(),

@@ -3,6 +3,7 @@ import { SafeAreaView } from 'react-native-safe-area-context';
 import { Stage } from '@/features/canvas/stage';
 import { useImageDrop } from '@/features/image-import/use-image-drop';
 import { ImportDialog } from '@/features/import/import-dialog';
+import { ApprovalQuestion } from '@/features/production/approval-question';
 import { Timeline } from '@/features/timeline/timeline';
 import { HistoryHost } from '@/features/versions/history-host';
 import { colors } from '@/ui/tokens';
@@ -27,6 +28,7 @@ export function ShotEditor() {
         <Timeline />
       </OnePanelAtATime>
       <ImportDialog />
+      <ApprovalQuestion />
     </SafeAreaView>
   );
 }

@@ -9,6 +9,7 @@ import { OnionButton } from '@/features/light-table/onion-button';
 import { PeopleButtons, PeopleOverTitle } from '@/features/live/people-buttons';
 import { useOthers } from '@/features/live/use-people';
 import { TogetherSwitch } from '@/features/locks/together-switch';
+import { TitleStatus } from '@/features/production/title-status';
 import { CloudButton } from '@/features/saving/cloud-button';
 import { useResource } from '@/features/server-data/resource';
 import { IconButton } from '@/ui/icon-button';
@@ -47,9 +48,7 @@ function Title({ isPhone, holdsPeople }: { isPhone: boolean; holdsPeople: boolea
         {showsPeople ? (
           <PeopleOverTitle people={[someone, ...more]} />
         ) : (
-          <Text size="small" secondary numberOfLines={1}>
-            {film?.title ?? ' '}
-          </Text>
+          <TitleStatus filmTitle={film?.title} />
         )}
       </View>
       {!isPhone && <MoreButton />}
@@ -96,6 +95,6 @@ const styles = StyleSheet.create({
   end: { flexShrink: 0, justifyContent: 'flex-end' },
   snug: { flexGrow: 0, flexBasis: 'auto' },
   together: { marginHorizontal: space.sm },
-  names: { flexShrink: 1 },
-  namesWithPeople: { height: sizes.target, paddingTop: 2 },
+  names: { flexShrink: 1, minHeight: sizes.target, justifyContent: 'center' },
+  namesWithPeople: { height: sizes.target, paddingTop: 2, justifyContent: 'flex-start' },
 });

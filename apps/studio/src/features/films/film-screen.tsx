@@ -3,7 +3,9 @@ import { isGone } from '@pegbar/sync';
 import { router } from 'expo-router';
 import { useState } from 'react';
 import { ImportShotsButton } from '@/features/import/import-shots-button';
+import { InboxButton } from '@/features/inbox/inbox-button';
 import { useFilmChannel } from '@/features/live/film-channel';
+import { ShotFilters, type ShotFilter } from '@/features/production/shot-filter';
 import { StrandedNotices } from '@/features/saving/stranded-notice';
 import { useResource } from '@/features/server-data/resource';
 import { NewShotButton } from '@/features/shots/new-shot-button';
@@ -11,6 +13,7 @@ import { ShotsTab } from '@/features/shots/shots-tab';
 import { TeamTab } from '@/features/team/team-tab';
 import { Button } from '@/ui/button';
 import { SearchX } from '@/ui/icons';
+import { useLayoutClass } from '@/ui/layout-class';
 import { Page, PageSection } from '@/ui/page';
 import { EmptyState, ErrorState, LoadingState } from '@/ui/states';
 import { Tabs } from '@/ui/tabs';
@@ -19,12 +22,14 @@ import { FilmMenuButton } from './film-menu-button';
 
 const TABS = ['Shots', 'Team'] as const;
 
-/** "7 shots · 24s" */
+/** "7 shots · 24s · 2 approved" */
 function summary(shots: readonly Shot[]): string {
   const [first] = shots;
   if (!first) return 'No shots';
   const frames = shots.reduce((total, shot) => total + shot.frameCount, 0);
-  return `${counted(shots.length, 'shot')} · ${durationLabel(frames, first.fps)}`;
+  const approved = shots.filter(({ status }) => status === 'approved').length;
+  const parts = [counted(shots.length, 'shot'), durationLabel(frames, first.fps)];
+  return [...parts, ...(approved > 0 ? [`${approved} approved`] : [])].join(' · ');
 }
 
 const backToFilms = () => router.dismissTo('/');
@@ -46,6 +51,8 @@ export function FilmScreen({ filmId }: { filmId: string }) {
   const { value: film, error, retry } = useResource<MemberFilm>(path);
   const shots = useResource<Shot[]>(`${path}/shots`);
   const [tab, setTab] = useState<(typeof TABS)[number]>('Shots');
+  const [filter, setFilter] = useState<ShotFilter>({});
+  const isPhone = useLayoutClass() === 'phone';
   useFilmChannel(filmId);
 
   if (!film) {
@@ -65,17 +72,28 @@ export function FilmScreen({ filmId }: { filmId: string }) {
       onBack={backToFilms}
       actions={
         <>
+          {!(isPhone && canAddShot) && <InboxButton />}
           {canAddShot && <ImportShotsButton filmId={film.id} />}
-          {canAddShot && shots.value && <NewShotButton filmId={film.id} shots={shots.value} />}
+          {canAddShot && shots.value && (
+            <NewShotButton filmId={film.id} shots={shots.value} onAdded={() => setFilter({})} />
+          )}
           <FilmMenuButton film={film} onGone={backToFilms} />
         </>
       }
     >
       <StrandedNotices filmId={film.id} />
       <PageSection>
-        <Tabs tabs={TABS} selected={tab} onSelect={setTab} />
+        <Tabs tabs={TABS} selected={tab} onSelect={setTab}>
+          {tab === 'Shots' && Boolean(shots.value?.length) && (
+            <ShotFilters filmId={film.id} filter={filter} onChange={setFilter} />
+          )}
+        </Tabs>
       </PageSection>
-      {tab === 'Shots' ? <ShotsTab film={film} shots={shots} /> : <TeamTab film={film} />}
+      {tab === 'Shots' ? (
+        <ShotsTab film={film} shots={shots} filter={filter} onClearFilter={() => setFilter({})} />
+      ) : (
+        <TeamTab film={film} />
+      )}
     </Page>
   );
 }

@@ -1,9 +1,11 @@
-import type { FilmInput, MemberFilm, NamedInvitation } from '@pegbar/model';
+import type { AssignedShot, FilmInput, MemberFilm, NamedInvitation } from '@pegbar/model';
 import { router } from 'expo-router';
 import { useState } from 'react';
 import { AccountButton } from '@/features/account/account-button';
 import { NameOffer } from '@/features/account/name-offer';
 import { ImportShotsButton } from '@/features/import/import-shots-button';
+import { InboxButton } from '@/features/inbox/inbox-button';
+import { MyShots } from '@/features/production/my-shots';
 import { StrandedNotices } from '@/features/saving/stranded-notice';
 import { useResource } from '@/features/server-data/resource';
 import { ResourceView } from '@/features/server-data/resource-view';
@@ -29,6 +31,8 @@ export function FilmsScreen() {
   const { api } = useSession();
   const films = useResource<MemberFilm[]>('/films');
   const invitations = useResource<NamedInvitation[]>('/invitations');
+  const myShots = useResource<AssignedShot[]>('/me/shots');
+  useRefreshEvery(REFRESH_MS, myShots);
   useRefreshEvery(REFRESH_MS, films);
   useRefreshEvery(REFRESH_MS, invitations);
   const [naming, setNaming] = useState(false);
@@ -48,6 +52,7 @@ export function FilmsScreen() {
         <>
           <ImportShotsButton />
           {count > 0 && newFilm}
+          <InboxButton />
           <AccountButton />
         </>
       }
@@ -55,6 +60,7 @@ export function FilmsScreen() {
       <NameOffer />
       <StrandedNotices />
       <YourInvitations invitations={invitations.value ?? []} />
+      <MyShots shots={myShots.value ?? []} />
       <ResourceView resource={films} loadingLabel="Loading your films">
         {(list) =>
           list.length > 0 ? (

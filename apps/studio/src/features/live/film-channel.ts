@@ -1,10 +1,9 @@
 import type { FilmPart, FilmPresence, Shot } from '@pegbar/model';
 import { followFilm, systemClock } from '@pegbar/sync';
-import type { QueryFilters } from '@tanstack/react-query';
 import { useIsFocused } from 'expo-router';
 import { useEffect } from 'react';
 import { create } from 'zustand';
-import { queryClient, RESOURCE_KEY } from '@/features/server-data/query-client';
+import { queryClient, refetchResources, RESOURCE_KEY } from '@/features/server-data/query-client';
 import { useSession } from '@/features/sign-in/session';
 import { realtimeFor } from './realtime';
 
@@ -16,17 +15,12 @@ function partsShownBy(path: string, filmId: string): readonly FilmPart[] {
   if (!path.includes(filmId)) return [];
   if (path === `/films/${filmId}`) return ['film', 'team'];
   if (path === `/films/${filmId}/shots`) return ['shots'];
+  if (path === `/films/${filmId}/note-counts`) return ['notes'];
   return /\b(members|invitations)\b/.test(path) ? ['team'] : ['film'];
 }
 
 function refetch(filmId: string, parts: ReadonlySet<FilmPart>): void {
-  const filters: QueryFilters = {
-    queryKey: [RESOURCE_KEY],
-    predicate: ({ queryKey }) => partsShownBy(String(queryKey[1]), filmId).some((part) => parts.has(part)),
-  };
-  const fetchAgain = () => queryClient.invalidateQueries(filters, { cancelRefetch: false });
-  // An answer that is on its way may be from before the change. On a slow link, cancelling it would starve the list.
-  void (queryClient.isFetching(filters) > 0 ? fetchAgain().then(fetchAgain) : fetchAgain());
+  refetchResources((path) => partsShownBy(path, filmId).some((part) => parts.has(part)));
 }
 
 function reviseShots(filmId: string, revised: ReadonlyMap<string, Shot>): void {

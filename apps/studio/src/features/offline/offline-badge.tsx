@@ -3,11 +3,9 @@ import { storedResource } from '@pegbar/sync';
 import { keepPreviousData, useQuery } from '@tanstack/react-query';
 import { useIsFocused } from 'expo-router';
 import { StyleSheet, View } from 'react-native';
-import { useCardRemark } from '@/ui/card-remark';
-import { Icon } from '@/ui/icon';
-import { Check, CloudDownload, CloudUpload, HardDrive, type LucideIcon } from '@/ui/icons';
-import { Text } from '@/ui/text';
-import { colors, radius, space } from '@/ui/tokens';
+import { CardPill } from '@/ui/card-pill';
+import { Check, CloudDownload, CloudUpload, HardDrive } from '@/ui/icons';
+import { colors, space } from '@/ui/tokens';
 import { useDevice } from './keep-for-offline';
 
 /** Whether the device has all of a shot, or without `shotId` all of a film. */
@@ -29,18 +27,6 @@ function useAvailability(filmId: string, shotId: string | undefined, version: st
   }).data;
 }
 
-function Pill({ icon, color, label }: { icon: LucideIcon; color: string; label: string }) {
-  useCardRemark(label);
-  return (
-    <View style={styles.pill}>
-      <Icon icon={icon} color={color} size={14} />
-      <Text size="small" strong tabular numberOfLines={1} style={styles.label}>
-        {label}
-      </Text>
-    </View>
-  );
-}
-
 function OfflineBadge({ filmId, shotId, version }: { filmId: string; shotId?: string; version: string }) {
   const id = shotId ?? filmId;
   const { shotIds = [], isWhole } = useAvailability(filmId, shotId, version) ?? {};
@@ -56,18 +42,18 @@ function OfflineBadge({ filmId, shotId, version }: { filmId: string; shotId?: st
 
   function availability() {
     if (isKept && percent !== undefined)
-      return <Pill icon={CloudDownload} color={colors.information} label={`Downloading ${percent}%`} />;
-    if (isKept && isWhole) return <Pill icon={HardDrive} color={colors.good} label="Kept" />;
+      return <CardPill icon={CloudDownload} color={colors.information} label={`Downloading ${percent}%`} />;
+    if (isKept && isWhole) return <CardPill icon={HardDrive} color={colors.good} label="Kept" />;
     if (isKept && isWhole === false)
-      return <Pill icon={CloudDownload} color={colors.icon} label="Waiting to download" />;
+      return <CardPill icon={CloudDownload} color={colors.icon} label="Waiting to download" />;
     return (
-      isWhole && shotIds.length > 0 && <Pill icon={Check} color={colors.icon} label="Available offline" />
+      isWhole && shotIds.length > 0 && <CardPill icon={Check} color={colors.icon} label="Available offline" />
     );
   }
 
   return (
     <View style={styles.corner}>
-      {isUnsent && <Pill icon={CloudUpload} color={colors.danger} label="Unsent work" />}
+      {isUnsent && <CardPill icon={CloudUpload} color={colors.danger} label="Unsent work" />}
       {availability()}
     </View>
   );
@@ -92,15 +78,4 @@ const styles = StyleSheet.create({
     gap: space.xs,
     pointerEvents: 'none',
   },
-  pill: {
-    maxWidth: '100%',
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: space.xs,
-    paddingHorizontal: space.sm,
-    paddingVertical: 2,
-    borderRadius: radius.control,
-    backgroundColor: colors.scrim,
-  },
-  label: { flexShrink: 1 },
 });

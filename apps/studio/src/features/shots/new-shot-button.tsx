@@ -11,7 +11,13 @@ import { colors } from '@/ui/tokens';
 import { nextShotName } from './next-shot-name';
 import { revealShot } from './shot-to-reveal';
 
-export function NewShotButton({ filmId, shots }: { filmId: string; shots: readonly Shot[] }) {
+interface NewShotButtonProps {
+  filmId: string;
+  shots: readonly Shot[];
+  onAdded: () => void;
+}
+
+export function NewShotButton({ filmId, shots, onAdded }: NewShotButtonProps) {
   const { api } = useSession();
   const [asking, setAsking] = useState(false);
   const button = { label: 'New shot', icon: Plus, onPress: () => setAsking(true) };
@@ -20,6 +26,7 @@ export function NewShotButton({ filmId, shots }: { filmId: string; shots: readon
 
   async function create(name: string) {
     revealShot((await api.json<Shot>('POST', `/films/${filmId}/shots`, { name })).id);
+    onAdded();
     await refreshResources();
   }
 

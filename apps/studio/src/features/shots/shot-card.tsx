@@ -1,13 +1,15 @@
-import { durationLabel, type Shot } from '@pegbar/model';
+import { durationLabel, STAGE_NAMES, type Shot, type TeamMember } from '@pegbar/model';
 import { router } from 'expo-router';
 import { exportShotItem } from '@/features/export/subject';
 import { ShotPeople } from '@/features/live/shot-people';
 import { useKeepShotItems } from '@/features/offline/keep-items';
 import { ShotOfflineBadge } from '@/features/offline/offline-badge';
+import { AssigneeButton, CardFacts } from '@/features/production/card-facts';
+import { StatusChip } from '@/features/production/status-chip';
+import { detailsItem, useNextStepItems } from '@/features/production/status-items';
 import { Card } from '@/ui/card';
 import { ArrowLeft, ArrowRight, Copy, Eye, Hash, Pencil, Trash2 } from '@/ui/icons';
 import type { MenuItem } from '@/ui/menu';
-import { timeAgo } from '@/ui/wording';
 import { ShotPicture } from './shot-picture';
 
 export type ShotAction = 'rename' | 'duplicate' | 'earlier' | 'later' | 'place' | 'delete';
@@ -15,14 +17,18 @@ export type ShotAction = 'rename' | 'duplicate' | 'earlier' | 'later' | 'place' 
 interface ShotCardProps {
   shot: Shot;
   shotCount: number;
+  assignee: TeamMember | undefined;
+  openNotes: number;
   /** For an admin. */
   onAction: ((action: ShotAction, shot: Shot) => void) | undefined;
 }
 
-export function ShotCard({ shot, shotCount, onAction }: ShotCardProps) {
+export function ShotCard({ shot, shotCount, assignee, openNotes, onAction }: ShotCardProps) {
   const forAdmins = (action: ShotAction, item: Omit<MenuItem, 'onPress'>, isPossible = true): MenuItem[] =>
     onAction && isPossible ? [{ ...item, onPress: () => onAction(action, shot) }] : [];
   const menu = [
+    ...useNextStepItems(shot, onAction ? 'admin' : 'artist'),
+    detailsItem(shot),
     ...forAdmins('rename', { label: 'Rename', icon: Pencil }),
     ...forAdmins('duplicate', { label: 'Duplicate', icon: Copy }),
     ...forAdmins('earlier', { label: 'Move earlier', icon: ArrowLeft }, shot.position > 0),
@@ -37,11 +43,14 @@ export function ShotCard({ shot, shotCount, onAction }: ShotCardProps) {
     <Card
       id={shot.id}
       title={shot.name}
-      detail={`Changed ${timeAgo(shot.updatedAt)}`}
+      chip={<StatusChip status={shot.status} />}
+      detail={STAGE_NAMES[shot.stage]}
+      action={<AssigneeButton shot={shot} assignee={assignee} canAssign={onAction !== undefined} />}
       picture={
         <>
           <ShotPicture shotId={shot.id} revision={shot.revision} />
           <ShotOfflineBadge shot={shot} />
+          <CardFacts shot={shot} openNotes={openNotes} />
         </>
       }
       badge={durationLabel(shot.frameCount, shot.fps)}

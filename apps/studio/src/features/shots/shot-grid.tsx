@@ -1,7 +1,10 @@
-import type { Shot } from '@pegbar/model';
+import type { MemberFilm, NoteCount, Shot } from '@pegbar/model';
 import { useCallback, useLayoutEffect, useRef, useState } from 'react';
+import { useTeam } from '@/features/production/film-team';
+import { isFiltering, matches, type ShotFilter } from '@/features/production/shot-filter';
 import { workspaceFor } from '@/features/saving/workspace';
 import { changeResource } from '@/features/server-data/change-resource';
+import { useResource } from '@/features/server-data/resource';
 import { useSession } from '@/features/sign-in/session';
 import { CardGrid } from '@/ui/card-grid';
 import { ShotCard, type ShotAction } from './shot-card';
@@ -9,7 +12,16 @@ import { DeleteShotDialog, PlaceShotDialog, RenameShotDialog } from './shot-dial
 import { revealShot, useShotToReveal } from './shot-to-reveal';
 import { useShotOrder } from './use-shot-order';
 
-export function ShotGrid({ confirmed, canManage }: { confirmed: readonly Shot[]; canManage: boolean }) {
+interface ShotGridProps {
+  film: MemberFilm;
+  confirmed: readonly Shot[];
+  filter: ShotFilter;
+}
+
+export function ShotGrid({ film, confirmed, filter }: ShotGridProps) {
+  const canManage = film.role === 'admin';
+  const team = useTeam(film.id);
+  const noteCounts = useResource<NoteCount[]>(`/films/${film.id}/note-counts`).value;
   const session = useSession();
   const { shots, moveAfter } = useShotOrder(confirmed);
   // Kept here, since someone else's change can take a card out of sight while its dialog is open.
@@ -45,18 +57,21 @@ export function ShotGrid({ confirmed, canManage }: { confirmed: readonly Shot[];
       <ShotCard
         shot={shot}
         shotCount={shotCount}
+        assignee={team.find(({ userId }) => userId === shot.assigneeId)}
+        openNotes={noteCounts?.find(({ shotId }) => shotId === shot.id)?.unresolved ?? 0}
         onAction={canManage ? (...given) => latestAct.current(...given) : undefined}
       />
     ),
-    [shotCount, canManage],
+    [shotCount, canManage, team, noteCounts],
   );
 
   return (
     <>
       <CardGrid
-        items={shots}
+        items={isFiltering(filter) ? shots.filter((shot) => matches(filter, shot)) : shots}
         renderCard={renderCard}
-        onMove={canManage ? moveAfter : undefined}
+        // Between two cards of a filtered list there is no one place.
+        onMove={canManage && !isFiltering(filter) ? moveAfter : undefined}
         revealId={useShotToReveal(({ id }) => id)}
         onRevealed={() => revealShot(undefined)}
       />
