@@ -1,4 +1,6 @@
+import { SHOT_QUEUE } from '../../apps/server/src/features/exports/workers.ts';
 import { localBus } from '../../apps/server/src/platform/bus.ts';
+import { openJobQueue } from '../../apps/server/src/platform/cluster/job-queue.ts';
 import { openPostgres } from '../../apps/server/src/platform/cluster/postgres.ts';
 import { migrate } from '../../apps/server/src/platform/database/migrate.ts';
 import { readSettings } from '../../apps/server/src/platform/settings/settings.ts';
@@ -11,6 +13,7 @@ export default async function setUp(): Promise<() => Promise<void>> {
   const settings = readSettings(engines.env, {}).cluster!;
   const database = await openPostgres(settings, localBus());
   await migrate(database).finally(() => database.close());
+  await (await openJobQueue(settings, SHOT_QUEUE, console.error)).close();
   process.env[ENGINES_VARIABLE] = JSON.stringify(engines.env);
   return engines.close;
 }

@@ -4,6 +4,7 @@ import { OperatorError } from '../platform/errors.ts';
 
 const COMMANDS: Record<string, () => Promise<Command>> = {
   serve: async () => (await import('./serve.ts')).serveCommand,
+  worker: async () => (await import('./worker.ts')).workerCommand,
   token: async () => (await import('./token.ts')).tokenCommand,
   render: async () => (await import('./render.ts')).renderCommand,
   import: async () => (await import('./import.ts')).importCommand,

@@ -3,6 +3,7 @@ import { renderUnicodeCompact } from 'uqr';
 import { readSettings, type SettingFlags, type Settings } from '../platform/settings/settings.ts';
 import type { RunningServer } from '../server.ts';
 import { dataOption } from './data-option.ts';
+import { stopSignal } from './stop-signal.ts';
 
 /** The code's light squares are the blocks, so it needs light on dark, whatever the terminal's own colours. */
 function qrCode(url: string): string {
@@ -23,11 +24,6 @@ function otherDevicesAdvice({ lan }: Settings, { sharedUrl }: RunningServer): st
     : `Links lead to ${sharedUrl}`;
 }
 
-/** The listeners stay, because one Ctrl+C often arrives twice: from the terminal, and passed on by npm. */
-function stopSignal(): Promise<unknown> {
-  return new Promise((resolve) => process.on('SIGINT', resolve).on('SIGTERM', resolve));
-}
-
 async function serve(flags: SettingFlags): Promise<void> {
   const settings = readSettings(process.env, flags);
   // Loaded here, so that other commands start without the HTTP stack.
@@ -45,7 +41,7 @@ async function serve(flags: SettingFlags): Promise<void> {
       `Pegbar is running at http://localhost:${server.port}`,
       ...advice,
       otherDevicesAdvice(settings, server),
-      `Your work is kept in ${settings.dataDir}. Press Ctrl+C to stop.`,
+      `Your work is kept in ${settings.cluster ? 'PostgreSQL and S3' : settings.dataDir}. Press Ctrl+C to stop.`,
     ].join('\n\n'),
   );
   await stopped;

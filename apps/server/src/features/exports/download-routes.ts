@@ -3,6 +3,7 @@ import { signedLinkSchema } from '@pegbar/model';
 import { stat } from 'node:fs/promises';
 import { join } from 'node:path';
 import { timestamp } from '../../platform/clock.ts';
+import { hasAllPieces } from '../../platform/file-pieces.ts';
 import type { Routes } from '../../platform/http/create-http-app.ts';
 import { HttpProblem } from '../../platform/http/problem.ts';
 import { fileAnswer, idParamsSchema } from '../../platform/http/schemas.ts';
@@ -10,16 +11,17 @@ import type { Services } from '../../services.ts';
 import { ownerOf } from '../access/access.ts';
 import { callerOf } from '../access/guard.ts';
 import { userTopic } from '../live/topics.ts';
-import { requireExport } from './export-rows.ts';
+import { sendSharedResult, sharedResultFolder } from './cluster/shared-results.ts';
+import { requireExport, type ExportRow } from './export-rows.ts';
 import { exportFolders, resultName } from './folders.ts';
 import { linkQuerySchema, signLink, userOfLink } from './signed-links.ts';
 
-type Needs = Pick<Services, 'database' | 'bus' | 'installation' | 'tokens' | 'settings' | 'clock'>;
+type Needs = Pick<Services, 'database' | 'files' | 'bus' | 'installation' | 'tokens' | 'settings' | 'clock'>;
 
 const filePathOf = (id: string) => `/exports/${id}/file`;
 
 export async function addDownloadRoutes(app: Routes, services: Needs): Promise<void> {
-  const { database, bus, settings, clock } = services;
+  const { database, files, bus, settings, clock } = services;
   // The folder is made by the first export.
   const root = exportFolders(settings).work;
   await app.register(fastifyStatic, {
@@ -30,14 +32,21 @@ export async function addDownloadRoutes(app: Routes, services: Needs): Promise<v
     index: false,
   });
 
+  const pathOf = (row: ExportRow) => `${row.claimId}/${resultName(row)}`;
+  const findRow = (userId: string, id: string) =>
+    database.read((db) => requireExport(db, userId, id, timestamp(clock())));
+
+  async function isWhole(row: ExportRow): Promise<boolean> {
+    if (settings.cluster) return hasAllPieces(files, sharedResultFolder(row.claimId!), row.sizeBytes!);
+    return (await stat(join(root, pathOf(row))).catch(() => undefined))?.size === row.sizeBytes;
+  }
+
   async function requireResult(userId: string, id: string) {
-    const row = await database.read((db) => requireExport(db, userId, id, timestamp(clock())));
+    const row = await findRow(userId, id);
     if (row.status !== 'done') throw new HttpProblem(409, row.failure ?? 'The export is not finished yet.');
-    const name = `${row.claimId}/${resultName(row)}`;
-    const found = await stat(join(root, name)).catch(() => undefined);
-    if (found?.size !== row.sizeBytes)
+    if (!(await isWhole(row)))
       throw new HttpProblem(410, 'The server no longer has that file. Export it again.');
-    return { name, fileName: row.fileName };
+    return row;
   }
 
   app.post(
@@ -71,11 +80,13 @@ export async function addDownloadRoutes(app: Routes, services: Needs): Promise<v
     },
     async ({ params: { id }, query }, reply) => {
       const user = await userOfLink(services, filePathOf(id), query.token);
-      const { name, fileName } = await requireResult(user.id, id);
+      const row = await requireResult(user.id, id);
       // A long download ends too, if its reader is removed from the film.
-      const checkAgain = () => void requireResult(user.id, id).catch(() => reply.raw.destroy());
+      const checkAgain = () => void findRow(user.id, id).catch(() => reply.raw.destroy());
       if (!reply.raw.closed) reply.raw.once('close', bus.subscribe(userTopic(user.id), checkAgain));
-      return reply.download(name, fileName);
+      return settings.cluster
+        ? sendSharedResult(reply, files, row)
+        : reply.download(pathOf(row), row.fileName);
     },
   );
 }

@@ -15,7 +15,8 @@ const forOwner = { access: ownerOf('export') };
 
 export async function exportRoutes(app: Routes, services: Services): Promise<void> {
   const { database, chores, clock } = services;
-  startExportWorkers(app, services);
+  const makes = services.settings.cluster?.serversRender ?? true;
+  app.addHook('preClose', await startExportWorkers(services, { makes, log: app.log }));
   await addDownloadRoutes(app, services);
 
   for (const kind of ['shot', 'film'] as const) {

@@ -1,6 +1,7 @@
 import type { FastifyBaseLogger } from 'fastify';
 import { statfs } from 'node:fs/promises';
 import { timestamp } from '../../platform/clock.ts';
+import { EngineUnavailable } from '../../platform/errors.ts';
 import { HttpProblem } from '../../platform/http/problem.ts';
 import type { Services } from '../../services.ts';
 import { userTopic } from '../live/topics.ts';
@@ -12,8 +13,9 @@ import { makeResult, type ResultNeeds } from './make-result.ts';
 const REPORT_EVERY_MS = 500;
 /** An export never takes the last of the disk, which saves need. */
 const SPARED_BYTES = 500e6;
+const PAUSE_AFTER_OUTAGE_MS = 3_000;
 
-export type RunNeeds = ResultNeeds & Pick<Services, 'bus' | 'clock'>;
+type RunNeeds = ResultNeeds & Pick<Services, 'bus' | 'clock'>;
 
 function failureIn(error: unknown, log: FastifyBaseLogger): string {
   const foreseen = foreseenFailure(error);
@@ -22,7 +24,7 @@ function failureIn(error: unknown, log: FastifyBaseLogger): string {
   return 'Something went wrong on the server. Its log says what.';
 }
 
-/** Makes a claimed export and records how that ended. On `stopping`, it goes back in the queue. */
+/** Makes a claimed export and records how that ended. On `stopping` or an outage, it goes back in the queue. */
 export async function runExport(
   services: RunNeeds,
   job: ClaimedExport,
@@ -44,7 +46,9 @@ export async function runExport(
     await requireRoom();
   }
 
-  const report = () => void renewClaim().catch((error: unknown) => ending.abort(error));
+  // The work goes on while the database is away. Its next answer tells whether the claim still stands.
+  const report = () =>
+    void renewClaim().catch((error: unknown) => error instanceof EngineUnavailable || ending.abort(error));
   const timer = setInterval(report, REPORT_EVERY_MS);
   // The row goes with a cancel, and with its owner's membership.
   const unsubscribes = [exportTopic(job.id), userTopic(job.userId)].map((topic) =>
@@ -66,12 +70,14 @@ export async function runExport(
       losses: JSON.stringify(losses),
     };
   } catch (error) {
-    if (stopping.aborted) {
+    const isOutage = error instanceof EngineUnavailable && !stopping.aborted;
+    if (isOutage) log.warn({ err: error }, 'An export was interrupted. It will be tried again.');
+    if (stopping.aborted || isOutage) {
       outcome = {
         status: 'queued',
         percent: 0,
         claimId: null,
-        claimedUntil: null,
+        claimedUntil: isOutage ? timestamp(clock() + PAUSE_AFTER_OUTAGE_MS) : null,
         attempts: job.attempts - 1,
       };
     } else if (await update({ percent })) {

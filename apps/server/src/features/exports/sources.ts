@@ -34,23 +34,28 @@ export function keepFilm(db: Queries, exportId: string, filmId: string, source: 
   return keep(db, exportId, filmId, source, source.soundtrack ? keysOfSound(source.soundtrack.sound) : []);
 }
 
+export async function loadSource<Source>(
+  database: Database,
+  exportId: string,
+  sourceId: string,
+): Promise<Source> {
+  await nextTurn();
+  const { record } = await database.read((db) =>
+    db
+      .selectFrom('exportSources')
+      .select('record')
+      .where('exportId', '=', exportId)
+      .where('sourceId', '=', sourceId)
+      .executeTakeFirstOrThrow(),
+  );
+  return JSON.parse(record) as Source;
+}
+
 /** A shot at a time, so that other people's saves get in between. */
 export async function loadSources(database: Database, { id, filmId }: ExportRow): Promise<Sources> {
-  async function load<Source>(sourceId: string): Promise<Source> {
-    await nextTurn();
-    const { record } = await database.read((db) =>
-      db
-        .selectFrom('exportSources')
-        .select('record')
-        .where('exportId', '=', id)
-        .where('sourceId', '=', sourceId)
-        .executeTakeFirstOrThrow(),
-    );
-    return JSON.parse(record) as Source;
-  }
-  const film = await load<FilmSource>(filmId);
+  const film = await loadSource<FilmSource>(database, id, filmId);
   const shots = new Map<string, ShotSource>();
-  for (const shot of film.shots) shots.set(shot.id, await load(shot.id));
+  for (const shot of film.shots) shots.set(shot.id, await loadSource(database, id, shot.id));
   return { film, shots };
 }
 

@@ -4,6 +4,7 @@ import { DAY_MS, timestamp } from '../../platform/clock.ts';
 import type { Queries } from '../../platform/database/database.ts';
 import { codeOf } from '../../platform/errors.ts';
 import type { Services } from '../../services.ts';
+import { claimsWithSharedResults, sharedResultFolder } from './cluster/shared-results.ts';
 import { deleteExport } from './export-rows.ts';
 import { exportFolders } from './folders.ts';
 import { dropSource, spentSources } from './sources.ts';
@@ -11,7 +12,7 @@ import { dropSource, spentSources } from './sources.ts';
 const MOST_ENDED = { ofUser: 20, bytesInAll: 20e9 };
 const CACHES = { most: 3, keptMs: 7 * DAY_MS };
 
-type Needs = Pick<Services, 'database' | 'settings' | 'clock'>;
+type Needs = Pick<Services, 'database' | 'files' | 'settings' | 'clock'>;
 
 /** Those whose time is up, and the oldest results for which there is no room. The newest stays, whatever its size. */
 async function exportsToDrop(db: Queries, at: string): Promise<string[]> {
@@ -38,13 +39,15 @@ const namesIn = (folder: string) =>
   readdir(folder).catch((error: unknown) => (codeOf(error) === 'ENOENT' ? [] : Promise.reject(error)));
 const removeFolder = (path: string) => rm(path, { recursive: true, force: true, maxRetries: 3 });
 
-async function removeUnclaimedWork({ database, settings }: Needs): Promise<void> {
+async function removeUnclaimedWork({ database, files, settings }: Needs): Promise<void> {
   const { work } = exportFolders(settings);
   // A claim is made before its folder, so one that is listed first cannot be missed.
   const names = await namesIn(work);
+  const shared = settings.cluster ? await claimsWithSharedResults(files) : [];
   const rows = await database.read((db) => db.selectFrom('exports').select('claimId').execute());
   const claimed = new Set(rows.map(({ claimId }) => claimId));
   for (const name of names) if (!claimed.has(name)) await removeFolder(join(work, name));
+  for (const id of shared) if (!claimed.has(id)) await files.removeFolder(sharedResultFolder(id));
 }
 
 const hasTeam = (db: Queries, filmId: string) =>

@@ -1,7 +1,10 @@
 import { FormatError, type Loss } from '@pegbar/formats';
 import { fork } from 'node:child_process';
 import { once } from 'node:events';
+import { EngineUnavailable } from '../../platform/errors.ts';
 import { lowerPriorityOf } from '../../platform/priority.ts';
+import type { S3Settings } from '../../platform/settings/cluster-settings.ts';
+import type { Settings } from '../../platform/settings/settings.ts';
 import type { Sources } from './documents.ts';
 import type { ResultOrder, Watcher } from './write-result.ts';
 
@@ -9,13 +12,17 @@ const WRITER = new URL('./writer-process.ts', import.meta.url);
 /** For a writer that was asked to stop. */
 const KILLED_AFTER_MS = 2_000;
 
-export interface WriterOrder extends ResultOrder {
-  readonly dataDir: string;
-  readonly ffmpeg: string;
+interface Order extends ResultOrder {
   readonly paintsMany: boolean;
 }
 
-type Outcome = { readonly losses: Loss[] } | { readonly failure: string | undefined; readonly log: string };
+export interface WriterOrder extends Order, Pick<Settings, 'dataDir' | 'ffmpeg'> {
+  readonly s3: S3Settings | undefined;
+}
+
+type Outcome =
+  | { readonly losses: Loss[] }
+  | { readonly failure: string | undefined; readonly isOutage: boolean; readonly log: string };
 export type FromWriter = Outcome | { readonly progress: number };
 
 /**
@@ -23,7 +30,8 @@ export type FromWriter = Outcome | { readonly progress: number };
  * garbage collectors, which saves wait for, and a crash in one would end the server.
  */
 export async function writeApart(
-  order: WriterOrder,
+  { dataDir, ffmpeg, cluster }: Settings,
+  order: Order,
   { film, shots }: Sources,
   { signal, onProgress }: Watcher,
 ): Promise<Loss[]> {
@@ -47,7 +55,8 @@ export async function writeApart(
 
   /** A shot at a time, so that other people's saves get in between. A failure to send shows as the exit. */
   async function sendOrder(): Promise<void> {
-    for (const message of [order, film, ...film.shots.map(({ id }) => shots.get(id)!)]) {
+    const first: WriterOrder = { ...order, dataDir, ffmpeg, s3: cluster?.s3 };
+    for (const message of [first, film, ...film.shots.map(({ id }) => shots.get(id)!)]) {
       if (child.connected) await new Promise((sent) => child.send(message, sent));
     }
   }
@@ -60,6 +69,7 @@ export async function writeApart(
   });
   if (outcome && 'losses' in outcome) return outcome.losses;
   signal.throwIfAborted();
+  if (outcome?.isOutage) throw new EngineUnavailable('S3', outcome.log);
   if (outcome?.failure) throw new FormatError(outcome.failure);
   throw new Error(outcome?.log ?? `The export’s process ended with ${child.signalCode ?? child.exitCode}.`);
 }

@@ -1,5 +1,6 @@
 import { on } from 'node:events';
 import { inspect } from 'node:util';
+import { EngineUnavailable } from '../../platform/errors.ts';
 import { ffmpegAt } from '../../platform/ffmpeg.ts';
 import { openDiskStore } from '../../platform/file-store.ts';
 import { Painters } from '../rendering/painting/painters.ts';
@@ -30,7 +31,10 @@ async function write(): Promise<FromWriter> {
     const film = await next<FilmSource>();
     const shots = new Map<string, ShotSource>();
     for (const { id } of film.shots) shots.set(id, await next());
-    const tools = { files: await openDiskStore(order.dataDir), ffmpeg: ffmpegAt(order.ffmpeg), painters };
+    const files = order.s3
+      ? (await import('../../platform/cluster/s3-store.ts')).s3Store(order.s3)
+      : await openDiskStore(order.dataDir);
+    const tools = { files, ffmpeg: ffmpegAt(order.ffmpeg), painters };
     let told = 0;
     const onProgress = (fraction: number) =>
       fraction - told >= 0.005 && tell({ progress: (told = fraction) });
@@ -42,4 +46,10 @@ async function write(): Promise<FromWriter> {
   }
 }
 
-tell(await write().catch((error: unknown) => ({ failure: foreseenFailure(error), log: inspect(error) })));
+tell(
+  await write().catch((error: unknown) => ({
+    failure: foreseenFailure(error),
+    isOutage: error instanceof EngineUnavailable,
+    log: inspect(error),
+  })),
+);

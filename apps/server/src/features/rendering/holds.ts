@@ -28,7 +28,7 @@ export function deliveredContent({ request }: ExportJob, content: ShotContent): 
 }
 
 /** The size of whatever joins the job's shots in one row of frames. */
-export function frameSizeOf({ film, cuts }: ExportJob): Size {
+export function frameSizeOf({ film, cuts }: Pick<ExportJob, 'film' | 'cuts'>): Size {
   const { width, height } = cuts[0]!.document;
   const allAgree = cuts.every(({ document }) => document.width === width && document.height === height);
   return film && !allAgree ? { width: film.width, height: film.height } : { width, height };
