@@ -22,6 +22,7 @@ const DEEDS: [Deed, ...Deed[]] = [
   ...(Object.keys(EDITS) as Deed[]),
   ...times(11, 'stroke'),
   ...times(4, 'undo'),
+  ...times(1, 'repeat'),
   ...times(2, 'marker'),
   ...times(2, 'other edit'),
 ];

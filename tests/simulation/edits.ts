@@ -5,14 +5,18 @@ import {
   copyOfDrawing,
   emptyDrawingLike,
   findLayer,
+  isLinked,
   newLayer,
   nextBitmapKey,
   NO_PICTURE,
   pictureOf,
+  picturesLeavingWith,
   picturesSeenIn,
   placeAfter,
   placeLast,
+  repeatOf,
   stepsOf,
+  unlinkStep,
   withDependents,
   type DrawingLocation,
   type LayerFields,
@@ -126,8 +130,16 @@ export const EDITS = {
     ];
   },
   'delete of a layer': (desk) => someLayers(desk, 1).map((layer) => remove(desk, layer)),
-  'delete of a drawing': ({ drawing }) => [
-    { type: 'deleteDrawing', drawingId: drawing.id, saw: picturesSeenIn(drawing.layers) },
+  repeat({ sequence, drawing, random }) {
+    const place = placeAfter(sequence.drawings, random.pick(sequence.drawings)!.id);
+    return [
+      { type: 'addDrawing', sequenceId: sequence.id, place, drawing: repeatOf(drawing, { id: random.id() }) },
+    ];
+  },
+  unlink: ({ content, drawing, random }) =>
+    isLinked(content.sequences, drawing) ? [unlinkStep(drawing, () => random.id())] : [],
+  'delete of a drawing': ({ content, drawing }) => [
+    { type: 'deleteDrawing', drawingId: drawing.id, saw: picturesLeavingWith(content, [drawing]) },
   ],
   'settled conflict'(desk) {
     const copy = desk.drawing.layers.find(({ conflictOf }) => conflictOf !== null);

@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { celOf, drawingsOfCels } from './cels.ts';
 import {
   soundClipNodeSchema,
   withCamera,
@@ -14,6 +15,7 @@ import { soundtrackUseSchema } from './records/sound.ts';
 
 const sequenceRowSchema = sequenceFieldsSchema.extend({ order: orderSchema });
 const drawingRowSchema = drawingFieldsSchema.extend({ order: orderSchema, sequenceId: idSchema });
+/** A layer is stored once, so its `drawingId` is that of its cel. */
 const layerRowSchema = layerFieldsSchema.extend({ order: orderSchema, drawingId: idSchema });
 export type SequenceRow = z.infer<typeof sequenceRowSchema>;
 export type DrawingRow = z.infer<typeof drawingRowSchema>;
@@ -65,24 +67,30 @@ function diffRows<Row extends Ordered>(before: readonly Row[], after: readonly R
 
 /** The rows of `content` that lie in subtrees which `other` does not share. */
 function unsharedRows(content: ShotContent, other: ShotContent) {
-  const rows = { sequences: [] as SequenceRow[], drawings: [] as DrawingRow[], layers: [] as LayerRow[] };
+  const rows = { sequences: [] as SequenceRow[], drawings: [] as DrawingRow[] };
   for (const { drawings, ...sequence } of notIn(content.sequences, other.sequences)) {
     rows.sequences.push(sequence);
     const twin = other.sequences.find(({ id }) => id === sequence.id);
-    for (const { layers, ...drawing } of notIn(drawings, twin?.drawings ?? [])) {
+    for (const { layers: _, ...drawing } of notIn(drawings, twin?.drawings ?? [])) {
       rows.drawings.push({ ...drawing, sequenceId: sequence.id });
-      for (const layer of layers) rows.layers.push({ ...layer, drawingId: drawing.id });
     }
   }
   return rows;
 }
 
+function layerRowsOf({ sequences }: ShotContent, celIds: ReadonlySet<string>): LayerRow[] {
+  return [...drawingsOfCels(sequences, celIds)].flatMap(([drawingId, { layers }]) =>
+    layers.map((layer) => ({ ...layer, drawingId })),
+  );
+}
+
 export function changesBetween(before: ShotContent, after: ShotContent): ShotChanges {
   const [old, current] = [unsharedRows(before, after), unsharedRows(after, before)];
+  const celIds = new Set([...old.drawings, ...current.drawings].map(celOf));
   return {
     sequences: diffRows(old.sequences, current.sequences),
     drawings: diffRows(old.drawings, current.drawings),
-    layers: diffRows(old.layers, current.layers),
+    layers: diffRows(layerRowsOf(before, celIds), layerRowsOf(after, celIds)),
     soundClips: diffRows(before.soundClips, after.soundClips),
     ...(!sameRow(before.soundtrackUse, after.soundtrackUse) && { soundtrackUse: after.soundtrackUse }),
     ...(!sameRow({ keys: before.camera }, { keys: after.camera }) && { camera: after.camera ?? [] }),
@@ -118,16 +126,13 @@ function childMerger<Row extends Ordered, Node extends Ordered>(
 
 /** Applied to an empty shot, this builds the tree from stored rows. */
 export function withChanges(content: ShotContent, changes: ShotChanges): ShotContent {
-  const oldDrawings = new Map<string, DrawingNode>();
-  if (changes.drawings.put.length > 0) {
-    for (const { drawings } of content.sequences) for (const each of drawings) oldDrawings.set(each.id, each);
-  }
+  const oldDrawings = drawingsOfCels(content.sequences, new Set(changes.drawings.put.map(celOf)));
   const mergeLayers = childMerger(changes.layers, ({ drawingId, ...layer }) => [drawingId, layer] as const);
   const mergeDrawings = childMerger<DrawingRow, DrawingNode>(
     changes.drawings,
     ({ sequenceId, ...drawing }) => [
       sequenceId,
-      { ...drawing, layers: oldDrawings.get(drawing.id)?.layers ?? [] },
+      { ...drawing, layers: oldDrawings.get(celOf(drawing))?.layers ?? [] },
     ],
   );
   const mergeSequences = childMerger<SequenceRow, SequenceNode>(changes.sequences, (sequence) => [
@@ -137,7 +142,7 @@ export function withChanges(content: ShotContent, changes: ShotChanges): ShotCon
 
   const sequences = mergeSequences('', content.sequences).map((sequence) => {
     const drawings = mergeDrawings(sequence.id, sequence.drawings).map((drawing) => {
-      const layers = mergeLayers(drawing.id, drawing.layers);
+      const layers = mergeLayers(celOf(drawing), drawing.layers);
       return layers === drawing.layers ? drawing : { ...drawing, layers };
     });
     const same =

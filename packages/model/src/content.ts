@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { celOf, drawingsIn, oneOfEachCel } from './cels.ts';
 import { orderSchema } from './order.ts';
 import type { Key } from './records/motion.ts';
 import {
@@ -87,8 +88,9 @@ export function findLayer(drawing: DrawingNode, layerId: string): LayerNode | un
   return drawing.layers.find(({ id }) => id === layerId);
 }
 
+/** Each once, however many drawings show it. */
 export function layersIn(sequences: readonly SequenceNode[]): LayerNode[] {
-  return sequences.flatMap(({ drawings }) => drawings.flatMap(({ layers }) => layers));
+  return oneOfEachCel(drawingsIn(sequences)).flatMap(({ layers }) => layers);
 }
 
 export function withSequence(content: ShotContent, sequence: SequenceNode): ShotContent {
@@ -104,6 +106,25 @@ export function withCamera(
 
 export function withDrawing(content: ShotContent, sequence: SequenceNode, drawing: DrawingNode): ShotContent {
   return withSequence(content, { ...sequence, drawings: replaced(sequence.drawings, drawing) });
+}
+
+/** Gives these layers to a drawing, and to all that are linked with it. */
+export function withLayersOf(
+  content: ShotContent,
+  drawing: DrawingNode,
+  layers: DrawingNode['layers'],
+): ShotContent {
+  const celId = celOf(drawing);
+  const showsIt = (each: DrawingNode) => celOf(each) === celId;
+  const sequences = content.sequences.map((sequence) =>
+    sequence.drawings.some(showsIt)
+      ? {
+          ...sequence,
+          drawings: sequence.drawings.map((each) => (showsIt(each) ? { ...each, layers } : each)),
+        }
+      : sequence,
+  );
+  return { ...content, sequences };
 }
 
 export function replaced<T extends { readonly id: string }>(list: readonly T[], item: T): T[] {

@@ -1,4 +1,5 @@
 export * from './address-list.ts';
+export * from './cels.ts';
 export * from './changes.ts';
 export * from './claims.ts';
 export * from './content.ts';
@@ -19,7 +20,7 @@ export * from './notes/mentions.ts';
 export * from './notes/note.ts';
 
 export * from './ops/apply-op.ts';
-export { picturesSeenIn, type Outcome } from './ops/checks.ts';
+export { picturesLeavingWith, picturesSeenIn, type Outcome } from './ops/checks.ts';
 export * from './ops/invariants.ts';
 export { keyAt, keysOf, stepsToKeys, type Track } from './ops/key-steps.ts';
 export * from './ops/merge-op.ts';

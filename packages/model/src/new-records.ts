@@ -1,6 +1,8 @@
 import type { z } from 'zod';
+import { celOf } from './cels.ts';
 import type { DrawingNode } from './content.ts';
-import type { NewDrawing, NewSequence } from './ops/op.ts';
+import { picturesSeenIn } from './ops/checks.ts';
+import type { NewDrawing, NewSequence, StepOf } from './ops/op.ts';
 import { NO_PICTURE } from './picture.ts';
 import {
   drawingFieldsSchema,
@@ -54,8 +56,53 @@ export function copyOfLayers<T extends LayerFields>(layers: readonly T[], newId:
   }));
 }
 
-export function copyOfDrawing(drawing: DrawingNode, newId: () => string): NewDrawing {
+/** It is linked with nothing. */
+export function copyOfDrawing({ celId: _, ...drawing }: DrawingNode, newId: () => string): NewDrawing {
   return { ...drawing, id: newId(), layers: copyOfLayers(drawing.layers, newId) };
+}
+
+/** As an op adds a drawing whose cel is in the shot already. */
+export function asRepeat<Drawing extends NewDrawing>(drawing: Drawing): Drawing {
+  return { ...drawing, layers: [], isRepeat: true };
+}
+
+/** A new drawing that is linked with `source`. */
+export function repeatOf(source: NewDrawing, fields: z.input<typeof drawingFieldsSchema>): NewDrawing {
+  return asRepeat(newDrawing({ ...fields, celId: celOf(source) }));
+}
+
+/** Copies drawings in the order in which they will be added. Copies are linked with each other as their originals are. */
+export function drawingCopier(newId: () => string): (drawing: DrawingNode) => NewDrawing {
+  const copiedCels = new Map<string, string>();
+  return (drawing) => {
+    const celId = copiedCels.get(celOf(drawing));
+    if (celId) return asRepeat({ ...drawing, id: newId(), celId });
+    const copy = copyOfDrawing(drawing, newId);
+    copiedCels.set(celOf(drawing), copy.id);
+    return copy;
+  };
+}
+
+/** Readies drawings to be put back, in turn, among those that show the cels `present`. Each cel is brought once. */
+export function drawingReturner(present: Iterable<string>) {
+  const celIds = new Set(present);
+  return <Drawing extends NewDrawing>(drawing: Drawing): Drawing => {
+    if (celIds.has(celOf(drawing))) return asRepeat(drawing);
+    celIds.add(celOf(drawing));
+    return drawing;
+  };
+}
+
+/** Gives a drawing layers of its own, which look the same. */
+export function unlinkStep(drawing: DrawingNode, newId: () => string): StepOf<'setCel'> {
+  const layers = copyOfLayers(drawing.layers, newId);
+  return {
+    type: 'setCel',
+    drawingId: drawing.id,
+    celId: newId(),
+    layers,
+    saw: picturesSeenIn(drawing.layers),
+  };
 }
 
 /** The drawing that follows another: the same hold and layers, with nothing on them. */

@@ -1,4 +1,4 @@
-import { LIMITS, together, type DrawingNode, type Op } from '@pegbar/model';
+import { LIMITS, oneOfEachCel, together, type DrawingNode, type Op } from '@pegbar/model';
 import type { Point } from '@pegbar/render';
 import { createStore } from 'zustand/vanilla';
 import type { Editing } from '../editing/editing.ts';
@@ -56,7 +56,7 @@ export function acrossDrawings({ editing, mover, toolMode, settings, fillSetting
     change: NamedLayerChange,
     drawings = cursor.current.selectedDrawings,
   ): Op | undefined {
-    const steps = drawings.flatMap((drawing) => stepsForNamed(drawing, name, change, newId));
+    const steps = oneOfEachCel(drawings).flatMap((drawing) => stepsForNamed(drawing, name, change, newId));
     return steps.length > 0 ? together(steps) : undefined;
   }
 
@@ -80,11 +80,12 @@ export function acrossDrawings({ editing, mover, toolMode, settings, fillSetting
 
     const { signal } = (running = new AbortController());
     try {
-      const changed = await repaintEach(editing, selectedDrawings, plan, {
+      const drawings = oneOfEachCel(selectedDrawings);
+      const changed = await repaintEach(editing, drawings, plan, {
         signal,
         onProgress: (progress) => state.setState({ progress }),
       });
-      if (!signal.aborted) notify(describeRepaint(task, sequence, selectedDrawings, changed));
+      if (!signal.aborted) notify(describeRepaint(task, sequence, drawings, changed));
     } finally {
       running = undefined;
       state.setState({ progress: undefined });

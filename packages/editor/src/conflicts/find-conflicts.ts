@@ -1,5 +1,7 @@
 import {
+  drawingsIn,
   findLayer,
+  oneOfEachCel,
   type DrawingLocation,
   type LayerNode,
   type Painter,
@@ -25,10 +27,11 @@ export type Conflict = Place &
 export type Side = 'layer' | 'copy';
 
 export function conflictsIn({ sequences }: ShotContent): Conflict[] {
+  const listed = new Set(oneOfEachCel(drawingsIn(sequences)));
   return sequences.flatMap((sequence): Conflict[] => {
     const places: Place[] = [];
     for (const [index, drawing] of sequence.drawings.entries()) {
-      for (const copy of drawing.layers)
+      for (const copy of listed.has(drawing) ? drawing.layers : [])
         if (copy.conflictOf !== null) places.push({ sequence, drawing, drawingNumber: index + 1, copy });
     }
     if (sequence.recovered && sequence.hidden)

@@ -4,28 +4,25 @@ import {
   blankDrawing,
   blankSequence,
   childrenOf,
-  copyOfDrawing,
   emptyDrawingLike,
   findDrawing,
   findSequence,
-  LIMITS,
   newLayer,
   placeLast,
   reasonClaimed,
   Refusal,
-  sequenceLength,
   together,
   type DrawingNode,
   type LayerNode,
-  type NewDrawing,
   type Op,
   type SequenceNode,
   type ShotContent,
   type Step,
 } from '@pegbar/model';
 import { layerToWorkOn, type CursorPlace } from '../timeline/cursor.ts';
+import { appendAtSteps } from '../timeline/ops/reach.ts';
 import type { Editing } from './editing.ts';
-import { reasonLocked } from './sequence-lock.ts';
+import { lockedSequenceShowing, reasonLocked } from './sequence-lock.ts';
 import { unusedName } from './unused-name.ts';
 
 /** Where paint will land. */
@@ -35,30 +32,6 @@ export interface PaintTarget {
   /** Creates the drawing or layer, if it is not there yet. It joins the paint in one undo step. */
   readonly setup: Op | undefined;
   readonly at: CursorPlace;
-}
-
-/** Holds the last drawing up to `frame`, by copies of it if one hold cannot reach, and starts a new one there. */
-function stepsToReach(sequence: SequenceNode, frame: number, newId: () => string) {
-  const last = sequence.drawings.at(-1);
-  const steps: Step[] = [];
-  let after = last?.id ?? null;
-  const append = (drawing: NewDrawing) => {
-    steps.push({ type: 'addDrawing', sequenceId: sequence.id, place: { after }, drawing });
-    after = drawing.id;
-  };
-  let gap = frame - 1 - sequenceLength(sequence);
-  if (last && gap > 0) {
-    const holdFrames = Math.min(last.holdFrames + gap, LIMITS.holdFrames);
-    steps.push({ type: 'setHold', drawingId: last.id, holdFrames });
-    gap -= holdFrames - last.holdFrames;
-  }
-  for (; gap > 0; gap -= LIMITS.holdFrames) {
-    const filler = last ? copyOfDrawing(last, newId) : blankDrawing(newId);
-    append({ ...filler, holdFrames: Math.min(gap, LIMITS.holdFrames) });
-  }
-  const drawing = last ? emptyDrawingLike(last, newId) : blankDrawing(newId);
-  append(drawing);
-  return { steps, drawingId: drawing.id };
 }
 
 function contentAfter(content: ShotContent, steps: readonly Step[]): ShotContent {
@@ -97,9 +70,10 @@ function findTarget({
 
   let { drawing } = cursor.current;
   if (!drawing) {
-    const reach = stepsToReach(sequence, frame, newId);
-    steps.push(...reach.steps);
-    drawing = findDrawing(contentAfter(content, steps), reach.drawingId)!.drawing;
+    const last = sequence.drawings.at(-1);
+    const added = last ? emptyDrawingLike(last, newId) : blankDrawing(newId);
+    steps.push(...appendAtSteps(sequence, frame, added, newId));
+    drawing = findDrawing(contentAfter(content, steps), added.id)!.drawing;
   }
 
   let layer = layerToWorkOn(drawing, cursor.chosenLayer);
@@ -108,7 +82,8 @@ function findTarget({
     layer = { ...newLayer({ id: newId(), name: unusedName('Layer', drawing.layers) }), order: place.order! };
     steps.push({ type: 'addLayer', drawingId: drawing.id, place, layer });
   }
-  if (sequence.locked) return reasonLocked(sequence);
+  const locked = sequence.locked ? sequence : lockedSequenceShowing(content, drawing);
+  if (locked) return reasonLocked(locked);
   const hidden = reasonHidden(sequence, drawing, layer);
   if (hidden) return `${hidden} Show it to paint on it.`;
   if (layer.kind === 'group') return 'A group holds no paint. Choose a layer inside it.';

@@ -1,4 +1,11 @@
-import { exposureAt, shotLength, type DrawingNode, type SequenceNode, type ShotContent } from '@pegbar/model';
+import {
+  celOf,
+  exposureAt,
+  shotLength,
+  type DrawingNode,
+  type SequenceNode,
+  type ShotContent,
+} from '@pegbar/model';
 import { layerSteps, stepsFingerprint, type DrawStep } from '@pegbar/render';
 
 /** What a drawing shows. Drawings with equal fingerprints look the same. */
@@ -43,8 +50,8 @@ function firstShown(drawings: readonly DrawingNode[], start: number, side: -1 | 
 }
 
 /**
- * Up to `count` drawings to one side of a frame, nearest first, without hidden and empty ones. A loop wraps, as far
- * as the drawing at that frame. Past the end, the last drawing is the one before.
+ * Up to `count` drawings to one side of a frame, nearest first, without hidden and empty ones, or repeats of the
+ * drawing at that frame. A loop wraps, as far as that drawing. Past the end, the last drawing is the one before.
  */
 export function neighboursAt(
   content: ShotContent,
@@ -62,7 +69,9 @@ export function neighboursAt(
   for (let distance = 1; distance <= furthest && found.length < count;) {
     const index = (from + side * distance + drawings.length) % drawings.length;
     const blanks = Math.abs(firstShown(drawings, index, side) - index);
-    if (blanks === 0) found.push({ offset: side * (found.length + 1), index, drawing: drawings[index]! });
+    const isOwn = exposure && celOf(drawings[index]!) === celOf(exposure.drawing);
+    if (blanks === 0 && !isOwn)
+      found.push({ offset: side * (found.length + 1), index, drawing: drawings[index]! });
     distance += blanks || 1;
   }
   return found;

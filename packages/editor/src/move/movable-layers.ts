@@ -1,4 +1,12 @@
-import { IDENTITY, pictureOf, together, type LayerNode, type Op, type Transform } from '@pegbar/model';
+import {
+  IDENTITY,
+  oneOfEachCel,
+  pictureOf,
+  together,
+  type LayerNode,
+  type Op,
+  type Transform,
+} from '@pegbar/model';
 import { compose, rectOfRaster, transformedBounds, unionOf, type Rect } from '@pegbar/render';
 import type { Editing } from '../editing/editing.ts';
 import type { Box, Movable } from './movable.ts';
@@ -6,6 +14,7 @@ import { areUnchanged, movePreview } from './move-preview.ts';
 
 export interface LayersOfDrawing {
   readonly id: string;
+  readonly celId?: string | undefined;
   readonly layers: readonly LayerNode[];
 }
 
@@ -33,7 +42,7 @@ const movedPicture = ({ bitmapKey, transform }: LayerNode, change: Transform) =>
 
 function opToMove(drawings: readonly LayersOfDrawing[], change: Transform): Op {
   return together(
-    drawings.flatMap(({ id, layers }) =>
+    oneOfEachCel(drawings).flatMap(({ id, layers }) =>
       layers.filter(isPainted).map((layer): Op => ({
         type: 'setBitmap',
         drawingId: id,

@@ -1,4 +1,4 @@
-import { copyOfDrawing, findSequence, type NewDrawing } from '@pegbar/model';
+import { drawingCopier, findSequence, type NewDrawing } from '@pegbar/model';
 import type { JournalEntry, ShotReplica } from '@pegbar/sync';
 import { createStore } from 'zustand/vanilla';
 import type { Editing } from '../editing/editing.ts';
@@ -80,7 +80,7 @@ export function drawingClipboard(
         const { copied } = session.getState();
         if (!copied || pasting.getState().slow) return;
         if (afterId !== undefined) cursor.showDrawing(afterId);
-        const copies = copied.drawings.map((drawing) => copyOfDrawing(drawing, newId));
+        const copies = copied.drawings.map(drawingCopier(newId));
         copied.notePasteIn(replica.state.getState().shot.id);
         if (copied.filmId === previews.content.filmId) insert(cursor.place(), copies);
         else void pasteFromAnotherFilm(cursor.place(), copies);

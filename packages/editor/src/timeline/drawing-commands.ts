@@ -1,6 +1,6 @@
 import {
   blankDrawing,
-  copyOfDrawing,
+  drawingCopier,
   emptyDrawingLike,
   exposureAt,
   findSequence,
@@ -81,7 +81,7 @@ export function drawingCommands(
       editDrawings(drawingIds, (chosen) => {
         const { sequence } = chosen;
         const originals = drawingsOf(chosen);
-        const copies = originals.map((drawing) => copyOfDrawing(drawing, newId));
+        const copies = originals.map(drawingCopier(newId));
         if (copies.length === 1) return addAfter(sequence, originals[0], copies[0]!);
         const steps = insertSteps({ sequence, index: spanOf(chosen)[1] + 1 }, copies, keepTiming());
         if (commit(steps, copies[0]!.id)) cursor.selectDrawings(copies.map(({ id }) => id));
@@ -91,7 +91,7 @@ export function drawingCommands(
       editDrawings(drawingIds, (chosen) => {
         const [first] = spanOf(chosen);
         const staying = chosen.sequence.drawings.filter(({ id }) => !chosen.ids.has(id));
-        commit(deleteSteps(chosen, keepTiming()), (staying[first] ?? staying.at(-1))?.id);
+        commit(deleteSteps(previews.content, chosen, keepTiming()), (staying[first] ?? staying.at(-1))?.id);
       }),
 
     setDrawingHidden: (drawingIds: DrawingIds, hidden: boolean) => update(drawingIds, { hidden }),

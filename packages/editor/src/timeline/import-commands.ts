@@ -1,5 +1,6 @@
 import {
   copyOfDrawing,
+  drawingCopier,
   type ImportedContent,
   type SequenceNode,
   type ShotContent,
@@ -37,10 +38,11 @@ export function importCommands(
 
   /** Above the current sequence. */
   function addSequences(imported: Imported, { sequences, soundClips }: ShotContent): boolean {
+    const copy = drawingCopier(newId);
     const added = imported.sequences.map(({ order: _order, drawings, ...fields }) => ({
       ...fields,
       id: newId(),
-      drawings: drawings.map((drawing) => copyOfDrawing(drawing, newId)),
+      drawings: drawings.map(copy),
     }));
     const clips = imported.soundClips.map(({ order: _order, ...fields }) => ({ ...fields, id: newId() }));
     const index = sequences.findIndex(({ id }) => id === cursor.current.sequence?.id) + 1 || sequences.length;

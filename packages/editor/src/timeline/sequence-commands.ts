@@ -1,10 +1,9 @@
 import {
   blankSequence,
-  copyOfDrawing,
+  drawingCopier,
   findSequence,
-  layersIn,
   nameWithSuffix,
-  picturesSeenIn,
+  picturesLeavingWith,
   placeAfter,
   placeLast,
   type NewSequence,
@@ -53,7 +52,7 @@ export function sequenceCommands(
 
     duplicateSequence: (sequenceId: string) =>
       editSequence(sequenceId, (original) => {
-        const drawings = original.drawings.map((drawing) => copyOfDrawing(drawing, newId));
+        const drawings = original.drawings.map(drawingCopier(newId));
         const name = nameWithSuffix(original.name, 'copy');
         insert(
           { ...original, id: newId(), name, locked: false, recovered: false, drawings },
@@ -63,7 +62,11 @@ export function sequenceCommands(
 
     deleteSequence: (sequenceId: string) =>
       editSequence(sequenceId, (sequence) =>
-        history.commit({ type: 'deleteSequence', sequenceId, saw: picturesSeenIn(layersIn([sequence])) }),
+        history.commit({
+          type: 'deleteSequence',
+          sequenceId,
+          saw: picturesLeavingWith(previews.content, sequence.drawings),
+        }),
       ),
 
     /** `row` is where it ends up, counted from 0 at the top. */

@@ -8,6 +8,7 @@ import { importCommands } from './import-commands.ts';
 import { navigation } from './navigation.ts';
 import type { Playback } from './playback.ts';
 import { rangeCommands } from './range-commands.ts';
+import { repeatCommands } from './repeat-commands.ts';
 import { sequenceCommands } from './sequence-commands.ts';
 import { Viewport } from './surface/viewport.ts';
 import { timelineEdit } from './timeline-edit.ts';
@@ -39,6 +40,7 @@ export function timelineCommands(
     ...rangeCommands(editing, playback, fps),
     ...sequences,
     ...drawingCommands(editing, edits, session, sequences.addSequence),
+    ...repeatCommands(editing, edits),
     ...drawingClipboard(editing, edits, { replica, workspace, session }),
     ...importCommands(editing, edits, session),
 

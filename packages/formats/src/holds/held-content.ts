@@ -19,6 +19,8 @@ export interface Hold {
   /** Bottom first. Holds in a row that have the same list are one. */
   readonly layers: readonly LayerFields[] | undefined;
   readonly frames: number;
+  /** Holds of one sequence that name the same cel become linked drawings. */
+  readonly cel?: string | undefined;
 }
 
 export interface HeldSequence {
@@ -47,13 +49,13 @@ export function requireRoomForSequences(count: number): void {
 /** Joins equal neighbours, and then cuts what is longer than a drawing can be held. */
 function withinHoldLimit(holds: readonly Hold[]): Hold[] {
   const joined: Hold[] = [];
-  for (const { layers, frames } of holds) {
+  for (const { layers, frames, cel } of holds) {
     const earlier = joined.length > 0 && joined.at(-1)!.layers === layers ? joined.pop()!.frames : 0;
-    joined.push({ layers, frames: earlier + frames });
+    joined.push({ layers, cel, frames: earlier + frames });
   }
-  return joined.flatMap(({ layers, frames }) =>
+  return joined.flatMap(({ frames, ...hold }) =>
     Array.from({ length: Math.ceil(frames / LIMITS.holdFrames) }, (_, i) => ({
-      layers,
+      ...hold,
       frames: Math.min(LIMITS.holdFrames, frames - i * LIMITS.holdFrames),
     })),
   );
@@ -67,6 +69,17 @@ function drawingOf({ layers, frames }: Hold): Omit<DrawingNode, 'order'> {
   return { ...newDrawing({ id: randomUUID(), holdFrames: frames }), layers: withOrders(own) };
 }
 
+function drawingsOf(holds: readonly Hold[]): Omit<DrawingNode, 'order'>[] {
+  const firsts = new Map<string | undefined, Omit<DrawingNode, 'order'>>();
+  return holds.map((hold) => {
+    const first = firsts.get(hold.cel);
+    if (first) return { ...first, id: randomUUID(), celId: first.id, holdFrames: hold.frames };
+    const drawing = drawingOf(hold);
+    if (hold.cel !== undefined) firsts.set(hold.cel, drawing);
+    return drawing;
+  });
+}
+
 /** Each showing becomes a drawing of its own. Those of the same layers share their files. */
 export function heldContent(filmId: string, sequences: readonly HeldSequence[]): ShotContent {
   requireRoomForSequences(sequences.length);
@@ -77,7 +90,7 @@ export function heldContent(filmId: string, sequences: readonly HeldSequence[]):
   }
   const nodes = sequences.map(({ name, hidden = false }, i) => ({
     ...newSequence({ id: randomUUID(), name: nameFromText(name) ?? `Sequence ${i + 1}`, hidden }),
-    drawings: withOrders(holds[i]!.map(drawingOf)),
+    drawings: withOrders(drawingsOf(holds[i]!)),
   }));
   return { ...emptyContent(filmId), sequences: withOrders(nodes) };
 }

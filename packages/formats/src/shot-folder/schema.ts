@@ -46,12 +46,15 @@ const layerSchema = anyCaseObject({
 });
 export type StoredLayer = z.output<typeof layerSchema>;
 
-const drawingFields = drawingFieldsSchema.omit({ id: true }).shape;
+const drawingFields = drawingFieldsSchema.omit({ id: true, celId: true }).shape;
 const drawingSchema = anyCaseObject({
   ...drawingFields,
   mark: anyCaseWord(drawingFields.mark),
+  /** Drawings of a shot that have the same one are linked. */
+  cel: label,
   layers: listOf(layerSchema),
 });
+export type StoredDrawing = z.output<typeof drawingSchema>;
 
 /** "ease-in" is easeIn. "ease" and "easeInOut" are other programs' words for eased. */
 function easingAsOurs(word: unknown): unknown {

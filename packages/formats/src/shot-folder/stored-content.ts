@@ -8,10 +8,12 @@ import {
   type ShotContent,
 } from '@pegbar/model';
 import { randomUUID } from 'node:crypto';
+import { isDeepStrictEqual } from 'node:util';
 import { quoted } from '../archive/index.ts';
+import { MOST_LAYERS, TOO_MANY_LAYERS } from '../holds/index.ts';
 import { FormatError } from '../shot-document.ts';
 import type { ConvertImage, NamedFiles } from './named-files.ts';
-import type { StoredLayer, StoredShot } from './schema.ts';
+import type { StoredDrawing, StoredLayer, StoredShot } from './schema.ts';
 
 function requireAtMost(limit: number, { length }: readonly unknown[], holder: string, things: string): void {
   if (length > limit) throw new FormatError(`A ${holder} holds at most ${limit} ${things}.`);
@@ -61,16 +63,39 @@ function flawOf(layers: readonly LayerNode[]): string | undefined {
   return isDistinct ? layerTreeFlaw(layers) : 'Two layers have the same id.';
 }
 
+/** Reads a shot's drawings in turn. Of those that are linked, the first gives the layers. */
+function drawingReader(files: NamedFiles, convert?: ConvertImage) {
+  const cels = new Map<
+    string | undefined,
+    { celId: string; stored: readonly StoredLayer[]; layers: LayerNode[] }
+  >();
+  let impliedLayers = 0;
+  return ({ cel, layers: stored, ...fields }: StoredDrawing, where: string) => {
+    const [id, first] = [randomUUID(), cels.get(cel)];
+    if (first) {
+      if (stored.length > 0 && !isDeepStrictEqual(stored, first.stored))
+        throw new FormatError(`${where} has other layers than an earlier drawing of its cel.`);
+      // Else a small file could stand for any amount of work.
+      impliedLayers += first.layers.length - stored.length;
+      if (impliedLayers > MOST_LAYERS) throw new FormatError(TOO_MANY_LAYERS);
+      return { ...fields, id, celId: first.celId, layers: first.layers };
+    }
+    const layers = layersOf(stored, files, convert);
+    const flaw = flawOf(layers);
+    if (flaw) throw new FormatError(`${where} has a mistake: ${flaw}`);
+    if (cel !== undefined) cels.set(cel, { celId: id, stored, layers });
+    return { ...fields, id, layers };
+  };
+}
+
 export function contentOf(shot: StoredShot, files: NamedFiles, convert?: ConvertImage): ShotContent {
   requireWithinLimits(shot);
+  const readDrawing = drawingReader(files, convert);
   const sequences = shot.sequences.map((sequence, s) => {
     const name = nameFromText(sequence.name ?? '') ?? `Sequence ${s + 1}`;
-    const drawings = sequence.drawings.map((drawing, d) => {
-      const layers = layersOf(drawing.layers, files, convert);
-      const flaw = flawOf(layers);
-      if (flaw) throw new FormatError(`Drawing ${d + 1} of ${quoted(name)} has a mistake: ${flaw}`);
-      return { ...drawing, id: randomUUID(), layers };
-    });
+    const drawings = sequence.drawings.map((drawing, d) =>
+      readDrawing(drawing, `Drawing ${d + 1} of ${quoted(name)}`),
+    );
     return { ...withMotion(sequence, {}), id: randomUUID(), name, drawings: withOrders(drawings) };
   });
   const clips = shot.soundClips.map((clip) => ({

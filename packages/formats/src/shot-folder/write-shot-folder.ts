@@ -1,4 +1,12 @@
-import { descendantsOf, pieceIndexAt, pieceKey, type LayerNode, type Sound } from '@pegbar/model';
+import {
+  celOf,
+  descendantsOf,
+  pieceIndexAt,
+  pieceKey,
+  showingsByCel,
+  type LayerNode,
+  type Sound,
+} from '@pegbar/model';
 import type { OutputFile } from '../archive/index.ts';
 import { uniqueNamer } from '../file-names/index.ts';
 import { FormatError, type ShotDocument } from '../shot-document.ts';
@@ -57,12 +65,16 @@ function storedShot(shot: ShotDocument, media: Media, folder: string) {
   const { name, width, height, fps, production, content } = shot;
   const folderFor = uniqueNamer();
   for (const taken of ['sounds', SHOT_FILE, FILM_FILE]) folderFor(taken);
+  const linked = [...showingsByCel(content.sequences)].filter(([, count]) => count > 1);
+  const celLabels = new Map(linked.map(([celId], i) => [celId, String(i + 1)]));
   const sequences = content.sequences.map(({ id: _id, order: _order, drawings, ...sequence }) => {
     const start = folder + folderFor(sequence.name);
     return {
       ...sequence,
-      drawings: drawings.map(({ id: _id, order: _order, layers, ...drawing }, d) => ({
+      drawings: drawings.map(({ id, celId, order: _order, layers, ...drawing }, d) => ({
         ...drawing,
+        // Each lists the layers all the same, so a reader that knows nothing of links shows the right picture.
+        cel: celLabels.get(celOf({ id, celId })),
         layers: storedLayers(layers, (key, i) =>
           media.bitmap(shot, key, `${start}/${numbered(d)}-${i + 1}.png`),
         ),

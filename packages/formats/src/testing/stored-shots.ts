@@ -1,5 +1,7 @@
 import {
+  celOf,
   descendantsOf,
+  drawingsIn,
   layersIn,
   pieceIndexAt,
   pieceKey,
@@ -60,6 +62,7 @@ export async function essenceOf(shot: ShotDocument): Promise<unknown> {
   for (const { sound } of [...content.soundClips, ...(soundtrack ? [soundtrack] : [])]) {
     sums.set(sound.key, await Promise.all(piecesOf(sound).map(({ key }) => sumOf(key))));
   }
+  const cels = drawingsIn(content.sequences).map(celOf);
   const sequences = content.sequences.map((sequence) => ({
     ...sequence,
     drawings: sequence.drawings.map((drawing) => {
@@ -71,7 +74,7 @@ export async function essenceOf(shot: ShotDocument): Promise<unknown> {
         maskOf: placeOf(layer.maskOf),
         conflictOf: placeOf(layer.conflictOf),
       }));
-      return { ...drawing, layers: linked };
+      return { ...drawing, celId: cels.indexOf(celOf(drawing)), layers: linked };
     }),
   }));
   const whole = { ...shot, content: { ...content, cutFrames: content.cutFrames ?? null, sequences } };

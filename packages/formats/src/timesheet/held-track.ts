@@ -8,6 +8,6 @@ import type { Track } from './read-timesheet.ts';
 export function heldTrack(track: Track, layersOf: (cel: string) => Hold['layers']): HeldSequence {
   const empty = (cel: string) => [newLayer({ id: randomUUID(), name: nameFromText(`Cel ${cel}`)! })];
   const layers = new Map(celsOf(track).map((cel) => [cel, layersOf(cel) ?? empty(cel)]));
-  const holds = track.exposures.map(({ cel = '', frames }) => ({ layers: layers.get(cel), frames }));
+  const holds = track.exposures.map(({ cel, frames }) => ({ layers: layers.get(cel ?? ''), cel, frames }));
   return { name: track.name, holds };
 }

@@ -1,5 +1,6 @@
 import {
   brokenInvariants,
+  celOf,
   descendantsOf,
   exposureAt,
   newLayer,
@@ -11,7 +12,14 @@ import { readFileSync } from 'node:fs';
 import { expect, test } from 'vitest';
 import { heldContent } from '../holds/index.ts';
 import { documentOf } from '../testing/stored-shots.ts';
-import { celFiles, readTimesheet, timesheetOf, withCelsInLayers, type Timesheet } from './index.ts';
+import {
+  celFiles,
+  heldTrack,
+  readTimesheet,
+  timesheetOf,
+  withCelsInLayers,
+  type Timesheet,
+} from './index.ts';
 
 const TEST_FILES = process.env.PEGBAR_TEST_FILES;
 
@@ -59,18 +67,18 @@ test('for any range of a random shot, the sheet names the drawing that each fram
       sheet,
       cels.map(({ path }) => path),
     );
-    const drawingAt = new Map(cels.map(({ path, drawing }) => [path, drawing.id]));
+    const drawingAt = new Map(cels.map(({ path, drawing }) => [path, celOf(drawing)]));
     const onSheet = sheet.tracks.map(({ exposures }, i) =>
       exposures.flatMap(({ cel = '', frames }) => Array(frames).fill(drawingAt.get(byTrack[i]!.get(cel)!))),
     );
     const inShot = shown.map((sequence) =>
       Array.from({ length: lastFrame - firstFrame + 1 }, (_, i) => {
         const drawing = exposureAt(sequence, firstFrame + i, length)?.drawing;
-        return drawing?.hidden ? undefined : drawing?.id;
+        return !drawing || drawing.hidden ? undefined : celOf(drawing);
       }),
     );
     expect([onSheet, losses], `seed ${seed}`).toEqual([inShot, []]);
-    expect(new Set(drawingAt.values()).size).toBe(cels.length);
+    expect(new Set(cels.map(({ sequence, drawing }) => sequence.id + celOf(drawing))).size).toBe(cels.length);
     expect(new Set(sheet.tracks.map(({ name }) => name)).size).toBe(shown.length);
   }
 });
@@ -94,6 +102,22 @@ test('a sheet lists only changes, from frame 0, and has a guide only if asked', 
   expect(JSON.parse(json!)).toMatchObject(
     JSON.parse(xdts(4, 'A 1@0 SYMBOL_NULL_CELL@2').replace(heading!, '')),
   );
+});
+
+test('a cel that a sheet uses twice comes in as linked drawings, and goes out as one cel', () => {
+  const { tracks } = read(xdts(10, 'A 1@0 2@2 1@4 SYMBOL_NULL_CELL@6 2@8'));
+  const content = heldContent(crypto.randomUUID(), [heldTrack(tracks[0]!, () => undefined)]);
+  const celIds = content.sequences[0]!.drawings.map(celOf);
+  expect(celIds.map((id) => celIds.indexOf(id))).toEqual([0, 1, 0, 3, 1]);
+  expect(brokenInvariants(content)).toEqual([]);
+
+  const { text, cels } = timesheetOf(documentOf(content), {
+    firstFrame: 1,
+    lastFrame: 10,
+    withGuides: false,
+  });
+  expect(read(text).tracks[0]!.exposures.map(({ cel }) => cel)).toEqual(['1', '2', '1', '4', '2']);
+  expect(cels.map(({ path }) => path)).toEqual(['A/0001.png', 'A/0002.png', 'A/0004.png']);
 });
 
 test('negative frames, frames past the end, marks and changes out of order are read as a sheet means them', () => {

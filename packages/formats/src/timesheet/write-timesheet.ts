@@ -1,4 +1,11 @@
-import { exposureAt, shotLength, type DrawingNode, type SequenceNode } from '@pegbar/model';
+import {
+  celNumbersOf,
+  celOf,
+  exposureAt,
+  shotLength,
+  type DrawingNode,
+  type SequenceNode,
+} from '@pegbar/model';
 import { uniqueNamer } from '../file-names/index.ts';
 import type { ShotDocument } from '../shot-document.ts';
 import { BLANK, FIELDS, FIRST_LINE, VERSION } from './xdts.ts';
@@ -18,13 +25,14 @@ export interface CelToDraw {
 
 function trackOf(sequence: SequenceNode, name: string, shotFrames: number, range: TimesheetRange) {
   const cels = new Map<string, CelToDraw>();
+  const numbers = celNumbersOf(sequence);
   const frames = [];
   let previous: string | undefined;
   for (let frame = range.firstFrame; frame <= range.lastFrame; frame++) {
     const exposure = exposureAt(sequence, frame, shotFrames);
     const shown = exposure?.drawing.hidden === false ? exposure : undefined;
-    // A cel has its drawing's number, so that sheets of two ranges agree.
-    const cel = shown ? String(shown.index + 1) : BLANK;
+    // A cel has the number of its first drawing, so that sheets of two ranges agree.
+    const cel = shown ? String(numbers.get(celOf(shown.drawing))) : BLANK;
     if (cel === previous) continue;
     previous = cel;
     frames.push({ frame: frame - range.firstFrame, data: [{ id: 0, values: [cel] }] });
@@ -34,7 +42,7 @@ function trackOf(sequence: SequenceNode, name: string, shotFrames: number, range
   return { name, frames, cels: [...cels.values()] };
 }
 
-/** An XDTS sheet with a track for each sequence that shows, and each of its drawings once. */
+/** An XDTS sheet with a track for each sequence that shows, and each of its cels once. */
 export function timesheetOf({ name, content }: ShotDocument, range: TimesheetRange) {
   const nameFor = uniqueNamer();
   const tracks = content.sequences

@@ -1,7 +1,7 @@
 import type { ShotContent } from '../content.ts';
 import { parseBitmapKey } from '../picture.ts';
 import type { Outcome } from './checks.ts';
-import { addDrawing, deleteDrawing, moveDrawing, setHold, updateDrawing } from './drawing-steps.ts';
+import { addDrawing, deleteDrawing, moveDrawing, setCel, setHold, updateDrawing } from './drawing-steps.ts';
 import { deleteKey, setKey, updateKey, updateMotion } from './key-steps.ts';
 import { addLayer, deleteLayer, moveLayer, setBitmap, updateLayer } from './layer-steps.ts';
 import { stepsOf, together, type Op, type Step, type StepOf } from './op.ts';
@@ -22,6 +22,7 @@ const STEPS: { [Type in Step['type']]: (content: ShotContent, step: StepOf<Type>
   addDrawing,
   setHold,
   updateDrawing,
+  setCel,
   moveDrawing,
   deleteDrawing,
   addLayer,

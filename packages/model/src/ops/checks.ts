@@ -1,7 +1,9 @@
+import { lastOfTheirCels } from '../cels.ts';
 import {
   findDrawing,
   findSequence,
   type DrawingLocation,
+  type DrawingNode,
   type LayerNode,
   type SequenceNode,
   type ShotContent,
@@ -68,6 +70,16 @@ export function requireSoundTree(layers: readonly LayerNode[]): void {
 export function picturesSeenIn(layers: readonly LayerNode[]): SeenPictures {
   const painted = layers.filter(({ bitmapKey }) => bitmapKey !== null);
   return Object.fromEntries(painted.map((layer) => [layer.id, pictureOf(layer)]));
+}
+
+/** The layers that deleting these drawings would take out of the shot. Those of a cel that others show stay. */
+export function layersLeavingWith({ sequences }: ShotContent, drawings: readonly DrawingNode[]): LayerNode[] {
+  return lastOfTheirCels(sequences, drawings).flatMap(({ layers }) => layers);
+}
+
+/** The `saw` of an op that deletes these drawings. Whoever deletes a repeat has not given up its artwork. */
+export function picturesLeavingWith(content: ShotContent, drawings: readonly DrawingNode[]): SeenPictures {
+  return picturesSeenIn(layersLeavingWith(content, drawings));
 }
 
 /** Keeps a delete from taking pixels that its author never saw. */

@@ -1,8 +1,9 @@
+import { drawingsIn, isLinked, oneOfEachCel } from '../cels.ts';
 import {
   findDrawing,
   findLayer,
   replaced,
-  withDrawing,
+  withLayersOf,
   withSequence,
   type DrawingLocation,
   type LayerNode,
@@ -48,15 +49,16 @@ export function copyHolding(
 /** Takes away a drawing of "Recovered" that this leaves empty, and the sequence too if that was its last. */
 function withoutCopy(content: ShotContent, { sequence, drawing, copy }: CopyLocation): ShotContent {
   const layers = drawing.layers.filter((layer) => layer !== copy);
-  if (layers.length > 0 || !sequence.recovered) return withDrawing(content, sequence, { ...drawing, layers });
+  if (layers.length > 0 || !sequence.recovered) return withLayersOf(content, drawing, layers);
   const drawings = sequence.drawings.filter((each) => each !== drawing);
   return drawings.length > 0
     ? withSequence(content, { ...sequence, drawings })
     : { ...content, sequences: content.sequences.filter((each) => each !== sequence) };
 }
 
-/** Someone who has shown a copy, or given it a mask, has put it to use. */
-function isUntouched({ sequence, drawing, copy }: CopyLocation): boolean {
+/** Someone who has shown a copy, repeated it or given it a mask has put it to use. */
+function isUntouched(content: ShotContent, { sequence, drawing, copy }: CopyLocation): boolean {
+  if (sequence.recovered && isLinked(content.sequences, drawing)) return false;
   return (sequence.recovered ? sequence.hidden : !copy.visible) && !maskFor(drawing.layers, copy);
 }
 
@@ -64,9 +66,9 @@ function isUntouched({ sequence, drawing, copy }: CopyLocation): boolean {
 export function withCopyRepainted(content: ShotContent, at: CopyLocation, late: WrittenPicture): ShotContent {
   const layer = layerAt(content, late);
   const isNeedless = late.picture.bitmapKey === null || (layer && samePicture(layer, late.picture));
-  if (isNeedless && isUntouched(at)) return withoutCopy(content, at);
+  if (isNeedless && isUntouched(content, at)) return withoutCopy(content, at);
   const copy = { ...at.copy, ...pictureOf(late.picture), paintedBy: late.paintedBy ?? null };
-  return withDrawing(content, at.sequence, { ...at.drawing, layers: replaced(at.drawing.layers, copy) });
+  return withLayersOf(content, at.drawing, replaced(at.drawing.layers, copy));
 }
 
 /** A delete takes the copies that hold what its author saw on the deleted layers. */
@@ -83,12 +85,10 @@ export function withoutCopiesSeenBy(content: ShotContent, op: Op): ShotContent {
     return !layers.some((each) => each.id === layer.conflictOf && samePicture(each, picture));
   };
   let rest = content;
-  for (const { drawings } of content.sequences) {
-    for (const { id, layers } of drawings) {
-      for (const copy of layers.filter(isSeenCopy)) {
-        const at = { ...findDrawing(rest, id)!, copy };
-        if (isUntouched(at)) rest = withoutCopy(rest, at);
-      }
+  for (const { id, layers } of oneOfEachCel(drawingsIn(content.sequences))) {
+    for (const copy of layers.filter(isSeenCopy)) {
+      const at = { ...findDrawing(rest, id)!, copy };
+      if (isUntouched(rest, at)) rest = withoutCopy(rest, at);
     }
   }
   return rest;

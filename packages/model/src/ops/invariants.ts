@@ -49,19 +49,28 @@ function checkLayer(layer: LayerNode, layers: readonly LayerNode[], filmId: stri
   if (kind === 'group') report(`${id} is a group and a mask`);
 }
 
+/** Fields may be in any order, since a layer may have come through JSON. */
+function sameLayers(a: readonly LayerNode[], b: readonly LayerNode[]): boolean {
+  const textOf = (layers: readonly LayerNode[]) =>
+    JSON.stringify(layers.map((layer) => Object.entries(layer).sort(([x], [y]) => (x < y ? -1 : 1))));
+  return a === b || textOf(a) === textOf(b);
+}
+
 /** All that is wrong with a shot. No op, applied or merged, may make this other than empty. */
 export function brokenInvariants({ filmId, sequences, camera, soundClips }: ShotContent): string[] {
   const problems: string[] = [];
   const report: Report = (problem) => void problems.push(problem);
   const drawings = sequences.flatMap((sequence) => sequence.drawings);
 
+  const cels = new Map<string, readonly LayerNode[]>();
+  for (const { id, celId = id, layers } of drawings) {
+    const shared = cels.get(celId) ?? layers;
+    if (!sameLayers(shared, layers)) report(`${id} differs from a drawing that it is linked with`);
+    cels.set(celId, shared);
+  }
+
   const ids = new Set<string>();
-  for (const { id } of [
-    ...soundClips,
-    ...sequences,
-    ...drawings,
-    ...drawings.flatMap(({ layers }) => layers),
-  ]) {
+  for (const { id } of [...soundClips, ...sequences, ...drawings, ...[...cels.values()].flat()]) {
     if (ids.has(id)) report(`${id} is used twice`);
     ids.add(id);
   }

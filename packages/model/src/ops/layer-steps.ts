@@ -1,7 +1,7 @@
 import {
   findLayer,
   replaced,
-  withDrawing,
+  withLayersOf,
   type DrawingLocation,
   type LayerNode,
   type ShotContent,
@@ -32,13 +32,9 @@ function requireLayer(content: ShotContent, { drawingId, layerId }: { drawingId:
 }
 
 /** Every layer step ends here, so none can leave a broken tree. */
-function withLayers(
-  content: ShotContent,
-  { sequence, drawing }: DrawingLocation,
-  layers: Layers,
-): ShotContent {
+function withLayers(content: ShotContent, { drawing }: DrawingLocation, layers: Layers): ShotContent {
   requireSoundTree(layers);
-  return withDrawing(content, sequence, { ...drawing, layers });
+  return withLayersOf(content, drawing, layers);
 }
 
 function withPlaced(layers: Layers, layer: Omit<LayerNode, 'order'>, place: Place): Layers {

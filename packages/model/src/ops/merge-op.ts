@@ -3,6 +3,7 @@ import { findDrawing, findSequence, type ShotContent } from '../content.ts';
 import { samePicture } from '../picture.ts';
 import { applyOp, namesOnlyOwnFiles } from './apply-op.ts';
 import { copyHolding, layerAt, withoutCopiesSeenBy } from './conflict-copies.ts';
+import { followingCels } from './follow-cels.ts';
 import { keyAt } from './key-steps.ts';
 import { stepsOf, type Op, type Step, type StepOf } from './op.ts';
 import { Refusal } from './refusal.ts';
@@ -105,7 +106,8 @@ function mergeFreely(before: ShotContent, op: Op): Merged {
  * Applies an op that may be late. What no longer fits, or would break one of other people's `claims`, is skipped,
  * so it cannot jam its outbox. Its pixels are always kept, and no limit applies to them.
  */
-export function mergeOp(before: ShotContent, op: Op, claims: readonly Claim[] = []): Merged {
+export function mergeOp(before: ShotContent, late: Op, claims: readonly Claim[] = []): Merged {
+  const op = followingCels(before, late);
   const merged = mergeFreely(before, op);
   const refusal = claimBrokenBy(before, merged.content, claims);
   return refusal ? keepPixels(before, op, refusal) : merged;

@@ -18,9 +18,12 @@ import { soundClipFieldsSchema, soundClipSettingsSchema, soundtrackUseSchema } f
 
 // A new record may bring its children. Without order keys, they take the order of their list.
 const order = orderSchema.optional();
-const newDrawingSchema = drawingFieldsSchema.extend({
+const celShape = {
   layers: z.array(layerFieldsSchema.extend({ order })).readonly().default([]),
-});
+  /** It brings no layers, and shows those of a cel that the shot has already. */
+  isRepeat: z.boolean().optional(),
+};
+const newDrawingSchema = drawingFieldsSchema.extend(celShape);
 const newSequenceSchema = sequenceFieldsSchema.extend({
   drawings: z.array(newDrawingSchema.extend({ order })).readonly().default([]),
 });
@@ -62,6 +65,8 @@ const steps = [
   step('addDrawing', { sequenceId, place, drawing: newDrawingSchema }),
   step('setHold', { drawingId, holdFrames: holdFramesSchema }),
   step('updateDrawing', { drawingId, set: drawingSettingsSchema.partial().strict() }),
+  /** Links a drawing with others, or gives it a new cel of its own. */
+  step('setCel', { drawingId, celId: idSchema, ...celShape, saw }),
   step('moveDrawing', { drawingId, sequenceId, place }),
   step('deleteDrawing', { drawingId, saw }),
 

@@ -5,6 +5,8 @@ import {
   applyOp,
   changesBetween,
   emptyContent,
+  findDrawing,
+  isLinked,
   isUnchanged,
   layersIn,
   mergeOp,
@@ -25,6 +27,7 @@ import {
 } from '../index.ts';
 import { brokenInvariants, Random, randomContent, randomOp } from '../testing/index.ts';
 import { randomPicture } from '../testing/random-records.ts';
+import { followingCels } from './follow-cels.ts';
 
 const OPS_IN_RUN = 30;
 
@@ -46,8 +49,9 @@ function* history(random: Random) {
   const states = [frozen(randomContent(random))];
   for (let i = 0; i < OPS_IN_RUN; i++) {
     const before = states.at(-1)!;
-    const op = frozen(randomOp(random.chance(0.25) ? random.pick(states)! : before, random));
-    const merged = frozen(mergeOp(before, op));
+    const sent = frozen(randomOp(random.chance(0.25) ? random.pick(states)! : before, random));
+    const merged = frozen(mergeOp(before, sent));
+    const op = followingCels(before, sent);
     states.push(merged.content);
     yield { before, op, after: merged.content, refusal: merged.refusal, rescued: merged.rescued };
   }
@@ -82,6 +86,8 @@ test('the generators reach every op, refusal and kind of layer, and most of thei
       const layer = layers.find(({ id }) => id === op.layerId)!;
       if (layers.some(({ parentGroupId }) => parentGroupId === layer.id)) count(`${op.type} of a group`);
       if (layers.some(({ maskOf }) => maskOf === layer.id)) count(`${op.type} of a masked layer`);
+      if (isLinked(before.sequences, findDrawing(before, op.drawingId)?.drawing ?? layer))
+        count(`${op.type} when linked`);
       if (layer.maskOf) count(`${op.type} of a mask`);
       if (op.type === 'moveLayer' && op.parentGroupId) count('move into a group');
       if (op.type === 'updateLayer' && op.set.maskOf) count('new mask');
@@ -102,6 +108,9 @@ test('the generators reach every op, refusal and kind of layer, and most of thei
     'moveLayer of a masked layer',
     'deleteLayer of a masked layer',
     'deleteLayer of a mask',
+    'setBitmap when linked',
+    'moveLayer when linked',
+    'deleteLayer when linked',
   ];
   expect(wanted.filter((what) => (counts.get(what) ?? 0) < 5)).toEqual([]);
   expect(counts.get('applied')! / counts.get('op')!).toBeGreaterThan(0.7);

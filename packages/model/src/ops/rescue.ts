@@ -1,7 +1,8 @@
 import { v5 as uuidFromName } from 'uuid';
+import { drawingOfCel } from '../cels.ts';
 import {
   findDrawing,
-  withDrawing,
+  withLayersOf,
   withSequence,
   type DrawingLocation,
   type SequenceNode,
@@ -32,11 +33,11 @@ function lastOrder(siblings: readonly Ordered[]): string {
 }
 
 /** On top of the drawing, where it is the base of no clipped layer and parts no mask from its layer. */
-function withHiddenCopy(content: ShotContent, { sequence, drawing }: DrawingLocation, copy: LayerFields) {
+function withHiddenCopy(content: ShotContent, { drawing }: DrawingLocation, copy: LayerFields) {
   const name = nameWithSuffix(copy.name, '(conflict copy)');
   const order = lastOrder(childrenOf(drawing.layers, null));
   const layers = withInserted(drawing.layers, { ...copy, name, visible: false, order });
-  return withDrawing(content, sequence, { ...drawing, layers });
+  return withLayersOf(content, drawing, layers);
 }
 
 function recoveredSequence(content: ShotContent, cause: string): SequenceNode {
@@ -50,7 +51,7 @@ function recoveredDrawing(content: ShotContent, sequence: SequenceNode, cause: s
   for (let id = idFor(cause); ; id = idFor(id)) {
     const drawing = sequence.drawings.find((each) => each.id === id);
     if (drawing?.layers.every(({ conflictOf }) => conflictOf !== layerId)) return drawing;
-    if (!drawing && !isIdInUse(content, new Set([id])))
+    if (!drawing && !isIdInUse(content, new Set([id])) && !drawingOfCel(content.sequences, id))
       return { ...newDrawing({ id }), layers: [], order: lastOrder(sequence.drawings) };
   }
 }
@@ -64,10 +65,8 @@ function withRecovered(content: ShotContent, late: WrittenPicture, copy: LayerFi
   let order = orderAt(level, { after: late.layerId, order: late.note?.order });
   if (level.find((each) => each.order > order)?.maskOf) order = lastOrder(level);
   const layers = withInserted(drawing.layers, { ...copy, order });
-  const drawings = withInserted(
-    sequence.drawings.filter((each) => each !== drawing),
-    { ...drawing, layers },
-  );
+  if (sequence.drawings.includes(drawing)) return withLayersOf(content, drawing, layers);
+  const drawings = withInserted(sequence.drawings, { ...drawing, layers });
   return content.sequences.includes(sequence)
     ? withSequence(content, { ...sequence, drawings })
     : { ...content, sequences: [...content.sequences, { ...sequence, drawings }] };

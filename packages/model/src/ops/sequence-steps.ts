@@ -1,8 +1,11 @@
-import { layersIn, withSequence, type ShotContent } from '../content.ts';
+import { celOf, drawingsIn } from '../cels.ts';
+import { withSequence, type ShotContent } from '../content.ts';
 import { LIMITS } from '../limits.ts';
+import { drawingReturner } from '../new-records.ts';
 import { hasDistinctOrders, orderAt, placeOf, withInserted, withOrders } from '../order.ts';
 import {
-  picturesSeenIn,
+  layersLeavingWith,
+  picturesLeavingWith,
   requireSeen,
   requireSequence,
   requireWithin,
@@ -27,7 +30,7 @@ export function addSequence(content: ShotContent, step: StepOf<'addSequence'>): 
   const sequence = { ...step.sequence, drawings, order: orderAt(content.sequences, step.place) };
   return {
     content: { ...content, sequences: withInserted(content.sequences, sequence) },
-    inverse: { type: 'deleteSequence', sequenceId: sequence.id, saw: picturesSeenIn(layersIn([sequence])) },
+    inverse: { type: 'deleteSequence', sequenceId: sequence.id, saw: picturesLeavingWith(content, drawings) },
   };
 }
 
@@ -49,9 +52,15 @@ export function moveSequence(content: ShotContent, step: StepOf<'moveSequence'>)
 
 export function deleteSequence(content: ShotContent, step: StepOf<'deleteSequence'>): Outcome {
   const sequence = requireSequence(content, step.sequenceId);
-  requireSeen(layersIn([sequence]), step.saw);
+  requireSeen(layersLeavingWith(content, sequence.drawings), step.saw);
+  const sequences = content.sequences.filter((each) => each !== sequence);
+  const drawings = sequence.drawings.map(drawingReturner(drawingsIn(sequences).map(celOf)));
   return {
-    content: { ...content, sequences: content.sequences.filter((each) => each !== sequence) },
-    inverse: { type: 'addSequence', place: placeOf(content.sequences, sequence), sequence },
+    content: { ...content, sequences },
+    inverse: {
+      type: 'addSequence',
+      place: placeOf(content.sequences, sequence),
+      sequence: { ...sequence, drawings },
+    },
   };
 }

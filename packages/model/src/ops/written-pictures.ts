@@ -17,7 +17,7 @@ function onNewLayer(drawingId: string, layer: NewDrawing['layers'][number]): Wri
   return { drawingId, layerId: layer.id, picture: layer, paintedBy: layer.paintedBy, note: layer };
 }
 
-function inDrawing({ id, layers }: NewDrawing): WrittenPicture[] {
+function inDrawing({ id, layers }: Pick<NewDrawing, 'id' | 'layers'>): WrittenPicture[] {
   return layers.map((layer) => onNewLayer(id, layer));
 }
 
@@ -26,6 +26,7 @@ function inStep(step: Step): WrittenPicture[] {
   if (step.type === 'addLayer')
     return [onNewLayer(step.drawingId, { ...step.layer, order: step.place.order })];
   if (step.type === 'addDrawing') return inDrawing(step.drawing);
+  if (step.type === 'setCel') return inDrawing({ id: step.drawingId, layers: step.layers });
   return step.type === 'addSequence' ? step.sequence.drawings.flatMap(inDrawing) : [];
 }
 

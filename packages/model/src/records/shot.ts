@@ -94,6 +94,9 @@ export const drawingFieldsSchema = z.object({
   holdFrames: holdFramesSchema.default(1),
   hidden: drawingSettingsSchema.shape.hidden.default(false),
   mark: drawingSettingsSchema.shape.mark.default(null),
+  celId: idSchema
+    .optional()
+    .describe('Drawings of one cel are linked, and share their layers. Without it, the cel has this id.'),
 });
 export type DrawingFields = z.infer<typeof drawingFieldsSchema>;
 

@@ -1,5 +1,5 @@
+import { celOf, drawingsIn } from '../cels.ts';
 import {
-  layersIn,
   type DrawingNode,
   type LayerNode,
   type SequenceNode,
@@ -7,10 +7,11 @@ import {
   type SoundClipNode,
 } from '../content.ts';
 import { childrenOf, withDependents } from '../layer-tree.ts';
+import { drawingCopier, repeatOf, unlinkStep } from '../new-records.ts';
 import { applyOp } from '../ops/apply-op.ts';
-import { picturesSeenIn } from '../ops/checks.ts';
+import { picturesLeavingWith, picturesSeenIn } from '../ops/checks.ts';
 import { keysOf } from '../ops/key-steps.ts';
-import { together, type Op, type Step, type StepOf } from '../ops/op.ts';
+import { together, type NewDrawing, type NewSequence, type Op, type Step, type StepOf } from '../ops/op.ts';
 import { Refusal } from '../ops/refusal.ts';
 import { placeAfter, type Ordered, type Place } from '../order.ts';
 import { NO_PICTURE, pictureOf } from '../picture.ts';
@@ -47,6 +48,26 @@ const layerAddress = (author: Author) => ({
 });
 
 const seenIn = ({ slips }: Author, layers: readonly LayerNode[]) => (slips() ? {} : picturesSeenIn(layers));
+
+const seenLeaving = ({ slips, content }: Author, drawings: readonly DrawingNode[]) =>
+  slips() ? {} : picturesLeavingWith(content, drawings);
+
+function someDrawing({ random, content }: Author): DrawingNode | undefined {
+  return random.pick(drawingsIn(content.sequences));
+}
+
+function newOrRepeated(a: Author): NewDrawing {
+  const source = a.random.chance(0.4) && someDrawing(a);
+  return source
+    ? repeatOf(source, { id: a.random.id(), holdFrames: randomHold(a.random) })
+    : randomDrawing(a.random, a.content.filmId);
+}
+
+function newOrDuplicated({ random, content }: Author): NewSequence {
+  const made = randomSequence(random, content.filmId);
+  const original = random.chance(0.2) && random.pick(content.sequences);
+  return original ? { ...made, drawings: original.drawings.map(drawingCopier(() => random.id())) } : made;
+}
 
 function placeAmong({ random, slips }: Author, all: readonly Ordered[], moving?: Ordered): Place {
   // A neighbour that is gone or is the record itself, with a key that may be taken.
@@ -94,7 +115,7 @@ function someKey({ content, random, slips }: Author) {
 const MAKERS: { [Type in Step['type']]: (author: Author) => Omit<StepOf<Type>, 'type'> } = {
   addSequence: (a) => ({
     place: placeAmong(a, a.content.sequences),
-    sequence: randomSequence(a.random, a.content.filmId),
+    sequence: newOrDuplicated(a),
   }),
   updateSequence: (a) => ({
     sequenceId: idOf(a, a.sequence),
@@ -111,7 +132,7 @@ const MAKERS: { [Type in Step['type']]: (author: Author) => Omit<StepOf<Type>, '
     sequenceId: idOf(a, a.sequence),
     place: placeAmong(a, a.content.sequences, a.sequence),
   }),
-  deleteSequence: (a) => ({ sequenceId: idOf(a, a.sequence), saw: seenIn(a, layersIn([a.sequence])) }),
+  deleteSequence: (a) => ({ sequenceId: idOf(a, a.sequence), saw: seenLeaving(a, a.sequence.drawings) }),
 
   setKey: (a) => ({ sequenceId: someTrack(a), key: randomKey(a.random) }),
   updateKey: (a) => ({ ...someKey(a), set: someOf(a, randomKey(a.random)) }),
@@ -124,19 +145,30 @@ const MAKERS: { [Type in Step['type']]: (author: Author) => Omit<StepOf<Type>, '
   addDrawing: (a) => ({
     sequenceId: idOf(a, a.sequence),
     place: placeAmong(a, a.sequence.drawings),
-    drawing: { ...randomDrawing(a.random, a.content.filmId), ...(a.slips() && { id: a.sequence.id }) },
+    drawing: { ...newOrRepeated(a), ...(a.slips() && { id: a.sequence.id }) },
   }),
   setHold: (a) => ({ drawingId: idOf(a, a.drawing), holdFrames: randomHold(a.random) }),
   updateDrawing: (a) => ({
     drawingId: idOf(a, a.drawing),
     set: { hidden: !a.drawing.hidden, mark: a.drawing.mark ? null : 'key' },
   }),
+  setCel: (a) => {
+    const drawingId = idOf(a, a.drawing);
+    if (a.random.chance(0.5)) return { ...unlinkStep(a.drawing, () => a.random.id()), drawingId };
+    return {
+      drawingId,
+      celId: celOf(someDrawing(a)!),
+      layers: [],
+      isRepeat: true,
+      saw: seenLeaving(a, [a.drawing]),
+    };
+  },
   moveDrawing: (a) => {
     const target = a.random.pick([a.sequence, ...a.content.sequences]);
     const place = placeAmong(a, target.drawings, a.drawing);
     return { drawingId: idOf(a, a.drawing), sequenceId: idOf(a, target), place };
   },
-  deleteDrawing: (a) => ({ drawingId: idOf(a, a.drawing), saw: seenIn(a, a.drawing.layers) }),
+  deleteDrawing: (a) => ({ drawingId: idOf(a, a.drawing), saw: seenLeaving(a, [a.drawing]) }),
 
   addLayer: (a) => {
     const layer = randomLayer(a.random, a.content.filmId, a.random.pick(['paint', 'group', 'image']));
@@ -206,6 +238,7 @@ const NEED_SEQUENCE = [
 const NEED_DRAWING = [
   'setHold',
   'updateDrawing',
+  'setCel',
   'moveDrawing',
   'deleteDrawing',
   'addLayer',
@@ -214,6 +247,7 @@ const NEED_DRAWING = [
 const NEED_LAYER = [
   'updateLayer',
   'updateLayer',
+  'moveLayer',
   'moveLayer',
   'moveLayer',
   'deleteLayer',

@@ -1,5 +1,7 @@
 import {
   brokenInvariants,
+  celOf,
+  drawingsIn,
   drawOverSchema,
   emptyContent,
   shotChangesSchema,
@@ -70,14 +72,14 @@ async function presentRecords(db: Queries, shotId: string): Promise<StoredRecord
 
 function treeProblems(content: ShotContent, changes: ShotChanges, frameCount: number): string[] {
   const sequenceIds = new Set(content.sequences.map(({ id }) => id));
-  const drawingIds = new Set(content.sequences.flatMap(({ drawings }) => drawings.map(({ id }) => id)));
+  const celIds = new Set(drawingsIn(content.sequences).map(celOf));
   const frames = shotLength(content);
   return [
     ...changes.drawings.put
       .filter(({ sequenceId }) => !sequenceIds.has(sequenceId))
       .map(({ id }) => `the drawing ${id} is in no sequence`),
     ...changes.layers.put
-      .filter(({ drawingId }) => !drawingIds.has(drawingId))
+      .filter(({ drawingId }) => !celIds.has(drawingId))
       .map(({ id }) => `the layer ${id} is in no drawing`),
     ...brokenInvariants(content),
     ...(frames === frameCount ? [] : [`it is recorded with ${frameCount} frames, but has ${frames}`]),

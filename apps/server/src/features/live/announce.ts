@@ -1,6 +1,6 @@
 import {
   bitmapRevisionOf,
-  findDrawing,
+  drawingsOfCels,
   findLayer,
   SOCKET_MESSAGE_BYTES,
   type Claim,
@@ -39,8 +39,10 @@ export function announceShotUpdate(db: Queries, update: ShotUpdate, before?: Sho
   }
   publishAfterCommit(db, topic, text);
   if (!before) return;
-  for (const layer of update.changes.layers.put) {
-    const drawing = findDrawing(before, layer.drawingId)?.drawing;
+  const { put } = update.changes.layers;
+  const cels = drawingsOfCels(before.sequences, new Set(put.map(({ drawingId }) => drawingId)));
+  for (const layer of put) {
+    const drawing = cels.get(layer.drawingId);
     const oldKey = (drawing && findLayer(drawing, layer.id))?.bitmapKey ?? null;
     if (layer.bitmapKey === oldKey) continue;
     announce(db, topic, { type: 'layerSaved', layerId: layer.id, revision: bitmapRevisionOf(layer) });

@@ -16,7 +16,12 @@ export function withIdsReplaced(
     sequences: { ...sequences, put: sequences.put.map((row) => ({ ...row, id: follow(row.id) })) },
     drawings: {
       ...drawings,
-      put: drawings.put.map((row) => ({ ...row, id: follow(row.id), sequenceId: follow(row.sequenceId) })),
+      put: drawings.put.map((row) => ({
+        ...row,
+        id: follow(row.id),
+        sequenceId: follow(row.sequenceId),
+        ...(row.celId && { celId: follow(row.celId) }),
+      })),
     },
     layers: {
       ...layers,

@@ -1,5 +1,7 @@
 import {
   byOrder,
+  celOf,
+  drawingsIn,
   hasDistinctOrders,
   isSoundOfFilm,
   layersIn,
@@ -10,6 +12,7 @@ import {
   type Ordered,
   type ShotContent,
 } from '@pegbar/model';
+import { isDeepStrictEqual } from 'node:util';
 import type { Queries } from '../../platform/database/database.ts';
 import { fieldProblem, HttpProblem } from '../../platform/http/problem.ts';
 import { missingAmong } from '../media/file-rows.ts';
@@ -30,6 +33,14 @@ function drawingFlaw({ layers }: DrawingNode): string | undefined {
   return layerTreeFlaw(layers.toSorted(byOrder));
 }
 
+/** A cel is stored once, so what only its later drawings held would be dropped. */
+function linkFlaw(drawings: readonly DrawingNode[]): string | undefined {
+  const cels = new Map(drawings.map((drawing) => [celOf(drawing), drawing.layers]));
+  return drawings.every((drawing) => isDeepStrictEqual(drawing.layers, cels.get(celOf(drawing))))
+    ? undefined
+    : 'Linked drawings must have the same layers.';
+}
+
 export function requireSoundContent({ sequences, soundClips }: SentContent): void {
   function refuse(field: string, flaw: string | false | undefined): void {
     if (flaw) throw fieldProblem(422, field, flaw);
@@ -42,6 +53,7 @@ export function requireSoundContent({ sequences, soundClips }: SentContent): voi
   ];
   refuse('sequences', new Set(records.map(({ id }) => id)).size < records.length && 'An id is used twice.');
   refuse('sequences', orderFlaw(sequences, 'sequences'));
+  refuse('sequences', linkFlaw(drawingsIn(sequences)));
   for (const [s, { drawings }] of sequences.entries()) {
     refuse(`sequences.${s}.drawings`, orderFlaw(drawings, 'drawings'));
     for (const [d, each] of drawings.entries())

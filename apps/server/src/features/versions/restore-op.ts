@@ -1,6 +1,9 @@
 import {
-  layersIn,
+  celOf,
+  drawingReturner,
+  drawingsIn,
   keysOf,
+  layersIn,
   LIMITS,
   motionOf,
   NO_MOTION,
@@ -53,7 +56,7 @@ function differing<Settings extends object>(now: NoInfer<Settings>, wanted: Sett
 }
 
 function* drawingSteps(now: DrawingNode, wanted: DrawingNode): Generator<Step> {
-  const { id: drawingId, holdFrames, layers, order: _order, ...settings } = wanted;
+  const { id: drawingId, holdFrames, layers, celId: _cel, order: _order, ...settings } = wanted;
   const set = differing(now, settings);
   if (set) yield { type: 'updateDrawing', drawingId, set };
   if (holdFrames !== now.holdFrames) yield { type: 'setHold', drawingId, holdFrames };
@@ -89,7 +92,8 @@ function* sequenceSteps(now: SequenceNode, wanted: SequenceNode): Generator<Step
   const [targets, staying] = [byId(drawings), new Map<string, DrawingNode>()];
   for (const drawing of now.drawings) {
     const target = targets.get(drawing.id);
-    if (target && differOnlyInPictures(drawing, target)) staying.set(drawing.id, drawing);
+    if (target && celOf(target) === celOf(drawing) && differOnlyInPictures(drawing, target))
+      staying.set(drawing.id, drawing);
     else yield { type: 'deleteDrawing', drawingId: drawing.id, saw: picturesSeenIn(drawing.layers) };
   }
   const moving = misplaced(staying, drawings);
@@ -136,6 +140,27 @@ function* soundSteps(now: ShotContent, { soundClips, soundtrackUse }: ShotConten
   if (set) yield { type: 'updateSoundtrackUse', set };
 }
 
+/** Linked drawings share their layers, so each is repainted once, and each cel is brought back once. */
+function onceForEachCel(now: ShotContent, deletions: readonly Step[], steps: readonly Step[]): Step[] {
+  const deleted = new Set(
+    deletions.flatMap((step) =>
+      step.type === 'deleteDrawing' ? step.drawingId : step.type === 'deleteSequence' ? step.sequenceId : [],
+    ),
+  );
+  const isStaying = ({ id }: Ordered) => !deleted.has(id);
+  const returning = drawingReturner(drawingsIn(now.sequences.filter(isStaying)).filter(isStaying).map(celOf));
+  const repainted = new Set<string>();
+  return steps.flatMap((step): Step | [] => {
+    if (step.type === 'addDrawing') return { ...step, drawing: returning(step.drawing) };
+    if (step.type === 'addSequence')
+      return { ...step, sequence: { ...step.sequence, drawings: step.sequence.drawings.map(returning) } };
+    if (step.type !== 'setBitmap') return step;
+    if (repainted.has(step.layerId)) return [];
+    repainted.add(step.layerId);
+    return step;
+  });
+}
+
 /**
  * The op that turns a shot into an earlier state of itself. Records keep their ids, and what is right already is
  * left alone, so that late work still finds its place.
@@ -148,5 +173,6 @@ export function restoreOp(now: ShotContent, wanted: ShotContent): Op {
     ...soundSteps(now, wanted),
   ];
   // Deletions go first: they free the ids, and the room under each limit.
-  return together([...steps.filter(isDeletion), ...steps.filter((step) => !isDeletion(step))]);
+  const [deletions, others] = [steps.filter(isDeletion), steps.filter((step) => !isDeletion(step))];
+  return together([...deletions, ...onceForEachCel(now, deletions, others)]);
 }

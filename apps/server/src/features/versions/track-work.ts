@@ -1,4 +1,5 @@
 import {
+  drawingOfCel,
   findDrawing,
   isUnchanged,
   layersIn,
@@ -65,7 +66,8 @@ function hasArtwork({ sequences }: ShotContent): boolean {
 
 function frameShowing({ content, changes }: Change): number | undefined {
   const painted = changes.layers.put.findLast(({ bitmapKey }) => bitmapKey !== null);
-  const found = painted && findDrawing(content, painted.drawingId);
+  const showing = painted && drawingOfCel(content.sequences, painted.drawingId);
+  const found = showing && findDrawing(content, showing.id);
   if (!found || found.sequence.hidden) return undefined;
   return startFrames(found.sequence)[found.sequence.drawings.indexOf(found.drawing)];
 }

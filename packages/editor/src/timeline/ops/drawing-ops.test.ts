@@ -121,7 +121,7 @@ test('with Keep timing, a retimed run moves only itself and the drawing after it
 test('with Keep timing, deleting moves no drawing but one that becomes the first', () =>
   forSeeds((seed) => {
     const { sequence, ids, chosen, after } = scene(seed);
-    const [result] = after(deleteSteps(chosen, true));
+    const [result] = after(deleteSteps({ ...emptyContent(''), sequences: [sequence] }, chosen, true));
     expect(idsIn(result!)).toEqual(idsIn(sequence).filter((id) => !ids.has(id)));
     expectUnmoved(sequence, result!, idsIn(result!).slice(1), seed);
   }));

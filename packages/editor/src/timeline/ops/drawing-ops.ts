@@ -1,9 +1,12 @@
 import {
+  celOf,
+  lastOfTheirCels,
   picturesSeenIn,
   Refusal,
   type DrawingNode,
   type NewDrawing,
   type SequenceNode,
+  type ShotContent,
   type Step,
 } from '@pegbar/model';
 import { giveFramesBack, makeRoom, payForHolds } from './keep-timing.ts';
@@ -62,13 +65,14 @@ export function splitSteps(gap: Gap, drawing: NewDrawing, intoHoldFrames: number
   ];
 }
 
-export function deleteSteps(chosen: Chosen, keepTiming: boolean): Step[] {
+export function deleteSteps(content: ShotContent, chosen: Chosen, keepTiming: boolean): Step[] {
+  const leaving = new Set(lastOfTheirCels(content.sequences, drawingsOf(chosen)).map(celOf));
   return [
     ...(keepTiming ? giveFramesBack(chosen.sequence.drawings, chosen.ids) : []),
-    ...drawingsOf(chosen).map(({ id, layers }): Step => ({
+    ...drawingsOf(chosen).map((drawing): Step => ({
       type: 'deleteDrawing',
-      drawingId: id,
-      saw: picturesSeenIn(layers),
+      drawingId: drawing.id,
+      saw: picturesSeenIn(leaving.has(celOf(drawing)) ? drawing.layers : []),
     })),
   ];
 }

@@ -5,19 +5,30 @@ import {
   findSequence,
   holdFramesSchema,
   idSchema,
+  isLinked,
   newDrawing,
   picturesSeenIn,
+  repeatOf,
+  unlinkStep,
   type Drawing,
   type DrawingLocation,
   type DrawingNode,
   type Op,
   type ShotContent,
 } from '@pegbar/model';
-import type { z } from 'zod';
+import { randomUUID } from 'node:crypto';
+import { z } from 'zod';
+import { fieldProblem } from '../../../platform/http/problem.ts';
 import { placeAt, placing, type RecordKind } from './record-kind.ts';
 
-const inputSchema = drawingSettingsSchema.extend({ holdFrames: holdFramesSchema }).partial().extend(placing);
-const patchSchema = inputSchema.extend({
+const fieldsSchema = drawingSettingsSchema.extend({ holdFrames: holdFramesSchema }).partial().extend(placing);
+const inputSchema = fieldsSchema.extend({
+  repeatOf: idSchema
+    .optional()
+    .describe('Links it with this drawing of the same shot, whose layers it then shares.'),
+});
+const patchSchema = fieldsSchema.extend({
+  unlink: z.literal(true).optional().describe('Gives a linked drawing layers of its own.'),
   sequenceId: idSchema.optional().describe('Moves it to another sequence of the same shot.'),
 });
 
@@ -46,18 +57,23 @@ export const DRAWINGS: RecordKind<
   list: ({ content }, sequenceId) =>
     drawingsOf(content, sequenceId).map((drawing, position) => recordOf(sequenceId, drawing, position)),
 
-  create: (content, sequenceId, id, { position, ...fields }) => ({
-    type: 'addDrawing',
-    sequenceId,
-    place: placeAt(drawingsOf(content, sequenceId), position),
-    drawing: newDrawing({ ...fields, id }),
-  }),
+  create(content, sequenceId, id, { position, repeatOf: sourceId, ...fields }) {
+    const source = sourceId === undefined ? undefined : findDrawing(content, sourceId)?.drawing;
+    if (sourceId && !source) throw fieldProblem(422, 'repeatOf', 'That drawing is not in the shot.');
+    return {
+      type: 'addDrawing',
+      sequenceId,
+      place: placeAt(drawingsOf(content, sequenceId), position),
+      drawing: source ? repeatOf(source, { ...fields, id }) : newDrawing({ ...fields, id }),
+    };
+  },
 
   update(content, { sequence, drawing }, patch) {
-    const { position, sequenceId = sequence.id, holdFrames, revision: _revision, ...set } = patch;
+    const { position, sequenceId = sequence.id, holdFrames, unlink, revision: _revision, ...set } = patch;
     const drawingId = drawing.id;
     const ops: Op[] = [{ type: 'updateDrawing', drawingId, set }];
     if (holdFrames !== undefined) ops.push({ type: 'setHold', drawingId, holdFrames });
+    if (unlink && isLinked(content.sequences, drawing)) ops.push(unlinkStep(drawing, randomUUID));
     if (position !== undefined || sequenceId !== sequence.id) {
       const others = drawingsOf(content, sequenceId).filter((each) => each !== drawing);
       const place = { ...placeAt(others, position), order: drawing.order };
