@@ -1,11 +1,13 @@
 import { createCanvas, type Canvas, type Image, type SKRSContext2D } from '@napi-rs/canvas';
 import {
+  compose,
   drawSteps,
   intersectionOf,
   isWholePixelShift,
   rectOfSize,
   smoothedRect,
   transformedBounds,
+  translation,
   type BitmapStep,
   type DrawStep,
   type Group,
@@ -17,22 +19,24 @@ import {
   type StepCanvas,
 } from '@pegbar/render/compositor';
 import { releaseCanvas, releasePixels } from './release.ts';
-import { drawSmoothly } from './smooth-bitmap.ts';
+import { drawMipmap, mipmapLevel, releaseBitmap, type Bitmap } from './smooth-bitmap.ts';
 
 type ColorType = 'unorm8' | 'float16';
 
 export interface PlacedPicture extends Point {
-  readonly picture: Image | Canvas;
+  readonly picture: Bitmap;
 }
 
 export interface CanvasSource {
   /** A bitmap with no size is left out. */
   sizeOf(key: string): Size | undefined;
   decode(key: string): Promise<Image>;
-  /** A part of the bitmap that has all its ink, and where that lies in it. */
+  /** A part of the bitmap that has all its ink. */
+  inkOf?(key: string): Rect;
+  /** Decodes no more than it must to have that part, and says where it lies. */
   decodeInk?(key: string): Promise<PlacedPicture>;
-  /** Where a frame's canvases are kept for the next call, which then draws over the one that this call gives. */
-  readonly spares?: Partial<Record<ColorType, Canvas>>;
+  /** Told when a bitmap has been drawn, by a source that frees them itself. */
+  drawn?(key: string): void;
 }
 
 /** A canvas that lies at `rect` in the frame, and takes the frame's coordinates. */
@@ -51,29 +55,16 @@ function newSheet(rect: Rect, colorType: ColorType): Sheet {
   return { rect, canvas, context };
 }
 
-function frameSheet(size: Size, colorType: ColorType, spares: CanvasSource['spares'] = {}): Sheet {
-  const [rect, spare] = [rectOfSize(size), spares[colorType]];
-  if (spare?.width === size.width && spare.height === size.height) {
-    const context = spare.getContext('2d');
-    context.clearRect(0, 0, size.width, size.height);
-    return { rect, canvas: spare, context };
-  }
-  if (spare) releaseCanvas(spare);
-  const sheet = newSheet(rect, colorType);
-  spares[colorType] = sheet.canvas;
-  return sheet;
-}
-
 function operationOf(operator: Operator) {
   if (operator === 'normal') return 'source-over';
   return operator === 'add' ? 'lighter' : operator;
 }
 
-function mixInto({ context }: Sheet, picture: Image | Canvas, x: number, y: number, mix: Mix): void {
+function mixing({ context }: Sheet, mix: Mix, draw: (context: SKRSContext2D) => void): void {
   context.save();
   context.globalCompositeOperation = operationOf(mix.operator);
   context.globalAlpha = mix.opacity;
-  context.drawImage(picture, x, y);
+  draw(context);
   context.restore();
 }
 
@@ -86,24 +77,36 @@ function copySolid(from: Sheet, to: Sheet): void {
   releasePixels(data);
 }
 
-/** The compositor's adapter for native Skia. The canvas that it gives has no paper. */
+/** In 8 bits native Skia rounds coarsely, and through groups that adds up to a picture unlike the app's. */
+export function colorTypeFor(steps: readonly DrawStep[]): ColorType {
+  return steps.every(({ type }) => type === 'bitmap') ? 'unorm8' : 'float16';
+}
+
+/** The whole pixels of the frame that a bitmap's ink can touch. */
+export function inkBoundsOf({ key, transform }: BitmapStep, source: CanvasSource): Rect | undefined {
+  const size = source.sizeOf(key);
+  if (!size) return undefined;
+  const ink = source.inkOf?.(key) ?? rectOfSize(size);
+  const placed = compose(transform, translation(ink.x, ink.y));
+  const rect = smoothedRect(ink, placed);
+  return rect && transformedBounds(placed, rect);
+}
+
+/**
+ * The compositor's adapter for native Skia. It draws a frame, or a part of one, with no paper. The canvas that it
+ * gives takes the frame's coordinates.
+ */
 export async function drawWithCanvas(
   steps: readonly DrawStep[],
-  size: Size,
+  area: Size | Rect,
   source: CanvasSource,
 ): Promise<Canvas> {
-  // In 8 bits native Skia rounds coarsely, and through groups that adds up to a picture unlike the app's.
-  const isFlat = steps.every((step) => step.type === 'bitmap' && isWholePixelShift(step.transform));
-  const result = frameSheet(size, 'unorm8', source.spares);
-  const frame = isFlat ? result : frameSheet(size, 'float16', source.spares);
+  const rect = { x: 0, y: 0, ...area };
+  const colorType = colorTypeFor(steps);
+  const frame = newSheet(rect, colorType);
   const open: { sheet: Sheet; mix: Mix }[] = [];
   const top = () => open.at(-1)?.sheet ?? frame;
-
-  function boundsOf({ key, transform }: BitmapStep) {
-    const bitmap = source.sizeOf(key);
-    const rect = bitmap && smoothedRect(bitmap, transform);
-    return rect && transformedBounds(transform, rect);
-  }
+  const boundsOf = (bitmap: BitmapStep) => inkBoundsOf(bitmap, source);
 
   function beginGroup(group: Group) {
     const below = top();
@@ -116,7 +119,7 @@ export async function drawWithCanvas(
 
   function endGroup() {
     const { sheet, mix } = open.pop()!;
-    mixInto(top(), sheet.canvas, sheet.rect.x, sheet.rect.y, mix);
+    mixing(top(), mix, (context) => context.drawImage(sheet.canvas, sheet.rect.x, sheet.rect.y));
     releaseCanvas(sheet.canvas);
   }
 
@@ -124,14 +127,27 @@ export async function drawWithCanvas(
     const { key, transform } = bitmap;
     const bounds = boundsOf(bitmap);
     if (!bounds || !intersectionOf(top().rect, bounds)) return;
-    if (isWholePixelShift(transform)) {
-      const ink = (await source.decodeInk?.(key)) ?? { picture: await source.decode(key), x: 0, y: 0 };
-      return mixInto(top(), ink.picture, transform[4] + ink.x, transform[5] + ink.y, mix);
+    const level = mipmapLevel(source.sizeOf(key)!, transform);
+    // Mipmaps are made of the whole bitmap, as the app's are.
+    const ink = level === 0 ? await source.decodeInk?.(key) : undefined;
+    const { picture, x, y } = ink ?? { picture: await source.decode(key), x: 0, y: 0 };
+    const placed = compose(transform, translation(x, y));
+    const [larger, share] = [Math.floor(level), level % 1];
+    if (isWholePixelShift(placed)) {
+      mixing(top(), mix, (context) => context.drawImage(picture, placed[4], placed[5]));
+    } else if (share === 0) {
+      mixing(top(), mix, (context) => drawMipmap(context, picture, larger, placed));
+    } else {
+      beginGroup({ ...mix, bounds });
+      for (const [i, opacity] of [1 - share, share].entries()) {
+        mixing(top(), { operator: 'add', opacity }, (context) =>
+          drawMipmap(context, picture, larger + i, placed),
+        );
+      }
+      endGroup();
     }
-    const image = await source.decode(key);
-    beginGroup({ ...mix, bounds });
-    drawSmoothly(top().context, image, transform);
-    endGroup();
+    if (source.drawn) source.drawn(key);
+    else releaseBitmap(picture);
   }
 
   // The compositor cannot wait, so its calls are noted and then made in turn. Each bitmap is thus decoded
@@ -145,15 +161,17 @@ export async function drawWithCanvas(
   };
   drawSteps(canvas, steps);
   for (const call of calls) await call();
-  if (isFlat) return result.canvas;
-  result.context.drawImage(frame.canvas, 0, 0);
-  if (!source.spares) releaseCanvas(frame.canvas);
+  if (colorType === 'unorm8') return frame.canvas;
+  const result = newSheet(rect, 'unorm8');
+  result.context.drawImage(frame.canvas, rect.x, rect.y);
+  releaseCanvas(frame.canvas);
   return result.canvas;
 }
 
 export function addPaper(canvas: Canvas): void {
   const context = canvas.getContext('2d');
   context.save();
+  context.resetTransform();
   context.globalCompositeOperation = 'destination-over';
   context.fillStyle = '#ffffff';
   context.fillRect(0, 0, canvas.width, canvas.height);

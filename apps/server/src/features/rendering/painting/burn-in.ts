@@ -1,4 +1,5 @@
 import { GlobalFonts, type Canvas } from '@napi-rs/canvas';
+import type { Rect, Size } from '@pegbar/render/compositor';
 import { createRequire } from 'node:module';
 import type { BurnIn } from './picture.ts';
 
@@ -7,19 +8,28 @@ const FAMILY = 'Pegbar burn-in';
 const TEXT_SIZE = 1 / 30;
 const SMALLEST_TEXT_PX = 8;
 
+function layoutIn({ width, height }: Size) {
+  const textPx = Math.max(SMALLEST_TEXT_PX, Math.round(Math.min(height, (width * 9) / 16) * TEXT_SIZE));
+  const margin = Math.round(textPx / 2);
+  const boxHeight = textPx + margin;
+  return { textPx, margin, boxHeight, top: height - margin - boxHeight };
+}
+
+/** The part of a frame that a burn-in can change. */
+export function burnInStrip(frame: Size): Rect {
+  const { top, boxHeight } = layoutIn(frame);
+  return { x: 0, y: top, width: frame.width, height: boxHeight };
+}
+
 /** The shot's name in the bottom left corner, and the frame in the right one. The system's fonts fill in for Inter. */
-export function drawBurnIn(canvas: Canvas, { name, frame }: BurnIn): void {
+export function drawBurnIn(canvas: Canvas, size: Size, { name, frame }: BurnIn): void {
   if (!GlobalFonts.has(FAMILY)) {
     const font = createRequire(import.meta.url).resolve(
       '@expo-google-fonts/inter/600SemiBold/Inter_600SemiBold.ttf',
     );
     GlobalFonts.registerFromPath(font, FAMILY);
   }
-  const { width, height } = canvas;
-  const textPx = Math.max(SMALLEST_TEXT_PX, Math.round(Math.min(height, (width * 9) / 16) * TEXT_SIZE));
-  const margin = Math.round(textPx / 2);
-  const boxHeight = textPx + margin;
-  const top = height - margin - boxHeight;
+  const { textPx, margin, boxHeight, top } = layoutIn(size);
   const context = canvas.getContext('2d');
 
   function label(text: string, x: number, textWidth: number) {
@@ -43,7 +53,7 @@ export function drawBurnIn(canvas: Canvas, { name, frame }: BurnIn): void {
   const digits = String(frame).padStart(4, '0');
   // Each digit gets the room of the widest, so that the box stands still.
   const digitsWidth = digits.length * widthOf('4');
-  const digitsLeft = width - digitsWidth - 3 * margin;
+  const digitsLeft = size.width - digitsWidth - 3 * margin;
   label(digits, digitsLeft, digitsWidth);
   const plainName = name.replace(/\p{Cc}/gu, ' ');
   const nameWidth = Math.min(widthOf(plainName), digitsLeft - 4 * margin);

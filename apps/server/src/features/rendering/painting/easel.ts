@@ -1,86 +1,101 @@
 import { createCanvas, type Canvas } from '@napi-rs/canvas';
-import type { Size } from '@pegbar/render/compositor';
-import { addPaper, drawWithCanvas } from '../../frames/draw-with-canvas.ts';
+import { rectOfSize, type Rect, type Size } from '@pegbar/render/compositor';
+import { setImmediate } from 'node:timers/promises';
+import { addPaper, colorTypeFor, drawWithCanvas } from '../../frames/draw-with-canvas.ts';
 import { releaseCanvas, releasePixels } from '../../frames/release.ts';
 import { writePng } from '../png/write-png.ts';
-import { drawBurnIn } from './burn-in.ts';
-import { DamagedFile, LayerFile } from './layer-file.ts';
+import { burnInStrip, drawBurnIn } from './burn-in.ts';
+import { areasCovering, differencesOf, tracesOf, type Trace } from './changed-areas.ts';
+import { DamagedFile } from './layer-file.ts';
+import { LayerShelf } from './layer-shelf.ts';
 import type { PaintJob, PaintOutcome, Picture } from './picture.ts';
-import { yuv420Of, yuva444Of } from './video-planes.ts';
+import { RAW_LAYOUTS } from './raw-layouts.ts';
 
-// Runs on a drawing thread, one job at a time.
+/** A larger frame is handed over, and not kept beside its copy. */
+const MOST_KEPT_BYTES = 40 * 2 ** 20;
 
-const held = new Map<string, LayerFile>();
-/** Fresh memory costs more than drawing on it does, so the last frame's canvases are used again. */
-const spares = {};
+interface DrawnFrame {
+  /** All that decides its pixels, apart from its steps and the burn-in's words. */
+  readonly settings: string;
+  readonly traces: readonly Trace[];
+  readonly raw: Uint8Array;
+}
 
-function placed(shot: Canvas, { within }: Picture): Canvas {
-  if (!within) return shot;
-  const canvas = createCanvas(within.size.width, within.size.height);
+const frameSizeOf = ({ within, size }: Picture): Size => within?.size ?? size;
+
+function settingsOf({ steps, burnIn, ...settings }: Picture): string {
+  return JSON.stringify([settings, colorTypeFor(steps), burnIn !== undefined]);
+}
+
+function fitted(shot: Canvas, { size, place }: NonNullable<Picture['within']>): Canvas {
+  const canvas = createCanvas(size.width, size.height);
   const context = canvas.getContext('2d');
   context.imageSmoothingQuality = 'medium';
-  context.drawImage(shot, within.place.x, within.place.y, within.place.width, within.place.height);
+  context.drawImage(shot, place.x, place.y, place.width, place.height);
+  releaseCanvas(shot);
   return canvas;
 }
 
-function encoded(
-  data: Uint8Array | Uint8ClampedArray,
-  size: Size,
-  { encoding, transparent }: Picture,
-): Uint8Array {
-  const pixels = new Int32Array(data.buffer, data.byteOffset, data.length / 4);
-  switch (encoding) {
-    case 'png':
-      return writePng(pixels, size, transparent);
-    case 'rgba':
-      return new Uint8Array(data);
-    case 'yuv420p':
-      return yuv420Of(pixels, size);
-    case 'yuva444p10le':
-      return yuva444Of(pixels);
-  }
-}
+/** Draws pictures one at a time, on a thread of their own. Of each it draws only what differs from the last. */
+export class Easel {
+  readonly #shelf = new LayerShelf();
+  #last: DrawnFrame | undefined;
 
-function finished(shot: Canvas, picture: Picture): Uint8Array {
-  const canvas = placed(shot, picture);
-  const { width, height } = canvas;
-  if (!picture.transparent) addPaper(canvas);
-  if (picture.burnIn) drawBurnIn(canvas, picture.burnIn);
-  // On paper every pixel is opaque, so the canvas's own premultiplied ones need no converting.
-  const data = picture.transparent
-    ? canvas.getContext('2d').getImageData(0, 0, width, height).data
-    : canvas.data();
-  if (canvas !== shot) releaseCanvas(canvas);
-  const bytes = encoded(data, { width, height }, picture);
-  releasePixels(data);
-  return bytes;
-}
-
-export async function paint({ picture, files, keep }: PaintJob): Promise<PaintOutcome> {
-  let lastKey: string | undefined;
-  // A layer has been drawn by the time that the next is asked for.
-  function next(key: string): LayerFile {
-    if (lastKey !== undefined && !keep.has(lastKey)) held.get(lastKey)!.release();
-    lastKey = key;
-    return held.get(key)!;
-  }
-
-  try {
-    for (const [key, bytes] of files) if (!held.has(key)) held.set(key, new LayerFile(key, bytes));
-    const shot = await drawWithCanvas(picture.steps, picture.size, {
-      sizeOf: (key) => held.get(key)!.size,
-      decode: (key) => next(key).image(),
-      decodeInk: (key) => next(key).ink(),
-      spares,
-    });
-    return { bytes: finished(shot, picture) };
-  } catch (error) {
-    return error instanceof DamagedFile ? { damagedKey: error.key } : { error: error as Error };
-  } finally {
-    for (const [key, file] of held) {
-      if (keep.has(key)) continue;
-      file.release();
-      held.delete(key);
+  async paint(job: PaintJob): Promise<PaintOutcome> {
+    try {
+      this.#shelf.stock(job);
+      return { bytes: this.#finished(await this.#draw(job.picture), job.picture) };
+    } catch (error) {
+      return error instanceof DamagedFile ? { damagedKey: error.key } : { error: error as Error };
     }
+  }
+
+  /** Frees what it holds for a next picture. */
+  clear(): void {
+    this.#shelf.keepOnly(new Set());
+    if (this.#last) releasePixels(this.#last.raw);
+    this.#last = undefined;
+  }
+
+  async #draw(picture: Picture): Promise<DrawnFrame> {
+    const [size, settings, last] = [frameSizeOf(picture), settingsOf(picture), this.#last];
+    // Should this picture fail, it leaves the frame half drawn.
+    this.#last = undefined;
+    const traces = tracesOf(picture.steps, this.#shelf);
+    const base = last?.settings === settings ? last : undefined;
+    if (last && !base) releasePixels(last.raw);
+    const raw = base?.raw ?? new Uint8Array(RAW_LAYOUTS[picture.encoding].bytesFor(size));
+    const changes = base ? differencesOf(base.traces, traces) : [rectOfSize(size)];
+    if (picture.burnIn) changes.push(burnInStrip(size));
+    for (const area of picture.within ? [rectOfSize(size)] : areasCovering(changes, size)) {
+      await this.#drawArea(picture, area, raw);
+      // Finalizers free native memory, and run only between turns of the event loop.
+      await setImmediate();
+    }
+    return { settings, traces, raw };
+  }
+
+  async #drawArea(picture: Picture, area: Rect, raw: Uint8Array): Promise<void> {
+    const { steps, within, transparent, burnIn, encoding } = picture;
+    const shot = await drawWithCanvas(steps, within ? picture.size : area, this.#shelf);
+    const canvas = within ? fitted(shot, within) : shot;
+    if (!transparent) addPaper(canvas);
+    if (burnIn) drawBurnIn(canvas, frameSizeOf(picture), burnIn);
+    // On paper every pixel is opaque, so the canvas's own premultiplied ones need no converting.
+    const data = transparent
+      ? canvas.getContext('2d').getImageData(0, 0, area.width, area.height).data
+      : canvas.data();
+    releaseCanvas(canvas);
+    const pixels = new Int32Array(data.buffer, data.byteOffset, data.length / 4);
+    RAW_LAYOUTS[encoding].lay(raw, frameSizeOf(picture), pixels, area);
+    releasePixels(data);
+  }
+
+  #finished(frame: DrawnFrame, picture: Picture): Uint8Array {
+    const isPacked = picture.encoding === 'png';
+    if (!isPacked && frame.raw.length > MOST_KEPT_BYTES) return frame.raw;
+    this.#last = frame;
+    if (!isPacked) return frame.raw.slice();
+    return writePng(new Int32Array(frame.raw.buffer), frameSizeOf(picture), picture.transparent);
   }
 }

@@ -1,7 +1,7 @@
 import { createCanvas, ImageData, loadImage, type Image } from '@napi-rs/canvas';
-import type { Size } from '@pegbar/render/compositor';
+import { rectOfSize, type Rect, type Size } from '@pegbar/render/compositor';
 import type { PlacedPicture } from '../../frames/draw-with-canvas.ts';
-import { releaseCanvas, releasePixels } from '../../frames/release.ts';
+import { bytesOf, releaseBitmap } from '../../frames/smooth-bitmap.ts';
 import { chunksOf, PNG_SIGNATURE, type Chunk } from '../../media/png-chunks.ts';
 import { readCel, type Ink } from '../png/read-cel.ts';
 
@@ -18,7 +18,6 @@ function celOf(ink: Ink | undefined) {
   if (!ink) return undefined;
   const picture = createCanvas(ink.width, ink.height);
   picture.getContext('2d').putImageData(new ImageData(ink.data, ink.width, ink.height), 0, 0);
-  releasePixels(ink.data);
   return { picture, x: ink.x, y: ink.y };
 }
 
@@ -28,6 +27,8 @@ export class LayerFile {
   readonly #key: string;
   readonly #png: Buffer;
   readonly #chunks: readonly Chunk[];
+  readonly #whole: Rect;
+  #inkRect: Rect | undefined;
   #image: Image | undefined;
   #cel: ReturnType<typeof celOf>;
 
@@ -40,6 +41,7 @@ export class LayerFile {
     const [header] = this.#chunks;
     if (header?.type !== 'IHDR' || header.data.length !== 13) throw new DamagedFile(key);
     this.size = { width: header.data.readUInt32BE(0), height: header.data.readUInt32BE(4) };
+    this.#whole = rectOfSize(this.size);
   }
 
   async image(): Promise<Image> {
@@ -48,15 +50,31 @@ export class LayerFile {
     return this.#image;
   }
 
+  /** A part that has all the ink. To find it, a cel is decoded. */
+  inkRect(): Rect {
+    if (this.#inkRect) return this.#inkRect;
+    const ink = readCel(this.#chunks, this.size);
+    this.#cel = celOf(ink);
+    return (this.#inkRect = ink ? { x: ink.x, y: ink.y, width: ink.width, height: ink.height } : this.#whole);
+  }
+
   async ink(): Promise<PlacedPicture> {
-    if (!this.#image) this.#cel ??= celOf(readCel(this.#chunks, this.size));
+    if (this.inkRect() !== this.#whole) this.#cel ??= celOf(readCel(this.#chunks, this.size));
     return this.#cel ?? { picture: await this.image(), x: 0, y: 0 };
+  }
+
+  get fileBytes(): number {
+    return this.#png.length;
+  }
+
+  get decodedBytes(): number {
+    return (this.#cel ? bytesOf(this.#cel.picture) : 0) + (this.#image ? bytesOf(this.size) : 0);
   }
 
   /** Frees what was decoded. */
   release(): void {
-    if (this.#cel) releaseCanvas(this.#cel.picture);
-    if (this.#image) this.#image.src = '';
+    if (this.#cel) releaseBitmap(this.#cel.picture);
+    if (this.#image) releaseBitmap(this.#image);
     this.#cel = this.#image = undefined;
   }
 }

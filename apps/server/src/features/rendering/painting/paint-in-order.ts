@@ -1,15 +1,14 @@
 import { hash } from 'node:crypto';
 import { releasePixels } from '../../frames/release.ts';
-import type { Painters } from './painters.ts';
+import { THREADS_BESIDE_ENCODER, type Painters } from './painters.ts';
 import type { Picture } from './picture.ts';
 import { decodedBytes, ThreadFeed, type Wanted } from './thread-feed.ts';
 
 const MB = 2 ** 20;
-/** Neighbouring pictures share held drawings, so a thread is given a few in a row. */
-const LONGEST_RUN = 3;
-/** These two are filled with decoded frames, so larger frames get fewer threads and shorter runs. */
-const ALL_THREADS_BYTES = 72 * MB;
-const RUN_BYTES = 12 * MB;
+/** Neighbouring pictures share held drawings, so a thread is given several in a row. */
+const LONGEST_RUN = 6;
+/** These are filled with decoded frames, with the largest layer, and with finished pictures. */
+const ROOM_FOR = { frames: 72 * MB, layers: 192 * MB, run: 9 * MB, finished: 130 * MB };
 /** A picture is kept if it comes again within this much of finished pictures, as a loop's do. */
 const REPEAT_BYTES = 64 * MB;
 const FARTHEST_REPEAT = 256;
@@ -23,13 +22,22 @@ interface Painting {
   bytes?: Promise<Uint8Array>;
 }
 
-function paceFor({ within, size, encoding }: Picture, mostThreads: number) {
+const fitting = (room: number, each: number, most: number) =>
+  Math.max(1, Math.min(most, Math.floor(room / each)));
+
+/** Larger frames and layers get fewer threads and shorter runs. */
+function paceFor({ within, size, encoding }: Picture, count: number, largestLayerBytes: number) {
   const frameBytes = decodedBytes(within?.size ?? size);
-  const fitting = (bytes: number, most: number) =>
-    Math.max(1, Math.min(most, Math.floor(bytes / frameBytes)));
-  const [threads, run] = [fitting(ALL_THREADS_BYTES, mostThreads), fitting(RUN_BYTES, LONGEST_RUN)];
-  const drawnAhead = (threads + 1) * run;
-  const seenAhead = Math.max(drawnAhead, fitting(REPEAT_BYTES / SHARE_OF_FRAME[encoding], FARTHEST_REPEAT));
+  const finishedBytes = frameBytes * SHARE_OF_FRAME[encoding];
+  const mostThreads = encoding === 'png' ? count : Math.min(count, THREADS_BESIDE_ENCODER);
+  const threads = fitting(
+    ROOM_FOR.frames,
+    frameBytes,
+    fitting(ROOM_FOR.layers, largestLayerBytes, mostThreads),
+  );
+  const run = fitting(ROOM_FOR.run, finishedBytes, LONGEST_RUN);
+  const drawnAhead = fitting(ROOM_FOR.finished, finishedBytes, threads * run + 1);
+  const seenAhead = Math.max(drawnAhead, fitting(REPEAT_BYTES, finishedBytes, FARTHEST_REPEAT));
   return { threads, run, drawnAhead, seenAhead };
 }
 
@@ -44,23 +52,28 @@ export async function* paintInOrder<Item extends Wanted>(
   const feeds: ThreadFeed[] = [];
   const paintings = new Map<string, Painting>();
   const waiting: { item: Item; painting: Painting }[] = [];
-  let started = 0;
+  let [started, largestLayerBytes] = [0, 0];
+  const pace = ({ picture }: Item) => paceFor(picture, painters.count, largestLayerBytes);
 
-  function drawAhead(): void {
-    const { threads, run, drawnAhead } = paceFor(waiting[0]!.item.picture, painters.count);
-    for (const { item, painting } of waiting.slice(0, drawnAhead)) {
+  async function drawAhead(): Promise<void> {
+    for (const { item, painting } of waiting.slice(0, pace(waiting[0]!.item).drawnAhead)) {
       if (painting.bytes) continue;
-      const index = Math.floor(started++ / run) % threads;
-      painting.bytes = (feeds[index] ??= new ThreadFeed(painters, index)).paint(item);
+      const { threads, run } = pace(item);
+      const index = Math.floor(started / run) % threads;
+      const feed = (feeds[index] ??= new ThreadFeed(painters, index));
+      painting.bytes = feed.paint(item);
       // A failure is thrown in its turn, or dropped if an earlier one was.
       painting.bytes.catch(() => {});
+      // No second thread is given work before the size of the first picture's layers is known.
+      if (started++ === 0) await feed.whenSent();
+      largestLayerBytes = Math.max(largestLayerBytes, feed.largestLayerBytes);
     }
   }
 
   async function* giveAllBut(count: number) {
     while (waiting.length > count) {
       signal.throwIfAborted();
-      drawAhead();
+      await drawAhead();
       const { item, painting } = waiting.shift()!;
       const bytes = await painting.bytes!;
       yield { ...item, bytes };
@@ -76,7 +89,7 @@ export async function* paintInOrder<Item extends Wanted>(
     paintings.set(fingerprint, painting);
     painting.users++;
     waiting.push({ item, painting });
-    yield* giveAllBut(paceFor(item.picture, painters.count).seenAhead);
+    yield* giveAllBut(pace(item).seenAhead);
   }
   yield* giveAllBut(0);
 }

@@ -5,6 +5,8 @@ import type { PaintJob, PaintOutcome } from './picture.ts';
 
 const PAINT_THREAD = new URL('./paint-thread.ts', import.meta.url);
 const MOST_THREADS = 4;
+/** An encoder wants the fourth core, and each thread costs its start and 60 MB. */
+export const THREADS_BESIDE_ENCODER = 3;
 /** A thread makes few objects, and needs no more. */
 const LIMITS = { maxYoungGenerationSizeMb: 4 };
 
@@ -40,7 +42,7 @@ export class Painters {
 
   /** Otherwise a thread starts with its first job. */
   warmUp(): void {
-    for (let index = 0; index < this.count; index++) this.#thread(index);
+    for (let index = 0; index < Math.min(this.count, THREADS_BESIDE_ENCODER); index++) this.#thread(index);
   }
 
   /** A thread does its jobs in the order given. */

@@ -21,10 +21,8 @@ export interface Picture {
 
 export interface PaintJob {
   readonly picture: Picture;
-  /** The PNGs that the thread does not hold from earlier jobs. */
+  /** The PNGs that the thread's last picture did not have. */
   readonly files: ReadonlyMap<string, Uint8Array>;
-  /** What it holds after this one. */
-  readonly keep: ReadonlySet<string>;
 }
 
 export type PaintOutcome =

@@ -5,8 +5,6 @@ import type { Painters } from './painters.ts';
 import type { Picture } from './picture.ts';
 
 const MB = 2 ** 20;
-/** Decoded layers that a thread holds for its next pictures. */
-const HELD_BYTES = 28 * MB;
 const PICTURE_FILES_MB = 512;
 
 export interface Wanted {
@@ -23,8 +21,7 @@ export function unusable({ name, content }: ShotDocument, key: string, reason: s
 
 export async function readLayers(document: ShotDocument, keys: readonly string[]) {
   const files = new Map<string, Uint8Array>();
-  const sizes = new Map<string, number>();
-  let totalBytes = 0;
+  let [totalBytes, largestBytes] = [0, 0];
   for (const key of keys) {
     const png = await document.readFile(key);
     const header = new DataView(png.buffer, png.byteOffset, png.length);
@@ -37,17 +34,19 @@ export async function readLayers(document: ShotDocument, keys: readonly string[]
       throw new FormatError(`A frame of “${document.name}” has over ${PICTURE_FILES_MB} MB of layers.`);
     }
     files.set(key, png);
-    sizes.set(key, decodedBytes(size));
+    largestBytes = Math.max(largestBytes, decodedBytes(size));
   }
-  return { files, sizes };
+  return { files, largestBytes };
 }
 
 /** Sends one thread its pictures, each with only the layers that the thread does not hold already. */
 export class ThreadFeed {
+  /** Of all that it has been sent, once decoded. */
+  largestLayerBytes = 0;
   readonly #painters: Painters;
   readonly #index: number;
-  /** With each one's decoded size, the latest first. */
-  #held = new Map<string, number>();
+  /** The layers of its last picture. */
+  #held = new Set<string>();
   /** Jobs must reach the thread in the order in which `#held` was worked out. */
   #sent: Promise<unknown> = Promise.resolve();
 
@@ -64,22 +63,18 @@ export class ThreadFeed {
     throw 'error' in outcome ? outcome.error : unusable(wanted.document, outcome.damagedKey, 'is damaged');
   }
 
+  async whenSent(): Promise<void> {
+    await this.#sent.catch(() => {});
+  }
+
   async #send({ document, picture }: Wanted) {
-    const roomBytes = Math.max(HELD_BYTES, 2 * decodedBytes(picture.size));
     const keys = bitmapKeysIn(picture.steps);
-    const { files, sizes } = await readLayers(
+    const { files, largestBytes } = await readLayers(
       document,
       keys.filter((key) => !this.#held.has(key)),
     );
-    const held = new Map<string, number>();
-    let heldBytes = 0;
-    for (const key of new Set([...keys, ...this.#held.keys()])) {
-      const bytes = sizes.get(key) ?? this.#held.get(key)!;
-      if (heldBytes + bytes > roomBytes) continue;
-      held.set(key, bytes);
-      heldBytes += bytes;
-    }
-    this.#held = held;
-    return { outcome: this.#painters.paint(this.#index, { picture, files, keep: new Set(held.keys()) }) };
+    this.#held = new Set(keys);
+    this.largestLayerBytes = Math.max(this.largestLayerBytes, largestBytes);
+    return { outcome: this.#painters.paint(this.#index, { picture, files }) };
   }
 }

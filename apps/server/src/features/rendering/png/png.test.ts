@@ -5,7 +5,7 @@ import { constants, deflateSync, inflateSync } from 'node:zlib';
 import { makePng } from '../../../testing/png.ts';
 import { chunksOf } from '../../media/png-chunks.ts';
 import { Deflater } from './deflate.ts';
-import { inflateInto } from './inflate.ts';
+import { inflateInto, SLACK_BYTES } from './inflate.ts';
 import { readCel } from './read-cel.ts';
 import { writePng } from './write-png.ts';
 
@@ -34,18 +34,20 @@ test.each([0, 1, 30])('zlib unpacks what is packed, and the other way round (%i)
   expect(inflateSync(Buffer.concat(blocks)).equals(bytes)).toBe(true);
 
   for (const strategy of [constants.Z_DEFAULT_STRATEGY, constants.Z_RLE]) {
-    const out = new Uint8Array(bytes.length).fill(7);
-    expect(inflateInto(out, deflateSync(bytes, { strategy }))).toBe(true);
-    expect(bytes.equals(out)).toBe(true);
+    const [out, told] = [new Uint8Array(bytes.length + SLACK_BYTES), Buffer.alloc(bytes.length)];
+    const copyStretch = (start, end) => told.set(out.subarray(start, end), start);
+    expect(inflateInto(out, deflateSync(bytes, { strategy }), copyStretch)).toBe(true);
+    expect(Buffer.concat([bytes, Buffer.alloc(SLACK_BYTES)]).equals(out)).toBe(true);
+    expect(bytes.equals(told)).toBe(true);
   }
 });
 
 test('a stream that is cut short, or of another length, is given up', () => {
   const bytes = awkwardBytes(2);
   const packed = deflateSync(bytes);
-  expect(inflateInto(new Uint8Array(bytes.length), packed.subarray(0, packed.length >> 1))).toBe(false);
-  expect(inflateInto(new Uint8Array(bytes.length + 1), packed)).toBe(false);
-  expect(inflateInto(new Uint8Array(bytes.length - 1), packed)).toBe(false);
+  const fills = (length, stream) => inflateInto(new Uint8Array(length + SLACK_BYTES), stream, () => {});
+  expect(fills(bytes.length, packed.subarray(0, packed.length >> 1))).toBe(false);
+  expect([-1, 0, 1].map((more) => fills(bytes.length + more, packed))).toEqual([false, true, false]);
 });
 
 test.each([
@@ -99,4 +101,27 @@ test.each([
   expect(
     (await sharp(png).extract({ left: x, top: y, width, height }).raw().toBuffer()).equals(Buffer.from(data)),
   ).toBe(true);
+});
+
+test('unfiltered cels give just their ink, and nothing of the one before', () => {
+  const stride = 1 + 4 * CEL.width;
+  const random = new Random(1);
+  const boxes = [
+    { x: 100, y: 40, width: 300, height: 200 },
+    { x: 150, y: 90, width: 70, height: 60 },
+    { x: 0, y: 0, width: 70, height: 60 },
+    { x: 530, y: 440, width: 70, height: 60 },
+  ];
+  for (const box of boxes) {
+    const rows = Buffer.alloc(stride * CEL.height);
+    const ink = Buffer.alloc(4 * box.width * box.height);
+    for (let y = 0; y < box.height; y++) {
+      const row = ink.subarray(4 * box.width * y, 4 * box.width * (y + 1));
+      for (const at of [3, 40 + y, 90, row.length - 4]) row[at] = 1 + Math.floor(random.fraction() * 255);
+      rows.set(row, (box.y + y) * stride + 1 + 4 * box.x);
+    }
+    const { data, ...rect } = readCel(chunksOf(makePng({ ...CEL, rows }))!, CEL)!;
+    expect(rect).toEqual(box);
+    expect(ink.equals(Buffer.from(data))).toBe(true);
+  }
 });

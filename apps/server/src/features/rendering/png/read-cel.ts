@@ -1,6 +1,6 @@
 import type { Rect, Size } from '@pegbar/render/compositor';
 import type { Chunk } from '../../media/png-chunks.ts';
-import { inflateInto } from './inflate.ts';
+import { inflateInto, SLACK_BYTES } from './inflate.ts';
 
 // A cel is a PNG as large as the frame with a little ink on it, as other programs write them. Unpacking and
 // blending all its empty pixels would be most of an export's work.
@@ -14,12 +14,22 @@ const PLAIN_RGBA = Buffer.of(8, 6, 0, 0, 0);
 const COLOR_CHUNKS = new Set(['iCCP', 'gAMA', 'cHRM', 'cICP']);
 const FILTER = { none: 0, sub: 1, up: 2, average: 3, paeth: 4 };
 
-/** The part of a picture that is not empty, with straight alpha. */
+/** The part of a picture that is not empty, with straight alpha. Its data lasts until the next is read. */
 export interface Ink extends Rect {
   readonly data: Uint8ClampedArray<ArrayBuffer>;
 }
 
+/** Rows, and bytes within them. */
+interface Box {
+  left: number;
+  right: number;
+  top: number;
+  bottom: number;
+}
+
+/** All zeros between calls. A page of it that no ink has touched takes no memory. */
 let unpacked = new Uint8Array(0);
+let taken = new Uint8ClampedArray(0);
 
 function paeth(left: number, up: number, corner: number): number {
   const [toLeft, toUp, toCorner] = [
@@ -40,12 +50,11 @@ function unfilter(filter: number, row: Uint8Array, above: Uint8Array, start: num
   }
 }
 
-/** Unfilters the rows where they are not blank, and cuts out that part. */
-function inkOf(rows: Uint8Array, { width, height }: Size): Ink | undefined {
+/** Unfilters the rows where they are not blank, and gives that part. */
+function unfilteredBox(rows: Uint8Array, { width, height }: Size): Box | undefined {
   const rowBytes = 4 * width;
   const zeros = Buffer.alloc(rowBytes);
   const startOf = (y: number) => y * (rowBytes + 1) + 1;
-  // `left` and `right` count bytes.
   let [left, right, top, bottom] = [rowBytes, 0, height, 0];
   let above: Uint8Array = zeros;
   for (let y = 0; y < height; y++) {
@@ -64,10 +73,40 @@ function inkOf(rows: Uint8Array, { width, height }: Size): Ink | undefined {
     while (right < rowBytes && !isBlank(right, rowBytes)) right = Math.min(rowBytes, right + 64);
     [top, bottom, above] = [Math.min(top, y), y + 1, row];
   }
+  return { left, right, top, bottom };
+}
+
+/** Grows around stretches of the unpacked data. A row's filter is its byte -1, and is no part of the box if zero. */
+function boxAround(rows: Uint8Array, { width, height }: Size) {
+  const stride = 4 * width + 1;
+  const words = new DataView(rows.buffer, rows.byteOffset, rows.length);
+  const box: Box = { left: stride, right: 0, top: height, bottom: 0 };
+  function add(start: number, end: number): void {
+    while (start + 4 <= end && words.getInt32(start) === 0) start += 4;
+    while (start < end && rows[start] === 0) start++;
+    if (start === end) return;
+    while (end - 4 > start && words.getInt32(end - 4) === 0) end -= 4;
+    while (rows[end - 1] === 0) end--;
+    const first = Math.floor(start / stride);
+    const last = Math.floor((end - 1) / stride);
+    box.left = Math.min(box.left, first === last ? start - first * stride - 1 : -1);
+    box.right = Math.max(box.right, end - last * stride - 1);
+    box.top = Math.min(box.top, first);
+    box.bottom = last + 1;
+  }
+  return { box, add };
+}
+
+/** Moves whole pixels out of the rows, and leaves zeros. */
+function takeInk(rows: Uint8Array, { width }: Size, { top, bottom, ...bytes }: Box): Ink {
+  const [left, right] = [bytes.left & ~3, (bytes.right + 3) & ~3];
   if (right <= left) return { x: 0, y: 0, width: 1, height: 1, data: new Uint8ClampedArray(4) };
-  const data = new Uint8ClampedArray((right - left) * (bottom - top));
+  if (taken.length < rows.length) taken = new Uint8ClampedArray(rows.length);
+  const data = taken.subarray(0, (right - left) * (bottom - top));
   for (let y = top; y < bottom; y++) {
-    data.set(rows.subarray(startOf(y) + left, startOf(y) + right), (y - top) * (right - left));
+    const start = y * (4 * width + 1) + 1;
+    data.set(rows.subarray(start + left, start + right), (y - top) * (right - left));
+    rows.fill(0, start + left, start + right);
   }
   return { x: left / 4, y: top, width: (right - left) / 4, height: bottom - top, data };
 }
@@ -82,8 +121,14 @@ export function readCel(chunks: readonly Chunk[], size: Size): Ink | undefined {
   if (!chunks[0]?.data.subarray(8).equals(PLAIN_RGBA)) return undefined;
   if (chunks.some(({ type }) => COLOR_CHUNKS.has(type))) return undefined;
 
-  const unpackedBytes = 4 * pixels + size.height;
+  const unpackedBytes = 4 * pixels + size.height + SLACK_BYTES;
   if (unpacked.length < unpackedBytes) unpacked = new Uint8Array(unpackedBytes);
   const rows = unpacked.subarray(0, unpackedBytes);
-  return inflateInto(rows, Buffer.concat(parts)) ? inkOf(rows, size) : undefined;
+  const { box, add } = boxAround(rows, size);
+  const isWhole = inflateInto(rows, Buffer.concat(parts), add);
+  if (isWhole && box.left >= 0) return takeInk(rows, size, box);
+  const unfiltered = isWhole ? unfilteredBox(rows, size) : undefined;
+  const ink = unfiltered && takeInk(rows, size, unfiltered);
+  rows.fill(0);
+  return ink;
 }

@@ -3,7 +3,7 @@ import type { LayerNode } from '@pegbar/model';
 import { bitmapKeysIn, type DrawStep, type Size } from '@pegbar/render';
 import { parentPort, workerData } from 'node:worker_threads';
 import { lowerPriorityOfThread } from '../../../platform/priority.ts';
-import { paint } from '../painting/easel.ts';
+import { Easel } from '../painting/easel.ts';
 import { DamagedFile, LayerFile } from '../painting/layer-file.ts';
 
 export interface LayeredWork {
@@ -20,12 +20,13 @@ export type LayeredOutcome =
 
 const { format, shot, layers, files, outPath, background } = workerData as LayeredWork;
 const stopping = new AbortController();
+const easel = new Easel();
 let drawing: Promise<unknown> = Promise.resolve();
 
 async function flatten(steps: readonly DrawStep[], { width, height }: Size): Promise<Uint8Array> {
   const picture = { steps, size: { width, height }, transparent: true, encoding: 'rgba' } as const;
   const needed = new Map(bitmapKeysIn(steps).map((key) => [key, files.get(key)!]));
-  const painted = drawing.then(() => paint({ picture, files: needed, keep: new Set() }));
+  const painted = drawing.then(() => easel.paint({ picture, files: needed }).finally(() => easel.clear()));
   drawing = painted;
   const outcome = await painted;
   if ('bytes' in outcome) return outcome.bytes;

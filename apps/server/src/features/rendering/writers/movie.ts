@@ -15,7 +15,7 @@ import { rawFrames, rawVideoInput } from './raw-video.ts';
 // The parts are then joined as they are. A part that the cache has is not encoded again.
 
 /** Raise it whenever the same steps come to be drawn differently, so that cached encodes are passed over. */
-const DRAWING_VERSION = 1;
+const DRAWING_VERSION = 2;
 /** Times count samples, which every usual frame rate divides. Without this they would be rounded to milliseconds. */
 const EXACT_TIMES = ['-movie_timescale', String(SAMPLE_RATE)];
 const INDEX_FIRST = ['-movflags', '+faststart+write_colr'];
