@@ -43,8 +43,8 @@ test.skipIf(process.platform === 'win32')('only its owner can read the database'
 });
 
 describe('migrations', () => {
-  const notes = {
-    up: (db: Kysely<unknown>) => db.schema.createTable('notes').addColumn('id', 'text').execute(),
+  const extra = {
+    up: (db: Kysely<unknown>) => db.schema.createTable('extra').addColumn('id', 'text').execute(),
   };
 
   test('they create the tables, and running them again keeps their rows', async () => {
@@ -60,7 +60,7 @@ describe('migrations', () => {
   test('one that fails undoes the whole upgrade', async () => {
     const { database } = await newDatabase();
     const before = await tableNames(database);
-    await expect(migrate(database, { ...MIGRATIONS, '9998': notes, '9999': notes })).rejects.toThrow(
+    await expect(migrate(database, { ...MIGRATIONS, '9998': extra, '9999': extra })).rejects.toThrow(
       'is unchanged',
     );
     expect(await tableNames(database)).toEqual(before);
@@ -68,7 +68,7 @@ describe('migrations', () => {
 
   test('a database from a newer version is refused', async () => {
     const { database } = await newDatabase();
-    await migrate(database, { ...MIGRATIONS, '9999': notes });
+    await migrate(database, { ...MIGRATIONS, '9999': extra });
     await expect(migrate(database)).rejects.toThrow('newer version of Pegbar');
   });
 });
