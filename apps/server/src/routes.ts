@@ -17,6 +17,7 @@ import { noteRoutes } from './features/notes/routes.ts';
 import { onionRoutes } from './features/onion/routes.ts';
 import { paletteRoutes } from './features/palettes/routes.ts';
 import { productionRoutes } from './features/production/routes.ts';
+import { reelRoutes } from './features/reel/routes.ts';
 import { shotRoutes } from './features/shots/routes.ts';
 import { shotSyncRoutes } from './features/shots/sync-routes.ts';
 import { soundRoutes } from './features/sound/routes.ts';
@@ -45,6 +46,7 @@ const FEATURES: readonly ((app: Routes, services: Services) => void | Promise<vo
   liveRoutes,
   mediaRoutes,
   frameRoutes,
+  reelRoutes,
   onionRoutes,
   paletteRoutes,
   brushRoutes,

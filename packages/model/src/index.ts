@@ -46,6 +46,7 @@ export * from './wire/live.ts';
 export * from './wire/locks.ts';
 export * from './wire/palettes.ts';
 export * from './wire/problem.ts';
+export * from './wire/reel.ts';
 export * from './wire/shot-sync.ts';
 export * from './wire/shots.ts';
 export * from './wire/sign-in.ts';

@@ -1,3 +1,4 @@
+import type { ShotReel } from '@pegbar/model';
 import { EMPTY_FORM, type Client } from './client.ts';
 import { newAddress } from './new-team.ts';
 import { makePng } from './png.ts';
@@ -155,6 +156,10 @@ export const ROUTES: Record<string, readonly [Statuses, body?: unknown]> = {
   'POST /films/{id}/sounds': [members(201), SAMPLE_WAV],
   'GET /media/films/{filmId}/sounds/{soundId}/{n}.wav': [members()],
   'GET /media/films/{filmId}/sounds/{soundId}/peaks.bin': [members()],
+  'GET /shots/{id}/reel': [members()],
+  'GET /shots/{id}/reel/pictures/{picture}.jpg': [members()],
+  'GET /shots/{id}/versions/{versionId}/reel': [members()],
+  'GET /shots/{id}/versions/{versionId}/reel/pictures/{picture}.jpg': [members()],
   'GET /shots/{id}/soundtrack': [members()],
   'GET /films/{id}/soundtrack': [members()],
   'PUT /films/{id}/soundtrack': [
@@ -219,6 +224,10 @@ export const REAL_IDS: Record<string, (scene: Scene) => string | Promise<string>
   replies: ({ replyId }) => replyId(),
   'draw-overs': ({ drawOverId }) => drawOverId(),
   frames: () => '1',
+  pictures: async ({ callers, shot }) => {
+    const reel = await (await callers.admin()).json<ShotReel>('GET', `/shots/${(await shot()).id}/reel`);
+    return reel.holds[0]!.picture;
+  },
   exports: ({ exportId }) => exportId(),
   sounds: async ({ sound }) => (await sound()).key.split('/').at(-1)!,
   users: async ({ callers }) => (await callers.artist()).user.id,

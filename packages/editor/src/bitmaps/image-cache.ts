@@ -6,8 +6,8 @@ export const bytesOf = (part: RasterPart) => part.width() * part.height() * 4;
  * Decoded bitmaps within a byte budget. The least recently used go first, but never one that is in use.
  * What several mosaics share is counted once, and disposed with the last of them.
  */
-export class ImageCache {
-  readonly #rasters = new Map<string, Raster>();
+export class ImageCache<Held extends Raster = Raster> {
+  readonly #rasters = new Map<string, Held>();
   readonly #users = new Map<RasterPart, number>();
   readonly #budgetBytes: number;
   readonly #isInUse: (key: string) => boolean;
@@ -22,7 +22,7 @@ export class ImageCache {
     return this.#rasters.has(key);
   }
 
-  get(key: string): Raster | undefined {
+  get(key: string): Held | undefined {
     const raster = this.#rasters.get(key);
     if (raster) {
       this.#rasters.delete(key);
@@ -32,7 +32,7 @@ export class ImageCache {
   }
 
   /** The cache owns the image from now on. */
-  add(key: string, raster: Raster): void {
+  add(key: string, raster: Held): void {
     this.replace(key, raster);
     for (const old of this.#rasters.keys()) {
       if (this.#bytes <= this.#budgetBytes) break;
@@ -41,7 +41,7 @@ export class ImageCache {
   }
 
   /** As `add`, but it leaves making room until later, so that every other image stays valid. */
-  replace(key: string, raster: Raster): void {
+  replace(key: string, raster: Held): void {
     this.#count(raster, 1);
     this.delete(key);
     this.#rasters.set(key, raster);

@@ -16,6 +16,8 @@ import { callerOf } from '../access/guard.ts';
 import { announceShotDeleted } from '../live/announce.ts';
 import { finishRemovals } from '../media/collector.ts';
 import { discardFilesOf } from '../media/references.ts';
+import { requestRemoval } from '../media/removals.ts';
+import { reelFolderOf } from '../reel/picture-store.ts';
 import { firstLineUp } from '../sound/soundtracks.ts';
 import { shotCopyRoutes } from './copy-routes.ts';
 import { patchShot } from './patch-shot.ts';
@@ -133,6 +135,7 @@ export function shotRoutes(app: Routes, services: Needs): void {
         const { id, filmId } = await moveShot(db, await requireShot(db, params.id), Infinity);
         await db.deleteFrom('shots').where('id', '=', id).execute();
         await discardFilesOf(db, id, at);
+        await requestRemoval(db, [reelFolderOf({ id, filmId })], at);
         await noteShotListChange(db, filmId, at);
         announceShotDeleted(db, id);
       });

@@ -12,7 +12,7 @@ import { refreshResources } from '@/features/server-data/query-client';
 import { useResource } from '@/features/server-data/resource';
 import { Button } from '@/ui/button';
 import { errorMessage } from '@/ui/error-message';
-import { BookmarkPlus } from '@/ui/icons';
+import { BookmarkPlus, GitCompareArrows } from '@/ui/icons';
 import { PromptDialog } from '@/ui/prompt-dialog';
 import { Text } from '@/ui/text';
 import { showToast } from '@/ui/toast';
@@ -63,8 +63,14 @@ function NameDialog({ commands, version, onClose }: ActionProps & { onClose: () 
   );
 }
 
-/** Keyed by its version. `onDone` is called once the panel has served its purpose. */
-export function VersionActions({ commands, version, onDone }: ActionProps & { onDone: () => void }) {
+interface VersionActionsProps extends ActionProps {
+  onCompare: () => void;
+  /** Called once the panel has served its purpose. */
+  onDone: () => void;
+}
+
+/** Keyed by its version. */
+export function VersionActions({ commands, version, onCompare, onDone }: VersionActionsProps) {
   const { replica } = useEditor();
   const filmId = useStore(replica.state, ({ shot }) => shot.filmId);
   const isAdmin = useResource<MemberFilm>(`/films/${filmId}`).value?.role === 'admin';
@@ -87,6 +93,7 @@ export function VersionActions({ commands, version, onDone }: ActionProps & { on
         </Text>
       )}
       <View style={styles.buttons}>
+        <Button label="Compare" icon={GitCompareArrows} onPress={onCompare} />
         {version ? (
           <Button label={version.name ? 'Rename' : 'Name'} onPress={() => setNaming(true)} />
         ) : (

@@ -1,0 +1,89 @@
+import type { Lane } from '@pegbar/editor/reel';
+import type { MemberFilm, Shot, Soundtrack } from '@pegbar/model';
+import type { Size } from '@pegbar/render';
+import { router, useIsFocused } from 'expo-router';
+import { useMemo } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { SafeAreaView } from 'react-native-safe-area-context';
+import { useFilmChannel } from '@/features/live/film-channel';
+import { useResource } from '@/features/server-data/resource';
+import { useHardwareKeys } from '@/platform/hardware-keys';
+import { Clapperboard } from '@/ui/icons';
+import { Page } from '@/ui/page';
+import { EmptyState, ErrorState, LoadingState } from '@/ui/states';
+import { colors } from '@/ui/tokens';
+import { filmLaneOf, type ShotClip } from './film-lane';
+import { PLAYER_KEYS } from './player-keys';
+import { PlayerPicture } from './player-picture';
+import { ReelHeader } from './reel-header';
+import { ReelTransport } from './reel-transport';
+import { useReelPlayer } from './use-reel-player';
+
+const wholeRoom = ({ width, height }: Size) => ({ areas: [{ x: 0, y: 0, width, height }] });
+
+interface PlayingProps {
+  title: string;
+  lane: Lane<ShotClip>;
+  soundtrack: Soundtrack | null;
+  firstShotId: string | undefined;
+  onBack: () => void;
+}
+
+function Playing({ title, lane, soundtrack, firstShotId, onBack }: PlayingProps) {
+  const programme = useMemo(() => ({ lanes: [lane], soundtrack }), [lane, soundtrack]);
+  const { clip, framesBefore } = lane.clips.find((each) => each.clip.id === firstShotId) ?? lane.clips[0]!;
+  const player = useReelPlayer(programme, { fps: clip.fps, frame: framesBefore + 1, isPlaying: true });
+  const isFocused = useIsFocused();
+  useHardwareKeys(({ combo, down }) => {
+    const run = PLAYER_KEYS[combo];
+    if (!player || !isFocused || !run) return false;
+    if (down) run(player);
+    return true;
+  });
+
+  if (!player) return <LoadingState label="Loading the film" />;
+  return (
+    <SafeAreaView style={styles.screen}>
+      <ReelHeader player={player} lane={lane} title={title} onBack={onBack} />
+      <View style={styles.picture}>
+        <PlayerPicture player={player} arrange={wholeRoom} />
+      </View>
+      <ReelTransport player={player} lane={lane} />
+    </SafeAreaView>
+  );
+}
+
+/** Every shot of a film in order, as last saved. */
+export function ReelScreen({ filmId, firstShotId }: { filmId: string; firstShotId: string | undefined }) {
+  const path = `/films/${encodeURIComponent(filmId)}`;
+  const film = useResource<MemberFilm>(path);
+  const shots = useResource<Shot[]>(`${path}/shots`);
+  const sound = useResource<{ soundtrack: Soundtrack | null }>(`${path}/soundtrack`);
+  const lane = useMemo(() => shots.value && filmLaneOf(shots.value), [shots.value]);
+  useFilmChannel(filmId);
+  const onBack = () => router.dismissTo(`/film/${filmId}`);
+
+  if (film.value && lane?.frameCount && sound.value)
+    return <Playing title={film.value.title} {...sound.value} {...{ lane, firstShotId, onBack }} />;
+  const failed = [film, shots, sound].filter(({ value, error }) => error && !value);
+  return (
+    <Page title={film.value?.title ?? ''} onBack={onBack}>
+      {failed[0] ? (
+        <ErrorState error={failed[0].error} onRetry={() => failed.forEach(({ retry }) => retry())} />
+      ) : lane?.frameCount === 0 ? (
+        <EmptyState
+          icon={Clapperboard}
+          title="Nothing to play yet"
+          message="Once the film has a shot, it plays here."
+        />
+      ) : (
+        <LoadingState label="Loading the film" />
+      )}
+    </Page>
+  );
+}
+
+const styles = StyleSheet.create({
+  screen: { flex: 1, backgroundColor: colors.bar },
+  picture: { flex: 1, backgroundColor: colors.backdrop },
+});
