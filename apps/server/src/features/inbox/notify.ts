@@ -6,7 +6,7 @@ import type { Queries } from '../../platform/database/database.ts';
 import type { Edit, ShotRow } from '../shots/shot-rows.ts';
 
 /** A review brings a run of notes and a verdict, which should share one mail. */
-export const MAIL_AFTER_MS = 10 * MINUTE_MS;
+const MAIL_AFTER_MS = 10 * MINUTE_MS;
 const KEPT_MS = 180 * DAY_MS;
 const EXCERPT_CHARACTERS = 160;
 

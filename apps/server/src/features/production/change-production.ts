@@ -5,6 +5,8 @@ import {
   STATUS_NAMES,
   type Production,
   type ShotPatch,
+  type Stage,
+  type Status,
 } from '@pegbar/model';
 import type { Queries } from '../../platform/database/database.ts';
 import { fieldProblem, HttpProblem, notFound } from '../../platform/http/problem.ts';
@@ -12,7 +14,9 @@ import { notify, withdrawUnread } from '../inbox/notify.ts';
 import { reviseRecord, type Edit, type ShotRow } from '../shots/shot-rows.ts';
 import { listTeam, roleIn } from '../team/members.ts';
 import { keepVersion } from '../versions/keep-version.ts';
-import { authorIdsOf } from '../versions/version-rows.ts';
+import { authorIdsOf, versionsOfShot } from '../versions/version-rows.ts';
+
+const versionName = (stage: Stage, status: Status) => `${STAGE_NAMES[stage]}: ${STATUS_NAMES[status]}`;
 
 /** An artist may set a status, as far as In review, and nothing else. */
 export async function requireMayPatch(
@@ -47,15 +51,32 @@ export async function patchedProduction(
   return { stage, status, assigneeId, dueDate, brief };
 }
 
+/** What a retake is about: the first open note since the shot was submitted, or failing that the first of all. */
+async function firstNoteOfReview(db: Queries, { id, stage }: ShotRow) {
+  const submitted = await versionsOfShot(db, id)
+    .where('name', '=', versionName(stage, 'inReview'))
+    .executeTakeFirst();
+  const open = db
+    .selectFrom('notes')
+    .select(['id as noteId', 'frame', 'text'])
+    .where('shotId', '=', id)
+    .where('resolvedAt', 'is', null)
+    .orderBy('number')
+    .limit(1);
+  const since = submitted && (await open.where('createdAt', '>=', submitted.keptAt).executeTakeFirst());
+  return since ?? open.executeTakeFirst();
+}
+
 async function markMilestone(db: Queries, row: ShotRow, edit: Edit): Promise<void> {
   const { stage, status, assigneeId } = row;
   if (!isMilestone(status)) return;
-  const name = `${STAGE_NAMES[stage]}: ${STATUS_NAMES[status]}`;
+  const name = versionName(stage, status);
   const version = await keepVersion(db, row, { reason: 'named', name, keptAt: edit.at });
   const admins = (await listTeam(db, row.filmId)).filter(({ role }) => role === 'admin');
   const artistIds = assigneeId ? [assigneeId] : authorIdsOf(version);
   const to = status === 'inReview' ? admins.map(({ userId }) => userId) : artistIds;
-  await notify(db, row, { kind: status, to }, edit);
+  const note = status === 'retake' ? await firstNoteOfReview(db, row) : undefined;
+  await notify(db, row, { kind: status, to, ...note }, edit);
 }
 
 /** Keeps the version that a change of status calls for, and tells those whom the change concerns. */
