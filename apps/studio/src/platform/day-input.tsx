@@ -28,6 +28,7 @@ export function DayInput({ label, day, onChange }: DayInputProps) {
       </View>
       {shown && (
         <DateTimePicker
+          testID="calendar"
           mode="date"
           {...(Platform.OS === 'ios' && { display: 'inline', themeVariant: 'dark' })}
           value={shown}

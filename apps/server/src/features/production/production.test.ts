@@ -3,9 +3,9 @@ import {
   progressByStage,
   STATUSES,
   type AssignedShot,
-  type ExportLink,
   type ImportedShots,
   type Shot,
+  type SignedLink,
   type Version,
 } from '@pegbar/model';
 import { afterAll, beforeAll, expect, test } from 'vitest';
@@ -137,8 +137,8 @@ test('a duplicate is new work in the same stage, and a .pegbar file carries all 
   });
 
   const { id } = await finishedExport(admin, path, { format: 'pegbar' });
-  const { url } = await admin.json<ExportLink>('POST', `/exports/${id}/link`);
-  const file = await (await fetch(new URL(url, server.address))).bytes();
+  const link = await admin.json<SignedLink>('POST', `/exports/${id}/link`);
+  const file = await (await fetch(server.address + link.path)).bytes();
   const answer = await sendFiles(server, admin, `/films/${filmId}/shots/import`, { 'a.pegbar': file });
   const { shots } = (await answer.json()) as ImportedShots;
   expect(shots).toMatchObject([{ ...PLAN, status: 'retake', assigneeId: null }]);

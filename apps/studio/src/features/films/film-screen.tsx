@@ -6,6 +6,7 @@ import { ImportShotsButton } from '@/features/import/import-shots-button';
 import { InboxButton } from '@/features/inbox/inbox-button';
 import { useFilmChannel } from '@/features/live/film-channel';
 import { ShotFilters, type ShotFilter } from '@/features/production/shot-filter';
+import { PlayFilmButton } from '@/features/reel/play-film-button';
 import { StrandedNotices } from '@/features/saving/stranded-notice';
 import { useResource } from '@/features/server-data/resource';
 import { NewShotButton } from '@/features/shots/new-shot-button';
@@ -13,7 +14,7 @@ import { ShotsTab } from '@/features/shots/shots-tab';
 import { TeamTab } from '@/features/team/team-tab';
 import { Button } from '@/ui/button';
 import { SearchX } from '@/ui/icons';
-import { useLayoutClass } from '@/ui/layout-class';
+import { useIsShort, useLayoutClass } from '@/ui/layout-class';
 import { Page, PageSection } from '@/ui/page';
 import { EmptyState, ErrorState, LoadingState } from '@/ui/states';
 import { Tabs } from '@/ui/tabs';
@@ -52,7 +53,7 @@ export function FilmScreen({ filmId }: { filmId: string }) {
   const shots = useResource<Shot[]>(`${path}/shots`);
   const [tab, setTab] = useState<(typeof TABS)[number]>('Shots');
   const [filter, setFilter] = useState<ShotFilter>({});
-  const isPhone = useLayoutClass() === 'phone';
+  const [isPhone, isShort] = [useLayoutClass() === 'phone', useIsShort()];
   useFilmChannel(filmId);
 
   if (!film) {
@@ -65,6 +66,10 @@ export function FilmScreen({ filmId }: { filmId: string }) {
     );
   }
   const canAddShot = film.role === 'admin' && tab === 'Shots';
+  const hasShots = Boolean(shots.value?.length);
+  const play = hasShots && <PlayFilmButton filmId={film.id} />;
+  // An upright phone's title has no room to give.
+  const playsFromProgress = isPhone && !isShort;
   return (
     <Page
       title={film.title}
@@ -73,6 +78,7 @@ export function FilmScreen({ filmId }: { filmId: string }) {
       actions={
         <>
           {!(isPhone && canAddShot) && <InboxButton />}
+          {!playsFromProgress && play}
           {canAddShot && <ImportShotsButton filmId={film.id} />}
           {canAddShot && shots.value && (
             <NewShotButton filmId={film.id} shots={shots.value} onAdded={() => setFilter({})} />
@@ -84,13 +90,19 @@ export function FilmScreen({ filmId }: { filmId: string }) {
       <StrandedNotices filmId={film.id} />
       <PageSection>
         <Tabs tabs={TABS} selected={tab} onSelect={setTab}>
-          {tab === 'Shots' && Boolean(shots.value?.length) && (
+          {tab === 'Shots' && hasShots && (
             <ShotFilters filmId={film.id} filter={filter} onChange={setFilter} />
           )}
         </Tabs>
       </PageSection>
       {tab === 'Shots' ? (
-        <ShotsTab film={film} shots={shots} filter={filter} onClearFilter={() => setFilter({})} />
+        <ShotsTab
+          film={film}
+          shots={shots}
+          beforeProgress={playsFromProgress && play}
+          filter={filter}
+          onClearFilter={() => setFilter({})}
+        />
       ) : (
         <TeamTab film={film} />
       )}

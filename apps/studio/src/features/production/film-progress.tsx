@@ -6,6 +6,7 @@ import {
   type StageProgress,
   type Status,
 } from '@pegbar/model';
+import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useLayoutClass } from '@/ui/layout-class';
 import { Text } from '@/ui/text';
@@ -53,7 +54,7 @@ function StageBar({ progress, allFrames }: { progress: StageProgress; allFrames:
           {STAGE_NAMES[stage]}
         </Text>
         <Text size="small" secondary tabular numberOfLines={1}>
-          {isPhone && words.length > 12 ? seconds(doneFrames) : words}
+          {isPhone && words.length > 10 ? seconds(doneFrames) : words}
         </Text>
       </View>
     </View>
@@ -61,10 +62,11 @@ function StageBar({ progress, allFrames }: { progress: StageProgress; allFrames:
 }
 
 /** One bar for each stage, each as long as the film. It draws the same few views however many shots there are. */
-export function FilmProgress({ shots }: { shots: readonly Shot[] }) {
+export function FilmProgress({ shots, leading }: { shots: readonly Shot[]; leading: ReactNode }) {
   const allFrames = shots.reduce((total, { frameCount }) => total + frameCount, 0);
   return (
     <View role="group" aria-label="Progress by stage" style={styles.stages}>
+      {leading && <View style={styles.leading}>{leading}</View>}
       {progressByStage(shots).map((progress) => (
         <StageBar key={progress.stage} progress={progress} allFrames={allFrames} />
       ))}
@@ -73,7 +75,8 @@ export function FilmProgress({ shots }: { shots: readonly Shot[] }) {
 }
 
 const styles = StyleSheet.create({
-  stages: { flexDirection: 'row', gap: space.sm },
+  stages: { flexDirection: 'row', alignItems: 'center', gap: space.sm },
+  leading: { borderRadius: radius.control, backgroundColor: colors.control },
   stage: { flex: 1, gap: space.xs + 2 },
   bar: {
     flexDirection: 'row',

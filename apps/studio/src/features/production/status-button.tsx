@@ -14,11 +14,13 @@ interface StatusButtonProps {
   shot: Shot;
   /** In place of the status's name. */
   children?: ReactNode;
+  /** Called as its menu opens. */
+  onOpen?: () => void;
   style?: StyleProp<ViewStyle>;
 }
 
 /** Shows a shot's status, and opens a menu that sets it. */
-export function StatusButton({ shot, children, style }: StatusButtonProps) {
+export function StatusButton({ shot, children, onOpen, style }: StatusButtonProps) {
   const anchor = useRef<View>(null);
   const [open, setOpen] = useState(false);
   const setStatus = useSetStatus(shot);
@@ -34,7 +36,10 @@ export function StatusButton({ shot, children, style }: StatusButtonProps) {
         ref={anchor}
         aria-label={`Status: ${STATUS_NAMES[shot.status]}`}
         aria-expanded={open}
-        onPress={() => setOpen(true)}
+        onPress={() => {
+          onOpen?.();
+          setOpen(true);
+        }}
         style={[styles.button, style]}
       >
         {children ?? (

@@ -7,8 +7,9 @@ import { ShotOfflineBadge } from '@/features/offline/offline-badge';
 import { AssigneeButton, CardFacts } from '@/features/production/card-facts';
 import { StatusChip } from '@/features/production/status-chip';
 import { detailsItem, useNextStepItems } from '@/features/production/status-items';
+import { playFilm } from '@/features/reel/play-film-button';
 import { Card } from '@/ui/card';
-import { ArrowLeft, ArrowRight, Copy, Eye, Hash, Pencil, Trash2 } from '@/ui/icons';
+import { ArrowLeft, ArrowRight, Copy, Eye, Hash, Pencil, Play, Trash2 } from '@/ui/icons';
 import type { MenuItem } from '@/ui/menu';
 import { ShotPicture } from './shot-picture';
 
@@ -35,6 +36,7 @@ export function ShotCard({ shot, shotCount, assignee, openNotes, onAction }: Sho
     ...forAdmins('later', { label: 'Move later', icon: ArrowRight }, shot.position < shotCount - 1),
     ...forAdmins('place', { label: 'Move to…', icon: Hash }, shotCount > 2),
     { label: 'Watch', icon: Eye, onPress: () => router.navigate(`/shot/${shot.id}?watch=1`) },
+    { label: 'Play from here', icon: Play, onPress: () => playFilm(shot.filmId, shot.id) },
     exportShotItem(shot),
     ...useKeepShotItems(shot),
     ...forAdmins('delete', { label: 'Delete', icon: Trash2, danger: true }),

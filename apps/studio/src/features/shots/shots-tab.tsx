@@ -1,4 +1,5 @@
 import type { MemberFilm, Shot } from '@pegbar/model';
+import type { ReactNode } from 'react';
 import { FilmProgress } from '@/features/production/film-progress';
 import { matches, type ShotFilter } from '@/features/production/shot-filter';
 import type { Resource } from '@/features/server-data/resource';
@@ -13,6 +14,7 @@ import { ShotGrid } from './shot-grid';
 interface ShotsTabProps {
   film: MemberFilm;
   shots: Resource<Shot[]>;
+  beforeProgress: ReactNode;
   filter: ShotFilter;
   onClearFilter: () => void;
 }
@@ -31,7 +33,7 @@ function NoShots({ isAdmin }: { isAdmin: boolean }) {
   );
 }
 
-export function ShotsTab({ film, shots, filter, onClearFilter }: ShotsTabProps) {
+export function ShotsTab({ film, shots, beforeProgress, filter, onClearFilter }: ShotsTabProps) {
   const isShort = useIsShort();
   return (
     <ResourceView resource={shots} loadingLabel="Loading shots">
@@ -42,7 +44,7 @@ export function ShotsTab({ film, shots, filter, onClearFilter }: ShotsTabProps) 
           <>
             {!isShort && (
               <PageSection>
-                <FilmProgress shots={list} />
+                <FilmProgress shots={list} leading={beforeProgress} />
               </PageSection>
             )}
             {list.some((shot) => matches(filter, shot)) ? (
