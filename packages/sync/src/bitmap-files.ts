@@ -1,3 +1,4 @@
+import { LIMITS } from '@pegbar/model';
 import { JOURNAL, PATCHES, PNGS, UNSENT } from './cache/store-keys.ts';
 import { parseStored, writeTo, type DeviceStore, type StorePut, type StoreWrite } from './device-store.ts';
 import { ProblemError, type ServerApi } from './server-api.ts';
@@ -28,6 +29,12 @@ export class MissingFileError extends Error {
     super("A layer's file is missing from the server.");
   }
 }
+
+/** The server will not take this file, however often it is sent. */
+export class RefusedFileError extends Error {}
+
+/** Answers that are about the file itself. A proxy may give one too. */
+const REFUSALS = [400, 413, 415, 422];
 
 const pngKey = (key: string) => PNGS + key;
 const headerKey = (key: string) => JOURNAL + key;
@@ -93,15 +100,18 @@ export class BitmapFiles {
     return keys.filter((key) => unsent.has(unsentKey(key)));
   }
 
-  /** Uploads a settled file. `taken`: the server holds other bytes under its key. */
+  /** Uploads a settled file. `taken`: the server holds other bytes under its key. May throw a `RefusedFileError`. */
   async upload(key: string, uploadsAtOnce: number): Promise<'sent' | 'absent' | 'taken'> {
     const png = await this.#png(key);
     if (!png) return 'absent';
+    if (png.length > LIMITS.bitmapBytes)
+      throw new RefusedFileError(`A layer is at most ${LIMITS.bitmapBytes / 2 ** 20} MB.`);
     try {
       await this.#api.uploadPng(key, png, uploadsAtOnce);
     } catch (error) {
-      if (error instanceof ProblemError && error.problem.status === 409) return 'taken';
-      throw error;
+      if (!(error instanceof ProblemError)) throw error;
+      if (error.problem.status === 409) return 'taken';
+      throw REFUSALS.includes(error.problem.status) ? new RefusedFileError(error.message) : error;
     }
     await writeTo(this.#store, { remove: [unsentKey(key)] });
     return 'sent';

@@ -3,13 +3,13 @@ import {
   NO_PICTURE,
   nextBitmapKey,
   parseBitmapKey,
-  together,
-  type Op,
   type OpBatch,
   type OpBatchAnswer,
 } from '@pegbar/model';
-import type { BitmapFiles } from './bitmap-files.ts';
+import { RefusedFileError, type BitmapFiles } from './bitmap-files.ts';
+import type { StoreWrite } from './device-store.ts';
 import type { Outbox } from './outbox.ts';
+import { withKeyReplaced, withoutFile } from './rewrite-ops.ts';
 import { ProblemError, type ServerApi } from './server-api.ts';
 
 export interface Sending {
@@ -22,15 +22,13 @@ export interface Sending {
   readonly files: BitmapFiles;
   readonly encode: (key: string) => Promise<Uint8Array>;
   readonly random: () => number;
+  /** The write that keeps, on this device, the work in a file that the server has refused. */
+  readonly setAside: (key: string) => StoreWrite;
   /** The outbox's ops were rewritten because of this file. */
-  readonly onRewrite: (key: string, cause: 'absent' | 'taken') => void;
+  readonly onRewrite: (key: string, cause: 'absent' | 'taken' | RefusedFileError) => void;
 }
 
 const UPLOADS_AT_ONCE = 4;
-
-function withKeyReplaced(op: Op, key: string, newKey: string | null): Op {
-  return JSON.parse(JSON.stringify(op).replaceAll(JSON.stringify(key), JSON.stringify(newKey))) as Op;
-}
 
 /** The server has other pixels under this key: two devices drew the same random step. */
 async function pickAnotherKey({ outbox, files, random }: Sending, key: string): Promise<void> {
@@ -39,30 +37,29 @@ async function pickAnotherKey({ outbox, files, random }: Sending, key: string): 
   await outbox.rewrite((op) => withKeyReplaced(op, key, newKey), await files.renaming(key, newKey));
 }
 
-/** No one has the file, so the ops go without it, and leave the pixels that the layer had. */
-function giveUpFile({ outbox }: Sending, key: string): Promise<void> {
-  const withoutFile = (op: Op): Op => {
-    if (op.type === 'together') return together(op.steps.map(withoutFile));
-    if (op.type === 'setBitmap') return op.picture.bitmapKey === key ? together([]) : op;
-    return withKeyReplaced(op, key, null);
-  };
-  return outbox.rewrite(withoutFile);
+function refusalIn(error: unknown): RefusedFileError {
+  if (error instanceof RefusedFileError) return error;
+  throw error;
 }
 
 /** False if the batch must be read again, as when the outbox had to be rewritten. */
 async function uploadAll(sending: Sending, keys: readonly string[]): Promise<boolean> {
-  const { files, encode } = sending;
+  const { outbox, files, encode } = sending;
   for (let i = 0; i < keys.length; i += UPLOADS_AT_ONCE) {
     if (!sending.isWanted()) return false;
     const some = keys.slice(i, i + UPLOADS_AT_ONCE);
     const results = await Promise.all(
-      some.map((key) => files.settle(key, encode).then(() => files.upload(key, some.length))),
+      some.map((key) =>
+        files.settle(key, encode).then(() => files.upload(key, some.length).catch(refusalIn)),
+      ),
     );
     if (!sending.isWanted()) return false;
     for (const [at, result] of results.entries()) {
       if (result === 'sent') continue;
-      await (result === 'taken' ? pickAnotherKey : giveUpFile)(sending, some[at]!);
-      sending.onRewrite(some[at]!, result);
+      const key = some[at]!;
+      if (result === 'taken') await pickAnotherKey(sending, key);
+      else await outbox.rewrite(withoutFile(key), result === 'absent' ? {} : sending.setAside(key));
+      sending.onRewrite(key, result);
       return false;
     }
   }

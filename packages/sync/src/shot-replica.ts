@@ -13,14 +13,14 @@ import {
 } from '@pegbar/model';
 import { createActor } from 'xstate';
 import { createStore, type StoreApi } from 'zustand/vanilla';
-import type { JournalEntry } from './bitmap-files.ts';
+import { RefusedFileError, type JournalEntry } from './bitmap-files.ts';
 import { loadDeviceId } from './device-id.ts';
 import { LocalShot } from './local-shot.ts';
 import { bitmapKeysShownIn, MadeFiles } from './made-files.ts';
 import { oneAtATime } from './one-at-a-time.ts';
 import type { Outbox } from './outbox.ts';
 import { GONE, obstacleIn } from './refusals.ts';
-import { loadKeptCopies } from './rescue/kept-copies.ts';
+import { keptCopyPut, loadKeptCopies } from './rescue/kept-copies.ts';
 import { saveMachine, saveStateOf, type SaveState } from './save-machine.ts';
 import { sendBatch } from './send-batch.ts';
 import { ShotLock } from './shot-lock.ts';
@@ -38,7 +38,7 @@ export interface ReplicaState {
 }
 
 interface ReplicaListener {
-  /** A restored server has made the device set its own copy aside. */
+  /** A restored server, or a refused file, has made the device set its own copy aside. */
   onKept(): void;
   onRescue(description: string): void;
 }
@@ -54,6 +54,7 @@ export class ShotReplica {
   readonly #parts: SyncParts;
   readonly #local: LocalShot;
   readonly #made: MadeFiles;
+  readonly #listener: ReplicaListener;
   readonly #saver;
   readonly #inTurn = oneAtATime();
   readonly #uploadHolds = new Set<Promise<void>>();
@@ -69,6 +70,7 @@ export class ShotReplica {
     this.fromServer = stored.fromServer;
     this.painter = { userId: parts.userId, deviceId };
     this.#parts = parts;
+    this.#listener = listener;
     this.#made = new MadeFiles(parts.files);
     this.#local = new LocalShot(parts, stored, {
       onChange: () => this.#show(),
@@ -313,13 +315,26 @@ export class ShotReplica {
 
     const batch = await outbox.nextBatch();
     if (!batch) return;
+    let isSetAside = false;
     const answer = await sendBatch({
       ...this.#parts,
       shotId: this.#local.confirmed.shot.id,
       outbox,
       batch,
       isWanted: () => this.#uploadHolds.size === 0 && !outbox.hasDroppedThrough(batch.outbox.firstNumber),
+      setAside: (refusedKey) => {
+        const { shot, content } = this.state.getState();
+        // If it has been painted over since, its strokes are in the later file.
+        isSetAside = bitmapKeysShownIn(content).includes(refusedKey);
+        return { put: isSetAside ? [keptCopyPut({ shot, content, refusedKey }, this.#parts.newId())] : [] };
+      },
       onRewrite: (key, cause) => {
+        if (cause instanceof RefusedFileError && isSetAside) {
+          notify(
+            `The server refused a layer, so its latest paint is kept on this device only. ${cause.message}`,
+          );
+          this.#listener.onKept();
+        }
         if (cause === 'absent')
           notify('A change was left out, because neither this device nor the server has its file.');
         forget(key);

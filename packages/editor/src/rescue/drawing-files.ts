@@ -1,5 +1,12 @@
 import { descendantsOf, startFrames, type LayerNode } from '@pegbar/model';
-import { drawToImage, drawWithSkia, rectOfSize } from '@pegbar/render';
+import {
+  drawToImage,
+  drawWithSkia,
+  rectOfRaster,
+  rectOfSize,
+  transformedBounds,
+  unionOf,
+} from '@pegbar/render';
 import type { StrandedWork } from '@pegbar/sync';
 import { stepsOfPicture } from '../editing/flatten.ts';
 import type { Workspace } from '../workspace.ts';
@@ -12,7 +19,10 @@ export function asFileName(typed: string): string {
 const numbered = (number: number, digits: number, name: string) =>
   asFileName(`${String(number).padStart(digits, '0')} ${name}`);
 
-/** Each painted layer as a PNG the size of the shot, by its path: sequence, frame, then layer from the bottom. */
+/**
+ * Each painted layer as a PNG the size of the shot, by its path: sequence, frame, then layer from the bottom.
+ * One that reaches beyond the frame also comes whole.
+ */
 export async function drawingFiles({ images, platform: { graphics } }: Workspace, work: StrandedWork) {
   const { content, isWanted } = work.artwork();
   const files: Record<string, Uint8Array> = {};
@@ -30,8 +40,10 @@ export async function drawingFiles({ images, platform: { graphics } }: Workspace
     const placed = drawToImage(graphics, rectOfSize(work.shot), (canvas) =>
       drawWithSkia(graphics.skia, canvas, stepsOfPicture(layer), { imageOf: () => bitmap }),
     );
+    const reach = unionOf(rectOfSize(work.shot), transformedBounds(layer.transform, rectOfRaster(bitmap)));
+    if (reach.width > work.shot.width || reach.height > work.shot.height) files[`${path} (whole).png`] = png;
     bitmap.dispose();
-    files[path] = await graphics.encodePng(placed).finally(() => placed.dispose());
+    files[`${path}.png`] = await graphics.encodePng(placed).finally(() => placed.dispose());
   }
 
   for (const [row, sequence] of content.sequences.entries()) {
@@ -40,7 +52,7 @@ export async function drawingFiles({ images, platform: { graphics } }: Workspace
       if (!isWanted(id)) continue;
       const folder = `${numbered(row + 1, 2, sequence.name)}/frame ${String(frames[index]).padStart(4, '0')}`;
       for (const [level, layer] of descendantsOf(layers, null).entries())
-        await add(`${folder}/${numbered(level + 1, 2, layer.name)}.png`, layer);
+        await add(`${folder}/${numbered(level + 1, 2, layer.name)}`, layer);
     }
   }
   return { files, missing };

@@ -1,10 +1,11 @@
 import type { Shot, ShotContent } from '@pegbar/model';
 import { parseStored, type DeviceStore, type StorePut } from '../device-store.ts';
 
-/** A shot as this device had it when the server went back to a backup. It stays until its owner decides. */
+/** A shot as this device had it when the server went back to a backup, or refused a file. It stays until its owner decides. */
 export interface KeptCopy {
   readonly shot: Shot;
   readonly content: ShotContent;
+  readonly refusedKey?: string;
 }
 
 const KEPT = 'before-restore/';

@@ -10,7 +10,7 @@ import { saveAsNewShot } from './save-as-new-shot.ts';
 export interface StrandedWork {
   readonly id: string;
   readonly shot: Shot;
-  readonly cause: Obstacle | 'restored';
+  readonly cause: Obstacle | 'restored' | 'refused';
   /** The shot as this device has it, and the drawings that waiting work has painted on; all, for a restore. */
   artwork(): { content: ShotContent; isWanted: (drawingId: string) => boolean };
   /** Afterwards the work is no longer stranded. */
@@ -19,6 +19,13 @@ export interface StrandedWork {
 }
 
 const rescuedName = ({ name }: Shot) => nameWithSuffix(name, '(rescued)');
+
+function drawingsShowing({ sequences }: ShotContent, keys: ReadonlySet<string | null>): Set<string> {
+  const showing = sequences
+    .flatMap(({ drawings }) => drawings)
+    .filter(({ layers }) => layers.some(({ bitmapKey }) => keys.has(bitmapKey)));
+  return new Set(showing.map(({ id }) => id));
+}
 
 export function strandedOutbox(
   parts: SyncParts,
@@ -36,10 +43,7 @@ export function strandedOutbox(
         replica.waitingOps.flatMap(picturesWrittenBy).map(({ picture }) => picture.bitmapKey),
       );
       keys.delete(null);
-      const painted = content.sequences
-        .flatMap(({ drawings }) => drawings)
-        .filter(({ layers }) => layers.some(({ bitmapKey }) => keys.has(bitmapKey)));
-      const ids = new Set(painted.map(({ id }) => id));
+      const ids = drawingsShowing(content, keys);
       return { content, isWanted: (drawingId) => cause === 'restored' || ids.has(drawingId) };
     },
     saveAsNewShot: () => replica.moveWork((state) => saveAsNewShot(parts, state, rescuedName(state.shot))),
@@ -56,8 +60,12 @@ export function strandedCopy(
   return {
     id: copy.key,
     shot: copy.shot,
-    cause: 'restored',
-    artwork: () => ({ content: copy.content, isWanted: () => true }),
+    cause: copy.refusedKey === undefined ? 'restored' : 'refused',
+    artwork() {
+      const { content, refusedKey } = copy;
+      const ids = refusedKey === undefined ? undefined : drawingsShowing(content, new Set([refusedKey]));
+      return { content, isWanted: (drawingId) => ids?.has(drawingId) ?? true };
+    },
     async saveAsNewShot() {
       const shot = await saveAsNewShot(parts, copy, rescuedName(copy.shot));
       await discard();

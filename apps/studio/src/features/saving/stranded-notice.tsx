@@ -24,6 +24,11 @@ const WORDS = {
     detail:
       'The shot has been deleted, or you are no longer in its film. The work stays here until you save it or discard it.',
   },
+  refused: {
+    notice: (name: string) => `A layer of “${name}” is only on this device.`,
+    detail:
+      'The server would not take its file, usually because it is too large. The rest of your work is saved, and the layer shows what was last saved. Its latest paint stays here until you save it or discard it.',
+  },
   restored: {
     notice: (name: string) => `This device still has “${name}” as it was before a backup was restored.`,
     detail:
