@@ -14,6 +14,7 @@ import { openLive } from './live/index.ts';
 import { moveTool } from './move/move-tool.ts';
 import { Mover } from './move/mover.ts';
 import { openNotes } from './notes/open-notes.ts';
+import { showFrameGuides } from './screen/frame-guides.ts';
 import { Screen } from './screen/screen.ts';
 import { Thumbnails } from './screen/thumbnails.ts';
 import { View } from './screen/view.ts';
@@ -70,6 +71,7 @@ export async function openEditor(workspace: Workspace, shotId: string, options: 
 
   const view = new View(canvasSize);
   const screen = new Screen({ ...editing, view, playback, clock, requestFrame });
+  const guides = showFrameGuides({ ...editing, screen, view, preferences });
   const thumbnails = new Thumbnails({ ...editing, clock });
 
   const lightTable = openLightTable({ shotId, editing, screen, view, playback, platform });
@@ -80,14 +82,14 @@ export async function openEditor(workspace: Workspace, shotId: string, options: 
   const toolMode = new ToolMode();
   const mover = new Mover(editing, toolMode, screen.redraw);
   const clipboard = clipboardCommands(editing, workspace.clipboard, mover, toolMode);
-  const across = acrossDrawings({ editing, mover, toolMode, settings, fillSettings });
+  const across = acrossDrawings({ editing, view, mover, toolMode, settings, fillSettings });
   const outline = new BrushOutline({ skia: graphics.skia, screen, view, toolMode, settings });
   const strokeParts = { editing, strokes, settings, mover, view, stream: live.stream, platform };
   const tools = {
     brush: strokeTool('brush', strokeParts),
     eraser: strokeTool('eraser', strokeParts),
     shape: strokeTool('shape', strokeParts),
-    fill: fillTool(editing, settings, fillSettings),
+    fill: fillTool(editing, view, settings, fillSettings),
     lasso: lassoTool({ ...editing, screen, view }),
     move: moveTool({ ...editing, mover, screen, view, playback }),
     eyedropper: eyedropperTool({ ...editing, screen, view, toolMode, settings }),
@@ -109,6 +111,7 @@ export async function openEditor(workspace: Workspace, shotId: string, options: 
   const input = createGestureRecogniser({ clock, emit, penOnly: () => preferences.getState().penOnly });
 
   return {
+    canvasSize,
     replica,
     previews,
     cursor,
@@ -152,6 +155,7 @@ export async function openEditor(workspace: Workspace, shotId: string, options: 
         lightTable,
         mover,
         outline,
+        guides,
         thumbnails,
         screen,
         cursor,

@@ -8,6 +8,8 @@ const preferencesSchema = z.object({
   /** Turns true at the first pen stroke, which is when Pen only is offered. */
   hasUsedPen: z.boolean().catch(false),
   railSide: z.enum(['left', 'right']).catch('right'),
+  showsSafeAreas: z.boolean().catch(false),
+  showsThirds: z.boolean().catch(false),
 });
 
 export type Preferences = Awaited<ReturnType<typeof loadPreferences>>;

@@ -5,6 +5,7 @@ import type { Editing } from '../editing/editing.ts';
 import type { PreviewHandle } from '../editing/previews.ts';
 import { reasonLocked } from '../editing/sequence-lock.ts';
 import type { FillSettings } from '../fill/fill-settings.ts';
+import type { FillView } from '../fill/start-fill.ts';
 import type { Mover } from '../move/mover.ts';
 import type { ToolMode } from '../tools/tool-mode.ts';
 import type { ToolSettings } from '../tools/tool-settings.ts';
@@ -20,6 +21,7 @@ export type ArtworkTask = 'move' | 'fill' | 'recolor';
 
 interface AcrossParts {
   readonly editing: Editing;
+  readonly view: FillView;
   readonly mover: Mover;
   readonly toolMode: ToolMode;
   readonly settings: ToolSettings;
@@ -27,7 +29,7 @@ interface AcrossParts {
 }
 
 /** Work on all the drawings that are selected in the timeline. Each piece of it is one undo step. */
-export function acrossDrawings({ editing, mover, toolMode, settings, fillSettings }: AcrossParts) {
+export function acrossDrawings({ editing, view, mover, toolMode, settings, fillSettings }: AcrossParts) {
   const { cursor, previews, queue, history, newId, notify } = editing;
   const state = createStore<{ task: ArtworkTask | undefined; progress: Progress | undefined }>(() => ({
     task: undefined,
@@ -69,6 +71,7 @@ export function acrossDrawings({ editing, mover, toolMode, settings, fillSetting
       task === 'recolor'
         ? planRecolor(editing, tapped, point, color.hex)
         : planFill(editing, {
+            view,
             sequence,
             tapped,
             layerName: layer.name,

@@ -1,9 +1,10 @@
 import { startFrames, type DrawingNode, type SequenceNode } from '@pegbar/model';
-import { applyInk, Fill, FillInk, type FillPictures } from '@pegbar/paint';
-import type { Point, Rect } from '@pegbar/render';
+import { applyInk, FillInk, type FillPictures } from '@pegbar/paint';
+import type { Point } from '@pegbar/render';
 import type { Editing } from '../editing/editing.ts';
-import { fillScene, keysOfScene, picturesOf } from '../fill/fill-scene.ts';
+import { fillScene, keysOfScene } from '../fill/fill-scene.ts';
 import type { FillSettings } from '../fill/fill-settings.ts';
+import { startFill, type FillView } from '../fill/start-fill.ts';
 import { inkInside } from '../selection/selection.ts';
 import { layerNamed } from './named-layers.ts';
 import type { Repainting } from './repaint-each.ts';
@@ -12,6 +13,7 @@ import type { Repainting } from './repaint-each.ts';
 const LIKENESS_LEVELS = 32;
 
 interface FillRequest {
+  readonly view: FillView;
   readonly sequence: SequenceNode;
   readonly tapped: DrawingNode;
   readonly layerName: string;
@@ -20,8 +22,8 @@ interface FillRequest {
   readonly settings: ReturnType<FillSettings['getState']>;
 }
 
-function colorAt({ source }: FillPictures, { x, y }: Point): number[] {
-  const at = 4 * (Math.floor(y) * source.width + Math.floor(x));
+function colorAt({ source, origin = { x: 0, y: 0 } }: FillPictures, { x, y }: Point): number[] {
+  const at = 4 * ((Math.floor(y) - origin.y) * source.width + Math.floor(x) - origin.x);
   return [...source.data.subarray(at, at + 4)];
 }
 
@@ -31,21 +33,21 @@ function colorAt({ source }: FillPictures, { x, y }: Point): number[] {
  */
 export function planFill(
   editing: Editing,
-  { sequence, tapped, layerName, point, color, settings }: FillRequest,
+  { view, sequence, tapped, layerName, point, color, settings }: FillRequest,
 ) {
-  const { graphics, images, previews, canvasSize, selection } = editing;
+  const { graphics, images, selection } = editing;
   const { source, ...rules } = settings;
   const { outline } = selection.getState();
   const starts = startFrames(sequence);
   const frames = new Map(sequence.drawings.map(({ id }, i) => [id, starts[i]!]));
-  const isOpen = ({ x, y, width, height }: Rect) =>
-    x <= 0 || y <= 0 || x + width >= canvasSize.width || y + height >= canvasSize.height;
+  // As it was at the tap, though the playhead or the view may change while the drawings are filled.
+  const sight = { frameInSequence: view.frameInSequence, showsStage: view.showsStage };
 
   function sceneOf(drawing: DrawingNode) {
     const layer = layerNamed(drawing, layerName);
     if (!layer || layer.kind === 'group') return `There is no layer “${layerName}” to fill.`;
     const scene = fillScene(
-      previews.content,
+      editing,
       { drawingId: drawing.id, layer, setup: undefined, at: { frame: frames.get(drawing.id)! } },
       source,
     );
@@ -57,10 +59,8 @@ export function planFill(
       isBlended: layer.blendMode !== 'normal',
     };
     const fill = () => {
-      const pictures = picturesOf(editing, scene);
-      const result = new Fill(pictures, style);
-      result.add(point);
-      return { result, ground: colorAt(pictures, point) };
+      const { fill: result, pictures, isOpen } = startFill(editing, sight, scene, style, point);
+      return { result, isOpen, ground: colorAt(pictures, point) };
     };
     return { layer, needs: keysOfScene(scene), fill };
   }
@@ -69,9 +69,8 @@ export function planFill(
   if (typeof reference === 'string') return reference;
   if (images.statusOf(reference.needs) !== 'loaded')
     return 'This drawing has not loaded yet. Try again in a moment.';
-  const { result: model, ground: modelGround } = reference.fill();
+  const { result: model, ground: modelGround, isOpen: mayBeOpen } = reference.fill();
   if (!model.bounds) return 'There is nothing to fill there.';
-  const mayBeOpen = isOpen(model.bounds);
 
   return (drawing: DrawingNode): Repainting | undefined => {
     const scene = sceneOf(drawing);
@@ -79,9 +78,9 @@ export function planFill(
     return {
       ...scene,
       paint() {
-        const { result, ground } = scene.fill();
+        const { result, ground, isOpen } = scene.fill();
         const isAlike = ground.every((level, i) => Math.abs(level - modelGround[i]!) <= LIKENESS_LEVELS);
-        if (!result.bounds || !isAlike || (isOpen(result.bounds) && !mayBeOpen)) return undefined;
+        if (!result.bounds || !isAlike || (isOpen && !mayBeOpen)) return undefined;
         const ink = new FillInk(graphics.skia);
         ink.show(result);
         try {

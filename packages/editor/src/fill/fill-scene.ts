@@ -4,35 +4,43 @@ import {
   exposureAt,
   findDrawing,
   findLayer,
+  placementAt,
   shotLength,
+  type SequenceNode,
   type LayerNode,
-  type ShotContent,
 } from '@pegbar/model';
 import type { FillPictures } from '@pegbar/paint';
 import {
   bitmapKeysIn,
   drawWithSkia,
   layerSteps,
+  placedSteps,
   readPixels,
   rectOfSize,
   stepsFingerprint,
   type DrawStep,
   type Pixels,
+  type Rect,
 } from '@pegbar/render';
 import type { Editing } from '../editing/editing.ts';
 import { stepsOfSelected } from '../editing/flatten.ts';
 import type { PaintTarget } from '../editing/paint-target.ts';
+import { between } from '../screen/staging.ts';
 import type { FillSource } from './fill-settings.ts';
 
 /** How to draw each of the pictures that a fill reads. Paper and onion skins are in none of them. */
-export type FillScene = Record<keyof FillPictures, readonly DrawStep[]>;
+export type FillScene = Record<'source' | 'layer' | 'beneath', readonly DrawStep[]>;
 
 /** The scene as the shot is now, or the reason why there is none. */
-export function fillScene(content: ShotContent, target: PaintTarget, source: FillSource): FillScene | string {
-  const drawing = findDrawing(content, target.drawingId)?.drawing;
-  const current = drawing && findLayer(drawing, target.layer.id);
+export function fillScene(
+  { previews: { content }, canvasSize }: Pick<Editing, 'previews' | 'canvasSize'>,
+  target: PaintTarget,
+  source: FillSource,
+): FillScene | string {
+  const found = findDrawing(content, target.drawingId);
+  const current = found && findLayer(found.drawing, target.layer.id);
   if (!current) return `“${target.layer.name}” has been deleted, so nothing was filled.`;
-  const { layers } = drawing;
+  const { layers } = found.drawing;
   const { bitmapKey: key, transform } = current;
   const layer: DrawStep[] = key ? [{ type: 'bitmap', key, transform, blend: 'normal', opacity: 1 }] : [];
   const reading = (steps: DrawStep[]) => ({ source: steps, layer, beneath: [] });
@@ -57,7 +65,10 @@ export function fillScene(content: ShotContent, target: PaintTarget, source: Fil
       if (!sequence) return `Fill reads the sequence “${source.name}”, and this shot has none.`;
       const exposed = exposureAt(sequence, target.at.frame, shotLength(content))?.drawing;
       if (!exposed) return `Fill reads the sequence “${source.name}”, which has no drawing at this frame.`;
-      return reading(layerSteps(exposed.layers));
+      const placed = (each: SequenceNode) =>
+        placementAt(content, each, target.at.frame, canvasSize).transform;
+      const seenFromHere = { transform: between(placed(sequence), placed(found.sequence)), opacity: 1 };
+      return reading(placedSteps(layerSteps(exposed.layers), seenFromHere));
     }
   }
 }
@@ -74,22 +85,25 @@ export function keysOfScene({ source, layer, beneath }: FillScene): string[] {
 
 /** The scene's images must be loaded. */
 export function picturesOf(
-  { graphics, images, canvasSize }: Pick<Editing, 'graphics' | 'images' | 'canvasSize'>,
+  { graphics, images }: Pick<Editing, 'graphics' | 'images'>,
   scene: FillScene,
+  area: Rect,
 ): FillPictures {
   const pixelsOf = (steps: readonly DrawStep[]): Pixels => {
-    const { width, height } = canvasSize;
+    const { width, height } = area;
     if (steps.length === 0) return { width, height, data: new Uint8Array(4 * width * height) };
     const surface = graphics.makeSurface(width, height);
     try {
-      drawWithSkia(graphics.skia, surface.getCanvas(), steps, { imageOf: (key) => images.get(key) });
-      return readPixels(surface.getCanvas(), rectOfSize(canvasSize));
+      surface.getCanvas().translate(-area.x, -area.y);
+      drawWithSkia(graphics.skia, surface.getCanvas(), steps, { imageOf: (key) => images.rasterOf(key) });
+      return readPixels(surface.getCanvas(), rectOfSize(area));
     } finally {
       surface.dispose();
     }
   };
   const layer = pixelsOf(scene.layer);
   return {
+    origin: area,
     layer,
     source: stepsFingerprint(scene.source) === stepsFingerprint(scene.layer) ? layer : pixelsOf(scene.source),
     beneath: scene.beneath.length > 0 ? pixelsOf(scene.beneath) : undefined,

@@ -6,9 +6,15 @@ import type { ToolSettings } from '../tools/tool-settings.ts';
 import { refusedDrag, type Tool } from '../tools/tool.ts';
 import type { FillSettings } from './fill-settings.ts';
 import { fillTrail } from './fill-trail.ts';
+import type { FillView } from './start-fill.ts';
 
 /** Fills each region that a tap or a drag touches, as one undo step. */
-export function fillTool(editing: Editing, settings: ToolSettings, fillSettings: FillSettings): Tool {
+export function fillTool(
+  editing: Editing,
+  view: FillView,
+  settings: ToolSettings,
+  fillSettings: FillSettings,
+): Tool {
   const { queue, notify } = editing;
   return {
     begin(first) {
@@ -21,7 +27,7 @@ export function fillTool(editing: Editing, settings: ToolSettings, fillSettings:
         isAlphaLocked: target.layer.alphaLocked,
         isBlended: target.layer.blendMode !== 'normal',
       };
-      const trail = fillTrail(editing, target, source, style, first);
+      const trail = fillTrail(editing, view, target, source, style, first);
       const wet = layInk(editing, target, trail.ink);
       let isWaiting = false;
 

@@ -12,7 +12,7 @@ export interface Skin extends OnionEntry {
   readonly artwork: Artwork;
 }
 
-interface SkinParts extends Pick<Editing, 'graphics' | 'images' | 'canvasSize' | 'previews' | 'cursor'> {
+interface SkinParts extends Pick<Editing, 'graphics' | 'images' | 'previews' | 'cursor'> {
   readonly onion: Onion;
   readonly playback: Playback;
   readonly clock: Clock;

@@ -1,22 +1,22 @@
+import { LIMITS } from '@pegbar/model';
 import { areAllZero, pixelWords, trim, type Bitmap } from '@pegbar/paint';
 import {
   compose,
   drawToImage,
   FilterMode,
-  intersectionOf,
   MipmapMode,
   rectOfSize,
+  transformedBounds,
   translation,
   type DrawStep,
-  type Rect,
 } from '@pegbar/render';
 import type { Editing } from '../editing/editing.ts';
 import { inkOfSteps } from '../editing/flatten.ts';
 
-type Parts = Pick<Editing, 'graphics' | 'images' | 'canvasSize'>;
+type Parts = Pick<Editing, 'graphics' | 'images'>;
 
-/** A shifted skin may bring this much from beyond each edge into view, as a share of the canvas. */
-const OVERHANG = 0.25;
+/** A drawing that is spread wider than the largest frame is traced smaller. */
+const MOST_PIXELS = LIMITS.shotSidePx ** 2;
 
 export const bytesOf = (sheets: readonly Bitmap[]) =>
   sheets.reduce((sum, { image }) => sum + image.width() * image.height() * 4, 0);
@@ -35,20 +35,30 @@ function stepsBySheet(steps: readonly DrawStep[]): DrawStep[][] {
 }
 
 /** Quicker than `flatten`, which also works out what has changed. */
-function sheetOf(parts: Parts, steps: readonly DrawStep[], reach: Rect): Bitmap | undefined {
+function sheetOf(parts: Parts, steps: readonly DrawStep[]): Bitmap | undefined {
   const ink = inkOfSteps(parts, steps);
-  const bounds = ink.bounds && intersectionOf(ink.bounds, reach);
-  if (!bounds) return undefined;
+  if (!ink.bounds) return undefined;
+  const { width, height } = ink.bounds;
+  const scale = Math.min(
+    1,
+    Math.sqrt(MOST_PIXELS / (width * height)),
+    LIMITS.bitmapSidePx / Math.max(width, height),
+  );
+  const bounds = transformedBounds([scale, 0, 0, scale, 0, 0], ink.bounds);
   const surface = parts.graphics.makeSurface(bounds.width, bounds.height);
   try {
     const canvas = surface.getCanvas();
     canvas.translate(-bounds.x, -bounds.y);
+    canvas.scale(scale, scale);
     ink.draw(canvas);
     const crop = trim(rectOfSize(bounds), (strip) => areAllZero(pixelWords(canvas, strip)));
     return (
       crop && {
         image: surface.makeImageSnapshot(crop),
-        transform: translation(bounds.x + crop.x, bounds.y + crop.y),
+        transform: compose(
+          [1 / scale, 0, 0, 1 / scale, 0, 0],
+          translation(bounds.x + crop.x, bounds.y + crop.y),
+        ),
       }
     );
   } finally {
@@ -58,10 +68,7 @@ function sheetOf(parts: Parts, steps: readonly DrawStep[], reach: Rect): Bitmap 
 
 /** A drawing as a few bitmaps, cropped to their ink. Its images must be loaded. The caller disposes the sheets. */
 export function traceSheets(parts: Parts, steps: readonly DrawStep[]): Bitmap[] {
-  const { width, height } = parts.canvasSize;
-  const [x, y] = [Math.round(width * OVERHANG), Math.round(height * OVERHANG)];
-  const reach = { x: -x, y: -y, width: width + 2 * x, height: height + 2 * y };
-  return stepsBySheet(steps).flatMap((sheetSteps) => sheetOf(parts, sheetSteps, reach) ?? []);
+  return stepsBySheet(steps).flatMap((sheetSteps) => sheetOf(parts, sheetSteps) ?? []);
 }
 
 /** The same sheet with fewer pixels. It takes the place of `sheet`, which is disposed. */

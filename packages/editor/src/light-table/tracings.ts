@@ -12,7 +12,7 @@ const MISSING_AFTER_A_STEP = 2;
 /** After a jump the playhead must rest this long, so that scrubbing spends nothing on skins. */
 const REST_MS = 80;
 
-interface TracingParts extends Pick<Editing, 'graphics' | 'images' | 'canvasSize'> {
+interface TracingParts extends Pick<Editing, 'graphics' | 'images'> {
   readonly clock: Clock;
   readonly onTraced: (artwork: Artwork) => void;
   readonly budgetBytes?: number;
@@ -99,7 +99,7 @@ export class Tracings {
         return this.#schedule(0);
       }
       // Layers that failed stay wanted, so that they are tried again.
-      needed.push(...(status === 'loading' ? keys : keys.filter((key) => !images.get(key))));
+      needed.push(...(status === 'loading' ? keys : keys.filter((key) => !images.rasterOf(key))));
       if (status === 'loading') break;
     }
     this.#claim.want(needed);

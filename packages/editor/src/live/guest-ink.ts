@@ -1,5 +1,6 @@
 import {
   exposureAt,
+  findDrawing,
   LIMITS,
   shotLength,
   type DrawingNode,
@@ -7,7 +8,7 @@ import {
   type ShotContent,
 } from '@pegbar/model';
 import type { Ink, StrokeEngine } from '@pegbar/paint';
-import { rectOfSize, type Point } from '@pegbar/render';
+import type { Point } from '@pegbar/render';
 import type { Clock } from '@pegbar/sync';
 import { createStore } from 'zustand/vanilla';
 import type { Editing } from '../editing/editing.ts';
@@ -26,9 +27,14 @@ const STROKES_WHILE_DRAWING = 2;
 /** With this much wet ink in memory, no more is stamped until some of it has been saved. */
 const MOST_INKED_PX = 4 * LIMITS.shotSidePx ** 2;
 
+/** In the pixels of the sequence that it draws on. */
+interface GuestPen extends Point {
+  readonly sequenceId: string | undefined;
+}
+
 type FrameOf = (sequence: SequenceNode) => number;
 
-interface GuestInkParts extends Pick<Editing, 'canvasSize' | 'graphics' | 'images' | 'previews'> {
+interface GuestInkParts extends Pick<Editing, 'graphics' | 'images' | 'previews'> {
   readonly strokes: StrokeEngine;
   readonly screen: Screen;
   readonly clock: Clock;
@@ -48,8 +54,8 @@ function drawingsInSight(content: ShotContent, frameOf: FrameOf): DrawingNode[] 
 /** Puts other people's strokes on the screen, and nowhere else: no edit, fill, eyedropper or undo can see them. */
 export class GuestInk {
   readonly strokes: GuestStrokes;
-  /** In canvas pixels, by peer id: the pens of those who are drawing on this frame. */
-  readonly pens = createStore<ReadonlyMap<string, Point>>(() => new Map());
+  /** By peer id: the pens of those who are drawing on this frame. */
+  readonly pens = createStore<ReadonlyMap<string, GuestPen>>(() => new Map());
 
   readonly #parts: GuestInkParts;
   readonly #stamping: StampingParts;
@@ -59,12 +65,12 @@ export class GuestInk {
   #frames = 0;
 
   constructor(parts: GuestInkParts) {
-    const { canvasSize, graphics, images, previews, strokes, screen, clock } = parts;
+    const { graphics, images, previews, strokes, screen, clock } = parts;
     const isInSight = ({ begin }: GuestStroke) => this.#inSight.has(begin.drawingId);
     // The drawing that a stroke sets up may be about to come into sight.
     const mayShow = (stroke: GuestStroke) => isInSight(stroke) || (stroke.begin.setup && !stroke.isBehind);
     this.#parts = parts;
-    this.#stamping = { skia: graphics.skia, strokes, area: rectOfSize(canvasSize) };
+    this.#stamping = { skia: graphics.skia, strokes };
     this.#held = new HeldPictures(images, screen.redraw);
     this.strokes = new GuestStrokes({
       previews,
@@ -131,9 +137,14 @@ export class GuestInk {
   }
 
   #showPens(inSight: readonly GuestStroke[]): void {
-    const pens = new Map<string, Point>();
-    for (const { peerId, pen } of inSight) if (pen) pens.set(peerId, pen);
     const before = this.pens.getState();
+    const pens = new Map<string, GuestPen>();
+    for (const { peerId, pen, begin } of inSight) {
+      if (!pen) continue;
+      const sequenceId = findDrawing(this.strokes.content, begin.drawingId)?.sequence.id;
+      const last = before.get(peerId);
+      pens.set(peerId, last?.x === pen.x && last.y === pen.y ? last : { x: pen.x, y: pen.y, sequenceId });
+    }
     const isSame =
       pens.size === before.size && [...pens].every(([peerId, pen]) => before.get(peerId) === pen);
     if (!isSame) this.pens.setState(pens, true);

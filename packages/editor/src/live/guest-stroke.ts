@@ -1,5 +1,5 @@
 import { NUMBERS_IN_SAMPLE, type StrokeMessage } from '@pegbar/model';
-import type { Ink, Stroke, StrokeEngine } from '@pegbar/paint';
+import { strokeAreaAround, type Ink, type Stroke, type StrokeEngine } from '@pegbar/paint';
 import { distanceBetween, type Point, type Rect, type SkiaApi } from '@pegbar/render';
 import { shapePiece, type Piece } from '../move/pieces.ts';
 import { inkInside } from '../selection/selection.ts';
@@ -16,7 +16,6 @@ const areaOf = (rect: Rect | undefined) => (rect ? rect.width * rect.height : 0)
 export interface StampingParts {
   readonly skia: SkiaApi;
   readonly strokes: StrokeEngine;
-  readonly area: Rect;
 }
 
 /** Someone else's stroke. It only gathers numbers until `stamp` is called, so one that is out of sight costs nothing. */
@@ -83,8 +82,8 @@ export class GuestStroke {
     const { ink, effort } = isShape
       ? { ink: this.#stampShape(parts, snapped), effort: shapeEffort }
       : this.#stampOn(parts);
-    this.ink = inkInside(parts.skia, outline, ink);
-    this.inkedPx = areaOf(this.#stroke?.bounds) + (isShape ? areaOf(ink.bounds) : 0);
+    this.ink = ink && inkInside(parts.skia, outline, ink);
+    this.inkedPx = areaOf(this.#stroke?.bounds) + (isShape ? areaOf(ink?.bounds) : 0);
     return effort;
   }
 
@@ -97,17 +96,16 @@ export class GuestStroke {
     return this.#numbers.length / NUMBERS_IN_SAMPLE;
   }
 
-  #stampShape({ strokes, area }: StampingParts, { shape, pressure }: Snapped): Ink {
-    const { style } = this.begin;
-    const beginExact = () => strokes.begin({ ...style, brush: { ...style.brush, smoothing: 0 } }, area);
-    this.#piece = shapePiece(shape, pressure, beginExact);
+  #stampShape({ strokes }: StampingParts, { shape, pressure }: Snapped): Ink {
+    this.#piece = shapePiece(strokes, this.begin.style, shape, pressure);
     this.pen = this.#count > 0 ? sampleAt(this.#numbers, this.#count - 1) : undefined;
     return this.#piece.inkAt();
   }
 
-  #stampOn({ strokes, area }: StampingParts): { ink: Ink; effort: number } {
+  #stampOn({ strokes }: StampingParts): { ink: Ink | undefined; effort: number } {
     const { style } = this.begin;
-    const stroke = (this.#stroke ??= strokes.begin(style, area));
+    if (this.#count === 0) return { ink: undefined, effort: 0 };
+    const stroke = (this.#stroke ??= strokes.begin(style, strokeAreaAround(sampleAt(this.#numbers, 0))));
     const until = Math.min(this.#count, this.#stamped + SAMPLES_A_TURN);
     let effort = 0;
     for (; this.#stamped < until && effort < EFFORT_A_FRAME; this.#stamped++) {

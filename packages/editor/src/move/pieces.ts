@@ -2,11 +2,14 @@ import { IDENTITY, type Transform } from '@pegbar/model';
 import {
   shapeBounds,
   shapeSamples,
+  strokeAreaAround,
   transformShape,
   type Bitmap,
   type Ink,
   type Shape,
   type Stroke,
+  type StrokeEngine,
+  type StrokeStyle,
 } from '@pegbar/paint';
 import {
   compose,
@@ -51,14 +54,16 @@ export function bitmapPiece({ skia }: Graphics, { image, transform: first }: Bit
 }
 
 /** A shape is drawn anew each time, so its line keeps its width and stays sharp. */
-export function shapePiece(shape: Shape, pressure: number, beginStroke: () => Stroke): Piece {
+export function shapePiece(strokes: StrokeEngine, style: StrokeStyle, shape: Shape, pressure: number): Piece {
+  const exact = { ...style, brush: { ...style.brush, smoothing: 0 } };
   let stroke: Stroke | undefined;
   return {
     bounds: shapeBounds(shape),
     inkAt(moved = IDENTITY) {
+      const placed = transformShape(shape, moved);
       stroke?.dispose();
-      stroke = beginStroke();
-      stroke.add(shapeSamples(transformShape(shape, moved), pressure));
+      stroke = strokes.begin(exact, strokeAreaAround(shapeBounds(placed)));
+      stroke.add(shapeSamples(placed, pressure));
       stroke.end();
       return stroke;
     },

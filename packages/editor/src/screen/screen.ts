@@ -1,7 +1,26 @@
-import { findDrawing, findLayer, shotLength, type SequenceNode, type ShotContent } from '@pegbar/model';
-import { bitmapKeysIn, scaleOf, sequenceSteps, stepsFingerprint, type DrawStep } from '@pegbar/render';
+import {
+  cameraAt,
+  findDrawing,
+  findLayer,
+  placementAt,
+  shotLength,
+  type Placement,
+  type SequenceNode,
+  type ShotContent,
+  type Transform,
+} from '@pegbar/model';
+import {
+  bitmapKeysIn,
+  isShift,
+  placedSteps,
+  scaleOf,
+  sequenceSteps,
+  stepsFingerprint,
+  type DrawStep,
+} from '@pegbar/render';
 import type { Clock } from '@pegbar/sync';
 import type { SkCanvas } from '@shopify/react-native-skia';
+import { dequal } from 'dequal/lite';
 import { createStore } from 'zustand/vanilla';
 import type { ImageClaim, ImageStatus } from '../bitmaps/bitmap-images.ts';
 import type { Editing } from '../editing/editing.ts';
@@ -9,6 +28,7 @@ import { TRACING_BUDGET_BYTES } from '../light-table/tracings.ts';
 import type { Playback } from '../timeline/playback.ts';
 import { drawFrame, type DrawSkins, type LiveLayer } from './draw-frame.ts';
 import { ReadAhead } from './read-ahead.ts';
+import { placementOf } from './staging.ts';
 import type { View } from './view.ts';
 
 /** The platform's on-screen canvas. */
@@ -48,6 +68,9 @@ interface Scene extends Pick<Lighting, 'drawSkins'> {
   readonly steps: readonly DrawStep[];
   /** How many of the steps belong to the sequences below the current one. */
   readonly stepsBelow: number;
+  /** The current sequence's. */
+  readonly placement: Transform;
+  readonly camera: Placement;
 }
 
 /** While a frame's images load, the frame before it stays this long. A blank would flash. */
@@ -56,6 +79,8 @@ const LINGER_MS = 250;
 const SQUARE_PIXELS_FROM = 3;
 /** Below this many, thin lines would break up unless they were averaged. */
 const REDUCED_BELOW = 0.5;
+/** Light enough to draw on, and dull enough for the frame to stand out. */
+const STAGE_PAPER = '#C4C7CC';
 
 const bitmapKeysUnder = (live: ReadonlyMap<string, LiveLayer>) =>
   [...live.values()].flatMap(({ layer }) => layer.bitmapKey ?? []);
@@ -79,7 +104,7 @@ export class Screen {
   #display: Display | undefined;
   #lighting: Lighting = {};
   #guests: Guests | undefined;
-  #shown: Scene = { steps: [], stepsBelow: 0 };
+  #shown: Scene;
   #incompleteSinceMs: number | undefined;
   #isWhole = true;
   #isRequested = false;
@@ -88,6 +113,7 @@ export class Screen {
   constructor(parts: ScreenParts) {
     const { images, previews, cursor, view, playback } = parts;
     this.#parts = parts;
+    view.follow(parts);
     this.#claim = images.claim('screen', () => (this.#isWhole ? this.#request() : this.redraw()));
     this.#ahead = new ReadAhead(images, playback);
     this.#unsubscribe = [
@@ -97,7 +123,9 @@ export class Screen {
       playback.state.subscribe(this.#request),
     ];
     // The first frame's files are fetched while the display is still being set up.
-    this.#claim.want(bitmapKeysIn(this.#scene(new Set(), undefined).steps));
+    const first = this.#scene(new Set(), undefined);
+    this.#shown = { ...first, steps: [] };
+    this.#claim.want(bitmapKeysIn(first.steps));
   }
 
   /** Also call it when the display has been resized. */
@@ -156,26 +184,30 @@ export class Screen {
     const status = images.statusOf(keys);
     const hasInk = previews.state.getState().inks.length > 0 && flippedFrame === undefined;
     const scene = this.#lingers(status, hasInk) ? this.#shown : wanted;
-    const { steps, stepsBelow, drawSkins } = scene;
+    const { steps, stepsBelow, drawSkins, placement, camera } = scene;
     const live = scene === wanted ? wantedLive : this.#liveLayers(scene.guestLayers);
     // In playback it is too late to load this frame, so the claim only holds on to what is there.
     const held = [...keys, ...bitmapKeysIn(steps), ...bitmapKeysUnder(live)];
-    this.#claim.want(playback.direction ? held.filter((key) => images.get(key)) : held);
+    this.#claim.want(playback.direction ? held.filter((key) => images.rasterOf(key)) : held);
     this.#ahead.follow(previews.content, cursor.current.frame);
     display.label?.(status === 'loaded' ? cursor.current.frame : undefined);
 
     const isShown = () =>
-      drawSkins === this.#shown.drawSkins && stepsFingerprint(steps) === stepsFingerprint(this.#shown.steps);
+      drawSkins === this.#shown.drawSkins &&
+      dequal([placement, camera], [this.#shown.placement, this.#shown.camera]) &&
+      stepsFingerprint(steps) === stepsFingerprint(this.#shown.steps);
     const isWhole = images.statusOf(scene === wanted ? keys : bitmapKeysIn(steps)) === 'loaded';
     if (!this.#isStale && isWhole === this.#isWhole && isShown()) return;
     this.#isWhole = isWhole;
     this.#isStale = false;
     this.#shown = scene;
-    const { transform } = view;
+    const { frameTransform: transform, showsStage } = view;
+    // A scaled or turned sequence is always smoothed, and must not look different under the pen.
+    const isUpright = isShift(placement);
     const magnification = scaleOf(transform) * display.pixelRatio;
-    const sampling = magnification >= SQUARE_PIXELS_FROM ? 'pixels' : 'smooth';
-    const isReduced = magnification < REDUCED_BELOW;
-    const skins = drawSkins && { draw: drawSkins, stepsBelow, isReduced };
+    const sampling = isUpright && magnification >= SQUARE_PIXELS_FROM ? 'pixels' : 'smooth';
+    const isReduced = !isUpright || magnification < REDUCED_BELOW;
+    const skins = drawSkins && { draw: drawSkins, stepsBelow, placement, isReduced };
     display.draw(
       (canvas) => {
         drawFrame(canvas, {
@@ -188,6 +220,7 @@ export class Screen {
           live,
           skins,
           withoutMipmaps: !isReduced,
+          ...(showsStage ? { outerPaperHex: STAGE_PAPER } : { opacity: camera.opacity }),
         });
         for (const overlay of this.#overlays) overlay(canvas);
       },
@@ -202,17 +235,27 @@ export class Screen {
 
   #scene(liveLayerIds: ReadonlySet<string>, flippedFrame: number | undefined, guests?: GuestScene): Scene {
     const { content } = guests ?? this.#parts.previews;
-    const { sequence: current } = this.#parts.cursor.current;
+    const { canvasSize, cursor } = this.#parts;
+    const { sequence: current, frame } = cursor.current;
     const shotFrames = shotLength(content);
     const steps: DrawStep[] = [];
     let stepsBelow = 0;
     for (const sequence of content.sequences) {
       if (sequence.id === current?.id) stepsBelow = steps.length;
-      steps.push(
-        ...sequenceSteps(sequence, this.#frameOf(sequence, flippedFrame), shotFrames, { liveLayerIds }),
-      );
+      const drawn = sequenceSteps(sequence, this.#frameOf(sequence, flippedFrame), shotFrames, {
+        liveLayerIds,
+      });
+      // Flipped drawings stay on the pegs, where the playhead has put those.
+      steps.push(...placedSteps(drawn, placementAt(content, sequence, frame, canvasSize)));
     }
-    return { steps, stepsBelow, drawSkins: this.#lighting.drawSkins, guestLayers: guests?.live };
+    return {
+      steps,
+      stepsBelow,
+      placement: placementOf(this.#parts),
+      camera: cameraAt(content, frame, canvasSize),
+      drawSkins: this.#lighting.drawSkins,
+      guestLayers: guests?.live,
+    };
   }
 
   /** Whether to go on showing the last frame, because this one's images are still on their way. */

@@ -4,6 +4,7 @@ import {
   intersectionOf,
   rectOfSize,
   stepsFingerprint,
+  widened,
   type DrawStep,
   type Rect,
   type Size,
@@ -39,17 +40,23 @@ interface ThumbnailParts extends Pick<Editing, 'graphics' | 'images' | 'canvasSi
   readonly clock: Clock;
 }
 
-/** The part of the canvas around some ink. */
-function framing(canvas: Size, inkBounds: Rect | undefined): Rect {
-  const ink = (inkBounds && intersectionOf(inkBounds, rectOfSize(canvas))) ?? rectOfSize(canvas);
+/** The part of the frame around some ink, or of the stage if none of it is in the frame. */
+function framing(size: Size, inkBounds: Rect | undefined): Rect {
+  const frame = rectOfSize(size);
+  const isOutside = inkBounds && !intersectionOf(inkBounds, frame);
+  const canvas = isOutside ? widened(inkBounds, Math.min(size.width, size.height) / MOST_ZOOM / 2) : frame;
+  const ink = (inkBounds && intersectionOf(inkBounds, canvas)) ?? canvas;
   const wanted = Math.max(
     1.1 * ink.height,
     (1.1 * ink.width) / SHAPE,
     Math.min(canvas.width, canvas.height) / MOST_ZOOM,
   );
   const [width, height] = [Math.min(wanted * SHAPE, canvas.width), Math.min(wanted, canvas.height)];
-  const x = Math.max(0, Math.min(ink.x + (ink.width - width) / 2, canvas.width - width));
-  const y = Math.max(0, Math.min(ink.y + (ink.height - height) / 2, canvas.height - height));
+  const x = Math.max(canvas.x, Math.min(ink.x + (ink.width - width) / 2, canvas.x + canvas.width - width));
+  const y = Math.max(
+    canvas.y,
+    Math.min(ink.y + (ink.height - height) / 2, canvas.y + canvas.height - height),
+  );
   return { x, y, width, height };
 }
 
@@ -143,7 +150,7 @@ export class Thumbnails {
     ];
     const transform = [scale, 0, 0, scale, -shown.x * scale, -shown.y * scale] as const;
     const image = drawToImage(graphics, { x: 0, y: 0, width, height }, (canvas) =>
-      drawFrame(canvas, { graphics, images, canvasSize, steps, transform }),
+      drawFrame(canvas, { graphics, images, canvasSize, steps, transform, outerPaperHex: '#FFFFFF' }),
     );
     const uri = `data:image/png;base64,${image.encodeToBase64()}`;
     image.dispose();

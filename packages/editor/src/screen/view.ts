@@ -1,9 +1,11 @@
-import { IDENTITY, type Transform } from '@pegbar/model';
+import { cameraAt, findSequence, IDENTITY, type Transform } from '@pegbar/model';
 import type { StrokeSample } from '@pegbar/paint';
 import {
   compose,
   invert,
+  rectOfSize,
   scaleOf,
+  transformedBounds,
   transformPoint,
   about,
   rotation,
@@ -12,7 +14,9 @@ import {
   type Size,
 } from '@pegbar/render';
 import { createStore } from 'zustand/vanilla';
+import type { Editing } from '../editing/editing.ts';
 import type { PointerSample } from '../gestures/index.ts';
+import { placementOf, stageBounds } from './staging.ts';
 
 const SMALLEST_SCALE = 0.04;
 const LARGEST_SCALE = 64;
@@ -27,25 +31,76 @@ function withWholeEdges(scale: number, { width, height }: Size): number {
   return snapped > 0.95 * scale ? snapped : scale;
 }
 
-/** Where the canvas lies in the drawing area. */
+interface ViewState {
+  /** Takes what stands still, which is the frame or else the stage, to the area's points. */
+  readonly transform: Transform;
+  /** While it is, it follows the area's size. */
+  readonly fitted: boolean;
+  readonly mirrored: boolean;
+  /** The whole stage, with the frame moving over it, in place of what the camera sees. */
+  readonly showsStage: boolean;
+}
+
+type Shown = Pick<Editing, 'previews' | 'cursor' | 'canvasSize' | 'images'>;
+
+/** Where the shot lies in the drawing area. To a tool, the canvas is the current sequence, wherever that has moved. */
 export class View {
-  /** `transform` takes canvas pixels to the area's points. While `fitted`, it follows the area's size. */
-  readonly state = createStore<{ transform: Transform; fitted: boolean; mirrored: boolean }>(() => ({
+  readonly state = createStore<ViewState>(() => ({
     transform: IDENTITY,
     fitted: true,
     mirrored: false,
+    showsStage: false,
   }));
 
   readonly #canvasSize: Size;
   #room: Rect;
+  #shown: Shown | undefined;
 
   constructor(canvasSize: Size) {
     this.#canvasSize = canvasSize;
     this.#room = { x: 0, y: 0, ...canvasSize };
   }
 
+  /** Its screen calls this. */
+  follow(shown: Shown): void {
+    this.#shown = shown;
+  }
+
+  /** From the current sequence's pixels to the area's points. */
   get transform(): Transform {
-    return this.state.getState().transform;
+    return this.transformOf(undefined);
+  }
+
+  /** The same for any sequence, at the playhead. */
+  transformOf(sequenceId: string | undefined): Transform {
+    const shown = this.#shown;
+    if (!shown) return this.#still;
+    const sequence = sequenceId === undefined ? undefined : findSequence(shown.previews.content, sequenceId);
+    return compose(this.frameTransform, placementOf(shown, sequence));
+  }
+
+  /** From the frame's pixels to the area's points, at the playhead. */
+  get frameTransform(): Transform {
+    const shown = this.#shown;
+    if (!shown || !this.showsStage) return this.#still;
+    const camera = cameraAt(shown.previews.content, shown.cursor.current.frame, this.#canvasSize);
+    return compose(this.#still, invert(camera.transform));
+  }
+
+  /** The pixels of the current sequence that the frame covers, or if it is turned, a box around them. */
+  get frameInSequence(): Rect {
+    const frame = rectOfSize(this.#canvasSize);
+    return this.#shown ? transformedBounds(invert(placementOf(this.#shown)), frame) : frame;
+  }
+
+  get showsStage(): boolean {
+    return this.state.getState().showsStage;
+  }
+
+  showStage(showsStage: boolean): void {
+    if (showsStage === this.showsStage) return;
+    this.state.setState({ showsStage });
+    this.reset();
   }
 
   /** The part of the area that no control covers. */
@@ -59,11 +114,15 @@ export class View {
   }
 
   reset(): void {
-    const { width, height } = this.#canvasSize;
+    const whole = this.#shown && this.showsStage ? stageBounds(this.#shown) : rectOfSize(this.#canvasSize);
+    const { width, height } = whole;
     const largest = Math.min(this.#room.width / width, this.#room.height / height);
-    const scale = Math.max(SMALLEST_SCALE, withWholeEdges(largest, this.#canvasSize));
+    const scale = Math.max(SMALLEST_SCALE, withWholeEdges(largest, whole));
     const { x, y } = this.#centre();
-    const corner = [Math.round(x - (width * scale) / 2), Math.round(y - (height * scale) / 2)] as const;
+    const corner = [
+      Math.round(x - (whole.x + width / 2) * scale),
+      Math.round(y - (whole.y + height / 2) * scale),
+    ] as const;
     const fit = [scale, 0, 0, scale, ...corner] as const;
     const transform = this.state.getState().mirrored ? compose(about({ x, y }, MIRROR), fit) : fit;
     this.state.setState({ transform, fitted: true });
@@ -71,7 +130,7 @@ export class View {
 
   /** Applies a change that is given in the area's points. */
   change(by: Transform): void {
-    const wanted = compose(by, this.transform);
+    const wanted = compose(by, this.#still);
     const scale = scaleOf(wanted);
     // At a limit the zoom stops, and the view stays where it is, or the canvas would slide away.
     if (!(scale >= SMALLEST_SCALE && scale <= LARGEST_SCALE)) return;
@@ -93,7 +152,7 @@ export class View {
 
   /** Seeing a drawing reversed shows its faults. The artwork itself is not changed. */
   toggleMirror(): void {
-    const transform = compose(about(this.#centre(), MIRROR), this.transform);
+    const transform = compose(about(this.#centre(), MIRROR), this.#still);
     this.state.setState(({ mirrored }) => ({ transform, mirrored: !mirrored }));
   }
 
@@ -109,6 +168,10 @@ export class View {
     const { tiltX, tiltY } = sample;
     const tilt = { tiltX: (a * tiltX + c * tiltY) / scale, tiltY: (b * tiltX + d * tiltY) / scale };
     return { ...sample, ...transformPoint(toCanvas, sample), ...tilt };
+  }
+
+  get #still(): Transform {
+    return this.state.getState().transform;
   }
 
   #centre(): Point {

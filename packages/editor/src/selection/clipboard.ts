@@ -1,6 +1,14 @@
 import { together, type Transform } from '@pegbar/model';
 import { applyInk } from '@pegbar/paint';
-import { imageFromPixels, readPixels, type Pixels, type Point } from '@pegbar/render';
+import {
+  compose,
+  imageFromPixels,
+  isShift,
+  translation,
+  readPixels,
+  type Pixels,
+  type Point,
+} from '@pegbar/render';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import type { Editing } from '../editing/editing.ts';
 import { inkOfSteps, stepsOfSelected } from '../editing/flatten.ts';
@@ -9,14 +17,29 @@ import { paintTarget } from '../editing/paint-target.ts';
 import { pixelEdit } from '../editing/pixel-edit.ts';
 import { bitmapPiece, rectOfImage } from '../move/pieces.ts';
 import type { Mover } from '../move/mover.ts';
+import { between, placementOf } from '../screen/staging.ts';
 import type { ToolMode } from '../tools/tool-mode.ts';
 import { keysOfSelected, layersToClear, loadedLayers, type SelectedLayers } from './selected-layers.ts';
 import { eraserOf, partInside } from './selection.ts';
 
+interface Copied {
+  readonly pixels: Pixels;
+  readonly transform: Transform;
+  readonly sequenceId: string | undefined;
+  /** Where that sequence lay in the frame. */
+  readonly placement: Transform;
+}
+
 /** What was last copied, from any shot. It lasts until the app closes. */
-export type Clipboard = StoreApi<{
-  readonly copied: { readonly pixels: Pixels; readonly transform: Transform } | undefined;
-}>;
+export type Clipboard = StoreApi<{ readonly copied: Copied | undefined }>;
+
+/** In its own sequence it lands on the same pixels, wherever those are by now. In another, where it was seen. */
+function pastedTransform(editing: Editing, { transform, sequenceId, placement }: Copied): Transform {
+  if (sequenceId === editing.cursor.current.sequence?.id) return transform;
+  const moved = between(placement, placementOf(editing));
+  // By whole pixels, if that is all, so that it stays sharp.
+  return compose(isShift(moved) ? translation(Math.round(moved[4]), Math.round(moved[5])) : moved, transform);
+}
 
 export function createClipboard(): Clipboard {
   return createStore(() => ({ copied: undefined }));
@@ -46,7 +69,8 @@ export function clipboardCommands(editing: Editing, clipboard: Clipboard, mover:
       return false;
     }
     const { image, transform } = bitmap;
-    clipboard.setState({ copied: { pixels: readPixels(image, rectOfImage(image)), transform } });
+    const from = { sequenceId: editing.cursor.current.sequence?.id, placement: placementOf(editing) };
+    clipboard.setState({ copied: { pixels: readPixels(image, rectOfImage(image)), transform, ...from } });
     image.dispose();
     return true;
   }
@@ -71,7 +95,7 @@ export function clipboardCommands(editing: Editing, clipboard: Clipboard, mover:
     selection.setState({ outline: undefined });
     const piece = bitmapPiece(graphics, {
       image: imageFromPixels(graphics.skia, copied.pixels),
-      transform: copied.transform,
+      transform: pastedTransform(editing, copied),
     });
     layInk(editing, target, piece.inkAt()).commit((landed) => {
       if (!landed) return piece.dispose();

@@ -1,6 +1,9 @@
-import { distanceBetween, pixelBoundsOf, scaleOf, type Point } from '@pegbar/render';
+import { IDENTITY, LIMITS } from '@pegbar/model';
+import { distanceBetween, scaleOf, transformPoint, unionOf, type Point, type Rect } from '@pegbar/render';
+import { dequal } from 'dequal/lite';
 import { drawGuide } from '../screen/guides.ts';
 import type { Screen } from '../screen/screen.ts';
+import { between, placementOf } from '../screen/staging.ts';
 import type { View } from '../screen/view.ts';
 import type { Editing } from '../editing/editing.ts';
 import type { Tool } from '../tools/tool.ts';
@@ -9,37 +12,48 @@ import { withPath } from './selection.ts';
 /** In the screen's points. Closer samples add nothing to an outline, and a smaller outline is a tap. */
 const POINT_GAP = 2;
 const TAP_SIZE = 6;
-/** How far beyond the canvas a selection may reach, so that its mask stays a size that memory can hold. */
-const MARGIN_PX = 1_024;
+/** A selection is no larger than a layer can be, so that its mask stays a size that memory can hold. */
+const REACH_PX = LIMITS.bitmapSidePx;
 
-interface LassoParts extends Pick<Editing, 'graphics' | 'selection' | 'canvasSize'> {
+interface LassoParts extends Pick<Editing, 'graphics' | 'selection' | 'canvasSize' | 'previews' | 'cursor'> {
   readonly screen: Screen;
   readonly view: View;
 }
 
 /** A drag selects what it goes around, and a tap deselects. */
-export function lassoTool({ graphics, selection, canvasSize, screen, view }: LassoParts): Tool {
+export function lassoTool(parts: LassoParts): Tool {
+  const { graphics, selection, cursor, screen, view } = parts;
   let drawn: Point[] | undefined;
 
   selection.subscribe(screen.redraw);
   screen.addOverlay((canvas) => {
     const outline = drawn ?? selection.getState().outline;
     if (!outline) return;
+    const { transform } = view;
     withPath(
       graphics.skia,
-      outline.map((point) => view.toArea(point)),
+      outline.map((point) => transformPoint(transform, point)),
       (path) => drawGuide(graphics.skia, (paint) => canvas.drawPath(path, paint), { dashed: true }),
     );
   });
 
-  const nearCanvas = ({ x, y }: Point): Point => ({
-    x: Math.max(-MARGIN_PX, Math.min(x, canvasSize.width + MARGIN_PX)),
-    y: Math.max(-MARGIN_PX, Math.min(y, canvasSize.height + MARGIN_PX)),
+  // What is selected stays where it is seen, though each sequence has its own pixels.
+  cursor.state.subscribe(({ sequence }, before) => {
+    const { outline } = selection.getState();
+    if (!outline || !before.sequence || sequence?.id === before.sequence.id) return;
+    const moved = between(placementOf(parts, before.sequence), placementOf(parts));
+    if (!dequal(moved, IDENTITY))
+      selection.setState({ outline: outline.map((point) => transformPoint(moved, point)) });
   });
 
   return {
     begin(first) {
-      const points = (drawn = [nearCanvas(first)]);
+      const points = (drawn = [{ x: first.x, y: first.y }]);
+      let covered: Rect = { x: first.x, y: first.y, width: 0, height: 0 };
+      const withinReach = ({ x, y }: Point): Point => ({
+        x: Math.max(covered.x + covered.width - REACH_PX, Math.min(x, covered.x + REACH_PX)),
+        y: Math.max(covered.y + covered.height - REACH_PX, Math.min(y, covered.y + REACH_PX)),
+      });
       const scale = scaleOf(view.transform);
       const stop = () => {
         drawn = undefined;
@@ -47,13 +61,16 @@ export function lassoTool({ graphics, selection, canvasSize, screen, view }: Las
       };
       return {
         move(samples) {
-          for (const point of samples.map(nearCanvas)) {
-            if (distanceBetween(point, points.at(-1)!) * scale >= POINT_GAP) points.push(point);
+          for (const sample of samples) {
+            const point = withinReach(sample);
+            if (distanceBetween(point, points.at(-1)!) * scale < POINT_GAP) continue;
+            points.push(point);
+            covered = unionOf(covered, { ...point, width: 0, height: 0 });
           }
           screen.redraw();
         },
         end() {
-          const { width, height } = pixelBoundsOf(points);
+          const { width, height } = covered;
           const isTap = points.length < 3 || Math.max(width, height) * scale < TAP_SIZE;
           selection.setState({ outline: isTap ? undefined : points });
           stop();

@@ -62,7 +62,7 @@ export async function drive(server: TestServer, token: string, shotId: string, o
       claim.want(bitmapKeysIn(steps));
       await until(() => images.statusOf(bitmapKeysIn(steps)) !== 'loading');
       const image = drawToImage(graphics, { ...rectOfSize({ width: 1, height: 1 }), x, y }, (canvas) =>
-        drawWithSkia(graphics.skia, canvas, steps, { imageOf: (key) => images.get(key) }),
+        drawWithSkia(graphics.skia, canvas, steps, { imageOf: (key) => images.rasterOf(key) }),
       );
       claim.release();
       const color = pixelAt(image, 0, 0);

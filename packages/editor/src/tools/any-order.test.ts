@@ -72,7 +72,7 @@ function monkey({ editor, pen, wait, drawFrame }: Shot, random: Random) {
   };
 }
 
-async function pixelsOf({ content, workspace: { images } }: Shot, frame: number): Promise<string> {
+async function pixelsOf({ content, editor, workspace: { images } }: Shot, frame: number): Promise<string> {
   const steps = frameSteps(content(), frame, editor.canvasSize);
   const keys = bitmapKeysIn(steps);
   images.claim('edit').want(keys);

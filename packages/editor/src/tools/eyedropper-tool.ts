@@ -3,20 +3,21 @@ import {
   ClipOp,
   drawToImage,
   FilterMode,
-  frameSteps,
+  invert,
   MipmapMode,
   PaintStyle,
   readPixels,
+  widened,
   type Point,
   type Rect,
   type SkiaApi,
 } from '@pegbar/render';
-import { IDENTITY } from '@pegbar/model';
 import type { SkCanvas, SkImage } from '@shopify/react-native-skia';
 import type { Editing } from '../editing/editing.ts';
 import { drawFrame } from '../screen/draw-frame.ts';
 import { drawGuide } from '../screen/guides.ts';
 import type { Screen } from '../screen/screen.ts';
+import { liesOutsideFrame, placementOf, unfadedSteps } from '../screen/staging.ts';
 import type { View } from '../screen/view.ts';
 import type { ToolMode } from './tool-mode.ts';
 import type { ToolSettings } from './tool-settings.ts';
@@ -90,7 +91,7 @@ function drawLoupe(skia: SkiaApi, canvas: SkCanvas, { at, pixels, hex }: Loupe, 
 export function eyedropperTool(parts: EyedropperParts): Tool {
   const { graphics, images, canvasSize, previews, cursor, screen, view, toolMode, settings, notify } = parts;
   let loupe: Loupe | undefined;
-  const steps = () => frameSteps(previews.content, cursor.current.frame, canvasSize);
+  const steps = () => unfadedSteps(previews.content, cursor.current.frame, canvasSize);
 
   screen.addOverlay(
     (canvas) => loupe && drawLoupe(graphics.skia, canvas, loupe, settings.state.getState().color.hex),
@@ -100,16 +101,14 @@ export function eyedropperTool(parts: EyedropperParts): Tool {
     loupe?.pixels.dispose();
     loupe = undefined;
     screen.redraw();
-    if (!point || point.x < 0 || point.y < 0 || point.x >= canvasSize.width || point.y >= canvasSize.height)
-      return;
-    const area = {
-      x: Math.floor(point.x) - AROUND_PX,
-      y: Math.floor(point.y) - AROUND_PX,
-      width: SIDE_PX,
-      height: SIDE_PX,
-    };
+    if (!point) return;
+    const pixel = { x: Math.floor(point.x), y: Math.floor(point.y), width: 1, height: 1 };
+    if (!view.showsStage && liesOutsideFrame(parts, pixel)) return;
+    const area = widened(pixel, AROUND_PX);
+    // In the current sequence's own pixels, so that its colours come out exactly however it is placed.
+    const transform = invert(placementOf(parts));
     const pixels = drawToImage(graphics, area, (canvas) =>
-      drawFrame(canvas, { ...parts, steps: steps(), transform: IDENTITY }),
+      drawFrame(canvas, { ...parts, steps: steps(), transform, outerPaperHex: '#FFFFFF' }),
     );
     const color = readPixels(pixels, { x: AROUND_PX, y: AROUND_PX, width: 1, height: 1 }).data.subarray(0, 3);
     const hex = `#${Array.from(color, (part) => part.toString(16).padStart(2, '0')).join('')}`.toUpperCase();

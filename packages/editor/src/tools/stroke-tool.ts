@@ -1,6 +1,6 @@
 import { findDrawing, findLayer } from '@pegbar/model';
-import type { StrokeEngine, StrokeStyle } from '@pegbar/paint';
-import { rectOfSize, scaleOf } from '@pegbar/render';
+import { strokeAreaAround, type StrokeEngine, type StrokeStyle } from '@pegbar/paint';
+import { scaleOf } from '@pegbar/render';
 import type { Editing } from '../editing/editing.ts';
 import { inkedPicture } from '../editing/flatten.ts';
 import { layInk, type Landing } from '../editing/lay-ink.ts';
@@ -10,12 +10,18 @@ import type { StrokeStream } from '../live/stroke-stream.ts';
 import type { Mover } from '../move/mover.ts';
 import { shapePiece, type Piece } from '../move/pieces.ts';
 import type { Platform } from '../platform.ts';
+import { liesOutsideFrame } from '../screen/staging.ts';
 import type { View } from '../screen/view.ts';
 import { inkInside } from '../selection/selection.ts';
 import { withCatchUp } from './catch-up.ts';
 import { shapeSnap, type Snapped } from './shape-snap.ts';
+import { STOPPED_AT_LIMIT, strokeReach } from './stroke-reach.ts';
 import type { ToolSettings } from './tool-settings.ts';
 import { refusedDrag, type Tool } from './tool.ts';
+
+/** In the screen's points. */
+const TAP_SIZE = 6;
+const OUT_OF_SIGHT = 'That stroke is outside the frame. Show the whole stage to see it.';
 
 interface StrokeParts {
   readonly editing: Editing;
@@ -30,7 +36,6 @@ interface StrokeParts {
 /** The brush snaps to a shape when it is held at its end, the shape tool always, and the eraser never. */
 export function strokeTool(name: 'brush' | 'eraser' | 'shape', parts: StrokeParts): Tool {
   const { editing, strokes, settings, mover, view, stream, platform } = parts;
-  const area = rectOfSize(editing.canvasSize);
 
   function styleFor({ layer }: PaintTarget): StrokeStyle {
     const { brush, eraser, color } = settings.state.getState();
@@ -58,7 +63,8 @@ export function strokeTool(name: 'brush' | 'eraser' | 'shape', parts: StrokePart
       const target = paintTarget(editing);
       if (typeof target === 'string') return refusedDrag(() => editing.notify(target));
       const style = styleFor(target);
-      const stroke = strokes.begin(style, area);
+      const stroke = strokes.begin(style, strokeAreaAround(first));
+      const reach = strokeReach(first, style.brush);
       const wet = layInk(editing, target, stroke);
       const outgoing = stream.begin(target, style, editing.selection.getState().outline);
       const freehand = withCatchUp(platform, (samples) => {
@@ -70,38 +76,54 @@ export function strokeTool(name: 'brush' | 'eraser' | 'shape', parts: StrokePart
 
       let piece: Piece | undefined;
       function show(snapped: Snapped | undefined): void {
-        const beginExact = () => strokes.begin({ ...style, brush: { ...style.brush, smoothing: 0 } }, area);
         piece?.dispose();
-        piece = snapped && shapePiece(snapped.shape, snapped.pressure, beginExact);
+        piece = snapped && shapePiece(strokes, style, snapped.shape, snapped.pressure);
         wet.showInstead(piece?.inkAt());
         outgoing.snap(snapped);
       }
       const snap =
         name === 'eraser' ? undefined : shapeSnap(platform.clock, first, scaleOf(view.transform), show);
 
+      function cancel(): void {
+        freehand.stop();
+        snap?.cancel();
+        wet.discard();
+        stream.finish(outgoing);
+        stroke.dispose();
+        piece?.dispose();
+      }
+
       return {
-        move: (samples) => freehand.add(snap?.follow(samples) ?? samples),
+        move(all) {
+          const samples = reach.within(all);
+          if (samples.length > 0) freehand.add(snap?.follow(samples) ?? samples);
+        },
         end(timeMs) {
           freehand.stop();
           stroke.end();
+          const isUnseen = !view.showsStage && stroke.bounds && liesOutsideFrame(editing, stroke.bounds);
+          // A tap beside the frame would leave a speck that nobody sees until the camera moves.
+          if (isUnseen && reach.spanPx() * scaleOf(view.transform) < TAP_SIZE) return cancel();
           const snapped = snap?.end(timeMs, name === 'shape');
           if (snapped && !piece) show(snapped);
           outgoing.lift();
+          if (reach.hasStopped) editing.notify(STOPPED_AT_LIMIT);
           wet.commit((landed) => {
             stroke.dispose();
-            if (landed && piece) replaceWithShape(landed, piece, target);
-            else piece?.dispose();
-            stream.finish(outgoing, landed);
+            if (landed && isUnseen) editing.notify(OUT_OF_SIGHT);
+            try {
+              if (landed && piece) replaceWithShape(landed, piece, target);
+              else piece?.dispose();
+            } catch (error) {
+              // A shape that was pulled past the limit leaves the freehand stroke.
+              piece?.dispose();
+              throw error;
+            } finally {
+              stream.finish(outgoing, landed);
+            }
           });
         },
-        cancel() {
-          freehand.stop();
-          snap?.cancel();
-          wet.discard();
-          stream.finish(outgoing);
-          stroke.dispose();
-          piece?.dispose();
-        },
+        cancel,
       };
     },
   };

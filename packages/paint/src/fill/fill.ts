@@ -1,4 +1,4 @@
-import { unionOf, type Pixels, type Point, type Rect } from '@pegbar/render';
+import { shiftedBy, unionOf, type Pixels, type Point, type Rect } from '@pegbar/render';
 import type { InkColor } from '../stroke/stroke-style.ts';
 import { Ground, LEAST_SHARE } from './ground.ts';
 import { RegionFinder, toleranceLevelsOf, type FillRules, type Region } from './region-finder.ts';
@@ -12,6 +12,8 @@ export interface FillPictures {
   readonly layer: Pixels;
   /** What lies below the layer, where that is part of the source. The fill does not grow over it. */
   readonly beneath?: Pixels | undefined;
+  /** Where their top left lies, if not at the canvas's. */
+  readonly origin?: Point;
 }
 
 export interface FillStyle extends FillRules {
@@ -32,6 +34,7 @@ export class Fill {
   hasMetPaint = false;
 
   private readonly pictures: FillPictures;
+  private readonly origin: Point;
   private readonly style: FillStyle;
   private readonly paint: Rgba;
   private readonly before: Int32Array;
@@ -42,6 +45,7 @@ export class Fill {
 
   constructor(pictures: FillPictures, style: FillStyle) {
     this.pictures = pictures;
+    this.origin = pictures.origin ?? { x: 0, y: 0 };
     this.style = style;
     this.paint = rgbaOfHex(style.color.hex);
     this.before = rgbaOf(pictures.layer);
@@ -55,7 +59,7 @@ export class Fill {
    */
   add(point: Point): boolean {
     const { source, layer } = this.pictures;
-    const pixel = { x: Math.floor(point.x), y: Math.floor(point.y) };
+    const pixel = { x: Math.floor(point.x) - this.origin.x, y: Math.floor(point.y) - this.origin.y };
     const touched = pixel.y * source.width + pixel.x;
     if (!(pixel.x >= 0 && pixel.x < source.width) || this.filled[touched] !== 0) return false;
     this.finder ??= new RegionFinder(source, pixel, this.style);
@@ -65,7 +69,7 @@ export class Fill {
     const ground = this.groundIn(layer, touched);
     this.fillRuns(region, ground);
     this.fillEdge(region, ground, touched);
-    this.bounds = unionOf(this.bounds, region.bounds);
+    this.bounds = unionOf(this.bounds, shiftedBy(region.bounds, this.origin.x, this.origin.y));
     return true;
   }
 
@@ -73,7 +77,7 @@ export class Fill {
   pixelsIn({ x, y, width, height }: Rect): Pixels {
     const part = new Int32Array(width * height);
     for (let row = 0; row < height; row++) {
-      const start = (y + row) * this.pictures.layer.width + x;
+      const start = (y - this.origin.y + row) * this.pictures.layer.width + x - this.origin.x;
       part.set(this.after.subarray(start, start + width), row * width);
     }
     return { width, height, data: new Uint8Array(part.buffer) };

@@ -32,7 +32,7 @@ export class Coverage {
     this.width = Math.ceil(area.width / scale);
     this.height = Math.ceil(area.height / scale);
     this.columns = Math.ceil(this.width / TILE_PX);
-    this.grid = Array.from({ length: this.columns * Math.ceil(this.height / TILE_PX) });
+    this.grid = Array<undefined>(this.columns * Math.ceil(this.height / TILE_PX));
   }
 
   /** In canvas coordinates. */

@@ -1,5 +1,5 @@
-import type { Brush } from '@pegbar/model';
-import { cornersOf, pixelBoundsOf, type Graphics, type Rect } from '@pegbar/render';
+import { LIMITS, type Brush } from '@pegbar/model';
+import { cornersOf, pixelBoundsOf, widened, type Graphics, type Point, type Rect } from '@pegbar/render';
 import type { SkCanvas, SkImage } from '@shopify/react-native-skia';
 import type { Ink } from '../ink.ts';
 import { TipLibrary } from '../tips/tip-library.ts';
@@ -34,6 +34,18 @@ export interface StrokeEngine {
   hasTip(tipKey: string): boolean;
   /** Also disposes the strokes that are still alive. */
   dispose(): void;
+}
+
+/** A multiple of every coverage's scale, so that a stroke's pixels do not depend on where its area starts. */
+const AREA_STEP_PX = 1_024;
+
+/** An area that holds any stroke from a point that one layer could. */
+export function strokeAreaAround({ x, y }: Point): Rect {
+  const stepped = (value: number) => AREA_STEP_PX * Math.floor(value / AREA_STEP_PX);
+  return widened(
+    { x: stepped(x), y: stepped(y), width: AREA_STEP_PX, height: AREA_STEP_PX },
+    LIMITS.bitmapSidePx,
+  );
 }
 
 /** Samples pass through Smoother, Curve, DabPlacer and Stamper into a Coverage, which a Pigment shows. */

@@ -1,3 +1,4 @@
+import { transformPoint } from '@pegbar/render';
 import { memo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
@@ -29,7 +30,7 @@ const AtPen = memo(function AtPen({ peerId, areaWidth }: { peerId: string; areaW
   const pen = useStore(live.pens, (pens) => pens.get(peerId));
   useStore(view.state, ({ transform }) => transform);
   if (!pen) return null;
-  const { x, y } = view.toArea(pen);
+  const { x, y } = transformPoint(view.transformOf(pen.sequenceId), pen);
   // Near the right edge it would be cut off, or lie under the width slider.
   const isFlipped = areaWidth > 0 && x > areaWidth - WIDEST_NAME;
   const transform = [{ translateX: isFlipped ? x - areaWidth : x }, { translateY: y }];
