@@ -23,6 +23,9 @@ const TURN_STEP = Math.PI / 12;
 /** Squashed flat, a picture could never be pulled open again. */
 const LEAST_SCALE = 0.02;
 
+/** How near a handle a pointer must land, in points. */
+export const REACH = { touch: 22, pen: 12, mouse: 10 };
+
 /** A place in a box: -1 is its left or top edge, 0 its middle, and 1 its right or bottom edge. */
 interface Side {
   readonly u: number;
@@ -106,13 +109,13 @@ export function nearestHandle(handles: readonly Handle[], to: Point, reach: numb
 }
 
 /** By whole pixels, so that artwork which is only moved stays sharp. */
-function shift(from: Point, to: Point, constrained: boolean): Transform {
+export function shift(from: Point, to: Point, constrained: boolean): Transform {
   const [x, y] = [Math.round(to.x - from.x), Math.round(to.y - from.y)];
   if (!constrained) return translation(x, y);
   return Math.abs(x) >= Math.abs(y) ? translation(x, 0) : translation(0, y);
 }
 
-function turn(centre: Point, from: Point, to: Point, constrained: boolean): Transform {
+export function turn(centre: Point, from: Point, to: Point, constrained: boolean): Transform {
   const angleOf = ({ x, y }: Point) => Math.atan2(y - centre.y, x - centre.x);
   const angle = angleOf(to) - angleOf(from);
   return about(centre, rotation(constrained ? Math.round(angle / TURN_STEP) * TURN_STEP : angle));

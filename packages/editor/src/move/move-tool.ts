@@ -6,11 +6,8 @@ import type { View } from '../screen/view.ts';
 import type { Playback } from '../timeline/playback.ts';
 import { refusedDrag, type Drag, type DragStart, type Tool } from '../tools/tool.ts';
 import { drawHandles } from './draw-handles.ts';
-import { changeByDrag, handlesOf, nearestHandle, type Handle } from './handles.ts';
+import { changeByDrag, handlesOf, nearestHandle, REACH, type Handle } from './handles.ts';
 import type { Mover } from './mover.ts';
-
-/** How near a handle a pointer must land, in points. */
-const REACH = { touch: 22, pen: 12, mouse: 10 };
 
 interface MoveParts extends Pick<Editing, 'graphics' | 'notify'> {
   readonly mover: Mover;

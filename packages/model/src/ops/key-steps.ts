@@ -1,6 +1,6 @@
 import { findSequence, withCamera, withSequence, type ShotContent } from '../content.ts';
 import { LIMITS } from '../limits.ts';
-import { motionOf, withMotion, type Key } from '../records/motion.ts';
+import { motionOf, NO_MOTION, withMotion, type Key } from '../records/motion.ts';
 import { requireSequence, requireWithin, updated, type Outcome } from './checks.ts';
 import type { StepOf } from './op.ts';
 import { Refusal } from './refusal.ts';
@@ -9,7 +9,7 @@ import { Refusal } from './refusal.ts';
 export type Track = string | null;
 
 export function keysOf(content: ShotContent, track: Track): readonly Key[] {
-  return (track === null ? content.camera : findSequence(content, track)?.keys) ?? [];
+  return (track === null ? content.camera : findSequence(content, track)?.keys) ?? NO_MOTION.keys;
 }
 
 export function keyAt(content: ShotContent, track: Track, frame: number): Key | undefined {

@@ -7,6 +7,8 @@ export const FilterMode = { Nearest: 0, Linear: 1 } as const;
 export const MipmapMode = { None: 0, Nearest: 1, Linear: 2 } as const;
 export const TileMode = { Clamp: 0, Repeat: 1, Mirror: 2, Decal: 3 } as const;
 export const PaintStyle = { Fill: 0, Stroke: 1 } as const;
+export const StrokeCap = { Round: 1 } as const;
+export const PointMode = { Points: 0, Polygon: 2 } as const;
 export const ClipOp = { Difference: 0, Intersect: 1 } as const;
 export const SaveLayerFlag = { SaveLayerInitWithPrevious: 4 } as const;
 

@@ -2,8 +2,8 @@ import type { LiveChange } from '@pegbar/editor';
 import { useEffect, useRef } from 'react';
 
 /** Holds a drag's change from its first value to its end, across the renders that it causes. */
-export function useLiveChange(begin: () => LiveChange<number>): LiveChange<number> {
-  const current = useRef<LiveChange<number>>(undefined);
+export function useLiveChange<Value>(begin: () => LiveChange<Value>): LiveChange<Value> {
+  const current = useRef<LiveChange<Value>>(undefined);
   useEffect(() => () => current.current?.cancel(), []);
   const end = (how: 'commit' | 'cancel') => () => {
     current.current?.[how]();
