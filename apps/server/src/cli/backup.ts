@@ -10,9 +10,9 @@ interface Flags extends SettingFlags {
 }
 
 async function backUp(file: string, flags: Flags): Promise<void> {
-  const { dataDir } = readSettings(process.env, flags);
+  const { dataDir, cluster } = readSettings(process.env, flags);
   const { writeBackup } = await import('../features/backup/write-backup.ts');
-  const { files, sizeBytes } = await writeBackup(dataDir, resolve(file), {
+  const { files, sizeBytes } = await writeBackup(cluster ?? dataDir, resolve(file), {
     ...terminalWatcher(),
     replace: flags.replace,
     onDamaged: flags.skipDamaged ? (problem) => console.error(`${problem} It is left out.`) : undefined,

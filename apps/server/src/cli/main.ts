@@ -12,6 +12,7 @@ const COMMANDS: Record<string, () => Promise<Command>> = {
   backup: async () => (await import('./backup.ts')).backupCommand,
   restore: async () => (await import('./restore.ts')).restoreCommand,
   check: async () => (await import('./check.ts')).checkCommand,
+  move: async () => (await import('./move.ts')).moveCommand,
 };
 
 const program = new Command('pegbar')

@@ -24,6 +24,9 @@ export const DATABASE_NAME = 'pegbar.sqlite';
 /** The folder, inside the data folder, into which a restore unpacks. It is there until the restore has ended. */
 export const RESTORING_NAME = '.restoring';
 
+/** A note in a data folder whose studio now lives on a cluster. */
+export const MOVED_NAME = 'moved-to-cluster.txt';
+
 export function refuseUnfinishedRestore(dataDir: string): void {
   if (!existsSync(join(dataDir, RESTORING_NAME))) return;
   throw new OperatorError(
@@ -45,6 +48,11 @@ export function explainStorageError(error: unknown, dataDir: string): unknown {
 
 async function openDataFolder(dataDir: string): Promise<Storage> {
   refuseUnfinishedRestore(dataDir);
+  if (existsSync(join(dataDir, MOVED_NAME))) {
+    throw new OperatorError(
+      `The studio in ${dataDir} has moved; set PEGBAR_DATABASE_URL and the cluster's other settings, or read ${MOVED_NAME} there.`,
+    );
+  }
   let database: Database | undefined;
   try {
     await mkdir(dataDir, { recursive: true, mode: 0o700 });

@@ -12,7 +12,7 @@ import { startAfresh } from './start-afresh.ts';
 import { storedFiles, type Watcher } from './stored-files.ts';
 import { UnpackedFiles } from './unpacked-files.ts';
 
-interface RestoreOptions extends Watcher {
+export interface RestoreOptions extends Watcher {
   /** Safe only if nobody has signed out or used an invitation since the backup. */
   readonly keepSignIns?: boolean | undefined;
   readonly onLeftOut?: (key: string) => void;

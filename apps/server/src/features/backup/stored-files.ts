@@ -3,7 +3,7 @@ import { readFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { setImmediate as nextTurn } from 'node:timers/promises';
 import type { Database, Queries } from '../../platform/database/database.ts';
-import { codeOf } from '../../platform/errors.ts';
+import { codeOf, EngineUnavailable } from '../../platform/errors.ts';
 import { isFileKey } from '../../platform/file-store.ts';
 
 /** Every table whose rows promise a stored file. A backup holds the files in this order, and then by key. */
@@ -61,6 +61,27 @@ export async function* storedFiles(database: Database, watcher: Watcher): AsyncG
   }
 }
 
+/** Gives `work`'s result for each file, in order, with at most `atOnce` under way. */
+export async function* mapFiles<Result>(
+  database: Database,
+  watcher: Watcher,
+  atOnce: number,
+  work: (file: StoredFile) => Promise<Result>,
+): AsyncGenerator<Result> {
+  const underWay: Promise<Result>[] = [];
+  try {
+    for await (const file of storedFiles(database, watcher)) {
+      const result = work(file);
+      // It is thrown in its turn.
+      result.catch(() => undefined);
+      if (underWay.push(result) === atOnce) yield await underWay.shift()!;
+    }
+    for (const result of underWay) yield await result;
+  } finally {
+    await Promise.allSettled(underWay);
+  }
+}
+
 export async function recordOf(db: Queries, key: string): Promise<StoredFile | undefined> {
   for (const table of FILE_TABLES) {
     const row = await db.selectFrom(table).selectAll().where('key', '=', key).executeTakeFirst();
@@ -72,15 +93,30 @@ export async function recordOf(db: Queries, key: string): Promise<StoredFile | u
 const hasHash = (bytes: Uint8Array, sha256: string) =>
   createHash('sha256').update(bytes).digest('hex') === sha256;
 
+export interface FileSource {
+  read(key: string): Buffer | undefined | Promise<Buffer | undefined>;
+  readonly atOnce: number;
+}
+
+export const folderSource = (dataDir: string): FileSource => ({
+  read: (key) => readFileSync(join(dataDir, key)),
+  atOnce: 1,
+});
+
 /** The file's bytes, or a sentence that says what is wrong with it. */
-export function readVerified(dataDir: string, { key, sizeBytes, sha256 }: StoredFile): Buffer | string {
+export async function readVerified(
+  source: Pick<FileSource, 'read'>,
+  { key, sizeBytes, sha256 }: StoredFile,
+): Promise<Buffer | string> {
   if (!isFileKey(key)) return `${JSON.stringify(key)} is recorded as a file, but is not a file's key.`;
-  let bytes: Buffer;
+  let bytes: Buffer | undefined;
   try {
-    bytes = readFileSync(join(dataDir, key));
+    bytes = await source.read(key);
   } catch (error) {
-    return codeOf(error) === 'ENOENT' ? `${key} is missing.` : `${key} cannot be read (${codeOf(error)}).`;
+    if (error instanceof EngineUnavailable) throw error;
+    if (codeOf(error) !== 'ENOENT') return `${key} cannot be read (${codeOf(error)}).`;
   }
+  if (!bytes) return `${key} is missing.`;
   if (bytes.length !== sizeBytes) return `${key} has ${bytes.length} bytes, but should have ${sizeBytes}.`;
   return hasHash(bytes, sha256) ? bytes : `${key} has changed since it was stored.`;
 }

@@ -4,9 +4,11 @@ import { stat } from 'node:fs/promises';
 import { dirname, join } from 'node:path';
 import { pipeline } from 'node:stream/promises';
 import { timestamp } from '../../platform/clock.ts';
+import type { Database } from '../../platform/database/database.ts';
 import { copyDatabase, isDamagedDatabase } from '../../platform/database/sqlite-file.ts';
 import { withSqlite } from '../../platform/database/sqlite.ts';
 import { codeOf, isStorageFull, OperatorError } from '../../platform/errors.ts';
+import type { ClusterSettings } from '../../platform/settings/cluster-settings.ts';
 import { explainStorageError } from '../../platform/storage.ts';
 import {
   DATABASE_ENTRY,
@@ -16,10 +18,18 @@ import {
   type Manifest,
 } from './archive-format.ts';
 import { writeArchive, type AddEntry } from './archive-writer.ts';
+import { copyToSqlite, withClusterData } from './cluster-data.ts';
 import { writeThroughDraft } from './draft-file.ts';
 import { findDatabase } from './existing-data.ts';
 import { holdingFiles } from './hold-files.ts';
-import { readVerified, storedFiles, type Watcher } from './stored-files.ts';
+import {
+  folderSource,
+  mapFiles,
+  readVerified,
+  type FileSource,
+  type StoredFile,
+  type Watcher,
+} from './stored-files.ts';
 
 interface BackupOptions extends Watcher {
   readonly replace?: boolean | undefined;
@@ -48,11 +58,11 @@ function refuseDamage(problem: string): never {
   );
 }
 
-function addFiles(add: AddEntry, copy: string, dataDir: string, options: BackupOptions): Promise<number> {
+function addFiles(add: AddEntry, copy: string, source: FileSource, options: BackupOptions): Promise<number> {
   return withSqlite(copy, async (database) => {
     let files = 0;
-    for await (const file of storedFiles(database, options)) {
-      const found = readVerified(dataDir, file);
+    const read = async (file: StoredFile) => ({ file, found: await readVerified(source, file) });
+    for await (const { file, found } of mapFiles(database, options, source.atOnce, read)) {
       if (typeof found === 'string') {
         (options.onDamaged ?? refuseDamage)(found);
         await add(leftOutEntry(file.key), 0, []);
@@ -72,35 +82,46 @@ function explainWriteError(error: unknown, file: string): unknown {
   return code && !isDamagedDatabase(error) ? new OperatorError(`Cannot write ${file} (${code}).`) : error;
 }
 
-/** Writes one committed state of the database, and every file that it records. Servers may be running meanwhile. */
+/**
+ * Writes one committed state of a data folder's or a cluster's database, and every file that it records. Both give the
+ * same kind of file. Servers may be running meanwhile.
+ */
 export async function writeBackup(
-  dataDir: string,
+  place: string | ClusterSettings,
   file: string,
   options: BackupOptions = {},
 ): Promise<BackupSummary> {
-  async function write(databasePath: string, draft: string, copy: string): Promise<BackupSummary> {
-    const createdAt = timestamp(Date.now());
-    copyDatabase(databasePath, copy);
-    let files = 0;
-    const sizeBytes = await writeArchive(draft, async (add) => {
-      await addDatabase(add, copy, createdAt);
-      files = await addFiles(add, copy, dataDir, options);
-    });
-    options.signal?.throwIfAborted();
-    return { files, sizeBytes };
-  }
-
-  try {
-    const { path } = findDatabase(dataDir);
+  function backUp(database: Database, source: FileSource, copyTo: (path: string) => unknown) {
+    async function write(draft: string, scratch: string): Promise<BackupSummary> {
+      const [createdAt, copy] = [timestamp(Date.now()), join(scratch, DATABASE_ENTRY)];
+      await copyTo(copy);
+      let files = 0;
+      const sizeBytes = await writeArchive(draft, async (add) => {
+        await addDatabase(add, copy, createdAt);
+        files = await addFiles(add, copy, source, options);
+      });
+      options.signal?.throwIfAborted();
+      return { files, sizeBytes };
+    }
     // The hold comes before the copy, so no file that the copy records can have been removed.
-    return await withSqlite(path, (database) =>
-      holdingFiles(database, () =>
-        writeThroughDraft(file, options.replace ?? false, (draft, scratch) =>
-          write(path, draft, join(scratch, DATABASE_ENTRY)),
-        ).catch((error: unknown) => Promise.reject(explainWriteError(error, file))),
+    return holdingFiles(database, () =>
+      writeThroughDraft(file, options.replace ?? false, write).catch((error: unknown) =>
+        Promise.reject(explainWriteError(error, file)),
       ),
     );
+  }
+
+  if (typeof place !== 'string') {
+    return withClusterData(place, (database, source) =>
+      backUp(database, source, (copy) => copyToSqlite(database, copy, options.signal)),
+    );
+  }
+  try {
+    const { path } = findDatabase(place);
+    return await withSqlite(path, (database) =>
+      backUp(database, folderSource(place), (copy) => copyDatabase(path, copy)),
+    );
   } catch (error) {
-    throw explainStorageError(error, dataDir);
+    throw explainStorageError(error, place);
   }
 }

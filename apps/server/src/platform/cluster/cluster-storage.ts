@@ -13,8 +13,10 @@ import { openValkeyBus } from './valkey-bus.ts';
 const OWNER_KEY = 'studio/owner.txt';
 const PROBE_KEY = 'studio/written-once.txt';
 
+const markOf = ({ secret }: Installation) => Buffer.from(hash('sha256', `owner ${secret}`));
+
 /** A studio removes the files that its records do not list, so two must never share a place. */
-export async function claimBucket(files: FileStore, { secret }: Installation): Promise<void> {
+export async function claimBucket(files: FileStore, installation: Installation): Promise<void> {
   await files.putOnce(PROBE_KEY, Buffer.from('first'));
   if ((await files.putOnce(PROBE_KEY, Buffer.from('second'))) !== 'conflict') {
     await files.remove(PROBE_KEY);
@@ -22,11 +24,15 @@ export async function claimBucket(files: FileStore, { secret }: Installation): P
       'This S3 store overwrites a file in spite of If-None-Match, so it cannot be used.',
     );
   }
-  if ((await files.putOnce(OWNER_KEY, Buffer.from(hash('sha256', `owner ${secret}`)))) === 'conflict') {
+  if ((await files.putOnce(OWNER_KEY, markOf(installation))) === 'conflict') {
     throw new OperatorError(
       "That bucket holds another database's files; check PEGBAR_DATABASE_URL, or choose another PEGBAR_S3_PREFIX.",
     );
   }
+}
+
+export async function releaseBucket(files: FileStore, installation: Installation): Promise<void> {
+  if ((await files.read(OWNER_KEY))?.equals(markOf(installation))) await files.remove(OWNER_KEY);
 }
 
 export async function openClusterStorage(settings: ClusterSettings): Promise<Storage> {

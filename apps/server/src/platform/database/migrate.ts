@@ -35,7 +35,7 @@ export const MIGRATIONS: Readonly<Record<string, Migration>> = {
   '0015-cameras': cameras,
 };
 
-async function namesAlreadyRun(db: Queries): Promise<string[]> {
+export async function namesAlreadyRun(db: Queries): Promise<string[]> {
   const tables = await db.introspection.getTables({ withInternalKyselyTables: true });
   if (!tables.some(({ name }) => name === DEFAULT_MIGRATION_TABLE)) return [];
   const { rows } = await sql<{
@@ -46,7 +46,7 @@ async function namesAlreadyRun(db: Queries): Promise<string[]> {
 
 /** Brings the schema up to date in one transaction, so a failed upgrade leaves the database as it was. */
 export function migrate(database: Database, migrations = MIGRATIONS): Promise<void> {
-  return database.write(async (db) => {
+  async function upgrade(db: Queries): Promise<void> {
     if ((await namesAlreadyRun(db)).some((name) => !(name in migrations))) {
       throw new OperatorError(
         'This data was written by a newer version of Pegbar; upgrade Pegbar to open it.',
@@ -55,5 +55,6 @@ export function migrate(database: Database, migrations = MIGRATIONS): Promise<vo
     const provider = { getMigrations: () => Promise.resolve(migrations) };
     const { error } = await new Migrator({ db, provider }).migrateToLatest();
     if (error) throw new Error('The database could not be upgraded, and is unchanged.', { cause: error });
-  });
+  }
+  return database.write(upgrade, { alone: true });
 }
