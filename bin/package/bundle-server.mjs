@@ -47,6 +47,26 @@ function renameFiles(assets) {
 }
 
 /**
+ * Left alone, esbuild gives `import()` of a CommonJS library only its default export. Node gives its names too.
+ * @type {import('esbuild').Plugin}
+ */
+const nameLazyExports = {
+  name: 'name-lazy-exports',
+  setup(bundler) {
+    bundler.onResolve({ filter: /^(@[^/]+\/)?[\w-]+$/ }, ({ path, kind, importer }) => {
+      const isBundled = !path.startsWith('@pegbar/') && !(path in manifest.dependencies);
+      return kind === 'dynamic-import' && importer.endsWith('.ts') && isBundled
+        ? { path, namespace: 'lazy' }
+        : null;
+    });
+    bundler.onLoad({ filter: /./, namespace: 'lazy' }, async ({ path }) => {
+      const names = Object.keys(await import(path)).filter((name) => /^\w+$/.test(name));
+      return { contents: `export { ${names.join()} } from '${path}';`, resolveDir: ROOT };
+    });
+  },
+};
+
+/**
  * Writes the server as JavaScript, since Node strips no types under node_modules. Only the package's own dependencies
  * stay outside: they load native code or files of their own. Gives the paths of all that went in.
  */
@@ -69,7 +89,7 @@ export async function bundleServer(folder) {
     banner: {
       js: "import { createRequire as requireFrom } from 'node:module'; const require = requireFrom(import.meta.url);",
     },
-    plugins: [renameFiles(assets)],
+    plugins: [renameFiles(assets), nameLazyExports],
     metafile: true,
     logLevel: 'warning',
   });

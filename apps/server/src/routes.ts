@@ -23,6 +23,7 @@ import { shotSyncRoutes } from './features/shots/sync-routes.ts';
 import { soundRoutes } from './features/sound/routes.ts';
 import { soundtrackRoutes } from './features/sound/soundtrack-routes.ts';
 import { describeRoutes } from './features/status/openapi.ts';
+import { readinessRoute } from './features/status/readiness.ts';
 import { statusRoutes } from './features/status/routes.ts';
 import { teamRoutes } from './features/team/routes.ts';
 import { versionRoutes } from './features/versions/routes.ts';
@@ -32,6 +33,7 @@ import type { Services } from './services.ts';
 
 const FEATURES: readonly ((app: Routes, services: Services) => void | Promise<void>)[] = [
   statusRoutes,
+  readinessRoute,
   authRoutes,
   accountRoutes,
   filmRoutes,
@@ -61,6 +63,9 @@ const FEATURES: readonly ((app: Routes, services: Services) => void | Promise<vo
 export async function addRoutes(app: FastifyInstance, services: Services): Promise<void> {
   guardRoutes(app, services);
   await describeRoutes(app);
+  const { metricsToken } = services.settings;
+  if (metricsToken)
+    (await import('./features/status/metrics.ts')).serveMetrics(app, services.database, metricsToken);
   // Each in a scope of its own, so that one feature's hooks and body parsers do not reach another.
   for (const feature of FEATURES) await app.register(async (scope: Routes) => feature(scope, services));
   await app.register((scope: Routes) => webRoutes(scope, services.settings.webDir));

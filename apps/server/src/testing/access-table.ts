@@ -38,6 +38,7 @@ const providerProof = { idToken: 'not-from-a-provider', nonceSecret: 'none' };
 /** Every route of the API, with what each of `CALLERS` gets for a well-formed request. */
 export const ROUTES: Record<string, readonly [Statuses, body?: unknown]> = {
   'GET /health': [anyone()],
+  'GET /ready': [anyone()],
   'GET /openapi.json': [anyone()],
   'GET /epoch': [users()],
 

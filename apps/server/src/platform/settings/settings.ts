@@ -34,6 +34,8 @@ const proxiesSchema = commaList(
 
 const logLevelSchema = z.enum(['silent', 'error', 'warn', 'info'], 'must be silent, error, warn or info');
 
+const metricsTokenSchema = z.string().regex(/^[!-~]{16,}$/, 'must be at least 16 characters, with no spaces');
+
 export interface Settings {
   readonly port: number;
   /** Listen on every interface, not only on loopback. */
@@ -51,6 +53,8 @@ export interface Settings {
   /** A path, or a name to look for on PATH. */
   readonly ffmpeg: string;
   readonly logLevel: z.infer<typeof logLevelSchema>;
+  /** Without one, no metrics are kept or served. */
+  readonly metricsToken: string | undefined;
   readonly mail: MailSettings;
   readonly signIn: SignInSettings;
 }
@@ -79,6 +83,7 @@ export function readSettings(env: NodeJS.ProcessEnv, flags: SettingFlags): Setti
     ffmpeg: variable('PEGBAR_FFMPEG', z.string()) ?? 'ffmpeg',
     logLevel: variable('PEGBAR_LOG_LEVEL', logLevelSchema) ?? 'warn',
     cluster: readClusterSettings(variable),
+    metricsToken: variable('PEGBAR_METRICS_TOKEN', metricsTokenSchema),
     mail: readMailSettings(variable),
     signIn: readSignInSettings(variable),
   };
