@@ -23,7 +23,7 @@ export function useDismissKey(onDismiss: () => void): void {
   }, []);
 }
 
-const FOCUSABLE = 'input, [tabindex="0"]';
+const FOCUSABLE = 'input, textarea, [tabindex="0"]';
 
 /** Tab moves the focus in any layer, and so do the arrow keys in a menu. */
 function focusStep({ key, shiftKey }: KeyboardEvent, layer: HTMLElement): number {

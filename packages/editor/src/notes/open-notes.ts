@@ -1,12 +1,14 @@
 import { exposureAt, findSequence, shotLength } from '@pegbar/model';
 import { openShotNotes } from '@pegbar/sync';
 import { createStore } from 'zustand/vanilla';
+import { shallow } from 'zustand/vanilla/shallow';
 import type { Editing } from '../editing/editing.ts';
 import type { Screen } from '../screen/screen.ts';
 import type { View } from '../screen/view.ts';
 import type { Playback } from '../timeline/playback.ts';
 import type { Workspace } from '../workspace.ts';
 import { drawOverOverlay } from './draw-overs.ts';
+import type { NoteSpot } from './note-draft.ts';
 import { NO_NOTES, placeNotes, type PlacedNote } from './placed-notes.ts';
 
 /** More on one frame would hide the drawing. The newest show, and any other when it is selected. */
@@ -25,6 +27,8 @@ interface Reading {
   /** While the notes are being read, the draw-overs at the playhead show. */
   readonly isReading: boolean;
   readonly selectedId: string | undefined;
+  /** Where a new note is being made. */
+  readonly writingAt: Pick<NoteSpot, 'frame' | 'sequenceId'> | undefined;
   /** Their draw-overs show on every frame, until they are resolved. */
   readonly onLightTable: readonly string[];
 }
@@ -35,7 +39,14 @@ export function openNotes({ shotId, editing, screen, view, playback, workspace }
   const { store } = workspace.platform;
   const list = openShotNotes(workspace.platform, workspace.notes, shotId);
   const placed = createStore(() => NO_NOTES);
-  const state = createStore<Reading>(() => ({ isReading: false, selectedId: undefined, onLightTable: [] }));
+  const state = createStore<Reading>(() => ({
+    isReading: false,
+    selectedId: undefined,
+    writingAt: undefined,
+    onLightTable: [],
+  }));
+  /** Whether an unresolved note is on the playhead's frame, and whether a draw-over lies on the light table. */
+  const sight = createStore(() => ({ isAtNote: false, isTracing: false }));
   const drawOvers = drawOverOverlay({ ...editing, screen, view });
   /** A note that was asked for before it had arrived. */
   let awaitedId: string | undefined;
@@ -55,13 +66,16 @@ export function openNotes({ shotId, editing, screen, view, playback, workspace }
 
   const hasOpenDrawOver = ({ note }: PlacedNote) => note.drawOver !== null && !note.resolved;
 
+  const openAtPlayhead = () =>
+    (placed.getState().byFrame.get(cursor.current.frame) ?? []).filter(({ note }) => !note.resolved);
+
   /** Runs at each frame of a scrub, so it looks notes up and never goes through them all. */
   function showDrawOvers(): void {
     const { isReading, selectedId, onLightTable } = state.getState();
-    const { byId, byFrame } = placed.getState();
+    const { byId } = placed.getState();
     const selected = byId.get(selectedId ?? '');
-    const atPlayhead = isReading ? (byFrame.get(cursor.current.frame) ?? []) : [];
-    const read =
+    const atPlayhead = isReading ? openAtPlayhead() : [];
+    const inSight =
       selected && isInSight(selected)
         ? [selected]
         : atPlayhead.filter(hasOpenDrawOver).slice(-MOST_DRAW_OVERS_SHOWN);
@@ -69,9 +83,14 @@ export function openNotes({ shotId, editing, screen, view, playback, workspace }
       ? []
       : onLightTable.flatMap((id) => byId.get(id) ?? []).filter(hasOpenDrawOver);
     drawOvers.show(
-      read.filter((each) => each.note.drawOver && !traced.includes(each)),
+      inSight.filter((each) => each.note.drawOver && !traced.includes(each)),
       traced,
     );
+    const seen = {
+      isAtNote: !playback.direction && openAtPlayhead().length > 0,
+      isTracing: traced.length > 0,
+    };
+    if (!shallow(seen, sight.getState())) sight.setState(seen);
   }
 
   /** Goes to a note, now or once it has arrived. */
@@ -82,6 +101,17 @@ export function openNotes({ shotId, editing, screen, view, playback, workspace }
     if (!found) return;
     playback.pause();
     cursor.seek(found.frame, found.sequenceId);
+  }
+
+  function read(noteId: string | undefined): void {
+    select(noteId);
+    state.setState({ isReading: true });
+  }
+
+  function keepOnLightTable(onLightTable: readonly string[]): void {
+    state.setState({ onLightTable });
+    // On a full device the choice lasts only while the shot is open.
+    store.write({ put: [[lightTableKey, JSON.stringify(onLightTable)]] }).catch(() => false);
   }
 
   function place(): void {
@@ -102,7 +132,23 @@ export function openNotes({ shotId, editing, screen, view, playback, workspace }
     placed,
     state,
     drawOvers: drawOvers.state,
+    sight,
+    /** Replies that are not sent yet, by their note's id. */
+    typedReplies: new Map<string, string>(),
     select,
+    /** Opens the notes at one of them, or at their list. */
+    read,
+
+    readAtPlayhead(): void {
+      const [only, ...more] = openAtPlayhead();
+      read(more.length === 0 ? only?.note.id : undefined);
+    },
+
+    startWriting(): void {
+      playback.pause();
+      state.setState({ writingAt: { frame: cursor.current.frame, sequenceId: cursor.current.sequence?.id } });
+    },
+    stopWriting: () => state.setState({ writingAt: undefined }),
 
     setReading(isReading: boolean): void {
       if (!isReading) select(undefined);
@@ -111,11 +157,9 @@ export function openNotes({ shotId, editing, screen, view, playback, workspace }
 
     setOnLightTable(noteId: string, isOn: boolean): void {
       const others = state.getState().onLightTable.filter((id) => id !== noteId);
-      const onLightTable = isOn ? [...others, noteId] : others;
-      state.setState({ onLightTable });
-      // On a full device the choice lasts only while the shot is open.
-      store.write({ put: [[lightTableKey, JSON.stringify(onLightTable)]] }).catch(() => false);
+      keepOnLightTable(isOn ? [...others, noteId] : others);
     },
+    clearLightTable: () => keepOnLightTable([]),
 
     dispose(): void {
       for (const stop of stops) stop();

@@ -68,6 +68,14 @@ export class NoteOutbox {
     void this.send();
   }
 
+  /** The draw-over of a change that waits. */
+  async pngOf(change: NoteChange): Promise<Uint8Array | undefined> {
+    const key = workIn(change)?.drawOver?.key;
+    return key === undefined
+      ? undefined
+      : ((await this.#parts.store.get(PNGS + key)) as Uint8Array | undefined);
+  }
+
   /** Gives up all that waits for a note. */
   async discard(noteId: string): Promise<void> {
     const own = this.state.getState().waiting.filter(({ change }) => change.noteId === noteId);

@@ -8,7 +8,7 @@ import { signOut } from './leave';
 
 export async function hasWaitingWork(session: Session): Promise<boolean> {
   const workspace = await workspaceFor(session).catch(() => undefined);
-  return workspace?.shots.hasWaitingWork ?? false;
+  return workspace !== undefined && (workspace.shots.hasWaitingWork || workspace.notes.hasWaitingWork);
 }
 
 export const WAITING_WORK =

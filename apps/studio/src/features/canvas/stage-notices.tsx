@@ -4,6 +4,7 @@ import { ConflictBanner } from '@/features/conflicts/conflict-banner';
 import { useConflicts } from '@/features/conflicts/use-conflicts';
 import { useEditor } from '@/features/editor/editor-context';
 import { useCommand } from '@/features/editor/shortcuts';
+import { NoteCorner } from '@/features/notes/note-corner';
 import { IconButton } from '@/ui/icon-button';
 import { FlipVertical2, GitCompareArrows, Scan } from '@/ui/icons';
 import { Text } from '@/ui/text';
@@ -35,6 +36,7 @@ export function StageNotices({ side }: { side: 'left' | 'right' }) {
             style={styles.button}
           />
         )}
+        <NoteCorner />
         {!fitted && <IconButton {...resetView} icon={Scan} style={styles.button} />}
         {mirrored && <IconButton {...mirrorView} icon={FlipVertical2} selected />}
         {images !== 'loaded' && (

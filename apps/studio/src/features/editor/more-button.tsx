@@ -5,6 +5,7 @@ import { useClipboardItems } from '@/features/canvas/clipboard-menu';
 import { useEditorExportItem } from '@/features/export/use-editor-export-item';
 import { useImportItem } from '@/features/import/use-import-item';
 import { useLockItems } from '@/features/locks/use-lock-items';
+import { useNotesItems } from '@/features/notes/notes-button';
 import { detailsItem } from '@/features/production/status-items';
 import { useOpenShot } from '@/features/production/title-status';
 import { useOpenHistory } from '@/features/versions/history-host';
@@ -56,6 +57,7 @@ export function MoreButton() {
   const history = { label: 'Version history', icon: History, onPress: useOpenHistory() };
   const items = [
     ...useLockItems(),
+    ...useNotesItems(),
     detailsItem(useOpenShot()),
     history,
     useImportItem(),

@@ -2,6 +2,7 @@ import {
   createContext,
   use,
   useEffect,
+  useEffectEvent,
   useRef,
   useState,
   type ComponentProps,
@@ -20,6 +21,22 @@ const OpenPanel = createContext<readonly [string | undefined, Dispatch<SetStateA
 
 export function OnePanelAtATime({ children }: { children: ReactNode }) {
   return <OpenPanel value={useState<string>()}>{children}</OpenPanel>;
+}
+
+/** For a panel that is opened by more than its button. It closes any other, and is closed by the next. */
+export function useOnlyPanel(label: string, onClose: () => void): void {
+  const [openLabel, setOpenLabel] = use(OpenPanel);
+  const close = useEffectEvent(onClose);
+  useEffect(() => {
+    setOpenLabel(label);
+    return () => setOpenLabel((current) => (current === label ? undefined : current));
+  }, [setOpenLabel, label]);
+  const isOwn = openLabel === label;
+  const wasOwn = useRef(false);
+  useEffect(() => {
+    if (wasOwn.current && !isOwn) close();
+    wasOwn.current = isOwn;
+  }, [isOwn]);
 }
 
 export interface OpenPanelProps {

@@ -1,6 +1,7 @@
 import { strokeToolOf, type Editor } from '@pegbar/editor';
 import { pasteOwnCopy, systemClipboardMayBeOlder } from '@/features/image-import/latest-copy';
 import { LIGHT_TABLE_SHORTCUTS } from '@/features/light-table/light-table-shortcuts';
+import { NOTE_SHORTCUTS } from '@/features/notes/note-shortcuts';
 import { TIMELINE_SHORTCUT_GROUPS, TIMELINE_SHORTCUTS } from '@/features/timeline/timeline-shortcuts';
 import { useHardwareKeys } from '@/platform/hardware-keys';
 import { useEditor } from './editor-context';
@@ -60,6 +61,7 @@ export const SHORTCUT_GROUPS = {
   View: VIEW_SHORTCUTS,
   ...TIMELINE_SHORTCUT_GROUPS,
   'Light table': LIGHT_TABLE_SHORTCUTS,
+  Review: NOTE_SHORTCUTS,
 };
 
 const SHORTCUTS = {
@@ -68,6 +70,7 @@ const SHORTCUTS = {
   ...VIEW_SHORTCUTS,
   ...TIMELINE_SHORTCUTS,
   ...LIGHT_TABLE_SHORTCUTS,
+  ...NOTE_SHORTCUTS,
 };
 
 export type Command = keyof typeof SHORTCUTS;

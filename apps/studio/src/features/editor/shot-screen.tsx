@@ -18,15 +18,24 @@ interface ShotScreenProps extends ShotPlace {
   followId: string | undefined;
 }
 
-function OpenShot({ shotId, watch, followId, frame, onRetry }: ShotScreenProps & { onRetry: () => void }) {
+function OpenShot({
+  shotId,
+  watch,
+  followId,
+  frame,
+  noteId,
+  onRetry,
+}: ShotScreenProps & { onRetry: () => void }) {
   const opening = useOpenEditor(shotId, watch);
   useEffect(() => {
     if (followId !== undefined && opening && 'editor' in opening)
       opening.editor.live.following.start(followId);
   }, [opening, followId]);
   useEffect(() => {
-    if (frame !== undefined && opening && 'editor' in opening) opening.editor.cursor.seek(frame);
-  }, [opening, frame]);
+    if (!opening || !('editor' in opening)) return;
+    if (frame !== undefined) opening.editor.cursor.seek(frame);
+    if (noteId !== undefined) opening.editor.notes.read(noteId);
+  }, [opening, frame, noteId]);
   if (!opening) return <LoadingState label="Opening the shot" />;
   if ('error' in opening) {
     if (opening.error instanceof UnreachableError) return <ShotNotOnDevice onRetry={onRetry} />;

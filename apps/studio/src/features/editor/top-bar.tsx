@@ -9,6 +9,7 @@ import { OnionButton } from '@/features/light-table/onion-button';
 import { PeopleButtons, PeopleOverTitle } from '@/features/live/people-buttons';
 import { useOthers } from '@/features/live/use-people';
 import { TogetherSwitch } from '@/features/locks/together-switch';
+import { NotesButton } from '@/features/notes/notes-button';
 import { TitleStatus } from '@/features/production/title-status';
 import { CloudButton } from '@/features/saving/cloud-button';
 import { useResource } from '@/features/server-data/resource';
@@ -77,6 +78,7 @@ export function TopBar() {
           {!isPhone && <BrushButton />}
           <LayersButton />
           <OnionButton />
+          <NotesButton />
           {isPhone && <MoreButton />}
           {peopleRoom > 0 && <PeopleButtons room={peopleRoom} />}
           <CloudButton />

@@ -6,6 +6,7 @@ import { NameOffer } from '@/features/account/name-offer';
 import { ImportShotsButton } from '@/features/import/import-shots-button';
 import { InboxButton } from '@/features/inbox/inbox-button';
 import { MyShots } from '@/features/production/my-shots';
+import { RefusedNotes } from '@/features/notes/refused-notes';
 import { StrandedNotices } from '@/features/saving/stranded-notice';
 import { useResource } from '@/features/server-data/resource';
 import { ResourceView } from '@/features/server-data/resource-view';
@@ -59,6 +60,7 @@ export function FilmsScreen() {
     >
       <NameOffer />
       <StrandedNotices />
+      <RefusedNotes />
       <YourInvitations invitations={invitations.value ?? []} />
       <MyShots shots={myShots.value ?? []} />
       <ResourceView resource={films} loadingLabel="Loading your films">

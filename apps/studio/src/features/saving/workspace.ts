@@ -28,13 +28,16 @@ async function start({ user, api, store }: Session) {
     random: Math.random,
     notify: showToast,
   });
-  const resume = () => void workspace.shots.resume().catch(console.error);
+  function resume(): void {
+    workspace.shots.resume().catch(console.error);
+    void workspace.notes.send({ evenRefused: true });
+  }
   resume();
   prepareDisplay();
   const stops = [
     onReconnect(resume),
     keepForOffline(workspace),
-    warnBeforeLeaving(() => workspace.shots.hasWaitingWork),
+    warnBeforeLeaving(() => workspace.shots.hasWaitingWork || workspace.notes.hasWaitingWork),
     onPageClose(() => releaseLocksInParting(api, workspace.shots)),
   ];
   return {

@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 import { useStore } from 'zustand';
 import { useEditor } from '@/features/editor/editor-context';
+import { RulerNotes } from '@/features/notes/ruler-notes';
 import { Text } from '@/ui/text';
 import { colors } from '@/ui/tokens';
 import { rulerMarks } from './ruler-marks';
@@ -77,6 +78,7 @@ export const Ruler = memo(function Ruler({ left }: { left: number }) {
       <ScrolledFrames>
         <PlaybackRange />
         <Ticks />
+        <RulerNotes />
       </ScrolledFrames>
     </View>
   );
