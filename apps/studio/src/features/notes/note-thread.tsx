@@ -87,7 +87,12 @@ export function NoteThread({ placed, team }: { placed: PlacedNote; team: readonl
       ))}
       <ReplyBox noteId={note.id} team={team} />
       {isComparing && note.versionId && (
-        <ComparePanel shotId={note.shotId} versionId={note.versionId} onClose={() => setComparing(false)} />
+        <ComparePanel
+          shotId={note.shotId}
+          versionId={note.versionId}
+          frame={placed.frame}
+          onClose={() => setComparing(false)}
+        />
       )}
     </ScrollView>
   );
