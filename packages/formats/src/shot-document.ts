@@ -1,4 +1,4 @@
-import type { PortableProduction, ShotContent, Soundtrack } from '@pegbar/model';
+import type { PortableNote, PortableProduction, ShotContent, Soundtrack } from '@pegbar/model';
 
 /** A shot apart from any server: what every import gives, and every export takes. */
 export interface ShotDocument {
@@ -9,8 +9,9 @@ export interface ShotDocument {
   /** An import makes up its `filmId`, and the keys under it. */
   readonly content: ShotContent;
   readonly production?: PortableProduction | undefined;
+  readonly notes?: readonly PortableNote[] | undefined;
   readonly soundtrack?: Soundtrack | undefined;
-  /** A layer's PNG or a piece of a sound, by its key. Files are read as needed, so a long shot is never all in memory. */
+  /** A layer's PNG, a draw-over or a piece of a sound, by its key. Files are read as needed, so a long shot is never all in memory. */
   readFile(key: string): Promise<Uint8Array>;
 }
 

@@ -18,6 +18,7 @@ export * from './timing.ts';
 export * from './notes/anchors.ts';
 export * from './notes/mentions.ts';
 export * from './notes/note.ts';
+export * from './notes/portable.ts';
 
 export * from './ops/apply-op.ts';
 export { picturesLeavingWith, picturesSeenIn, type Outcome } from './ops/checks.ts';

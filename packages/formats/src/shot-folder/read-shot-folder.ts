@@ -1,4 +1,5 @@
 import { nameFromText } from '@pegbar/model';
+import { randomUUID } from 'node:crypto';
 import type { z } from 'zod';
 import { quoted, type FileTree } from '../archive/index.ts';
 import { decodeText, jsonAllowance, parseJson, parseWith } from '../json-text/index.ts';
@@ -54,13 +55,19 @@ export async function readShotFolder(tree: FileTree, name: string, convert?: Con
   for (const path of paths) {
     const { stored, isOurs } = await readStored(path, storedShotSchema);
     const soundtrack = film?.soundtrack ?? stored.soundtrack;
+    const ownConvert = isOurs ? undefined : convert;
+    const notes = stored.notes.map(({ drawOver, ...note }) => ({
+      ...note,
+      drawOver: drawOver && { key: files.bitmapKey(drawOver.file, randomUUID(), ownConvert), transform: drawOver.transform },
+    }));
     documents.push({
       name: nameFromText(stored.name ?? '') ?? nameFromText(name) ?? 'Shot',
       width: stored.width,
       height: stored.height,
       fps: stored.fps,
       production: stored.production,
-      content: contentOf(stored, files, isOurs ? undefined : convert),
+      content: contentOf(stored, files, ownConvert),
+      ...(notes.length > 0 && { notes }),
       soundtrack: soundtrack && { name: soundtrack.name, sound: files.sound(soundtrack.sound) },
       readFile: files.readFile,
     });

@@ -1,6 +1,7 @@
 import {
   cutFramesSchema,
   drawingFieldsSchema,
+  drawOverSchema,
   EASINGS,
   filmColorInputSchema,
   keySchema,
@@ -9,6 +10,8 @@ import {
   LIMITS,
   motionSettingsSchema,
   nameSchema,
+  noteAnchorSchema,
+  noteTextSchema,
   sequenceFieldsSchema,
   NEW_PRODUCTION,
   productionSchema,
@@ -17,6 +20,7 @@ import {
   soundClipFieldsSchema,
   soundSchema,
   soundtrackUseSchema,
+  timestampSchema,
 } from '@pegbar/model';
 import { z } from 'zod';
 import { anyCaseObject, anyCaseWord, listOf } from '../json-text/index.ts';
@@ -88,6 +92,24 @@ const soundClipSchema = anyCaseObject({
   sound: storedSoundSchema,
 }).refine(({ inFrame, outFrame }) => inFrame <= outFrame, 'A sound must keep at least one frame.');
 
+const writing = {
+  author: nameSchema.nullable().default(null),
+  text: noteTextSchema.default(''),
+  createdAt: timestampSchema.optional(),
+};
+const noteSchema = anyCaseObject({
+  ...writing,
+  frame: noteAnchorSchema.shape.frame,
+  sequence: z.int().min(1).optional(),
+  drawingDeleted: z.boolean().default(false),
+  resolved: z.boolean().default(false),
+  drawOver: anyCaseObject({ file: z.string(), transform: drawOverSchema.shape.transform }).optional(),
+  replies: listOf(anyCaseObject(writing)).refine(
+    ({ length }) => length <= LIMITS.repliesToNote,
+    `A note has at most ${LIMITS.repliesToNote} replies.`,
+  ),
+});
+
 const soundtrack = anyCaseObject({ name: nameSchema, sound: storedSoundSchema }).optional();
 const use = soundtrackUseSchema.shape;
 const production = productionSchema.shape;
@@ -121,6 +143,10 @@ export const storedShotSchema = anyCaseObject({
     level: use.level.default(1),
   }).prefault({}),
   soundtrack,
+  notes: listOf(noteSchema).refine(
+    ({ length }) => length <= LIMITS.notesInShot,
+    `A shot holds at most ${LIMITS.notesInShot} notes.`,
+  ),
 });
 export type StoredShot = z.output<typeof storedShotSchema>;
 

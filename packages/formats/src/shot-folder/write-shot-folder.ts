@@ -85,8 +85,16 @@ function storedShot(shot: ShotDocument, media: Media, folder: string) {
     ...clip,
     sound: media.sound(shot, clip.sound),
   }));
+  const notesFolder = folderFor('notes');
+  const notes = shot.notes?.map(({ drawOver, ...note }, i) => ({
+    ...note,
+    drawOver: drawOver && {
+      file: media.bitmap(shot, drawOver.key, `${folder}${notesFolder}/${numbered(i)}.png`),
+      transform: drawOver.transform,
+    },
+  }));
   const { cutFrames = null, camera, soundtrackUse } = content;
-  return { name, width, height, fps, cutFrames, production, camera, sequences, soundClips, soundtrackUse };
+  return { name, width, height, fps, cutFrames, production, camera, sequences, soundClips, soundtrackUse, notes };
 }
 
 /** The files of a shot folder, which zipped are a `.pegbar`: of a film, or without `film` of one shot. */

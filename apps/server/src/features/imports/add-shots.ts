@@ -13,6 +13,7 @@ import {
 import { randomUUID } from 'node:crypto';
 import type { Queries } from '../../platform/database/database.ts';
 import { fieldProblem } from '../../platform/http/problem.ts';
+import { importNotes } from '../notes/import-notes.ts';
 import type { ContentStore } from '../shots/content-store.ts';
 import { createShotFrom } from '../shots/create-shot.ts';
 import { listShots, shotOf, type Edit } from '../shots/shot-rows.ts';
@@ -73,7 +74,9 @@ export async function addShots(
   for (const shot of staged.shots) {
     const { content, losses: ofSound } = withOwnSound(shot, soundtrack);
     const source = { ...shot, filmId, content, cutFrames: content.cutFrames ?? null };
-    shots.push(shotOf(await createShotFrom(db, contents, source, edit)));
+    const row = await createShotFrom(db, contents, source, edit);
+    if (shot.notes) await importNotes(db, row.id, await contents.load(db, row), shot.notes, edit.at);
+    shots.push(shotOf(row));
     losses.push(...ofSound);
   }
   return { filmId, shots, losses };
@@ -101,9 +104,10 @@ export function contentToAdd({ shots, losses }: Staged, soundtrack: Soundtrack |
   const ofCamera = content.camera
     ? [{ where: shot.name, message: 'Its camera keys are not applied to this shot.' }]
     : [];
+  const ofNotes = shot.notes ? [{ where: shot.name, message: 'Its notes are not added to this shot.' }] : [];
   return {
     sequences: content.sequences,
     soundClips: content.soundClips,
-    losses: [...losses, ...ofSound, ...ofCut, ...ofCamera],
+    losses: [...losses, ...ofSound, ...ofCut, ...ofCamera, ...ofNotes],
   };
 }

@@ -2,7 +2,9 @@ import { FormatError, type Loss, type ShotDocument } from '@pegbar/formats';
 import { quoted, sizeLabel } from '@pegbar/formats/archive';
 import type { FilmFacts, Reading } from '@pegbar/formats/shot-folder';
 import {
+  drawOverKeysOf,
   formatBitmapKey,
+  formatDrawOverKey,
   layersIn,
   LIMITS,
   peaksKey,
@@ -11,6 +13,8 @@ import {
   readPiece,
   SHOT_DEFAULTS,
   soundKey,
+  withDrawOvers,
+  type PortableNote,
   type ShotContent,
   type Sound,
 } from '@pegbar/model';
@@ -55,6 +59,10 @@ function withKeys(content: ShotContent, filmId: string, keys: ReadonlyMap<string
   return { ...content, filmId, sequences, soundClips };
 }
 
+function retimedNote(note: PortableNote, ratio: number): PortableNote {
+  return { ...note, frame: Math.min(Math.round((note.frame - 1) * ratio) + 1, LIMITS.noteFrame) };
+}
+
 /** Reads every file that the shots name, once however many name it, so that a damaged one is found before any is kept. */
 export async function stageShots(
   { documents, losses, film }: Reading,
@@ -62,11 +70,14 @@ export async function stageShots(
 ): Promise<Staged> {
   const folder = await mkdtemp(join(scratch, 'staged-'));
   const keys = new Map<string, string>();
+  // Apart, since a layer and a note may name one file, and each needs a key of its own kind.
+  const drawOverKeys = new Map<string, string>();
   const files: Staged['files'][number][] = [];
   const total = new Set(
-    documents.flatMap(({ content }) =>
-      layersIn(content.sequences).flatMap(({ bitmapKey }) => bitmapKey ?? []),
-    ),
+    documents.flatMap(({ content, notes }) => [
+      ...layersIn(content.sequences).flatMap(({ bitmapKey }) => bitmapKey ?? []),
+      ...drawOverKeysOf(notes),
+    ]),
   ).size;
   let [allBytes, done] = [0, 0];
 
@@ -79,7 +90,7 @@ export async function stageShots(
     await writeFile(path, bytes);
   }
 
-  async function stageBitmap(document: ShotDocument, key: string, layerName: string): Promise<void> {
+  async function stageBitmap(document: ShotDocument, key: string, what: string, ownKey: string): Promise<void> {
     const png = Buffer.from(await document.readFile(key));
     const flaw =
       png.length > LIMITS.bitmapBytes
@@ -87,11 +98,10 @@ export async function stageShots(
         : await pngFlaw(png);
     if (flaw)
       throw new FormatError(
-        `The layer ${quoted(layerName)} of ${quoted(document.name)} cannot be kept. ${flaw}`,
+        `${what} of ${quoted(document.name)} cannot be kept. ${flaw}`,
       );
-    keys.set(key, formatBitmapKey({ filmId, layerId: randomUUID(), revision: 1 }));
-    await keep(keys.get(key)!, png);
-    onProgress(++done, total);
+    await keep(ownKey, png);
+    onProgress(Math.min(++done, total), total);
   }
 
   async function stageSound(document: ShotDocument, { key, samples }: Sound): Promise<void> {
@@ -110,9 +120,16 @@ export async function stageShots(
   for (const document of documents) {
     const { name, width, height, fps, content, soundtrack } = document;
     for (const layer of layersIn(content.sequences)) {
-      if (layer.bitmapKey && !keys.has(layer.bitmapKey))
-        await stageBitmap(document, layer.bitmapKey, layer.name);
+      if (!layer.bitmapKey || keys.has(layer.bitmapKey)) continue;
+      keys.set(layer.bitmapKey, formatBitmapKey({ filmId, layerId: randomUUID(), revision: 1 }));
+      await stageBitmap(document, layer.bitmapKey, `The layer ${quoted(layer.name)}`, keys.get(layer.bitmapKey)!);
     }
+    for (const key of drawOverKeysOf(document.notes)) {
+      if (drawOverKeys.has(key)) continue;
+      drawOverKeys.set(key, formatDrawOverKey(filmId, randomUUID()));
+      await stageBitmap(document, key, 'A draw-over', drawOverKeys.get(key)!);
+    }
+    const notes = withDrawOvers(document.notes, (each) => ({ ...each, key: drawOverKeys.get(each.key)! }));
     for (const { sound } of [...content.soundClips, ...(soundtrack ? [soundtrack] : [])]) {
       if (!keys.has(sound.key)) await stageSound(document, sound);
     }
@@ -129,6 +146,7 @@ export async function stageShots(
       width,
       height,
       production: document.production,
+      notes: isRetimed ? notes?.map((note) => retimedNote(note, SHOT_DEFAULTS.fps / fps)) : notes,
       content: isRetimed ? retimed(own, SHOT_DEFAULTS.fps / fps, lose) : own,
       soundtrack: soundtrack && {
         ...soundtrack,

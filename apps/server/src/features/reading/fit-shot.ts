@@ -4,6 +4,7 @@ import {
   IDENTITY,
   motionOf,
   withCamera,
+  withDrawOvers,
   withMotion,
   type Key,
   type SequenceNode,
@@ -46,6 +47,7 @@ function fittedShot(shot: ShotDocument, { width, height }: Size): ShotDocument {
     ...shot,
     width,
     height,
+    notes: withDrawOvers(shot.notes, (drawOver) => ({ ...drawOver, transform: fitted(shot, { width, height }, drawOver.transform) })),
     content: withCamera({ ...shot.content, sequences }, shot.content.camera?.map(scaled)),
   };
 }
