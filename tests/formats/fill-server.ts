@@ -67,6 +67,17 @@ async function addShotWithHistory(server: TestServer, admin: Person, filmId: str
   const path = `/shots/${shot.id}`;
   const [rough, clean] = [await shot.upload(1), await shot.upload(2)];
   await shot.send({ ops: [shot.paint(rough)] });
+  await admin.json('PUT', `${path}/camera`, {
+    keys: [
+      { frame: 1, easing: 'eased' },
+      { frame: 4, x: 12.5 },
+    ],
+  });
+  await admin.json('PATCH', `/sequences/${shot.sequenceId}`, {
+    keys: [{ frame: 2, opacity: 0.5 }],
+    parallax: 0.5,
+    pivot: { x: 8, y: 0 },
+  });
   const version = await admin.json<Version>('POST', `${path}/versions`, { name: 'Rough' });
   const clip = { id: randomUUID(), name: 'Voice', sound, outFrame: 2 };
   await admin.json('POST', `${path}/ops`, {

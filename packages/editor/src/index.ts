@@ -8,6 +8,7 @@ export * from './fill/index.ts';
 export * from './images/index.ts';
 export * from './layers/index.ts';
 export * from './light-table/index.ts';
+export * from './motion/index.ts';
 export * from './sound/index.ts';
 export * from './timeline/index.ts';
 export * from './across/index.ts';

@@ -11,6 +11,8 @@ import { imageImport } from './images/index.ts';
 import { layerCommands } from './layers/index.ts';
 import { openLightTable } from './light-table/index.ts';
 import { openLive } from './live/index.ts';
+import { animateTool } from './motion/animate-tool.ts';
+import { keyCommands } from './motion/key-commands.ts';
 import { moveTool } from './move/move-tool.ts';
 import { Mover } from './move/mover.ts';
 import { openNotes } from './notes/open-notes.ts';
@@ -84,6 +86,7 @@ export async function openEditor(workspace: Workspace, shotId: string, options: 
   const clipboard = clipboardCommands(editing, workspace.clipboard, mover, toolMode);
   const across = acrossDrawings({ editing, view, mover, toolMode, settings, fillSettings });
   const outline = new BrushOutline({ skia: graphics.skia, screen, view, toolMode, settings });
+  const motion = keyCommands(editing, playback, toolMode);
   const strokeParts = { editing, strokes, settings, mover, view, stream: live.stream, platform };
   const tools = {
     brush: strokeTool('brush', strokeParts),
@@ -92,6 +95,7 @@ export async function openEditor(workspace: Workspace, shotId: string, options: 
     fill: fillTool(editing, view, settings, fillSettings),
     lasso: lassoTool({ ...editing, screen, view }),
     move: moveTool({ ...editing, mover, screen, view, playback }),
+    animate: animateTool({ ...editing, screen, view, playback, toolMode, commands: motion }),
     eyedropper: eyedropperTool({ ...editing, screen, view, toolMode, settings }),
   };
   const openClipboardMenu = (at: Point) => clipboard.menu.setState({ at });
@@ -136,6 +140,7 @@ export async function openEditor(workspace: Workspace, shotId: string, options: 
     toolMode,
     selection,
     mover,
+    motion,
     clipboard,
     settings,
     preferences,

@@ -103,6 +103,8 @@ export const ROUTES: Record<string, readonly [Statuses, body?: unknown]> = {
   'GET /shots/{id}/onion-settings': [members()],
   'PUT /shots/{id}/onion-settings': [members(), { before: 2, after: 1, entries: [] }],
 
+  'GET /shots/{id}/camera': [members()],
+  'PUT /shots/{id}/camera': [members(), { keys: [{ frame: 1, x: 40 }] }],
   'GET /shots/{id}/sequences': [members()],
   'POST /shots/{id}/sequences': [members(201), { name: 'Bird' }],
   'GET /sequences/{id}': [members()],

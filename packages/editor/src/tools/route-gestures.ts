@@ -1,6 +1,7 @@
 import type { Point } from '@pegbar/render';
 import type { History } from '../editing/history.ts';
 import type { EmitGesture, Gesture } from '../gestures/index.ts';
+import type { AnimateTool } from '../motion/animate-tool.ts';
 import type { MoveTool, Pinch } from '../move/move-tool.ts';
 import type { Mover } from '../move/mover.ts';
 import type { Preferences } from '../preferences.ts';
@@ -11,7 +12,7 @@ import type { ToolMode, ToolName } from './tool-mode.ts';
 import type { Drag, DragStart, Tool } from './tool.ts';
 
 interface GestureTargets {
-  readonly tools: Record<ToolName, Tool> & { readonly move: MoveTool };
+  readonly tools: Record<ToolName, Tool> & { readonly move: MoveTool; readonly animate: AnimateTool };
   readonly toolMode: ToolMode;
   readonly mover: Mover;
   readonly view: View;
@@ -39,7 +40,7 @@ export function routeGestures(targets: GestureTargets): EmitGesture {
     outline.moveTo(undefined);
     const first = { ...view.sampleOnCanvas(sample), kind, shift };
     // A finger that may not paint may still move things.
-    const isMoving = toolMode.tool === 'move' && kind === 'touch';
+    const isMoving = (toolMode.tool === 'move' || toolMode.tool === 'animate') && kind === 'touch';
     const tool = (isMoving ? undefined : TOOL_FOR_PURPOSE[purpose]) ?? toolMode.tool;
     const onHandle = interrupted
       ? undefined
@@ -49,9 +50,10 @@ export function routeGestures(targets: GestureTargets): EmitGesture {
     const isNextAction = !onHandle && tool !== 'move';
     // A finger may yet turn out to be the first of a pinch.
     if (isNextAction && kind !== 'touch') mover.settle();
-    const started = onHandle ?? tools[tool].begin(first);
+    const takesArea = !onHandle && tool === 'animate';
+    const started = onHandle ?? tools[tool].begin(takesArea ? { ...first, ...sample } : first);
     return {
-      move: (samples) => started.move(samples.map((each) => view.sampleOnCanvas(each))),
+      move: (samples) => started.move(takesArea ? samples : samples.map((each) => view.sampleOnCanvas(each))),
       end(timeMs) {
         if (isNextAction) mover.settle();
         started.end(timeMs);
@@ -70,7 +72,7 @@ export function routeGestures(targets: GestureTargets): EmitGesture {
     (toolMode.tool === 'move' || (toolMode.tool === 'shape' && mover.box !== undefined));
 
   const beginPinch = () =>
-    lightTable.beginPinch() ?? (pinchMovesArtwork() ? tools.move.beginPinch() : undefined);
+    lightTable.beginPinch() ?? (pinchMovesArtwork() ? tools.move.beginPinch() : tools.animate.beginPinch());
 
   return (gesture) => {
     switch (gesture.type) {

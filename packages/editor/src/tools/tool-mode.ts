@@ -1,7 +1,7 @@
 import { createActor, setup } from 'xstate';
 import { createStore } from 'zustand/vanilla';
 
-export type ToolName = 'brush' | 'eraser' | 'fill' | 'lasso' | 'move' | 'shape' | 'eyedropper';
+export type ToolName = 'brush' | 'eraser' | 'fill' | 'lasso' | 'move' | 'animate' | 'shape' | 'eyedropper';
 
 const toolModeMachine = setup({ types: { events: {} as { type: ToolName | 'sampled' } } }).createMachine({
   initial: 'working',
@@ -11,13 +11,23 @@ const toolModeMachine = setup({ types: { events: {} as { type: ToolName | 'sampl
     fill: '.working.fill',
     lasso: '.working.lasso',
     move: '.working.move',
+    animate: '.working.animate',
     shape: '.working.shape',
     eyedropper: '.eyedropper',
   },
   states: {
     working: {
       initial: 'brush',
-      states: { brush: {}, eraser: {}, fill: {}, lasso: {}, move: {}, shape: {}, last: { type: 'history' } },
+      states: {
+        brush: {},
+        eraser: {},
+        fill: {},
+        lasso: {},
+        move: {},
+        animate: {},
+        shape: {},
+        last: { type: 'history' },
+      },
     },
     // It hands back to the tool that was in use, which is what the colour was picked for.
     eyedropper: { on: { sampled: 'working.last' } },

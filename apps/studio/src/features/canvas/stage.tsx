@@ -39,7 +39,7 @@ export function Stage() {
   const { input, screen, view, toolMode, preferences } = useEditor();
   const isPhone = useLayoutClass() === 'phone';
   const isShort = useIsShort();
-  const isMoving = useStore(toolMode.state, ({ tool }) => tool === 'move');
+  const isMoving = useStore(toolMode.state, ({ tool }) => tool === 'move' || tool === 'animate');
   const railSide = useStore(preferences, (state) => state.railSide);
   const [size, setSize] = useState<LayoutRectangle>();
   const showOn = useCallback((display: Display | undefined) => screen.showOn(display), [screen]);

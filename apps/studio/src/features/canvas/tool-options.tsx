@@ -4,6 +4,7 @@ import { AcrossTask } from '@/features/across/across-task';
 import { useEditor } from '@/features/editor/editor-context';
 import { useCommand } from '@/features/editor/shortcuts';
 import { FillOptions } from '@/features/fill/fill-options';
+import { AnimateButton, AnimateOptions } from '@/features/motion/animate-options';
 import { Button } from '@/ui/button';
 import { IconButton } from '@/ui/icon-button';
 import { FlipHorizontal2, FlipVertical2, RotateCwSquare, X } from '@/ui/icons';
@@ -78,13 +79,15 @@ export function ToolOptions({ railSide }: { railSide: 'left' | 'right' }) {
       </View>
     );
   }
-  if (tool !== 'fill' && tool !== 'move' && !hasSelection && !task) return null;
+  if (tool !== 'fill' && tool !== 'move' && tool !== 'animate' && !hasSelection && !task) return null;
   return (
     <View style={[styles.top, isPhone && { [railSide]: RAIL_ROOM }]}>
       <View role="toolbar" aria-label="Tool options" style={styles.bar}>
         {(task ?? tool) === 'fill' && <FillOptions />}
         {tool === 'move' && <MoveOptions />}
+        {tool === 'animate' && <AnimateOptions />}
         <AcrossTask />
+        {tool === 'move' && !hasSelection && !task && <AnimateButton />}
         {hasSelection && <SelectionOptions withClipboard={tool === 'lasso' || tool === 'move'} />}
       </View>
     </View>

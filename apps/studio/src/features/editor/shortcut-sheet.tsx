@@ -21,6 +21,7 @@ const TOUCH: Sheet = {
     ['Snap to a shape', 'Hold at the stroke’s end'],
     ['Pick a colour', 'One finger, in Pen only'],
     ['Scale artwork', 'Two fingers, with Move'],
+    ['Key a move, scale or turn', 'One or two fingers, with Animate'],
   ],
   Timeline: [
     ['Go to a frame', 'Tap'],
@@ -30,6 +31,7 @@ const TOUCH: Sheet = {
     ['Reset zoom', 'Swipe up from the ruler'],
     ['Change a hold', 'Drag the current drawing’s handle'],
     ['Move a drawing, row or clip', 'Hold, then drag'],
+    ['Retime a key', 'Drag it along its row'],
     ['Open its menu', 'Hold'],
     ['Trim a clip', 'Tap it, then drag an end'],
   ],

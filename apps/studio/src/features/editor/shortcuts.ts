@@ -2,6 +2,7 @@ import { strokeToolOf, type Editor } from '@pegbar/editor';
 import { pasteOwnCopy, systemClipboardMayBeOlder } from '@/features/image-import/latest-copy';
 import { LIGHT_TABLE_SHORTCUTS } from '@/features/light-table/light-table-shortcuts';
 import { NOTE_SHORTCUTS } from '@/features/notes/note-shortcuts';
+import { MOTION_SHORTCUTS } from '@/features/motion/motion-shortcuts';
 import { TIMELINE_SHORTCUT_GROUPS, TIMELINE_SHORTCUTS } from '@/features/timeline/timeline-shortcuts';
 import { useHardwareKeys } from '@/platform/hardware-keys';
 import { useEditor } from './editor-context';
@@ -40,7 +41,11 @@ const EDIT_SHORTCUTS = {
     applies: systemClipboardMayBeOlder,
     run: pasteOwnCopy,
   },
-  Clear: { combos: ['delete', 'backspace'], run: ({ clipboard }) => clipboard.clear() },
+  Clear: {
+    combos: ['delete', 'backspace'],
+    run: ({ clipboard, toolMode, motion }) =>
+      toolMode.tool === 'animate' ? motion.deleteKey() : clipboard.clear(),
+  },
   Deselect: { combos: ['mod+d', 'escape'], run: ({ clipboard }) => clipboard.deselect() },
 } satisfies Record<string, Shortcut>;
 
@@ -60,6 +65,7 @@ export const SHORTCUT_GROUPS = {
   Edit: EDIT_SHORTCUTS,
   View: VIEW_SHORTCUTS,
   ...TIMELINE_SHORTCUT_GROUPS,
+  'Keys and camera': MOTION_SHORTCUTS,
   'Light table': LIGHT_TABLE_SHORTCUTS,
   Review: NOTE_SHORTCUTS,
 };
@@ -69,6 +75,7 @@ const SHORTCUTS = {
   ...EDIT_SHORTCUTS,
   ...VIEW_SHORTCUTS,
   ...TIMELINE_SHORTCUTS,
+  ...MOTION_SHORTCUTS,
   ...LIGHT_TABLE_SHORTCUTS,
   ...NOTE_SHORTCUTS,
 };

@@ -1,10 +1,20 @@
 import type { ToolName } from '@pegbar/editor';
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useStore } from 'zustand';
 import { useMayEdit } from '@/features/locks/use-may-edit';
 import { IconButton } from '@/ui/icon-button';
-import { Brush, Eraser, Lasso, Move, PaintBucket, Pipette, Shapes, type LucideIcon } from '@/ui/icons';
+import {
+  Brush,
+  Eraser,
+  Lasso,
+  Move,
+  PaintBucket,
+  Pipette,
+  Shapes,
+  Spline,
+  type LucideIcon,
+} from '@/ui/icons';
 import { useEditor } from './editor-context';
 import { useCommand, type Command } from './shortcuts';
 
@@ -20,17 +30,27 @@ const TOOLS: readonly ToolLook[] = [
   { tool: 'fill', command: 'Fill', icon: PaintBucket },
   { tool: 'lasso', command: 'Lasso', icon: Lasso },
   { tool: 'move', command: 'Move', icon: Move },
+  { tool: 'animate', command: 'Animate', icon: Spline },
   { tool: 'shape', command: 'Shape', icon: Shapes },
   { tool: 'eyedropper', command: 'Eyedropper', icon: Pipette },
 ];
+
+/** In a narrower window, Animate is reached from Move's bar, and lights Move's button. */
+const ANIMATE_FROM_WIDTH = 1_000;
 
 /** These change nothing, so a viewer has them too. */
 const VIEWER_TOOLS: readonly ToolName[] = ['lasso', 'eyedropper'];
 
 function ToolButton({ tool, command, icon }: ToolLook) {
-  const selected = useStore(useEditor().toolMode.state, (state) => state.tool === tool);
+  const isNarrow = useWindowDimensions().width < ANIMATE_FROM_WIDTH;
+  const selected = useStore(
+    useEditor().toolMode.state,
+    (state) => (isNarrow && state.tool === 'animate' ? 'move' : state.tool) === tool,
+  );
   const disabled = !useMayEdit() && !VIEWER_TOOLS.includes(tool);
-  return <IconButton {...useCommand(command)} icon={icon} selected={selected} disabled={disabled} />;
+  const press = useCommand(command);
+  if (isNarrow && tool === 'animate') return null;
+  return <IconButton {...press} icon={icon} selected={selected} disabled={disabled} />;
 }
 
 export function ToolButtons({ children }: { children?: ReactNode }) {

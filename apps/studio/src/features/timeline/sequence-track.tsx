@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 import { useEditor } from '@/features/editor/editor-context';
 import { useMayEdit } from '@/features/locks/use-may-edit';
+import { KeyTicks } from '@/features/motion/key-marks';
 import { Icon } from '@/ui/icon';
 import { Plus } from '@/ui/icons';
 import { sizes } from '@/ui/tokens';
@@ -89,6 +90,7 @@ export const SequenceTrack = memo(function SequenceTrack({
       ) : (
         !sequence.locked && <AppendButton sequence={sequence} />
       )}
+      {sequence.keys && <KeyTicks keys={sequence.keys} />}
     </View>
   );
 });

@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 import { useEditor } from '@/features/editor/editor-context';
 import { RulerPeople } from '@/features/live/ruler-people';
+import { KeyStrip } from '@/features/motion/key-strip';
 import { edgeScrollSpeed } from '@/ui/hold-drag/edge-scroll';
 import { Icon } from '@/ui/icon';
 import { Magnet } from '@/ui/icons';
@@ -72,6 +73,7 @@ export function Timeline() {
             <SequenceRows namesWidth={namesWidth} height={height} />
           </SurfaceArea>
           {layout === 'tablet' && <RowToggles namesWidth={namesWidth} height={height} />}
+          {height > 0 && <KeyStrip namesWidth={namesWidth} />}
           {height > 0 && <SoundStrip namesWidth={namesWidth} />}
           <RulerPeople left={namesWidth} />
           <OverTracks left={namesWidth} />

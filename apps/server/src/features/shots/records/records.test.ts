@@ -117,3 +117,30 @@ test('layers move between groups with their masks, and drawings between sequence
   });
   expect(await admin.json('GET', `/sequences/${shot.sequenceId}/drawings`)).toEqual([]);
 });
+
+test('the keys of a sequence and of the camera are replaced whole, and go with a duplicate', async () => {
+  const shot = await newShot(admin);
+  const [path, cameraPath] = [`/sequences/${shot.sequenceId}`, `/shots/${shot.id}/camera`];
+  const key = { frame: 9, x: 2.5, y: 0, scale: 1, rotation: 0, opacity: 1, easing: 'linear' };
+  await admin.json('PATCH', path, { keys: [{ frame: 1 }, { frame: 9 }], parallax: 0.5 });
+  expect(await admin.json('PATCH', path, { keys: [{ frame: 9, x: 2.5 }] })).toMatchObject({
+    keys: [key],
+    parallax: 0.5,
+  });
+
+  const camera = await admin.json<Listed>('PUT', cameraPath, { keys: [key] });
+  expect(await admin.json('GET', cameraPath)).toEqual({ keys: [key], revision: camera.revision });
+  expect(await admin.problem('PUT', cameraPath, { keys: [], revision: 0 })).toMatchObject({
+    status: 409,
+    current: camera,
+  });
+  expect((await admin.problem('PUT', cameraPath, { keys: [key, key] })).status).toBe(400);
+
+  const copy = await admin.json<Listed>('POST', `/shots/${shot.id}/duplicate`);
+  await admin.json('PUT', cameraPath, { keys: [] });
+  expect(await shot.snapshot()).not.toHaveProperty('camera');
+  expect(await admin.json('GET', `/shots/${copy.id}/content`)).toMatchObject({
+    camera: [key],
+    sequences: [{ keys: [key], parallax: 0.5 }],
+  });
+});

@@ -1,22 +1,27 @@
 import {
   findSequence,
   layersIn,
+  motionOf,
+  motionSchema,
   newSequence,
   picturesSeenIn,
   sequenceSchema,
   sequenceSettingsSchema,
+  stepsToKeys,
+  withMotion,
+  type Op,
   type Sequence,
   type SequenceNode,
 } from '@pegbar/model';
 import type { z } from 'zod';
 import { placeAt, placing, type RecordKind } from './record-kind.ts';
 
-const inputSchema = sequenceSettingsSchema.partial().extend(placing);
+const inputSchema = sequenceSettingsSchema.extend(motionSchema.shape).partial().extend(placing);
 type Input = z.infer<typeof inputSchema>;
 
 function recordOf(shotId: string, node: SequenceNode, position: number): Sequence {
   const { drawings: _drawings, order: _order, ...fields } = node;
-  return { ...fields, shotId, position };
+  return { ...fields, ...motionOf(node), shotId, position };
 }
 
 export const SEQUENCES: RecordKind<SequenceNode, Input, Input> = {
@@ -39,16 +44,20 @@ export const SEQUENCES: RecordKind<SequenceNode, Input, Input> = {
   ) => ({
     type: 'addSequence',
     place: placeAt(sequences, position),
-    sequence: newSequence({ ...fields, id, name }),
+    sequence: withMotion(newSequence({ ...fields, id, name }), {}),
   }),
 
-  update({ sequences }, sequence, { position, revision: _revision, ...set }) {
+  update({ sequences }, sequence, { position, revision: _revision, keys, parallax, pivot, ...set }) {
     const sequenceId = sequence.id;
     const others = sequences.filter((each) => each !== sequence);
-    const update = { type: 'updateSequence', sequenceId, set } as const;
-    if (position === undefined) return [update];
+    const updates: Op[] = [
+      { type: 'updateSequence', sequenceId, set },
+      { type: 'updateMotion', sequenceId, set: { parallax, pivot } },
+      ...(keys ? stepsToKeys(motionOf(sequence).keys, keys, sequenceId) : []),
+    ];
+    if (position === undefined) return updates;
     const place = { ...placeAt(others, position), order: sequence.order };
-    return [update, { type: 'moveSequence', sequenceId, place }];
+    return [...updates, { type: 'moveSequence', sequenceId, place }];
   },
 
   remove: (sequence) => ({

@@ -15,6 +15,7 @@ import {
   Repeat2,
   Ruler,
   SquareCheck,
+  Video,
 } from '@/ui/icons';
 import { useLayoutClass } from '@/ui/layout-class';
 import { Menu, type MenuItem } from '@/ui/menu';
@@ -42,6 +43,7 @@ export function OptionsMenu({
 
   const items: (MenuItem | false)[] = [
     ...(mayEdit ? [item('Add sequence', ListPlus), ...soundItems] : []),
+    mayEdit && { label: 'Animate camera', icon: Video, onPress: () => editor.motion.animate(null) },
     mayEdit && { ...item('Insert in-between', BetweenVerticalStart), disabled: !drawing },
     {
       label: 'Select drawings',

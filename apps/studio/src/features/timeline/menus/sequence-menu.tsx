@@ -15,6 +15,7 @@ import {
   Pencil,
   PencilRuler,
   Repeat,
+  Spline,
   Trash2,
 } from '@/ui/icons';
 import { Menu, type MenuItem } from '@/ui/menu';
@@ -23,7 +24,7 @@ import type { TimelineMenuProps } from './menu-props';
 import { OpacityPanel } from './opacity-panel';
 
 export function SequenceMenu({ sequenceId, ask, ...menu }: TimelineMenuProps & { sequenceId: string }) {
-  const { timeline, previews, cursor } = useEditor();
+  const { timeline, previews, cursor, motion } = useEditor();
   const mayEdit = useMayEdit();
   const { sequences } = previews.content;
   const sequence = findSequence(previews.content, sequenceId);
@@ -56,6 +57,7 @@ export function SequenceMenu({ sequenceId, ask, ...menu }: TimelineMenuProps & {
   const items: (MenuItem | false)[] = [
     { label: 'Rename', icon: Pencil, onPress: rename },
     { label: 'Opacity', icon: Blend, onPress: fade },
+    { label: 'Animate', icon: Spline, onPress: () => motion.animate(sequenceId) },
     { label: 'Loop', icon: Repeat, checked: loop, onPress: () => update({ loop: !loop }) },
     {
       label: 'Guide, not exported',
