@@ -2,7 +2,6 @@ import { expect } from '@playwright/test';
 import { spawn } from 'node:child_process';
 import { once } from 'node:events';
 import { readFile, writeFile } from 'node:fs/promises';
-import { createServer, type AddressInfo } from 'node:net';
 import { join } from 'node:path';
 import { ROOT } from '../../bin/launcher/places.mjs';
 
@@ -15,14 +14,6 @@ const ON_THIS_MACHINE = [
   'auto_https disable_redirects',
   'grace_period 100ms',
 ];
-
-export async function freePort(): Promise<number> {
-  const server = createServer().listen(0, '127.0.0.1');
-  await once(server, 'listening');
-  const { port } = server.address() as AddressInfo;
-  await once(server.close(), 'close');
-  return port;
-}
 
 /** Caddy with deploy/Caddyfile, from `port` to `serverPort`. It keeps its files in `folder`. */
 export async function startProxy(folder: string, port: number, serverPort: number) {

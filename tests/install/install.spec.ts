@@ -4,7 +4,8 @@ import { basename, join } from 'node:path';
 import { pathToFileURL } from 'node:url';
 import { ROOT } from '../../bin/launcher/places.mjs';
 import manifest from '../../package.json' with { type: 'json' };
-import { freePort, startProxy } from './https-proxy.ts';
+import { freePort } from '../cluster/engines/engine.ts';
+import { startProxy } from './https-proxy.ts';
 import { Installation, run } from './installation.ts';
 import { animate, ARTIST, deliver } from './main-job.ts';
 
