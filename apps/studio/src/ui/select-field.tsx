@@ -46,7 +46,9 @@ export function Select<Value>(props: SelectProps<Value> & { quiet?: boolean }) {
         <Text secondary={quiet && value === choices[0]?.value} numberOfLines={1} style={styles.chosen}>
           {chosen}
         </Text>
-        <Icon icon={ChevronDown} size={sizes.smallIcon} color={colors.textSecondary} />
+        <View>
+          <Icon icon={ChevronDown} size={sizes.smallIcon} color={colors.textSecondary} />
+        </View>
       </Touchable>
       {open && <Menu label={label} anchor={anchor} items={items} onClose={() => setOpen(false)} />}
     </>

@@ -8,6 +8,7 @@ import type { Session } from '@/features/sign-in/session';
 export const useShotDialog = create<{ open?: { kind: 'details' | 'nextStage'; shot: Shot } }>(() => ({}));
 
 export const openShotDetails = (shot: Shot) => useShotDialog.setState({ open: { kind: 'details', shot } });
+export const offerNextStage = (shot: Shot) => useShotDialog.setState({ open: { kind: 'nextStage', shot } });
 export const closeShotDialog = () => useShotDialog.setState({}, true);
 
 export async function changeShot(session: Session, shot: Shot, patch: Partial<Production>): Promise<void> {
@@ -15,7 +16,6 @@ export async function changeShot(session: Session, shot: Shot, patch: Partial<Pr
   if (patch.status && isMilestone(patch.status)) await sendUnsentWork(session, { ...shot, shot });
   const changed = await session.api.json<Shot>('PATCH', `/shots/${shot.id}`, patch);
   await refreshResources();
-  if (patch.status === 'approved' && stageAfter(changed.stage))
-    useShotDialog.setState({ open: { kind: 'nextStage', shot: changed } });
+  if (patch.status === 'approved' && stageAfter(changed.stage)) offerNextStage(changed);
   else if (useShotDialog.getState().open?.shot === shot) closeShotDialog();
 }

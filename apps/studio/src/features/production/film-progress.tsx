@@ -8,6 +8,7 @@ import {
 } from '@pegbar/model';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { CARD_GAP } from '@/ui/card-layout';
 import { useLayoutClass } from '@/ui/layout-class';
 import { Text } from '@/ui/text';
 import { colors, radius, space } from '@/ui/tokens';
@@ -54,7 +55,7 @@ function StageBar({ progress, allFrames }: { progress: StageProgress; allFrames:
           {STAGE_NAMES[stage]}
         </Text>
         <Text size="small" secondary tabular numberOfLines={1}>
-          {isPhone && words.length > 10 ? seconds(doneFrames) : words}
+          {isPhone ? seconds(doneFrames) : words}
         </Text>
       </View>
     </View>
@@ -64,8 +65,9 @@ function StageBar({ progress, allFrames }: { progress: StageProgress; allFrames:
 /** One bar for each stage, each as long as the film. It draws the same few views however many shots there are. */
 export function FilmProgress({ shots, leading }: { shots: readonly Shot[]; leading: ReactNode }) {
   const allFrames = shots.reduce((total, { frameCount }) => total + frameCount, 0);
+  const gap = useLayoutClass() === 'phone' ? space.sm : CARD_GAP;
   return (
-    <View role="group" aria-label="Progress by stage" style={styles.stages}>
+    <View role="group" aria-label="Progress by stage" style={[styles.stages, { gap }]}>
       {leading && <View style={styles.leading}>{leading}</View>}
       {progressByStage(shots).map((progress) => (
         <StageBar key={progress.stage} progress={progress} allFrames={allFrames} />
@@ -75,7 +77,7 @@ export function FilmProgress({ shots, leading }: { shots: readonly Shot[]; leadi
 }
 
 const styles = StyleSheet.create({
-  stages: { flexDirection: 'row', alignItems: 'center', gap: space.sm },
+  stages: { flexDirection: 'row', alignItems: 'center' },
   leading: { borderRadius: radius.control, backgroundColor: colors.control },
   stage: { flex: 1, gap: space.xs + 2 },
   bar: {

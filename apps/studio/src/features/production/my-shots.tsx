@@ -69,12 +69,14 @@ export function MyShots({ shots }: { shots: readonly AssignedShot[] }) {
         renderItem={({ item }) => <MyShot shot={item} />}
         contentContainerStyle={{ gap: space.md, paddingHorizontal: margin }}
       />
+      <View style={[styles.rule, { marginHorizontal: margin }]} />
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   section: { gap: space.sm },
+  rule: { height: 1, marginTop: space.md, backgroundColor: colors.panel },
   shot: {
     width: 324,
     flexDirection: 'row',

@@ -39,13 +39,15 @@ export function ShotFilters({ filmId, filter, onChange }: ShotFiltersProps) {
   ];
   return (
     <View style={styles.filters}>
-      <Select
-        quiet
-        label="Filter by status"
-        value={filter.status}
-        choices={STATUS_CHOICES}
-        onChange={(status) => onChange({ ...filter, status })}
-      />
+      <View>
+        <Select
+          quiet
+          label="Filter by status"
+          value={filter.status}
+          choices={STATUS_CHOICES}
+          onChange={(status) => onChange({ ...filter, status })}
+        />
+      </View>
       <Select
         quiet
         label="Filter by person"

@@ -1,10 +1,19 @@
-import { maySetStatus, STATUS_NAMES, STATUSES, type Role, type Shot, type Status } from '@pegbar/model';
+import {
+  maySetStatus,
+  STAGE_NAMES,
+  stageAfter,
+  STATUS_NAMES,
+  STATUSES,
+  type Role,
+  type Shot,
+  type Status,
+} from '@pegbar/model';
 import { changeResource } from '@/features/server-data/change-resource';
 import { useSession } from '@/features/sign-in/session';
-import { CircleCheck, ClipboardList, RotateCcw, Send } from '@/ui/icons';
+import { ChevronsRight, CircleCheck, ClipboardList, RotateCcw, Send } from '@/ui/icons';
 import type { MenuItem } from '@/ui/menu';
 import type { Choice } from '@/ui/select-field';
-import { changeShot, openShotDetails } from './change-shot';
+import { changeShot, offerNextStage, openShotDetails } from './change-shot';
 
 export const statusChoices = (role: Role): Choice<Status>[] =>
   STATUSES.map((value) => ({ value, label: STATUS_NAMES[value], disabled: !maySetStatus(role, value) }));
@@ -25,7 +34,13 @@ export function useSetStatus(shot: Shot): (status: Status) => void {
 /** For a shot's menu: what this person would usually do next. */
 export function useNextStepItems(shot: Shot, role: Role): MenuItem[] {
   const setStatus = useSetStatus(shot);
-  if (shot.status === 'approved') return [];
+  if (shot.status === 'approved') {
+    const next = stageAfter(shot.stage);
+    if (!next || role !== 'admin') return [];
+    return [
+      { label: `Start ${STAGE_NAMES[next]}…`, icon: ChevronsRight, onPress: () => offerNextStage(shot) },
+    ];
+  }
   if (shot.status !== 'inReview')
     return [{ label: 'Submit for review', icon: Send, onPress: () => setStatus('inReview') }];
   if (role !== 'admin') return [];
