@@ -66,7 +66,7 @@ export class GuestInk {
 
   constructor(parts: GuestInkParts) {
     const { graphics, images, previews, strokes, screen, clock } = parts;
-    const isInSight = ({ begin }: GuestStroke) => this.#inSight.has(begin.drawingId);
+    const isInSight = (stroke: GuestStroke) => this.#isInSight(stroke);
     // The drawing that a stroke sets up may be about to come into sight.
     const mayShow = (stroke: GuestStroke) => isInSight(stroke) || (stroke.begin.setup && !stroke.isBehind);
     this.#parts = parts;
@@ -86,14 +86,19 @@ export class GuestInk {
     this.#held.dispose();
   }
 
+  /** Its layer may be in sight in another drawing, which is linked with its own. */
+  #isInSight({ begin }: GuestStroke): boolean {
+    return this.#inSight.has(begin.drawingId) || this.#inSight.has(begin.layerId);
+  }
+
   #sceneAt(frameOf: FrameOf): GuestScene {
     const drawings = drawingsInSight(this.strokes.content, frameOf);
     const layers = drawings.flatMap((drawing) => drawing.layers);
-    this.#inSight = new Set(drawings.map(({ id }) => id));
+    this.#inSight = new Set([...drawings, ...layers].map(({ id }) => id));
     const held = this.#held.among(layers, this.strokes.all.length > 0 || this.#parts.hasCompany());
     this.strokes.drop(({ isSaved, begin }) => isSaved && !held.has(begin.layerId));
 
-    const inSight = this.strokes.all.filter(({ begin }) => this.#inSight.has(begin.drawingId));
+    const inSight = this.strokes.all.filter((stroke) => this.#isInSight(stroke));
     const showing = this.#showingAmong(inSight);
     const hasRoom = this.strokes.all.reduce((sum, { inkedPx }) => sum + inkedPx, 0) < MOST_INKED_PX;
     const hasChanged = hasRoom && this.#takeTurns(showing);
