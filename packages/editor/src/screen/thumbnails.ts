@@ -23,10 +23,12 @@ const BUDGET_BYTES = 8 * 1024 * 1024;
 const PAUSE_MS = 200;
 /** A drawing with little on it is shown closer, but never so close that its place in the frame is lost. */
 const MOST_ZOOM = 2;
+/** Near enough to tell one mouth from another. */
+const CLOSE = { heightPx: 108, mostZoom: 12 };
 const SHAPE = 4 / 3;
 
-/** A large one shows the whole canvas, so that two can be compared. */
-type ThumbnailSize = 'small' | 'large';
+/** A large one shows the whole canvas, so that two can be compared. A close one shows only the ink, however small. */
+type ThumbnailSize = 'small' | 'close' | 'large';
 
 const fingerprintOf = (steps: readonly DrawStep[], size: ThumbnailSize) => size + stepsFingerprint(steps);
 
@@ -41,7 +43,7 @@ interface ThumbnailParts extends Pick<Editing, 'graphics' | 'images' | 'canvasSi
 }
 
 /** The part of the frame around some ink, or of the stage if none of it is in the frame. */
-function framing(size: Size, inkBounds: Rect | undefined): Rect {
+function framing(size: Size, inkBounds: Rect | undefined, mostZoom: number): Rect {
   const frame = rectOfSize(size);
   const isOutside = inkBounds && !intersectionOf(inkBounds, frame);
   const canvas = isOutside ? widened(inkBounds, Math.min(size.width, size.height) / MOST_ZOOM / 2) : frame;
@@ -49,7 +51,7 @@ function framing(size: Size, inkBounds: Rect | undefined): Rect {
   const wanted = Math.max(
     1.1 * ink.height,
     (1.1 * ink.width) / SHAPE,
-    Math.min(canvas.width, canvas.height) / MOST_ZOOM,
+    Math.min(canvas.width, canvas.height) / mostZoom,
   );
   const [width, height] = [Math.min(wanted * SHAPE, canvas.width), Math.min(wanted, canvas.height)];
   const x = Math.max(canvas.x, Math.min(ink.x + (ink.width - width) / 2, canvas.x + canvas.width - width));
@@ -141,8 +143,11 @@ export class Thumbnails {
   #draw(steps: readonly DrawStep[], size: ThumbnailSize): string {
     const { graphics, images, canvasSize } = this.#parts;
     const isLarge = size === 'large';
-    const shown = isLarge ? rectOfSize(canvasSize) : framing(canvasSize, boundsOfSteps(this.#parts, steps));
-    const [mostWidth, mostHeight] = isLarge ? [LARGE_SIDE_PX, LARGE_SIDE_PX] : [HEIGHT_PX * SHAPE, HEIGHT_PX];
+    const { heightPx, mostZoom } = size === 'close' ? CLOSE : { heightPx: HEIGHT_PX, mostZoom: MOST_ZOOM };
+    const shown = isLarge
+      ? rectOfSize(canvasSize)
+      : framing(canvasSize, boundsOfSteps(this.#parts, steps), mostZoom);
+    const [mostWidth, mostHeight] = isLarge ? [LARGE_SIDE_PX, LARGE_SIDE_PX] : [heightPx * SHAPE, heightPx];
     const scale = Math.min(mostWidth / shown.width, mostHeight / shown.height);
     const [width, height] = [
       Math.max(1, Math.floor(shown.width * scale)),

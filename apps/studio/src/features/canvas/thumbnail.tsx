@@ -7,7 +7,7 @@ import { colors } from '@/ui/tokens';
 
 interface ThumbnailProps {
   layers: readonly LayerNode[];
-  size?: 'small' | 'large';
+  size?: 'small' | 'close' | 'large';
   style: StyleProp<ViewStyle>;
 }
 

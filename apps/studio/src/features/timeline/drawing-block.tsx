@@ -7,6 +7,7 @@ import { Icon } from '@/ui/icon';
 import { EyeOff } from '@/ui/icons';
 import { Text } from '@/ui/text';
 import { colors, radius, space } from '@/ui/tokens';
+import { LinkBadge } from './link-badge';
 import { SurfaceButton } from './surface-button';
 import { BLOCK_INSET, BLOCK_RADIUS, MARK_COLORS, SELECTED_BLOCK } from './timeline-styles';
 import { ROW_HEIGHT } from './timeline-view';
@@ -14,6 +15,7 @@ import { ROW_HEIGHT } from './timeline-view';
 /** A narrower drawing has no block of its own, and no picture. */
 export const NARROWEST_BLOCK = 20;
 const THUMBNAIL_WIDTH = 44;
+const LINK_ICON_FROM_WIDTH = 40;
 const HOLD_SHOWN_FROM_WIDTH = 76;
 
 interface DrawingBlockProps {
@@ -24,10 +26,11 @@ interface DrawingBlockProps {
   width: number;
   selected: boolean;
   carried: boolean;
+  linkLetter: string | undefined;
 }
 
 export const DrawingBlock = memo(function DrawingBlock(props: DrawingBlockProps) {
-  const { drawing, number, left, width, selected, carried } = props;
+  const { drawing, number, left, width, selected, carried, linkLetter } = props;
   const { timeline, cursor, playback } = useEditor();
   const { id, holdFrames, hidden, mark, layers } = drawing;
 
@@ -39,7 +42,15 @@ export const DrawingBlock = memo(function DrawingBlock(props: DrawingBlockProps)
 
   return (
     <SurfaceButton
-      label={[`Drawing ${number}`, `hold ${holdFrames}`, mark, hidden && 'hidden'].filter(Boolean).join(', ')}
+      label={[
+        `Drawing ${number}`,
+        `hold ${holdFrames}`,
+        mark,
+        hidden && 'hidden',
+        linkLetter && `linked as ${linkLetter}`,
+      ]
+        .filter(Boolean)
+        .join(', ')}
       isCurrent={(state) => state.drawing?.id === id}
       selected={selected}
       onActivate={activate}
@@ -51,6 +62,9 @@ export const DrawingBlock = memo(function DrawingBlock(props: DrawingBlockProps)
           <Thumbnail layers={layers} style={[StyleSheet.absoluteFill, hidden && styles.hidden]} />
           {selected && <View style={styles.tint} />}
           {hidden && <Icon icon={EyeOff} size={14} />}
+          {linkLetter && (
+            <LinkBadge letter={linkLetter} withIcon={width >= LINK_ICON_FROM_WIDTH} style={styles.link} />
+          )}
         </View>
         {width >= HOLD_SHOWN_FROM_WIDTH && (
           <Text size="small" secondary={!selected} tabular maxFontSizeMultiplier={1}>
@@ -90,6 +104,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
   },
+  link: { left: -2, bottom: -3 },
   hidden: { opacity: 0.15 },
   tint: { position: 'absolute', inset: 0, borderRadius: 4, backgroundColor: `${colors.accent}59` },
   // They differ in shape as well as in colour.

@@ -10,9 +10,12 @@ export interface PlacedDrawing {
   readonly left: number;
   readonly width: number;
   readonly selected: boolean;
+  /** If it is linked with others. */
+  readonly linkLetter: string | undefined;
 }
 
 const MARK_HEIGHT = 8;
+const LINK_HEIGHT = 3;
 const GAP_FROM_WIDTH = 3;
 
 /** Zoomed out, a row shows thousands of drawings, so these are drawn as a few paths. */
@@ -21,14 +24,13 @@ export function NarrowBlocks({ blocks }: { blocks: readonly PlacedDrawing[] }) {
   if (!first || !last) return null;
 
   const paths = new Map<string, string>(
-    [FAINT_LINE, colors.control, SELECTED_BLOCK, ...Object.values(MARK_COLORS)].map((color) => [color, '']),
+    [FAINT_LINE, colors.control, SELECTED_BLOCK, ...Object.values(MARK_COLORS), colors.information].map(
+      (color) => [color, ''],
+    ),
   );
-  for (const { drawing, left, width, selected } of blocks) {
-    const add = (color: string, across: number, height: number) =>
-      paths.set(
-        color,
-        `${paths.get(color)}M${left - first.left} ${BLOCK_INSET}h${across}v${height}h-${across}z`,
-      );
+  for (const { drawing, left, width, selected, linkLetter } of blocks) {
+    const add = (color: string, across: number, height: number, top = BLOCK_INSET) =>
+      paths.set(color, `${paths.get(color)}M${left - first.left} ${top}h${across}v${height}h-${across}z`);
     const inner = width >= GAP_FROM_WIDTH ? width - 1 : width;
     add(
       selected ? SELECTED_BLOCK : drawing.hidden ? colors.control : FAINT_LINE,
@@ -36,6 +38,7 @@ export function NarrowBlocks({ blocks }: { blocks: readonly PlacedDrawing[] }) {
       ROW_HEIGHT - 2 * BLOCK_INSET,
     );
     if (drawing.mark) add(MARK_COLORS[drawing.mark], Math.max(2, inner), MARK_HEIGHT);
+    if (linkLetter) add(colors.information, inner, LINK_HEIGHT, ROW_HEIGHT - BLOCK_INSET - LINK_HEIGHT);
   }
   return (
     <Svg

@@ -3,6 +3,7 @@ import { drawingIndexAt, sequenceLength, shotLength, startFrames, type SequenceN
 import { memo, useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
+import { useShallow } from 'zustand/react/shallow';
 import { useEditor } from '@/features/editor/editor-context';
 import { useMayEdit } from '@/features/locks/use-may-edit';
 import { KeyTicks } from '@/features/motion/key-marks';
@@ -18,7 +19,14 @@ import { BLOCK_RADIUS, FAINT_LINE } from './timeline-styles';
 import { ROW_HEIGHT, useFramesInSight, useFrameWidth, useLeftOfFrame } from './timeline-view';
 
 function useDrawingsInSight(sequence: SequenceNode): PlacedDrawing[] {
-  const selected = useStore(useEditor().cursor.state, (state) =>
+  const { cursor, previews, timeline } = useEditor();
+  // A drawing may be linked with one of another sequence, which changes without this one.
+  const linked = useStore(
+    previews.state,
+    useShallow(() => sequence.drawings.filter((each) => timeline.showingsOf(each) > 1)),
+  );
+  const linkedIds = useMemo(() => new Set(linked.map(({ id }) => id)), [linked]);
+  const selected = useStore(cursor.state, (state) =>
     state.sequence?.id === sequence.id ? state.selectedDrawings : undefined,
   );
   const selectedIds = useMemo(() => new Set(selected?.map(({ id }) => id)), [selected]);
@@ -32,6 +40,7 @@ function useDrawingsInSight(sequence: SequenceNode): PlacedDrawing[] {
     left: leftOf(starts[from + i]!),
     width: drawing.holdFrames * frameWidth,
     selected: selectedIds.has(drawing.id),
+    linkLetter: linkedIds.has(drawing.id) ? timeline.celLetterOf(sequence, drawing) : undefined,
   }));
 }
 

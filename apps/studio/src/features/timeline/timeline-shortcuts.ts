@@ -50,6 +50,7 @@ const DRAWING_SHORTCUTS = {
       cursor.current.drawing && timeline.insertInBetween(cursor.current.drawing.id),
   },
   'Duplicate drawing': { combos: ['d'], run: (editor) => editor.timeline.duplicateDrawing(atHand(editor)) },
+  'Repeat drawing': { combos: ['shift+d'], run: ({ timeline }) => timeline.toggleRepeating() },
   'Delete drawing': {
     combos: ['shift+delete', 'shift+backspace'],
     run: (editor) => editor.timeline.deleteDrawing(atHand(editor)),

@@ -14,6 +14,7 @@ import { colors, space } from '@/ui/tokens';
 import { DragMarks } from './drag-marks';
 import { SurfaceMenus } from './menus/surface-menus';
 import { OverTracks } from './over-tracks';
+import { RepeatBar } from './repeat-bar';
 import { useRowsHeight } from './resize-grip';
 import { Ruler } from './ruler';
 import { PasteProgress, SelectionBar } from './selection-bar';
@@ -61,6 +62,7 @@ export function Timeline() {
       <View role="region" aria-label="Timeline" style={styles.timeline}>
         <PasteProgress />
         <SelectionBar />
+        <RepeatBar />
         {(hasRoomForBoth || !isSelecting) && <Transport />}
         <View>
           <SurfaceArea

@@ -14,6 +14,7 @@ import {
   BetweenVerticalStart,
   ChevronsLeft,
   ChevronsRight,
+  Link,
   Magnet,
   Pause,
   Play,
@@ -108,6 +109,8 @@ function Modes() {
 export const Transport = memo(function Transport() {
   const [addDrawing, addSequence] = [useCommand('Add drawing'), useCommand('Add sequence')];
   const inBetween = useCommand('Insert in-between');
+  const repeat = useCommand('Repeat drawing');
+  const isRepeating = useStore(useEditor().timeline.repeating, ({ isOpen }) => isOpen);
   const soundItems = useSoundMenuItems();
   const mayEdit = useMayEdit();
   const isPhone = useLayoutClass() === 'phone';
@@ -125,6 +128,7 @@ export const Transport = memo(function Transport() {
           <Button kind="quiet" icon={Plus} label={addSequence.label} onPress={addSequence.onPress} />
         )}
         {mayEdit && isWide && <IconButton {...inBetween} icon={BetweenVerticalStart} />}
+        {mayEdit && isWide && <IconButton {...repeat} icon={Link} open={isRepeating} />}
         {mayEdit && isPhone && <IconButton {...addDrawing} icon={Plus} />}
         {mayEdit && !isPhone && <Button icon={Plus} label={addDrawing.label} onPress={addDrawing.onPress} />}
         <MenuButton label="Timeline options" menu={OptionsMenu} menuProps={{ soundItems }} />

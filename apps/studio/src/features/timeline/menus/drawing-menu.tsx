@@ -18,6 +18,7 @@ import {
   SquareCheck,
   Timer,
   Trash2,
+  Unlink,
 } from '@/ui/icons';
 import { Menu, type MenuItem } from '@/ui/menu';
 import { counted } from '@/ui/wording';
@@ -71,6 +72,8 @@ export function DrawingMenu({ drawingId, ask, ...menu }: TimelineMenuProps & { d
     onPress: () => timeline.pasteDrawings(ids.at(-1)),
   };
 
+  const unlink = { label: 'Unlink', icon: Unlink, onPress: () => timeline.unlinkDrawings(ids) };
+
   const items: MenuItem[] = [
     selecting,
     {
@@ -82,6 +85,7 @@ export function DrawingMenu({ drawingId, ask, ...menu }: TimelineMenuProps & { d
     markItem('Key', 'key', Diamond),
     markItem('Breakdown', 'breakdown', Circle),
     { label: 'Duplicate', icon: CopyPlus, onPress: () => timeline.duplicateDrawing(ids) },
+    ...(drawings.some((each) => timeline.showingsOf(each) > 1) ? [unlink] : []),
     copy,
     ...(session.getState().copied ? [paste] : []),
     {

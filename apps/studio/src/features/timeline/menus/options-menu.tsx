@@ -9,6 +9,7 @@ import {
   ChevronsRight,
   ChevronUp,
   ClipboardPaste,
+  Link,
   ListPlus,
   Magnet,
   Maximize2,
@@ -45,6 +46,7 @@ export function OptionsMenu({
     ...(mayEdit ? [item('Add sequence', ListPlus), ...soundItems] : []),
     mayEdit && { label: 'Animate camera', icon: Video, onPress: () => editor.motion.animate(null) },
     mayEdit && { ...item('Insert in-between', BetweenVerticalStart), disabled: !drawing },
+    mayEdit && { ...item('Repeat drawing', Link), checked: timeline.repeating.getState().isOpen },
     {
       label: 'Select drawings',
       icon: SquareCheck,
