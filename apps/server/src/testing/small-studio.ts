@@ -8,11 +8,11 @@ import { checkData } from '../features/backup/check-data.ts';
 import { signedIn } from './client.ts';
 import { newShot } from './new-shot.ts';
 import { makePng } from './png.ts';
-import { startTestServer } from './test-server.ts';
+import { startTestServer, type TestServer } from './test-server.ts';
 
 /** A running server with a painted shot, a named version that alone holds an earlier picture, and a brush tip. */
-export async function smallStudio() {
-  const server = await startTestServer();
+export async function smallStudio({ embedded = false } = {}) {
+  const server = await startTestServer({}, { embedded });
   const admin = await signedIn(server, 'admin@example.com');
   const shot = await newShot(admin);
   const [earlier, picture] = [await shot.upload(1), await shot.upload(2)];
@@ -26,15 +26,16 @@ export async function smallStudio() {
 
 export type SmallStudio = Awaited<ReturnType<typeof smallStudio>>;
 
-export async function studioForThisTest(): Promise<SmallStudio> {
-  const studio = await smallStudio();
+export async function studioForThisTest({ embedded = false } = {}): Promise<SmallStudio> {
+  const studio = await smallStudio({ embedded });
   onTestFinished(() => studio.server.close());
   return studio;
 }
 
-export async function problemsIn(dataDir: string): Promise<string[]> {
+export async function problemsIn(data: string | TestServer): Promise<string[]> {
+  const place = typeof data === 'string' ? data : (data.services.settings.cluster ?? data.dataDir);
   const problems: string[] = [];
-  await checkData(dataDir, (problem) => problems.push(problem));
+  await checkData(place, (problem) => problems.push(problem));
   return problems;
 }
 

@@ -1,11 +1,10 @@
 import type { MemberFilm } from '@pegbar/model';
 import { randomUUID } from 'node:crypto';
-import { existsSync } from 'node:fs';
-import { join } from 'node:path';
 import { afterEach, beforeEach, expect, test } from 'vitest';
 import { signedIn } from '../../testing/client.ts';
 import { startTestServer, type TestServer } from '../../testing/index.ts';
 import { newShot } from '../../testing/new-shot.ts';
+import { whichStored } from '../../testing/stored-keys.ts';
 import { COLLECT_FILES } from '../media/collector.ts';
 
 let server: TestServer;
@@ -25,12 +24,12 @@ test("deleting an account removes its sign-ins, its tips and the films that were
   const png = Buffer.from(await (await ada.send('GET', `/media/${picture.bitmapKey}`)).arrayBuffer());
   const tip = `users/${ada.user.id}/tips/${randomUUID()}.png`;
   await ada.json('PUT', `/media/${tip}`, png);
-  const onDisk = () => [tip, picture.bitmapKey].map((key) => existsSync(join(server.dataDir, key)));
-  expect(onDisk()).toEqual([true, true]);
+  const stored = () => whichStored(server, [tip, picture.bitmapKey!]);
+  expect(await stored()).toEqual([true, true]);
 
   expect((await ada.send('DELETE', '/me')).status).toBe(204);
   await server.services.chores.run(COLLECT_FILES);
-  expect(onDisk()).toEqual([false, false]);
+  expect(await stored()).toEqual([false, false]);
   const again = await signedIn(server, 'ada@example.com');
   expect(await again.json('GET', '/films')).toEqual([]);
   expect((await elsewhere.problem('GET', '/me')).status).toBe(401);

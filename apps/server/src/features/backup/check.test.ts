@@ -1,3 +1,4 @@
+import Sqlite from 'better-sqlite3';
 import { rmSync } from 'node:fs';
 import { cp, open, readdir, rm, truncate, writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
@@ -34,9 +35,13 @@ async function copyOfData(): Promise<string> {
   return dataDir;
 }
 
-async function wipeLastPage(dataDir: string): Promise<void> {
-  const file = await open(join(dataDir, 'pegbar.sqlite'), 'r+');
-  await file.write(Buffer.alloc(4096, 0xee), 0, 4096, (await file.stat()).size - 4096);
+async function wipePageOfLayers(dataDir: string): Promise<void> {
+  const path = join(dataDir, 'pegbar.sqlite');
+  const sqlite = new Sqlite(path);
+  const page = sqlite.prepare(`select rootpage from sqlite_schema where name = 'layers'`).pluck().get();
+  sqlite.close();
+  const file = await open(path, 'r+');
+  await file.write(Buffer.alloc(4096, 0xee), 0, 4096, (Number(page) - 1) * 4096);
   await file.close();
 }
 
@@ -57,7 +62,7 @@ test.each<[string, Damage, RegExp]>([
     /2.png has changed/,
   ],
   ['a key that climbs out', inDatabase(`update brushTips set key = '../x.png'`), /is not a file's key/],
-  ['a broken page', wipeLastPage, /^The database is damaged: /],
+  ['a broken page', wipePageOfLayers, /^The database is damaged: /],
   [
     'a broken foreign key',
     inDatabase('delete from users'),

@@ -2,20 +2,23 @@ import { openZip } from '@pegbar/formats/archive';
 import { readShotFolder } from '@pegbar/formats/shot-folder';
 import { layersIn, type ExportJob, type MemberFilm, type SignedLink } from '@pegbar/model';
 import { existsSync } from 'node:fs';
-import fs, { readdir, rm, truncate, writeFile } from 'node:fs/promises';
+import fs, { readdir, truncate, writeFile } from 'node:fs/promises';
 import { syncBuiltinESMExports } from 'node:module';
 import { join } from 'node:path';
 import { afterEach, beforeEach, expect, onTestFinished, test, vi } from 'vitest';
 import { DAY_MS, MINUTE_MS } from '../../platform/clock.ts';
+import { storePieces } from '../../platform/file-pieces.ts';
 import { clientOf, signedIn, type Client } from '../../testing/client.ts';
 import { endOfExport, finishedExport } from '../../testing/finished-export.ts';
 import { newShot } from '../../testing/new-shot.ts';
 import { problemsIn, smallStudio, storedIn, type SmallStudio } from '../../testing/small-studio.ts';
+import { isStored, keysStoredIn } from '../../testing/stored-keys.ts';
 import { tempFolder } from '../../testing/temp-folder.ts';
 import { restoreBackup } from '../backup/restore-backup.ts';
 import { writeBackup } from '../backup/write-backup.ts';
 import { COLLECT_FILES } from '../media/collector.ts';
 import { CLAIM_MS, claimNext } from './claims.ts';
+import { claimsWithSharedResults, sharedResultFolder } from './cluster/shared-results.ts';
 import { QUEUE_TOPIC } from './export-rows.ts';
 import { CLEAR_EXPORTS } from './workers.ts';
 
@@ -35,7 +38,12 @@ const start = (as: Client = studio.admin, path = shotPath) =>
 const linkTo = async ({ id }: ExportJob, as: Client = studio.admin) =>
   (await as.json<SignedLink>('POST', `/exports/${id}/link`)).path;
 const follow = (link: string, headers = {}) => fetch(studio.server.address + link, { headers });
-const workFolders = () => readdir(join(studio.server.dataDir, 'exports', 'work'));
+const workFolders = async () => [
+  ...(await readdir(join(studio.server.dataDir, 'exports', 'work'))),
+  ...(studio.server.services.settings.cluster
+    ? await claimsWithSharedResults(studio.server.services.files)
+    : []),
+];
 const rowsOf = (table: 'exports' | 'exportSources') =>
   studio.server.services.database.read((db) => db.selectFrom(table).selectAll().execute());
 
@@ -60,7 +68,7 @@ async function tidy(): Promise<void> {
     await studio.server.services.chores.run(chore);
 }
 
-/** Makes a result large, as a sparse file. */
+/** Makes a result large. */
 async function inflate({ id }: ExportJob, sizeBytes: number): Promise<void> {
   const { claimId } = await studio.server.services.database.write((db) =>
     db
@@ -70,7 +78,13 @@ async function inflate({ id }: ExportJob, sizeBytes: number): Promise<void> {
       .returning('claimId')
       .executeTakeFirstOrThrow(),
   );
-  await truncate(join(studio.server.dataDir, 'exports', 'work', claimId!, 'result.pegbar'), sizeBytes);
+  const { settings, files } = studio.server.services;
+  if (!settings.cluster)
+    return truncate(join(settings.dataDir, 'exports', 'work', claimId!, 'result.pegbar'), sizeBytes);
+  const [path, folder] = [join(await tempFolder(), 'large'), sharedResultFolder(claimId!)];
+  await writeFile(path, Buffer.alloc(sizeBytes));
+  await files.removeFolder(folder);
+  await storePieces(files, folder, path, new AbortController().signal);
 }
 
 async function newArtist() {
@@ -116,7 +130,7 @@ test('what cannot be exported is refused at once, and leaves nothing', async () 
   expect((await admin.problem('POST', `/films/${empty.id}/exports`, PEGBAR)).detail).toMatch(/no shots/);
   expect((await admin.problem('POST', `${shotPath}/exports`, { format: 'avi' })).status).toBe(400);
   await tidy();
-  expect([await rowsOf('exports'), await rowsOf('exportSources'), await problemsIn(server.dataDir)]).toEqual([
+  expect([await rowsOf('exports'), await rowsOf('exportSources'), await problemsIn(server)]).toEqual([
     [],
     [],
     [],
@@ -136,7 +150,7 @@ test('an export is of the film as it was, though its shot is deleted while it wa
   await shot.send({ ops: [shot.hold(9)] });
   await admin.send('DELETE', shotPath);
   await server.services.chores.run(COLLECT_FILES);
-  expect(await problemsIn(server.dataDir)).toEqual([]);
+  expect(await problemsIn(server)).toEqual([]);
   held.release();
 
   const { documents, film } = await readShotFolder(await unzipped(await endOfExport(admin, job.id)), 'Film');
@@ -144,7 +158,7 @@ test('an export is of the film as it was, though its shot is deleted while it wa
   expect([film?.title, sequences[0]!.drawings[0]!.holdFrames]).toEqual(['Pilot', 5]);
   expect((await documents[0]!.readFile(layersIn(sequences)[0]!.bitmapKey!)).length).toBeGreaterThan(0);
   await tidy();
-  expect([existsSync(join(server.dataDir, key)), await problemsIn(server.dataDir)]).toEqual([false, []]);
+  expect([await isStored(server, key), await problemsIn(server)]).toEqual([false, []]);
 });
 
 test('a shot that changes while its film is being copied is copied again', async () => {
@@ -172,7 +186,7 @@ test('a living shot keeps the pictures that an undo may need, after an export ha
   await shot.send({ ops: [shot.paint(next, shot.picture(2))] });
   held.release();
   await tidy();
-  expect([existsSync(join(server.dataDir, key)), await rowsOf('exportSources')]).toEqual([true, []]);
+  expect([await isStored(server, key), await rowsOf('exportSources')]).toEqual([true, []]);
 });
 
 test('cancelling stops the work and clears it away, and the queue is bounded', async () => {
@@ -247,7 +261,7 @@ test.each([
 });
 
 test('a failure is told in a sentence, with no path of the server', async () => {
-  await rm(join(studio.server.dataDir, studio.key));
+  await studio.server.services.files.remove(studio.key);
   const job = await finishedExport(studio.admin, shotPath, { format: 'png' });
   expect(job).toMatchObject({
     status: 'failed',
@@ -323,7 +337,7 @@ test('removing a member ends their exports, downloads and links for good', async
   held.release();
   await tidy();
   expect([(await follow(link)).status, await artist.json('GET', '/exports')]).toEqual([404, []]);
-  expect([await workFolders(), await problemsIn(server.dataDir)]).toEqual([[], []]);
+  expect([await workFolders(), await problemsIn(server)]).toEqual([[], []]);
 });
 
 test('a result goes after a day, and a deleted film leaves nothing', async () => {
@@ -337,7 +351,12 @@ test('a result goes after a day, and a deleted film leaves nothing', async () =>
 
   await admin.send('DELETE', `/films/${shot.filmId}`);
   await tidy();
-  expect(Object.keys(await storedIn(server.dataDir))).toEqual([tipKey]);
+  const inBucket = await Promise.all(
+    ['films', 'users', 'exports'].map((folder) => keysStoredIn(server, folder)),
+  );
+  expect([...new Set([...Object.keys(await storedIn(server.dataDir)), ...inBucket.flat()])]).toEqual([
+    tipKey,
+  ]);
   expect(await readdir(join(server.dataDir, 'exports', 'cache'))).toEqual([]);
 });
 
@@ -345,7 +364,7 @@ test('a backup made during an export restores to sound data, with no exports', a
   const [folder, held] = [await tempFolder(), holdExports()];
   await start();
   await held.reached();
-  await writeBackup(studio.server.dataDir, join(folder, 'backup'));
+  await writeBackup(studio.server.services.settings.cluster ?? studio.server.dataDir, join(folder, 'backup'));
   held.release();
   await restoreBackup(join(folder, 'backup'), join(folder, 'data'));
   expect([await problemsIn(join(folder, 'data')), existsSync(join(folder, 'data', 'exports'))]).toEqual([

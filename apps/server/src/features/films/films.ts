@@ -42,6 +42,13 @@ async function filmsOf(db: Queries, userId: string, onlyId?: string): Promise<Me
     )
     .select((outer) =>
       outer
+        .selectFrom('shots')
+        .select((shot) => shot.fn.max('shots.updatedAt').as('at'))
+        .whereRef('shots.filmId', '=', 'films.id')
+        .as('shotUpdatedAt'),
+    )
+    .select((outer) =>
+      outer
         .selectFrom('members as team')
         .select(outer.fn.countAll().as('count'))
         .whereRef('team.filmId', '=', 'films.id')
@@ -49,11 +56,11 @@ async function filmsOf(db: Queries, userId: string, onlyId?: string): Promise<Me
     )
     .where('members.userId', '=', userId)
     .$if(onlyId !== undefined, (query) => query.where('members.filmId', '=', onlyId!))
-    .orderBy('films.updatedAt', 'desc')
     .orderBy('films.id')
     .execute();
-  return rows.map(({ shotId, revision, shotCount, memberCount, ...film }) => ({
+  return rows.map(({ shotId, revision, shotCount, memberCount, shotUpdatedAt, ...film }) => ({
     ...film,
+    updatedAt: shotUpdatedAt && shotUpdatedAt > film.updatedAt ? shotUpdatedAt : film.updatedAt,
     shotCount: Number(shotCount),
     memberCount: Number(memberCount),
     cover: shotId === null || revision === null ? null : { shotId, revision },
@@ -61,8 +68,8 @@ async function filmsOf(db: Queries, userId: string, onlyId?: string): Promise<Me
 }
 
 /** The last changed comes first. */
-export function listFilms(db: Queries, userId: string): Promise<MemberFilm[]> {
-  return filmsOf(db, userId);
+export async function listFilms(db: Queries, userId: string): Promise<MemberFilm[]> {
+  return (await filmsOf(db, userId)).sort((a, b) => Date.parse(b.updatedAt) - Date.parse(a.updatedAt));
 }
 
 export async function requireFilm(db: Queries, userId: string, filmId: string): Promise<MemberFilm> {

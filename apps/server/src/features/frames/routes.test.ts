@@ -2,8 +2,6 @@ import { createCanvas, loadImage, type SKRSContext2D } from '@napi-rs/canvas';
 import { formatBitmapKey, shotSnapshotSchema } from '@pegbar/model';
 import { startTestServer } from '@pegbar/server/testing';
 import { randomUUID } from 'node:crypto';
-import { rm, truncate } from 'node:fs/promises';
-import { join } from 'node:path';
 import { afterAll, expect, test } from 'vitest';
 
 const WHITE = [255, 255, 255, 255];
@@ -118,7 +116,7 @@ test('a held drawing is drawn once, and a change shows at once', async () => {
   const layer = await uploadedLayer(square('#ff0000'));
   const { frames, sequence, apply } = await shotWith([layer]);
   await pictureAt(`${frames}/1.png`);
-  await rm(join(server.dataDir, layer.bitmapKey));
+  await server.services.files.remove(layer.bitmapKey);
   expect((await pictureAt(`${frames}/2.png`)).pixel(300, 300)).toEqual([255, 0, 0, 255]);
   await apply({ type: 'updateSequence', sequenceId: sequence.id, set: { hidden: true } });
   expect((await pictureAt(`${frames}/2.png`)).pixel(300, 300)).toEqual(WHITE);
@@ -156,8 +154,11 @@ test('only members see a frame, even one that is cached', async () => {
 test('a damaged or missing file is named, and other frames still draw', async () => {
   const [damaged, missing] = [await uploadedLayer(square('red')), await uploadedLayer(square('red'))];
   const { frames } = await shotWith([damaged], [missing], [await uploadedLayer(square('#0000ff'))]);
-  await truncate(join(server.dataDir, damaged.bitmapKey), 200);
-  await rm(join(server.dataDir, missing.bitmapKey));
+  const { files } = server.services;
+  const whole = (await files.read(damaged.bitmapKey))!;
+  await files.remove(damaged.bitmapKey);
+  await files.putOnce(damaged.bitmapKey, whole.subarray(0, 200));
+  await server.services.files.remove(missing.bitmapKey);
   expect(await problemAt(`${frames}/1.png`)).toMatchObject({
     status: 500,
     detail: expect.stringContaining(`${damaged.bitmapKey} is damaged`),

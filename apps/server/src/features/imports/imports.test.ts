@@ -18,6 +18,7 @@ import { newShot } from '../../testing/new-shot.ts';
 import { newTeam } from '../../testing/new-team.ts';
 import { makePng } from '../../testing/png.ts';
 import { makeWav } from '../../testing/sound-files.ts';
+import { keysStoredIn } from '../../testing/stored-keys.ts';
 import { tempFolder } from '../../testing/temp-folder.ts';
 import { startTestServer, type TestServer } from '../../testing/test-server.ts';
 import { requireShot } from '../shots/shot-rows.ts';
@@ -35,8 +36,7 @@ const grey = (shade: number) =>
     rows: Buffer.alloc(72, Buffer.alloc(9, shade).fill(0, 0, 1)),
   });
 const scratchLeft = () => readdir(join(server.dataDir, '.incoming'));
-const filesOf = (filmId: string) =>
-  readdir(join(server.dataDir, 'films', filmId), { recursive: true }).catch(() => []);
+const filesOf = (filmId: string) => keysStoredIn(server, `films/${filmId}`);
 const holdsIn = ({ sequences }: Pick<ShotContent, 'sequences'>) =>
   sequences[0]!.drawings.map(({ holdFrames }) => holdFrames);
 

@@ -1,7 +1,5 @@
 import { NO_PICTURE, soundClipFieldsSchema, type Picture, type Shot, type Sound } from '@pegbar/model';
 import { randomUUID } from 'node:crypto';
-import { existsSync } from 'node:fs';
-import { join } from 'node:path';
 import { afterEach, beforeEach, expect, test, vi } from 'vitest';
 import { DAY_MS, MINUTE_MS, timestamp } from '../../platform/clock.ts';
 import type { Queries } from '../../platform/database/database.ts';
@@ -9,6 +7,7 @@ import { signedIn, type Person } from '../../testing/client.ts';
 import { makeWav, startTestServer, type TestServer } from '../../testing/index.ts';
 import { newShot } from '../../testing/new-shot.ts';
 import { makePng } from '../../testing/png.ts';
+import { isStored, whichStored } from '../../testing/stored-keys.ts';
 import { COLLECT_FILES, FIND_STRAY_FILES } from './collector.ts';
 import { discardFilm } from './discard.ts';
 import { missingAmong } from './file-rows.ts';
@@ -26,7 +25,6 @@ beforeEach(async () => {
 afterEach(() => server.close());
 
 const write = <Result>(work: (db: Queries) => Promise<Result>) => server.services.database.write(work);
-const onDisk = (key: string) => existsSync(join(server.dataDir, key));
 const keyOf = ({ bitmapKey }: Picture) => bitmapKey!;
 
 async function collectAfter(ms: number): Promise<void> {
@@ -37,8 +35,8 @@ async function collectAfter(ms: number): Promise<void> {
 /** Which of these are kept. A row and its file must agree. */
 async function kept(...keys: string[]): Promise<boolean[]> {
   const missing = await write((db) => missingAmong(db, keys));
-  expect(keys.map(onDisk)).toEqual(keys.map((key) => !missing.includes(key)));
-  return keys.map(onDisk);
+  expect(await whichStored(server, keys)).toEqual(keys.map((key) => !missing.includes(key)));
+  return whichStored(server, keys);
 }
 
 async function paint(revision: number, saw = NO_PICTURE): Promise<Picture> {
@@ -92,7 +90,7 @@ test("deleting a shot at once removes what nothing else names, and the last one 
   expect(await kept(keyOf(shared))).toEqual([true]);
   await admin.send('DELETE', `/shots/${copy.id}`);
   await collectAfter(0);
-  expect(onDisk(`films/${shot.filmId}`)).toBe(false);
+  expect(await isStored(server, `films/${shot.filmId}`)).toBe(false);
 });
 
 test('a sound stays whole while a clip or the soundtrack names it', async () => {
@@ -118,7 +116,7 @@ test('a deleted film is cleared away after a restart, and no other is touched', 
   expect((await admin.problem('GET', `/shots/${shot.id}`)).status).toBe(404);
 
   await collectAfter(0);
-  expect([onDisk(`films/${shot.filmId}`), await kept(keyOf(other))]).toEqual([false, [true]]);
+  expect([await isStored(server, `films/${shot.filmId}`), await kept(keyOf(other))]).toEqual([false, [true]]);
   expect(await write((db) => db.selectFrom('films').select('id').execute())).toHaveLength(1);
   expect(await write((db) => db.selectFrom('fileReferences').selectAll().execute())).toEqual([]);
 });
@@ -130,7 +128,7 @@ test('while a backup runs no file leaves the disk, and one that is uploaded agai
   await admin.send('DELETE', `/shots/${shot.id}`);
   await shot.upload(2);
   await collectAfter(MINUTE_MS);
-  expect(onDisk(keyOf(first))).toBe(true);
+  expect(await isStored(server, keyOf(first))).toBe(true);
   await collectAfter(10 * MINUTE_MS);
   expect(await kept(keyOf(first), keyOf(second))).toEqual([false, true]);
 });
@@ -142,7 +140,7 @@ test('an upload that finds the old file, which is then removed, writes it again'
   vi.spyOn(files, 'putOnce').mockImplementationOnce(async (...given) => {
     const outcome = await putOnce(...given);
     await collectAfter(31 * DAY_MS);
-    expect(onDisk(key)).toBe(false);
+    expect(await isStored(server, key)).toBe(false);
     return outcome;
   });
   await shot.upload(1);
@@ -167,7 +165,7 @@ test('a file that will not go does not keep the others', async () => {
   const keys = [await shot.upload(1), await shot.upload(2), await shot.upload(3)].map(keyOf);
   vi.spyOn(server.services.files, 'remove').mockRejectedValueOnce(new Error('Not allowed.'));
   await collectAfter(31 * DAY_MS);
-  expect(keys.filter(onDisk)).toHaveLength(1);
+  expect((await whichStored(server, keys)).filter(Boolean)).toHaveLength(1);
 });
 
 test('a file with no row goes after 30 days, unless its upload is repeated', async () => {
@@ -178,10 +176,10 @@ test('a file with no row goes after 30 days, unless its upload is repeated', asy
   for (const key of strays) await server.services.files.putOnce(key, makePng());
   await server.services.chores.run(FIND_STRAY_FILES);
   await collectAfter(29 * DAY_MS);
-  expect(strays.map(onDisk)).toEqual([true, true]);
+  expect(await whichStored(server, strays)).toEqual([true, true]);
   await shot.upload(3);
   await collectAfter(2 * DAY_MS);
-  expect([await kept(named, ...strays), onDisk(tip)]).toEqual([[true, false, true], true]);
+  expect([await kept(named, ...strays), await isStored(server, tip)]).toEqual([[true, false, true], true]);
 });
 
 test('uploads and removals in one folder do not trip over its coming and going', async () => {

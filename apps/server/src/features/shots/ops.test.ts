@@ -10,7 +10,7 @@ import {
 } from '@pegbar/model';
 import { sql } from 'kysely';
 import { randomUUID } from 'node:crypto';
-import { afterAll, beforeAll, describe, expect, onTestFinished, test } from 'vitest';
+import { afterAll, beforeAll, describe, expect, onTestFinished, test, vi } from 'vitest';
 import { signedIn, type Person } from '../../testing/client.ts';
 import { startTestServer, type TestServer } from '../../testing/index.ts';
 import { newShot } from '../../testing/new-shot.ts';
@@ -277,10 +277,13 @@ test('an op does not read the shot again: what it leaves alone is the same objec
 test('a write that is undone leaves nothing in the cache', async () => {
   const shot = await newShot(admin);
   const before = await shot.snapshot();
-  const run = (statement: string) => server.services.database.write((db) => sql.raw(statement).execute(db));
-  await run(`create temp trigger fault before insert on outboxes begin select raise(abort, 'fault'); end`);
+  const { database } = server.services;
+  const write = database.write.bind(database);
+  const failing = vi
+    .spyOn(database, 'write')
+    .mockImplementation((work) => write((db) => work(db).then(() => Promise.reject(new Error('A fault.')))));
   expect((await shot.refusal(from(1, shot.hold(9)))).status).toBe(500);
-  await run('drop trigger fault');
+  failing.mockRestore();
   // Renaming reaches the revision that the undone write had.
   await admin.json('PATCH', `/shots/${shot.id}`, { name: 'Renamed' });
   expect((await shot.snapshot()).sequences).toEqual(before.sequences);
@@ -288,7 +291,7 @@ test('a write that is undone leaves nothing in the cache', async () => {
 
 test('a full database answers 507, changes nothing, and takes the ops once there is room', async () => {
   // A database of its own, since pages that other tests freed would be room.
-  const small = await startTestServer();
+  const small = await startTestServer({}, { embedded: true });
   onTestFinished(() => small.close());
   const shot = await newShot(await signedIn(small, 'admin@example.com'));
   const limitPages = (pages: number) =>

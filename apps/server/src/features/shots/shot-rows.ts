@@ -118,7 +118,7 @@ export async function noteShotListChange(db: Queries, filmId: string, at: string
 
 type RevisedFields = Partial<Pick<ShotRow, 'name' | 'cutFrames' | 'frameCount' | keyof Production>>;
 
-/** Every change to a shot ends here, which raises its revision and marks its film as changed. */
+/** Every change to a shot ends here, which raises its revision. Its film's row is left alone, or all saves would share it. */
 export async function reviseShot(
   db: Queries,
   row: ShotRow,
@@ -127,7 +127,6 @@ export async function reviseShot(
 ): Promise<ShotRow> {
   const revised = { ...fields, revision: row.revision + 1, updatedAt: edit.at, updatedBy: edit.userId };
   await db.updateTable('shots').set(revised).where('id', '=', row.id).execute();
-  await updateFilm(db, row.filmId, { updatedAt: edit.at });
   announceShotRevised(db, shotOf({ ...row, ...revised }));
   return { ...row, ...revised };
 }

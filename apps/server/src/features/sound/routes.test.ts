@@ -1,5 +1,5 @@
 import { peaksKey, pieceIndexAt, pieceKey, readPiece, type Sound } from '@pegbar/model';
-import { readdir, readFile, writeFile } from 'node:fs/promises';
+import { readFile, writeFile } from 'node:fs/promises';
 import { request } from 'node:http';
 import { join } from 'node:path';
 import { buffer } from 'node:stream/consumers';
@@ -8,6 +8,7 @@ import { signedIn, type Person } from '../../testing/client.ts';
 import { makeWav, startTestServer, type TestServer } from '../../testing/index.ts';
 import { newShot } from '../../testing/new-shot.ts';
 import { makePng } from '../../testing/png.ts';
+import { isStored } from '../../testing/stored-keys.ts';
 import { decodeSound } from './decode-sound.ts';
 import { storeSound } from './store-sound.ts';
 
@@ -142,7 +143,7 @@ test('a sound that is too long, or whose time runs out, leaves no file', async (
     storeSound(server.services, film.filmId, decodeSound(server.services.ffmpeg, path, signal, 2));
   await expect(store(NEVER)).rejects.toThrow('A sound lasts at most 2 minutes.');
   await expect(store(AbortSignal.abort())).rejects.toMatchObject({ name: 'AbortError' });
-  expect(await readdir(join(server.dataDir, 'films'))).not.toContain(film.filmId);
+  expect(await isStored(server, `films/${film.filmId}`)).toBe(false);
 });
 
 test('a file over 1 GB is refused before it is sent', async () => {

@@ -1,9 +1,8 @@
-import { existsSync } from 'node:fs';
-import { join } from 'node:path';
 import { afterAll, beforeAll, expect, test } from 'vitest';
 import { startTestServer, type TestServer } from '../../testing/index.ts';
 import { newShot } from '../../testing/new-shot.ts';
 import { newTeam } from '../../testing/new-team.ts';
+import { isStored } from '../../testing/stored-keys.ts';
 import { COLLECT_FILES } from '../media/collector.ts';
 import { leaveAllFilms } from './leave.ts';
 
@@ -72,8 +71,8 @@ test('deleting a film removes its records, files and links, and tells everyone i
   const { token } = await team.invite();
   const [shot, other] = [await newShot(team.admin, team.filmId), await newShot(team.admin)];
   for (const each of [shot, other]) await each.send({ ops: [each.paint(await each.upload(1))] });
-  const folderOf = ({ filmId }: typeof shot) => join(server.dataDir, 'films', filmId);
-  expect(existsSync(folderOf(shot))).toBe(true);
+  const folderOf = ({ filmId }: typeof shot) => `films/${filmId}`;
+  expect(await isStored(server, folderOf(shot))).toBe(true);
 
   const topics = [`shot:${shot.id}`, `user:${artist.user.id}`, `user:${team.admin.user.id}`];
   const heard = listenTo(...topics);
@@ -83,7 +82,10 @@ test('deleting a film removes its records, files and links, and tells everyone i
   expect((await team.lookUp(token)).status).toBe(404);
 
   await server.services.chores.run(COLLECT_FILES);
-  expect([existsSync(folderOf(shot)), existsSync(folderOf(other))]).toEqual([false, true]);
+  expect([await isStored(server, folderOf(shot)), await isStored(server, folderOf(other))]).toEqual([
+    false,
+    true,
+  ]);
   const layers = await server.services.database.read((db) =>
     db.selectFrom('layers').select('shotId').where('shotId', 'in', [shot.id, other.id]).execute(),
   );

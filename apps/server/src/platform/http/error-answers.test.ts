@@ -47,7 +47,7 @@ test('a fault of our own is explained in the log, and not in the answer', async 
   await server.services.database.write((db) => db.schema.dropTable('signInMails').execute());
   const problem = await admin.problem('POST', '/auth/email', { email: 'a@example.com' });
   expect(problem).toMatchObject({ status: 500, detail: expect.not.stringContaining('signInMails') });
-  expect(server.log.join('')).toContain('no such table: signInMails');
+  expect(server.log.join('')).toMatch(/no such table: signInMails|signInMails.. does not exist/);
 });
 
 test.each([JSON_TYPE, 'application/x-www-form-urlencoded'])(
