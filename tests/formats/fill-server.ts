@@ -1,4 +1,12 @@
-import { formatTipKey, type Nonce, type Session, type Shot, type Sound, type Version } from '@pegbar/model';
+import {
+  formatBitmapKey,
+  formatTipKey,
+  type Nonce,
+  type Session,
+  type Shot,
+  type Sound,
+  type Version,
+} from '@pegbar/model';
 import { makeWav, type TestServer } from '@pegbar/server/testing';
 import { randomUUID } from 'node:crypto';
 import { vi } from 'vitest';
@@ -17,9 +25,12 @@ async function addPersonalThings(admin: Person, filmId: string, shotId: string):
   const [tipKey, deletedKey] = [0, 1].map(() => formatTipKey({ userId: admin.user.id, tipId: randomUUID() }));
   for (const key of [tipKey, deletedKey]) await admin.json('PUT', `/media/${key}`, makePng());
   await admin.send('DELETE', `/media/${deletedKey}`);
+  const bitmapKey = formatBitmapKey({ filmId, layerId: randomUUID(), revision: 1 });
+  await admin.json('PUT', `/media/${bitmapKey}`, makePng());
   const writes: [method: string, path: string, body: object][] = [
     ['POST', '/palette-colors', color],
     ['POST', `/films/${filmId}/colors`, { ...color, name: 'Brick' }],
+    ['POST', `/films/${filmId}/model-sheets`, { name: 'Turnaround', bitmapKey }],
     ['POST', '/brush-presets', { ...brush, tipKey, tool: 'brush', name: 'Chalk' }],
     ['PUT', '/me/tool-settings', { brush, eraser: brush, color, changedAt: '2027-01-01T00:00:00Z' }],
     ['PUT', `/shots/${shotId}/onion-settings`, { before: 2, after: 1, entries: [] }],

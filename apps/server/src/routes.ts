@@ -13,6 +13,7 @@ import { inboxRoutes } from './features/inbox/routes.ts';
 import { liveRoutes } from './features/live/routes.ts';
 import { lockRoutes } from './features/locks/routes.ts';
 import { mediaRoutes } from './features/media/routes.ts';
+import { modelSheetRoutes } from './features/model-sheets/routes.ts';
 import { noteRoutes } from './features/notes/routes.ts';
 import { onionRoutes } from './features/onion/routes.ts';
 import { paletteRoutes } from './features/palettes/routes.ts';
@@ -51,6 +52,7 @@ const FEATURES: readonly ((app: Routes, services: Services) => void | Promise<vo
   reelRoutes,
   onionRoutes,
   paletteRoutes,
+  modelSheetRoutes,
   brushRoutes,
   tipRoutes,
   imageRoutes,

@@ -45,6 +45,7 @@ export * from './wire/imports.ts';
 export * from './wire/inbox.ts';
 export * from './wire/live.ts';
 export * from './wire/locks.ts';
+export * from './wire/model-sheets.ts';
 export * from './wire/palettes.ts';
 export * from './wire/problem.ts';
 export * from './wire/reel.ts';

@@ -25,6 +25,9 @@ export const LIMITS = {
   tipBytes: 8 * 1024 * 1024,
   tipsOfUser: 200,
   presetsOfUser: 500,
+  modelSheetsInFilm: 200,
+  /** The app shrinks a larger image to this. */
+  modelSheetSidePx: 3_072,
   colorsInPalette: 1_000,
   importedImageMegapixels: 200,
   importedImageBytes: 128 * 1024 * 1024,

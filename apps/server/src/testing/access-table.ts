@@ -197,6 +197,11 @@ export const ROUTES: Record<string, readonly [Statuses, body?: unknown]> = {
   'GET /film-colors/{id}': [members()],
   'PATCH /film-colors/{id}': [members(), { name: 'Sea' }],
   'DELETE /film-colors/{id}': [members(204)],
+  'GET /films/{id}/model-sheets': [members()],
+  'POST /films/{id}/model-sheets': [members(201), made(({ sheetToAdd }) => sheetToAdd())],
+  'GET /model-sheets/{id}': [members()],
+  'PATCH /model-sheets/{id}': [members(), { name: 'Side' }],
+  'DELETE /model-sheets/{id}': [members(204)],
   'GET /brush-presets': [users()],
   'POST /brush-presets': [users(201), { ...SAMPLE_BRUSH, tool: 'brush' }],
   'GET /brush-presets/{id}': [owner()],
@@ -237,5 +242,6 @@ export const REAL_IDS: Record<string, (scene: Scene) => string | Promise<string>
   tips: ({ tipId }) => tipId(),
   'palette-colors': ({ paletteColorId }) => paletteColorId(),
   'film-colors': ({ filmColorId }) => filmColorId(),
+  'model-sheets': ({ modelSheetId }) => modelSheetId(),
   'brush-presets': ({ presetId }) => presetId(),
 };

@@ -32,6 +32,10 @@ export async function newScene(server: TestServer) {
   const noteId = lazy(async () =>
     idOfNew(await artist(), `/shots/${(await shot()).id}/notes`, { frame: 1, text: 'Higher' }),
   );
+  const sheetToAdd = lazy(async () => ({
+    name: 'Front',
+    bitmapKey: (await (await shot()).upload(9)).bitmapKey,
+  }));
 
   return {
     filmId,
@@ -69,6 +73,8 @@ export async function newScene(server: TestServer) {
       return (await finishedExport(owner, `/shots/${id}`, { format: 'pegbar' })).id;
     }),
     filmColorId: artists(`/films/${filmId}/colors`, { ...SAMPLE_COLOR, name: 'Sky' }),
+    sheetToAdd,
+    modelSheetId: lazy(async () => idOfNew(admin, `/films/${filmId}/model-sheets`, await sheetToAdd())),
     paletteColorId: artists('/palette-colors', SAMPLE_COLOR),
     presetId: artists('/brush-presets', { ...SAMPLE_BRUSH, tool: 'brush' }),
     tipId: lazy(async () => {

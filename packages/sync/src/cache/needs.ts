@@ -1,3 +1,4 @@
+import { modelSheetsPath } from '@pegbar/model';
 import { parseStored, type DeviceStore } from '../device-store.ts';
 import { readHolds } from './holds.ts';
 import {
@@ -76,6 +77,10 @@ export async function readNeeds(
   const { shots, films } = await readKept(store);
   for (const shotId of [...shots.keys(), ...[...films.values()].flat()]) {
     if (!all.has(shotId)) await addFilesOf(store, shotId, all.add(shotId));
+  }
+  for (const filmId of new Set([...films.keys(), ...shots.values()])) {
+    const sheets = await store.get(resourceKey(modelSheetsPath(filmId)));
+    for (const name of namesIn(String(sheets ?? ''))) all.add(name);
   }
   return { version, forWork, all, abandonedHolds: holds.abandoned };
 }

@@ -1,4 +1,4 @@
-import type { Shot, ShotSoundtrack } from '@pegbar/model';
+import { modelSheetsPath, type ModelSheet, type Shot, type ShotSoundtrack } from '@pegbar/model';
 import { createStore } from 'zustand/vanilla';
 import type { Clock } from '../clock.ts';
 import { writeTo, type StoreWrite } from '../device-store.ts';
@@ -6,6 +6,7 @@ import { ProblemError } from '../server-api.ts';
 import type { DeviceCache } from './device-cache.ts';
 import { downloadShot, type DownloadParts } from './download-shot.ts';
 import { forgetGone } from './forget-gone.ts';
+import { downloadModelSheets } from './model-sheets.ts';
 import { readKept } from './needs.ts';
 import { fetchResource, isGone } from './resources.ts';
 import { filesOfShot, storedFilesOfFilm } from './shot-files.ts';
@@ -151,9 +152,19 @@ export class OfflineShots {
   }
 
   async #updateFilm(filmId: string): Promise<void> {
-    const { store, api } = this.#parts;
     const list = await fetchResource<Shot[]>(this.#parts, `/films/${filmId}/shots`);
     await this.#noteShotsOf(filmId, list);
+    await this.#updateShots(filmId, list);
+    const { shots, films } = this.state.getState();
+    if (this.#isStopped || !(films.has(filmId) || [...shots.values()].includes(filmId))) return;
+    await downloadModelSheets(
+      this.#parts,
+      await fetchResource<ModelSheet[]>(this.#parts, modelSheetsPath(filmId)),
+    );
+  }
+
+  async #updateShots(filmId: string, list: readonly Shot[]): Promise<void> {
+    const { store, api } = this.#parts;
     const isKept = ({ id }: Shot) => {
       const { shots, films } = this.state.getState();
       return !this.#isStopped && (films.has(filmId) || shots.has(id));

@@ -24,6 +24,8 @@ export const FILM_OF = {
   invitation: async (db: Queries, id: string) =>
     (await db.selectFrom('invitations').select('filmId').where('id', '=', id).executeTakeFirst())?.filmId,
   colour: ownerInList('filmColors'),
+  'model sheet': async (db: Queries, id: string) =>
+    (await db.selectFrom('modelSheets').select('filmId').where('id', '=', id).executeTakeFirst())?.filmId,
   sequence: filmOfContent('sequences'),
   drawing: filmOfContent('drawings'),
   layer: filmOfContent('layers'),

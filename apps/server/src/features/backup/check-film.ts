@@ -1,5 +1,6 @@
 import type { Queries } from '../../platform/database/database.ts';
 import { keysOfSound } from '../media/references.ts';
+import { listSheets } from '../model-sheets/sheet-rows.ts';
 import { findSoundtrack } from '../sound/soundtracks.ts';
 import { referenceProblems } from './check-references.ts';
 
@@ -26,6 +27,7 @@ export async function filmProblems(db: Queries, filmId: string): Promise<string[
     holderId: 'soundtrack',
     key,
   }));
+  for (const { id, bitmapKey } of await listSheets(db, filmId)) uses.push({ holderId: id, key: bitmapKey });
   return [
     ...(members.some(({ role }) => role === 'admin') ? [] : ['it has no admin']),
     ...(shots.every(({ position }, i) => position === i)

@@ -50,7 +50,7 @@ describe('migrations', () => {
   test('they create the tables, and running them again keeps their rows', async () => {
     const { database, path } = await newDatabase();
     expect((await tableNames(database)).join(' ')).toBe(
-      'allowances appleGrants brushPresets brushTips cameras deletedNotes discardedFilms drawings exportSources exports fileReferences fileRemovals files filmColors films identities inboxEntries inboxMailOptOuts installation invitations layerClaims layers members noteReplies notes onionSettings outboxes paletteColors queuedMails sequences sessions shotLocks shotWork shots signInMails soundClips soundtrackUses soundtracks tickets toolSettings users versionRecords versions wrongCodes',
+      'allowances appleGrants brushPresets brushTips cameras deletedNotes discardedFilms drawings exportSources exports fileReferences fileRemovals files filmColors films identities inboxEntries inboxMailOptOuts installation invitations layerClaims layers members modelSheets noteReplies notes onionSettings outboxes paletteColors queuedMails sequences sessions shotLocks shotWork shots signInMails soundClips soundtrackUses soundtracks tickets toolSettings users versionRecords versions wrongCodes',
     );
     await database.write((db) => note(db, 'kept'));
     await migrate(database);

@@ -16,6 +16,7 @@ import * as exportJobs from './migrations/0011-exports.ts';
 import * as production from './migrations/0012-production.ts';
 import * as notes from './migrations/0013-notes.ts';
 import * as cameras from './migrations/0015-cameras.ts';
+import * as modelSheets from './migrations/0016-model-sheets.ts';
 
 /** They run in the order of their names. A released migration never changes: add another. */
 export const MIGRATIONS: Readonly<Record<string, Migration>> = {
@@ -33,6 +34,7 @@ export const MIGRATIONS: Readonly<Record<string, Migration>> = {
   '0012-production': production,
   '0013-notes': notes,
   '0015-cameras': cameras,
+  '0016-model-sheets': modelSheets,
 };
 
 export async function namesAlreadyRun(db: Queries): Promise<string[]> {

@@ -1,4 +1,4 @@
-import type { Shot } from '@pegbar/model';
+import type { ModelSheet, Shot } from '@pegbar/model';
 import type { AccountTables } from './tables/accounts.ts';
 import type { ExportTables } from './tables/exports.ts';
 import type { FileTables } from './tables/files.ts';
@@ -52,6 +52,8 @@ export interface Tables
   paletteColors: ListTable;
   filmColors: ListTable;
   brushPresets: ListTable;
+  /** `number` rises with each that a film gains. */
+  modelSheets: ModelSheet & { number: number };
   brushTips: { key: string; userId: string; sizeBytes: number; sha256: string; uploadedAt: string };
   onionSettings: { shotId: string; userId: string; record: string };
   toolSettings: { userId: string; record: string };
