@@ -1,3 +1,4 @@
+import type { Note, Transform } from '@pegbar/model';
 import { compose, drawWithSkia, type DrawStep } from '@pegbar/render';
 import { createStore } from 'zustand/vanilla';
 import { shallow } from 'zustand/vanilla/shallow';
@@ -9,6 +10,13 @@ import type { PlacedNote } from './placed-notes.ts';
 
 /** On the light table, the artist's own line must show through. */
 const TRACING_OPACITY = 0.45;
+
+/** `fromSequence` takes the pixels of the note's sequence to the target's units. */
+export function drawOverSteps({ drawOver }: Note, fromSequence: Transform, opacity: number): DrawStep[] {
+  if (!drawOver) return [];
+  const transform = compose(fromSequence, drawOver.transform);
+  return [{ type: 'bitmap', key: drawOver.key, transform, blend: 'normal', opacity }];
+}
 
 interface DrawOverParts extends Pick<Editing, 'graphics' | 'images'> {
   readonly screen: Screen;
@@ -33,11 +41,13 @@ export function drawOverOverlay({ graphics, images, screen, view }: DrawOverPart
   const claim = images.claim('screen', refresh);
 
   const stepsOf = (notes: readonly PlacedNote[], opacity: number) =>
-    notes.flatMap(({ note: { drawOver } }): DrawStep[] => {
-      if (!drawOver) return [];
-      const transform = compose(view.transform, drawOver.transform);
-      return [{ type: 'bitmap', key: drawOver.key, transform, blend: 'normal', opacity }];
-    });
+    notes.flatMap(({ note, sequenceId }) =>
+      drawOverSteps(
+        note,
+        sequenceId === undefined ? view.frameTransform : view.transformOf(sequenceId),
+        opacity,
+      ),
+    );
 
   screen.addOverlay((canvas) => {
     if (keys.length === 0) return;

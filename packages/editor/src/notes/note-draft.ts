@@ -9,7 +9,6 @@ import {
 } from '@pegbar/model';
 import { DEFAULT_ERASER, type StrokeStyle } from '@pegbar/paint';
 import { compose, invert } from '@pegbar/render';
-import type { ShotReplica } from '@pegbar/sync';
 import { createStore } from 'zustand/vanilla';
 import { Previews } from '../editing/previews.ts';
 import { createGestureRecogniser, type Gesture } from '../gestures/index.ts';
@@ -32,9 +31,8 @@ export interface NoteSpot {
   readonly isFromServer?: boolean;
 }
 
-/** The shot stands still under the pen, whatever others do to it meanwhile. */
-function shotAsItIs({ shots }: Workspace, { shotId, isFromServer }: NoteSpot) {
-  return shots.visit(shotId, async (replica: ShotReplica) => {
+export function shotAsItIs({ shots }: Workspace, { shotId, isFromServer }: NoteSpot) {
+  return shots.visit(shotId, async (replica) => {
     if (isFromServer && !replica.fromServer) await replica.refresh().catch(() => undefined);
     return replica.state.getState();
   });
@@ -43,6 +41,7 @@ function shotAsItIs({ shots }: Workspace, { shotId, isFromServer }: NoteSpot) {
 /** A note that is being made: one frame on a screen of its own, under a clear sheet. It needs no editor and no lock. */
 export async function openNoteDraft(workspace: Workspace, spot: NoteSpot) {
   const { platform, images, notePen, preferences } = workspace;
+  // It stands still under the pen, whatever others do to the shot meanwhile.
   const seen = await shotAsItIs(workspace, spot);
   const { shot, content } = seen;
   const canvasSize = { width: shot.width, height: shot.height };
@@ -57,7 +56,7 @@ export async function openNoteDraft(workspace: Workspace, spot: NoteSpot) {
 
   const pad = new DrawOverPad(workspace, canvasSize, screen.redraw);
   screen.addOverlay((canvas) => {
-    const [a, b, c, d, e, f] = view.transform;
+    const [a, b, c, d, e, f] = view.frameTransform;
     canvas.save();
     canvas.concat([a, c, e, b, d, f, 0, 0, 1]);
     pad.draw(canvas);
@@ -84,12 +83,12 @@ export async function openNoteDraft(workspace: Workspace, spot: NoteSpot) {
     switch (gesture.type) {
       case 'dragStart': {
         const style = styleOf(gesture.purpose === 'erase' || state.getState().isErasing);
-        const first = view.sampleOnCanvas(gesture.sample);
+        const first = view.sampleOnCanvas(gesture.sample, view.frameTransform);
         drag = gesture.purpose === 'sample' ? undefined : pad.begin(style, first);
         return;
       }
       case 'dragMove':
-        return drag?.move(gesture.samples.map((sample) => view.sampleOnCanvas(sample)));
+        return drag?.move(gesture.samples.map((sample) => view.sampleOnCanvas(sample, view.frameTransform)));
       case 'dragEnd':
         return drag?.end(gesture.timeMs);
       case 'dragCancel':

@@ -129,6 +129,7 @@ export function openNotes({ shotId, editing, screen, view, playback, workspace }
 
   return {
     list,
+    outbox: workspace.notes.state,
     placed,
     state,
     drawOvers: drawOvers.state,

@@ -161,8 +161,8 @@ export class View {
   }
 
   /** The pen's lean turns with the view too. */
-  sampleOnCanvas(sample: PointerSample): StrokeSample {
-    const toCanvas = invert(this.transform);
+  sampleOnCanvas(sample: PointerSample, toArea = this.transform): StrokeSample {
+    const toCanvas = invert(toArea);
     const [a, b, c, d] = toCanvas;
     const scale = scaleOf(toCanvas);
     const { tiltX, tiltY } = sample;

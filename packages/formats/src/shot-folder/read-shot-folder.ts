@@ -58,7 +58,10 @@ export async function readShotFolder(tree: FileTree, name: string, convert?: Con
     const ownConvert = isOurs ? undefined : convert;
     const notes = stored.notes.map(({ drawOver, ...note }) => ({
       ...note,
-      drawOver: drawOver && { key: files.bitmapKey(drawOver.file, randomUUID(), ownConvert), transform: drawOver.transform },
+      drawOver: drawOver && {
+        key: files.bitmapKey(drawOver.file, randomUUID(), ownConvert),
+        transform: drawOver.transform,
+      },
     }));
     documents.push({
       name: nameFromText(stored.name ?? '') ?? nameFromText(name) ?? 'Shot',

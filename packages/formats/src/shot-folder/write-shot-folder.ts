@@ -94,7 +94,19 @@ function storedShot(shot: ShotDocument, media: Media, folder: string) {
     },
   }));
   const { cutFrames = null, camera, soundtrackUse } = content;
-  return { name, width, height, fps, cutFrames, production, camera, sequences, soundClips, soundtrackUse, notes };
+  return {
+    name,
+    width,
+    height,
+    fps,
+    cutFrames,
+    production,
+    camera,
+    sequences,
+    soundClips,
+    soundtrackUse,
+    notes,
+  };
 }
 
 /** The files of a shot folder, which zipped are a `.pegbar`: of a film, or without `film` of one shot. */

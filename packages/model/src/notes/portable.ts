@@ -48,6 +48,9 @@ export function drawOverKeysOf(notes: readonly Pick<PortableNote, 'drawOver'>[] 
 }
 
 /** The notes with each draw-over changed. */
-export function withDrawOvers(notes: readonly PortableNote[] | undefined, change: (drawOver: DrawOver) => DrawOver) {
+export function withDrawOvers(
+  notes: readonly PortableNote[] | undefined,
+  change: (drawOver: DrawOver) => DrawOver,
+) {
   return notes?.map((note) => (note.drawOver ? { ...note, drawOver: change(note.drawOver) } : note));
 }

@@ -4,7 +4,7 @@ import type { OpenShots } from '../open-shots.ts';
 import type { ServerApi } from '../server-api.ts';
 import { isGone } from './resources.ts';
 import { filesOfShot, storedSoundtrack, type SoundFilesOf } from './shot-files.ts';
-import { soundtrackKey } from './store-keys.ts';
+import { notesPath, resourceKey, soundtrackKey } from './store-keys.ts';
 import { fetchThumbnail } from './thumbnails.ts';
 
 /** A browser opens six connections to a server. The rest are left to saving, and to what is on screen. */
@@ -42,6 +42,8 @@ export async function downloadShot(parts: DownloadParts, download: Download): Pr
     const answer = await api.json<ShotSoundtrack>('GET', `/shots/${shot.id}/soundtrack`);
     await keep(store, [soundtrackKey(shot.id), JSON.stringify(answer)]);
   }
+  const notes = await api.json('GET', notesPath(shot.id));
+  await keep(store, [resourceKey(notesPath(shot.id)), JSON.stringify(notes)]);
   let files = await filesOfShot(store, shot.id, soundFilesOf);
   if (!files || files.revision < shot.revision) {
     onProgress(0);

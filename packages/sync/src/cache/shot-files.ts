@@ -1,7 +1,8 @@
-import { layersIn, type ShotContent, type ShotSoundtrack } from '@pegbar/model';
+import { layersIn, type Note, type ShotContent, type ShotSoundtrack } from '@pegbar/model';
 import { loadCopy } from '../confirmed-copy.ts';
 import { parseStored, type DeviceStore } from '../device-store.ts';
-import { PNGS, SOUNDS, soundtrackKey } from './store-keys.ts';
+import { storedResource } from './resources.ts';
+import { notesPath, PNGS, SOUNDS, soundtrackKey } from './store-keys.ts';
 
 export type SoundFilesOf = (
   content: ShotContent,
@@ -23,7 +24,12 @@ export async function filesOfShot(store: DeviceStore, shotId: string, soundFiles
   if (!copy) return undefined;
   const { peaks, pieces } = soundFilesOf(copy.content, await storedSoundtrack(store, shotId), copy.shot.fps);
   const bitmaps = layersIn(copy.content.sequences).flatMap(({ bitmapKey }) => bitmapKey ?? []);
-  const keys = [...bitmaps.map((key) => PNGS + key), ...[...peaks, ...pieces].map((key) => SOUNDS + key)];
+  const notes = (await storedResource<Note[]>(store, notesPath(shotId))) ?? [];
+  const drawOvers = notes.flatMap(({ drawOver, resolved }) => (drawOver && !resolved ? drawOver.key : []));
+  const keys = [
+    ...[...bitmaps, ...drawOvers].map((key) => PNGS + key),
+    ...[...peaks, ...pieces].map((key) => SOUNDS + key),
+  ];
   return { revision: copy.shot.revision, keys: [...new Set(keys)] };
 }
 

@@ -90,16 +90,18 @@ export async function stageShots(
     await writeFile(path, bytes);
   }
 
-  async function stageBitmap(document: ShotDocument, key: string, what: string, ownKey: string): Promise<void> {
+  async function stageBitmap(
+    document: ShotDocument,
+    key: string,
+    what: string,
+    ownKey: string,
+  ): Promise<void> {
     const png = Buffer.from(await document.readFile(key));
     const flaw =
       png.length > LIMITS.bitmapBytes
         ? `A layer is at most ${sizeLabel(LIMITS.bitmapBytes)}.`
         : await pngFlaw(png);
-    if (flaw)
-      throw new FormatError(
-        `${what} of ${quoted(document.name)} cannot be kept. ${flaw}`,
-      );
+    if (flaw) throw new FormatError(`${what} of ${quoted(document.name)} cannot be kept. ${flaw}`);
     await keep(ownKey, png);
     onProgress(Math.min(++done, total), total);
   }
@@ -122,7 +124,12 @@ export async function stageShots(
     for (const layer of layersIn(content.sequences)) {
       if (!layer.bitmapKey || keys.has(layer.bitmapKey)) continue;
       keys.set(layer.bitmapKey, formatBitmapKey({ filmId, layerId: randomUUID(), revision: 1 }));
-      await stageBitmap(document, layer.bitmapKey, `The layer ${quoted(layer.name)}`, keys.get(layer.bitmapKey)!);
+      await stageBitmap(
+        document,
+        layer.bitmapKey,
+        `The layer ${quoted(layer.name)}`,
+        keys.get(layer.bitmapKey)!,
+      );
     }
     for (const key of drawOverKeysOf(document.notes)) {
       if (drawOverKeys.has(key)) continue;

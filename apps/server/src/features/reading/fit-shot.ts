@@ -47,7 +47,10 @@ function fittedShot(shot: ShotDocument, { width, height }: Size): ShotDocument {
     ...shot,
     width,
     height,
-    notes: withDrawOvers(shot.notes, (drawOver) => ({ ...drawOver, transform: fitted(shot, { width, height }, drawOver.transform) })),
+    notes: withDrawOvers(shot.notes, (drawOver) => ({
+      ...drawOver,
+      transform: fitted(shot, { width, height }, drawOver.transform),
+    })),
     content: withCamera({ ...shot.content, sequences }, shot.content.camera?.map(scaled)),
   };
 }

@@ -1,4 +1,5 @@
 import { useState } from 'react';
+import { useWaitingNotes } from '@/features/notes/use-waiting-notes';
 import { IconButton } from '@/ui/icon-button';
 import { CloudAlert, CloudCheck, CloudUpload } from '@/ui/icons';
 import { colors } from '@/ui/tokens';
@@ -12,7 +13,9 @@ const LOOKS = {
 };
 
 export function CloudButton() {
-  const look = LOOKS[useSaveState().status];
+  const [{ status }, notes] = [useSaveState(), useWaitingNotes()];
+  const waitsForNotes = status === 'saved' && notes.count > 0;
+  const look = LOOKS[waitsForNotes ? (notes.reason === undefined ? 'saving' : 'failed') : status];
   const [open, setOpen] = useState(false);
   return (
     <>

@@ -1,6 +1,7 @@
 import { UnreachableError, type SaveState } from '@pegbar/sync';
 import { useEffect } from 'react';
 import { useEditor } from '@/features/editor/editor-context';
+import { useWaitingNotes } from '@/features/notes/use-waiting-notes';
 import { Button } from '@/ui/button';
 import { Dialog } from '@/ui/dialog';
 import { errorMessage } from '@/ui/error-message';
@@ -29,6 +30,7 @@ function whatReloadDoes({ pendingOps }: SaveState): string {
 export function SaveDialog({ title, onClose }: { title: string; onClose: () => void }) {
   const { replica, queue } = useEditor();
   const save = useSaveState();
+  const notes = useWaitingNotes();
   const shotId = replica.state.getState().shot.id;
   const stranded = useStrandedWork().find(({ id }) => id === shotId);
   useEffect(() => replica.holdUploads(), [replica]);
@@ -61,7 +63,13 @@ export function SaveDialog({ title, onClose }: { title: string; onClose: () => v
   return (
     <Dialog title={title} onClose={onClose} actions={actions}>
       {save.reason !== undefined && <Text color={colors.danger}>{save.reason}</Text>}
-      <Text>{whatWaits(save)}</Text>
+      {(save.status !== 'saved' || notes.count === 0) && <Text>{whatWaits(save)}</Text>}
+      {notes.count > 0 && (
+        <Text>
+          Your notes are waiting on this device, and Reload leaves them.{' '}
+          {notes.reason !== save.reason && notes.reason}
+        </Text>
+      )}
       {stranded && <RescueActions work={stranded} onSaved={onClose} />}
       <Text secondary>{whatReloadDoes(save)}</Text>
     </Dialog>
