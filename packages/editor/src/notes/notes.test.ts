@@ -71,6 +71,7 @@ test('the eraser, undo and redo act on the draw-over alone, and a gesture leaves
   fingers.tap(3);
   shot.editor.notes.read(await draft.post(''));
   draft.close();
+  await sent(shot);
   await shows(shot, [250, 300], RED);
   expect([shot.onScreen(400, 300), shot.onScreen(250, 400), shot.onScreen(600, 600)]).toEqual([
     INK,

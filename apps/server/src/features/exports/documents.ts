@@ -1,10 +1,12 @@
 import type { ShotDocument } from '@pegbar/formats';
 import type { FilmFacts } from '@pegbar/formats/shot-folder';
-import type { Shot, ShotContent, Soundtrack } from '@pegbar/model';
+import type { PortableNote, Shot, ShotContent, Soundtrack } from '@pegbar/model';
 
 export interface ShotSource {
   readonly shot: Shot;
   readonly content: ShotContent;
+  /** Only for a `.pegbar`. No other export has them. */
+  readonly notes?: readonly PortableNote[] | undefined;
 }
 
 export interface FilmSource {
@@ -22,10 +24,10 @@ export interface Sources {
 export function documentsOf({ film, shots }: Sources, readFile: ShotDocument['readFile']): ShotDocument[] {
   const soundtrack = film.soundtrack ?? undefined;
   return film.shots.map(({ id, placeFrames }) => {
-    const { shot, content } = shots.get(id)!;
+    const { shot, content, notes } = shots.get(id)!;
     const { name, width, height, fps } = shot;
     const offsetFrames = content.soundtrackUse.offsetFrames ?? (soundtrack ? placeFrames : null);
     const soundtrackUse = { ...content.soundtrackUse, offsetFrames };
-    return { name, width, height, fps, content: { ...content, soundtrackUse }, soundtrack, readFile };
+    return { name, width, height, fps, content: { ...content, soundtrackUse }, notes, soundtrack, readFile };
   });
 }

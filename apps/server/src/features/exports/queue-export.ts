@@ -1,4 +1,4 @@
-import { filmColorInputSchema, type ExportRequest } from '@pegbar/model';
+import { filmColorInputSchema, portableNote, type ExportRequest } from '@pegbar/model';
 import { randomUUID } from 'node:crypto';
 import { MINUTE_MS, timestamp } from '../../platform/clock.ts';
 import { publishAfterCommit } from '../../platform/database/after-commit.ts';
@@ -7,6 +7,7 @@ import { HttpProblem, notFound } from '../../platform/http/problem.ts';
 import type { Services } from '../../services.ts';
 import { requireFilm } from '../films/films.ts';
 import { listRows } from '../lists/list-rows.ts';
+import { shownNotes } from '../notes/note-rows.ts';
 import { exportFlaw } from '../rendering/export-flaw.ts';
 import { findShot, listShots, requireShot, shotOf } from '../shots/shot-rows.ts';
 import { findSoundtrack } from '../sound/soundtracks.ts';
@@ -100,7 +101,13 @@ async function copyAndQueue({ database, contents, clock }: Needs, row: ExportRow
   async function copy(db: Queries, shotId: string, copies: Map<string, ShotSource>): Promise<void> {
     const shot = await findShot(db, shotId);
     if (!shot) return;
-    const source = { shot: shotOf(shot), content: await contents.load(db, shot) };
+    const content = await contents.load(db, shot);
+    const notes = request.format === 'pegbar' ? await shownNotes(db, shotId, content) : [];
+    const source = {
+      shot: shotOf(shot),
+      content,
+      ...(notes.length > 0 && { notes: notes.map((note) => portableNote(note, content)) }),
+    };
     await keepShot(db, row.id, source);
     copies.set(shotId, source);
   }

@@ -1,4 +1,4 @@
-import { layersIn } from '@pegbar/model';
+import { drawOverKeysOf, layersIn } from '@pegbar/model';
 import { setImmediate as nextTurn } from 'node:timers/promises';
 import { inChunks, type Database, type Queries } from '../../platform/database/database.ts';
 import { discardUnnamed } from '../media/file-rows.ts';
@@ -19,10 +19,11 @@ async function keep(db: Queries, exportId: string, sourceId: string, source: obj
   await addFileReferences(db, { scopeId: exportId, holderId: sourceId }, keys);
 }
 
-export function keysOfShot({ content: { sequences, soundClips } }: ShotSource): string[] {
+export function keysOfShot({ content: { sequences, soundClips }, notes }: ShotSource): string[] {
   return [
     ...layersIn(sequences).flatMap(({ bitmapKey }) => bitmapKey ?? []),
     ...soundClips.flatMap(({ sound }) => keysOfSound(sound)),
+    ...drawOverKeysOf(notes),
   ];
 }
 

@@ -223,7 +223,7 @@ test('notes pass the check, and come back from a backup and from a .pegbar', asy
   const job = await finishedExport(admin, `/shots/${shot.id}`, { format: 'pegbar' });
   const { url } = await admin.json<{ url: string }>('POST', `/exports/${job.id}/link`);
   const file = new Uint8Array(await (await fetch(new URL(url, own.address))).arrayBuffer());
-  const answer = await sendFiles(own, admin, '/films/import', { 'shot.pegbar': file });
+  const answer = await sendFiles(own, admin, `/films/${shot.filmId}/shots/import`, { 'shot.pegbar': file });
   const [copy] = ((await answer.json()) as ImportedShots).shots;
   const [sequence] = await admin.json<{ id: string }[]>('GET', `/shots/${copy!.id}/sequences`);
   await admin.json('POST', `/sequences/${sequence!.id}/drawings`, { holdFrames: 4, position: 0 });
