@@ -7,7 +7,7 @@ import { History } from './editing/history.ts';
 import { Previews } from './editing/previews.ts';
 import { fillTool } from './fill/index.ts';
 import { createGestureRecogniser } from './gestures/index.ts';
-import { imageImport } from './images/index.ts';
+import { fullSizeImport, imageImport } from './images/index.ts';
 import { layerCommands } from './layers/index.ts';
 import { openLightTable } from './light-table/index.ts';
 import { openLive } from './live/index.ts';
@@ -127,6 +127,7 @@ export async function openEditor(workspace: Workspace, shotId: string, options: 
     timeline: timelineCommands(editing, playback, { replica, workspace }),
     layers: layerCommands(editing),
     importImage: imageImport(editing, platform.api),
+    keepFullSize: fullSizeImport(editing, platform.api),
     brushes,
     fillSettings,
     across,

@@ -55,7 +55,9 @@ export { default as FlipVertical2 } from 'lucide-react-native/icons/flip-vertica
 export { default as Folder } from 'lucide-react-native/icons/folder';
 export { default as FolderOpen } from 'lucide-react-native/icons/folder-open';
 export { default as FolderPlus } from 'lucide-react-native/icons/folder-plus';
+export { default as Frame } from 'lucide-react-native/icons/frame';
 export { default as GitCompareArrows } from 'lucide-react-native/icons/git-compare-arrows';
+export { default as Grid3x3 } from 'lucide-react-native/icons/grid-3x3';
 export { default as GripVertical } from 'lucide-react-native/icons/grip-vertical';
 export { default as Hand } from 'lucide-react-native/icons/hand';
 export { default as HardDrive } from 'lucide-react-native/icons/hard-drive';
@@ -125,6 +127,7 @@ export { default as SlidersHorizontal } from 'lucide-react-native/icons/sliders-
 export { default as Spline } from 'lucide-react-native/icons/spline';
 export { default as Square } from 'lucide-react-native/icons/square';
 export { default as SquareCheck } from 'lucide-react-native/icons/square-check';
+export { default as SquareSquare } from 'lucide-react-native/icons/square-square';
 export { default as SwatchBook } from 'lucide-react-native/icons/swatch-book';
 export { default as Terminal } from 'lucide-react-native/icons/terminal';
 export { default as Timer } from 'lucide-react-native/icons/timer';

@@ -33,7 +33,7 @@ export async function repaintEach(
   const keys: string[] = [];
   const steps: Step[] = [];
   const changed = new Set<DrawingNode>();
-  const storing: Promise<void>[] = [];
+  const storing: Promise<unknown>[] = [];
   let wake = () => undefined as void;
   const claim = images.claim('edit', () => wake());
   signal.addEventListener('abort', () => wake());

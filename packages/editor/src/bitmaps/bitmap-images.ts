@@ -87,11 +87,13 @@ export class BitmapImages {
     this.#cache.add(key, image);
   }
 
-  /** For one of many new bitmaps: it goes straight to the device's store, and not through the journal. */
-  async addAsFile(key: string, image: SkImage): Promise<void> {
+  /** For a large bitmap, or one of many: it goes straight to the device's store, and not through the journal. Gives its bytes. */
+  async addAsFile(key: string, image: SkImage): Promise<number> {
     const encoding = this.#graphics.encodePng(image);
     this.add(key, image);
-    await this.#files.addUnsent(key, await encoding);
+    const png = this.#weighed(key, await encoding);
+    await this.#files.addUnsent(key, png);
+    return png.length;
   }
 
   /** Takes back files that no op came to name. */

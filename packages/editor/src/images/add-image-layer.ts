@@ -2,23 +2,34 @@ import {
   applyOp,
   findDrawing,
   findLayer,
+  findSequence,
   newLayer,
   NO_PICTURE,
+  placementAt,
   Refusal,
   together,
   type Op,
   type Transform,
 } from '@pegbar/model';
-import { translation, type Size } from '@pegbar/render';
+import { translation } from '@pegbar/render';
 import type { SkImage } from '@shopify/react-native-skia';
 import type { Editing } from '../editing/editing.ts';
 import { paintTarget, reasonHidden } from '../editing/paint-target.ts';
 import { pixelEdit } from '../editing/pixel-edit.ts';
 import { placeAbove } from '../layers/place-above.ts';
+import { between, sharply } from '../screen/staging.ts';
 import { Cursor, layerToWorkOn, type CursorPlace } from '../timeline/cursor.ts';
 
-function centred(image: SkImage, { width, height }: Size): Transform {
-  return translation(Math.floor((width - image.width()) / 2), Math.floor((height - image.height()) / 2));
+/** In the middle of the frame, as that is seen at a place. */
+function centred({ previews: { content }, canvasSize }: Editing, image: SkImage, at: CursorPlace): Transform {
+  const { width, height } = canvasSize;
+  const sequence = at.sequenceId === undefined ? undefined : findSequence(content, at.sequenceId);
+  const { transform } = placementAt(content, sequence ?? {}, at.frame, canvasSize);
+  const inFrame = translation(
+    Math.floor((width - image.width()) / 2),
+    Math.floor((height - image.height()) / 2),
+  );
+  return sharply(between(inFrame, transform));
 }
 
 /** The drawing at a place, which the playhead may have left. Past the end, `setup` starts one, as painting does. */
@@ -42,9 +53,9 @@ function drawingAt(editing: Editing, place: CursorPlace) {
   };
 }
 
-/** Adds an image, which it takes over, as one undo step. Gives the new layer's place, unless it was refused. */
+/** Adds an image, which it takes over, as one undo step. Gives the new layer's place and picture, unless it was refused. */
 export function addImageLayer(editing: Editing, name: string, image: SkImage, asked: CursorPlace) {
-  const { cursor, history, canvasSize, newId, notify } = editing;
+  const { cursor, history, newId, notify } = editing;
   const target = drawingAt(editing, asked);
   if (typeof target === 'string') {
     image.dispose();
@@ -57,10 +68,10 @@ export function addImageLayer(editing: Editing, name: string, image: SkImage, as
 
   const id = newId();
   const { journal, pictureFor } = pixelEdit(editing);
-  const picture = pictureFor({ id, ...NO_PICTURE }, { image, transform: centred(image, canvasSize) });
+  const picture = pictureFor({ id, ...NO_PICTURE }, { image, transform: centred(editing, image, at) });
   const layer = newLayer({ id, kind: 'image', name, parentGroupId, ...picture });
   const op = together([...setup, { type: 'addLayer', drawingId: drawing.id, place, layer }]);
-  const landed: CursorPlace = { ...at, layerId: id };
+  const landed = { ...at, drawingId: drawing.id, layerId: id };
   // Someone who has moved on to another drawing is left there: this selects only within the one on show.
   const select = () => cursor.selectLayer(id);
   const isOnShow = cursor.current.drawing
@@ -71,5 +82,5 @@ export function addImageLayer(editing: Editing, name: string, image: SkImage, as
   const added = findDrawing(editing.previews.content, drawing.id)!;
   const hidden = reasonHidden(added.sequence, added.drawing, findLayer(added.drawing, id)!);
   if (hidden) notify(`${hidden} Show it to see the image.`);
-  return landed;
+  return { at: landed, picture };
 }

@@ -128,3 +128,37 @@ test.each([
 ])('the file %j names its layer %j', (fileName, name) => {
   expect(layerNameFor(fileName)).toBe(name);
 });
+
+async function importShrunk(shot, bytes) {
+  let shrunk;
+  await shot.editor.importImage({ name: 'Hills.png', bytes }, { onShrunk: (each) => (shrunk = each) });
+  return shrunk;
+}
+
+test('a wide image can be kept at full size, around the same middle, as a step of its own', async () => {
+  const shot = await openShot();
+  expect(await importShrunk(shot, sticker.bytes)).toBeUndefined();
+  shot.editor.history.undo();
+  const bytes = await quartered(3840, 200).png().toBuffer();
+  expect(await shot.editor.keepFullSize(await importShrunk(shot, bytes), bytes)).toBeUndefined();
+  expect(await shot.save()).toBe('saved');
+  const elsewhere = await shot.openElsewhere({ watch: true });
+  expect([await elsewhere.pixel(-1280, 260), await elsewhere.pixel(2559, 459)]).toEqual([RED, YELLOW]);
+  shot.editor.history.undo();
+  expect([await shot.pixel(-10, 340), await shot.pixel(10, 340)]).toEqual([TRANSPARENT, RED]);
+});
+
+test('full size stops at the limit of a layer, and never replaces paint', async () => {
+  const shot = await openShot();
+  const bytes = await quartered(9000, 20).png().toBuffer();
+  const shrunk = await importShrunk(shot, bytes);
+  expect(await shot.editor.keepFullSize(shrunk, bytes)).toContain('at most 8,192 px a side');
+  expect(shot.editor.cursor.current.layer.transform[4]).toBe(640 - 4096);
+
+  shot.editor.history.undo();
+  shot.pen.stroke([100, 100], [200, 100]);
+  await shot.idle();
+  const painted = shot.editor.cursor.current.layer;
+  await shot.editor.keepFullSize(shrunk, bytes);
+  expect([shot.editor.cursor.current.layer, shot.messages.length]).toEqual([painted, 1]);
+});

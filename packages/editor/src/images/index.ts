@@ -5,8 +5,10 @@ import { addImageLayer } from './add-image-layer.ts';
 import { decodeImportedImage } from './decode-imported-image.ts';
 import { layerNameFor } from './layer-name.ts';
 import { enlargeToFit } from './resize.ts';
+import { wasShrunk, type ShrunkImage } from './shrunk-image.ts';
 
-export { decodeImportedImage };
+export { decodeImportedImage, type ShrunkImage };
+export { fullSizeImport } from './keep-full-size.ts';
 
 export interface ImageFile {
   readonly name: string;
@@ -17,6 +19,8 @@ interface ImportOptions {
   /** The layer to go above. Without it, the one that is current when the import starts. */
   readonly at?: CursorPlace | undefined;
   readonly signal?: AbortSignal | undefined;
+  /** Is told of a layer that `keepFullSize` could make larger. */
+  readonly onShrunk?: (shrunk: ShrunkImage) => void;
 }
 
 export function imageImport(editing: Editing, api: ServerApi) {
@@ -25,7 +29,7 @@ export function imageImport(editing: Editing, api: ServerApi) {
   /** Gives the new layer's place, or nothing if it was cancelled or refused. Throws a sentence for the user. */
   return async function importImage(
     { name, bytes }: ImageFile,
-    { at = cursor.place(), signal }: ImportOptions = {},
+    { at = cursor.place(), signal, onShrunk }: ImportOptions = {},
   ): Promise<CursorPlace | undefined> {
     const image = await decodeImportedImage({ graphics, api }, bytes, canvasSize, signal)
       .then((decoded) => enlargeToFit(graphics, decoded, canvasSize))
@@ -33,10 +37,13 @@ export function imageImport(editing: Editing, api: ServerApi) {
         if (!signal?.aborted) throw error;
       });
     if (!image) return undefined;
+    const size = { width: image.width(), height: image.height() };
     return new Promise((resolve) => {
       queue.add(() => {
         if (signal?.aborted) image.dispose();
-        resolve(signal?.aborted ? undefined : addImageLayer(editing, layerNameFor(name), image, at));
+        const added = signal?.aborted ? undefined : addImageLayer(editing, layerNameFor(name), image, at);
+        if (added && wasShrunk(bytes, size)) onShrunk?.({ ...added, size });
+        resolve(added?.at);
       });
     });
   };

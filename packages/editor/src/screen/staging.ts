@@ -10,10 +10,12 @@ import {
   compose,
   intersectionOf,
   invert,
+  isShift,
   placedSteps,
   rectOfSize,
   sequenceSteps,
   transformedBounds,
+  translation,
   unionOf,
   widened,
   type DrawStep,
@@ -39,6 +41,11 @@ export function between(from: Transform, to: Transform): Transform {
   const [a, b, c, d, e, f] = compose(invert(to), from);
   const exact = (value: number) => Math.round(value * 1e5) / 1e5 + 0;
   return [exact(a), exact(b), exact(c), exact(d), exact(e), exact(f)];
+}
+
+/** A plain shift is rounded to whole pixels, so that artwork which is placed by it stays sharp. */
+export function sharply(transform: Transform): Transform {
+  return isShift(transform) ? translation(Math.round(transform[4]), Math.round(transform[5])) : transform;
 }
 
 /** From a sequence's pixels to the frame's at the playhead. Without a sequence, from those that a new one would have. */

@@ -1,14 +1,6 @@
 import { together, type Transform } from '@pegbar/model';
 import { applyInk } from '@pegbar/paint';
-import {
-  compose,
-  imageFromPixels,
-  isShift,
-  translation,
-  readPixels,
-  type Pixels,
-  type Point,
-} from '@pegbar/render';
+import { compose, imageFromPixels, readPixels, type Pixels, type Point } from '@pegbar/render';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import type { Editing } from '../editing/editing.ts';
 import { inkOfSteps, stepsOfSelected } from '../editing/flatten.ts';
@@ -17,7 +9,7 @@ import { paintTarget } from '../editing/paint-target.ts';
 import { pixelEdit } from '../editing/pixel-edit.ts';
 import { bitmapPiece, rectOfImage } from '../move/pieces.ts';
 import type { Mover } from '../move/mover.ts';
-import { between, placementOf } from '../screen/staging.ts';
+import { between, placementOf, sharply } from '../screen/staging.ts';
 import type { ToolMode } from '../tools/tool-mode.ts';
 import { keysOfSelected, layersToClear, loadedLayers, type SelectedLayers } from './selected-layers.ts';
 import { eraserOf, partInside } from './selection.ts';
@@ -36,9 +28,7 @@ export type Clipboard = StoreApi<{ readonly copied: Copied | undefined }>;
 /** In its own sequence it lands on the same pixels, wherever those are by now. In another, where it was seen. */
 function pastedTransform(editing: Editing, { transform, sequenceId, placement }: Copied): Transform {
   if (sequenceId === editing.cursor.current.sequence?.id) return transform;
-  const moved = between(placement, placementOf(editing));
-  // By whole pixels, if that is all, so that it stays sharp.
-  return compose(isShift(moved) ? translation(Math.round(moved[4]), Math.round(moved[5])) : moved, transform);
+  return compose(sharply(between(placement, placementOf(editing))), transform);
 }
 
 export function createClipboard(): Clipboard {

@@ -40,8 +40,8 @@ test.each([
   expect([status, detail]).toEqual([422, expect.stringContaining(cause)]);
 });
 
-test('a size beyond that of a shot is refused', async () => {
-  const { errors } = await artist.problem('POST', '/images/convert?width=4097', makePng());
+test('a size beyond that of a layer is refused', async () => {
+  const { errors } = await artist.problem('POST', '/images/convert?width=8193', makePng());
   expect(errors).toMatchObject([{ field: 'width' }]);
 });
 

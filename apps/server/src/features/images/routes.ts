@@ -13,7 +13,7 @@ const DAMAGED_IMAGE = 'That image is damaged, or of a kind that Pegbar cannot re
 /** Each holds its file in memory while it waits. */
 const MOST_AT_ONCE = 8;
 
-const sideSchema = z.coerce.number().int().min(1).max(LIMITS.shotSidePx).default(LIMITS.shotSidePx);
+const sideSchema = z.coerce.number().int().min(1).max(LIMITS.bitmapSidePx).default(LIMITS.shotSidePx);
 
 function problemFor(error: unknown): HttpProblem {
   if (error instanceof HttpProblem) return error;

@@ -4,11 +4,13 @@ import { ConflictBanner } from '@/features/conflicts/conflict-banner';
 import { useConflicts } from '@/features/conflicts/use-conflicts';
 import { useEditor } from '@/features/editor/editor-context';
 import { useCommand } from '@/features/editor/shortcuts';
+import { FullSizeOffer } from '@/features/image-import/full-size-offer';
 import { NoteCorner } from '@/features/notes/note-corner';
 import { IconButton } from '@/ui/icon-button';
 import { FlipVertical2, GitCompareArrows, Scan } from '@/ui/icons';
 import { Text } from '@/ui/text';
-import { colors, radius, space } from '@/ui/tokens';
+import { colors, radius, sizes, space } from '@/ui/tokens';
+import { StageViewButtons } from './stage-view-buttons';
 import { RAIL_ROOM } from './width-rail';
 
 const MESSAGES = {
@@ -16,7 +18,7 @@ const MESSAGES = {
   failed: 'Some layers of this frame could not be loaded. Trying again.',
 };
 
-/** The way back from a moved or mirrored view, word of a frame that is not all there, and conflicts. */
+/** The choice of view, the way back from a moved or mirrored view, word of a frame that is not all there, and conflicts. */
 export function StageNotices({ side }: { side: 'left' | 'right' }) {
   const { screen, view } = useEditor();
   const images = useStore(screen.state, (state) => state.images);
@@ -27,6 +29,7 @@ export function StageNotices({ side }: { side: 'left' | 'right' }) {
   return (
     <>
       <View style={[styles.corner, { [side]: space.sm }]}>
+        <StageViewButtons />
         {conflicts.length > 0 && !isOpen && (
           <IconButton
             label="Show conflicts"
@@ -44,6 +47,11 @@ export function StageNotices({ side }: { side: 'left' | 'right' }) {
             {MESSAGES[images]}
           </Text>
         )}
+      </View>
+      <View
+        style={[styles.foot, styles.aboveCorner, side === 'left' ? styles.railOnRight : styles.railOnLeft]}
+      >
+        <FullSizeOffer />
       </View>
       {isOpen && (
         <View style={[styles.foot, side === 'left' ? styles.railOnRight : styles.railOnLeft]}>
@@ -71,6 +79,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     pointerEvents: 'box-none',
   },
+  aboveCorner: { bottom: sizes.target + 2 * space.sm },
   // Undo is on the rail.
   railOnRight: { left: space.sm, right: RAIL_ROOM },
   railOnLeft: { left: RAIL_ROOM, right: space.sm },

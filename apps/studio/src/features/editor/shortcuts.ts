@@ -56,6 +56,7 @@ const VIEW_SHORTCUTS = {
   'Actual size': { combos: ['1'], run: ({ view }) => view.showActualSize() },
   'Turn view left': { combos: ['4'], run: ({ view }) => view.rotateBy(-TURN_STEP) },
   'Turn view right': { combos: ['6'], run: ({ view }) => view.rotateBy(TURN_STEP) },
+  'Whole stage': { combos: ['s'], run: ({ view }) => view.showStage(!view.showsStage) },
   'Mirror view': { combos: ['m'], run: ({ view }) => view.toggleMirror() },
 } satisfies Record<string, Shortcut>;
 
