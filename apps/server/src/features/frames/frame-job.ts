@@ -1,6 +1,7 @@
-import { createCanvas, loadImage, type Canvas } from '@napi-rs/canvas';
+import { createCanvas, type Canvas } from '@napi-rs/canvas';
 import type { DrawStep, Size } from '@pegbar/render';
-import { pngFlaw } from '../media/png-check.ts';
+import { DamagedFile } from '../rendering/painting/layer-file.ts';
+import { LayerShelf } from '../rendering/painting/layer-shelf.ts';
 import { addPaper, drawWithCanvas } from './draw-with-canvas.ts';
 import { releaseCanvas } from './release.ts';
 
@@ -35,23 +36,25 @@ function reduced(frame: Canvas, width: number): Canvas {
   return canvas;
 }
 
-export default async function renderFrame(job: FrameJob): Promise<FrameOutcome> {
-  const sizes = new Map<string, Size>();
-  for (const [key, bytes] of job.files) {
-    const png = Buffer.from(bytes.buffer, bytes.byteOffset, bytes.length);
-    // The decoder would quietly draw as much of a damaged file as it could read.
-    if (await pngFlaw(png)) return { damagedKey: key };
-    sizes.set(key, { width: png.readUInt32BE(16), height: png.readUInt32BE(20) });
-  }
-  const frame = await drawWithCanvas(job.steps, job.size, {
-    sizeOf: (key) => sizes.get(key),
-    decode: (key) => loadImage(job.files.get(key)!),
-  });
+/** The reel asks for a shot's pictures in a row, and they share their background. */
+const shelf = new LayerShelf();
+
+async function fileOf(job: FrameJob): Promise<Uint8Array> {
+  shelf.stock({ picture: { ...job, encoding: 'png' }, files: job.files });
+  const frame = await drawWithCanvas(job.steps, job.size, shelf);
   const canvas = reduced(frame, job.widthPx);
   if (!job.transparent) addPaper(canvas);
-  const file = await (job.format === 'png'
-    ? canvas.encode('png', QUICK_PNG)
-    : canvas.encode('jpeg', JPEG_QUALITY));
+  const file = await (job.format === 'png' ? canvas.encode('png', QUICK_PNG) : canvas.encode('jpeg', JPEG_QUALITY));
   for (const each of new Set([frame, canvas])) releaseCanvas(each);
-  return { file };
+  return file;
+}
+
+export default async function renderFrame(job: FrameJob): Promise<FrameOutcome> {
+  try {
+    return { file: await fileOf(job) };
+  } catch (error) {
+    if (!(error instanceof DamagedFile)) throw error;
+    shelf.keepOnly(new Set());
+    return { damagedKey: error.key };
+  }
 }
