@@ -1,4 +1,12 @@
-import { FilterMode, MipmapMode, rectOfSize, SkiaBlend, type Rect, type SkiaApi } from '@pegbar/render';
+import {
+  FilterMode,
+  MipmapMode,
+  rectOfSize,
+  sizeToFit,
+  SkiaBlend,
+  type Rect,
+  type SkiaApi,
+} from '@pegbar/render';
 import type { SkCanvas, SkImage } from '@shopify/react-native-skia';
 
 /** How the lanes share a display. */
@@ -37,8 +45,7 @@ export function drawPictures(
     const image = images[lane];
     if (!image) continue;
     const size = { width: image.width(), height: image.height() };
-    const scale = Math.min(area.width / size.width, area.height / size.height);
-    const [width, height] = [Math.round(size.width * scale), Math.round(size.height * scale)];
+    const { width, height } = sizeToFit(size, area);
     const [x, y] = [area.x + (area.width - width) / 2, area.y + (area.height - height) / 2];
 
     const paint = skia.Paint();
@@ -46,7 +53,7 @@ export function drawPictures(
     paint.setColorFilter(filter);
     if (lane > 0 && filter) paint.setBlendMode(SkiaBlend.Plus);
     if (lane > 0 && typeof mix === 'number') paint.setAlphaf(mix);
-    const mipmaps = scale * pixelRatio < REDUCED_BELOW ? MipmapMode.Linear : MipmapMode.None;
+    const mipmaps = (width * pixelRatio) / size.width < REDUCED_BELOW ? MipmapMode.Linear : MipmapMode.None;
     const place = { x: Math.round(x), y: Math.round(y), width, height };
     canvas.drawImageRectOptions(image, rectOfSize(size), place, FilterMode.Linear, mipmaps, paint);
     paint.dispose();

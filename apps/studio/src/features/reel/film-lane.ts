@@ -14,8 +14,17 @@ export function filmLaneOf(shots: readonly Shot[]): Lane<ShotClip> {
   return laneOf(shots.map((shot) => ({ ...shot, path: `/shots/${shot.id}` })));
 }
 
-/** Read it when it is needed: it changes with every frame. */
-export const placeIn = ({ player, lane }: Reel) => placeAt(lane, player.state.getState().frame);
+export interface FramePlace {
+  readonly shotId: string;
+  readonly frame: number;
+}
+
+/** Whatever is done to a frame or a shot first stops the film, so that it stays the one that was meant. */
+export function stopAtFrame({ player, lane }: Reel): FramePlace {
+  player.pause();
+  const { clip, frame } = placeAt(lane, player.state.getState().frame);
+  return { shotId: clip.id, frame };
+}
 
 /** The shot under the playhead. It causes a render only at a cut. */
 export function useCurrentShot({ player, lane }: Reel): ShotClip {

@@ -10,12 +10,7 @@ import { ChevronLeft, GitCompareArrows, Pencil } from '@/ui/icons';
 import { useLayoutClass } from '@/ui/layout-class';
 import { Text } from '@/ui/text';
 import { space } from '@/ui/tokens';
-import { placeIn, useCurrentShot, type Reel } from './film-lane';
-
-interface FramePlace {
-  readonly shotId: string;
-  readonly frame: number;
-}
+import { stopAtFrame, useCurrentShot, type FramePlace, type Reel } from './film-lane';
 
 export function ReelHeader({ title, onBack, ...reel }: Reel & { title: string; onBack: () => void }) {
   const shot = useCurrentShot(reel);
@@ -23,12 +18,7 @@ export function ReelHeader({ title, onBack, ...reel }: Reel & { title: string; o
   const isPhone = useLayoutClass() === 'phone';
   const Action = isPhone ? IconButton : Button;
 
-  /** Whatever is done to a frame or a shot first stops the film, so that it stays the one that was meant. */
-  function stopHere(): FramePlace {
-    reel.player.pause();
-    const { clip, frame } = placeIn(reel);
-    return { shotId: clip.id, frame };
-  }
+  const stopHere = () => stopAtFrame(reel);
 
   function openInEditor(): void {
     const { shotId, frame } = stopHere();
@@ -46,7 +36,7 @@ export function ReelHeader({ title, onBack, ...reel }: Reel & { title: string; o
           {title}
         </Text>
       </View>
-      <StatusButton shot={shot} />
+      <StatusButton shot={shot} onOpen={stopHere} />
       <IconButton label="Compare versions" icon={GitCompareArrows} onPress={() => setCompared(stopHere())} />
       <Action label="Open in the editor" icon={Pencil} onPress={openInEditor} />
       {compared && <ComparePanel {...compared} onClose={() => setCompared(undefined)} />}

@@ -1,18 +1,21 @@
-import type { Lane } from '@pegbar/editor/reel';
+import type { Lane, ReelPlayer } from '@pegbar/editor/reel';
 import type { MemberFilm, Shot, Soundtrack } from '@pegbar/model';
 import type { Size } from '@pegbar/render';
 import { router, useIsFocused } from 'expo-router';
-import { useMemo } from 'react';
+import { useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 import { useFilmChannel } from '@/features/live/film-channel';
+import { NoteComposer } from '@/features/notes/note-composer';
 import { useResource } from '@/features/server-data/resource';
 import { useHardwareKeys } from '@/platform/hardware-keys';
 import { Clapperboard } from '@/ui/icons';
 import { Page } from '@/ui/page';
 import { EmptyState, ErrorState, LoadingState } from '@/ui/states';
 import { colors } from '@/ui/tokens';
-import { filmLaneOf, type ShotClip } from './film-lane';
+import { filmLaneOf, stopAtFrame, type FramePlace, type ShotClip } from './film-lane';
+import { FrameNotes } from './frame-notes';
+import { useNoteCounts } from './open-notes';
 import { PLAYER_KEYS } from './player-keys';
 import { PlayerPicture } from './player-picture';
 import { ReelHeader } from './reel-header';
@@ -33,22 +36,37 @@ function Playing({ title, lane, soundtrack, firstShotId, onBack }: PlayingProps)
   const programme = useMemo(() => ({ lanes: [lane], soundtrack }), [lane, soundtrack]);
   const { clip, framesBefore } = lane.clips.find((each) => each.clip.id === firstShotId) ?? lane.clips[0]!;
   const player = useReelPlayer(programme, { fps: clip.fps, frame: framesBefore + 1, isPlaying: true });
+  const [notedIds, setNotedIds] = useState<readonly string[]>([]);
+  const counts = useNoteCounts(clip.filmId, notedIds);
+  const [noted, setNoted] = useState<FramePlace>();
   const isFocused = useIsFocused();
+  const startNote = (on: ReelPlayer) => setNoted(stopAtFrame({ player: on, lane }));
   useHardwareKeys(({ combo, down }) => {
-    const run = PLAYER_KEYS[combo];
+    const run = combo === 'c' ? startNote : PLAYER_KEYS[combo];
     if (!player || !isFocused || !run) return false;
     if (down) run(player);
     return true;
   });
 
   if (!player) return <LoadingState label="Loading the film" />;
+  const reel = { player, lane };
   return (
     <SafeAreaView style={styles.screen}>
-      <ReelHeader player={player} lane={lane} title={title} onBack={onBack} />
+      <ReelHeader {...reel} title={title} onBack={onBack} />
       <View style={styles.picture}>
-        <PlayerPicture player={player} arrange={wholeRoom} />
+        <PlayerPicture player={player} arrange={wholeRoom}>
+          {({ areas }) => <FrameNotes {...reel} counts={counts} room={areas[0]!} />}
+        </PlayerPicture>
       </View>
-      <ReelTransport player={player} lane={lane} />
+      <ReelTransport {...reel} counts={counts} onAddNote={() => startNote(player)} />
+      {noted && (
+        <NoteComposer
+          {...noted}
+          isFromServer
+          onAdded={() => setNotedIds([...notedIds, noted.shotId])}
+          onClose={() => setNoted(undefined)}
+        />
+      )}
     </SafeAreaView>
   );
 }
