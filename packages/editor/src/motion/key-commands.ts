@@ -7,6 +7,7 @@ import {
   stepsToKeys,
   together,
   type Easing,
+  type Motion,
   type ShotContent,
   type Step,
   type Track,
@@ -42,6 +43,8 @@ export function keyCommands(editing: Editing, playback: Playback, toolMode: Tool
   cursor.state.subscribe(({ sequence }, before) => {
     if (sequence?.id !== before.sequence?.id) state.setState({ ofCamera: false, placesPivot: false });
   });
+
+  let copied: Motion | undefined;
 
   /** The camera or the current sequence, at the playhead. */
   function here(): KeyPlace {
@@ -163,6 +166,23 @@ export function keyCommands(editing: Editing, playback: Playback, toolMode: Tool
       edit({ track, frame: cursor.current.frame }, (content) =>
         stepsToKeys(keysOf(content, track), [], track),
       );
+    },
+
+    hasCopy: () => copied !== undefined,
+
+    copyKeys(track: Track): void {
+      const sequence = track === null ? undefined : findSequence(previews.content, track);
+      copied = motionOf({ ...sequence, keys: keysOf(previews.content, track) });
+    },
+
+    /** In place of its own keys, and with the pivot and parallax, so that a mouth moves as one with its body. */
+    pasteKeys(track: Track): void {
+      if (!copied) return;
+      const { keys, ...set } = copied;
+      edit({ track, frame: cursor.current.frame }, (content) => [
+        ...(track === null ? [] : [{ type: 'updateMotion', sequenceId: track, set } as const]),
+        ...stepsToKeys(keysOf(content, track), keys, track),
+      ]);
     },
 
     /** Show it a frame. The key stops at its neighbours, and the playhead goes with it. */

@@ -1,7 +1,8 @@
+import { useRef } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 import { useEditor } from '@/features/editor/editor-context';
-import { PanelButton } from '@/features/editor/panel-button';
+import { PanelButton, type OpenPanelProps } from '@/features/editor/panel-button';
 import { useCommand } from '@/features/editor/shortcuts';
 import { Button } from '@/ui/button';
 import { IconButton } from '@/ui/icon-button';
@@ -14,6 +15,17 @@ import { useChosenTrack, useIsOnKey, useMayChange } from './use-keys';
 
 export function AnimateButton() {
   return <IconButton {...useCommand('Animate')} label="Move over time" icon={Spline} />;
+}
+
+/** It opens off to the side, to leave the middle of the canvas and the Play button in sight. */
+function KeyPanelAside({ onClose }: OpenPanelProps) {
+  const anchor = useRef<View>(null);
+  return (
+    <>
+      <View ref={anchor} collapsable={false} style={styles.aside} />
+      <KeyPanel anchor={anchor} onClose={onClose} />
+    </>
+  );
 }
 
 /** The Animate tool's bar. */
@@ -56,7 +68,7 @@ export function AnimateOptions() {
       <IconButton {...keyCommand} icon={isOnKey ? DiamondMinus : DiamondPlus} disabled={!mayChange} />
       <IconButton {...next} icon={ChevronRight} />
       <View style={styles.rule} />
-      <PanelButton label="Key settings" icon={Settings2} panel={KeyPanel} />
+      <PanelButton label="Key settings" icon={Settings2} panel={KeyPanelAside} />
     </>
   );
 }
@@ -64,5 +76,6 @@ export function AnimateOptions() {
 const styles = StyleSheet.create({
   worded: { width: 'auto', flexDirection: 'row', gap: space.sm, paddingHorizontal: space.md },
   rule: { width: 1, height: 24, marginHorizontal: 2, backgroundColor: colors.border },
+  aside: { position: 'absolute', top: 0, bottom: 0, right: -160, width: 1, pointerEvents: 'none' },
   hint: { paddingLeft: space.lg },
 });

@@ -1,7 +1,7 @@
 import { keyOrPoseAt, type KeyPlace } from '@pegbar/editor';
 import { EASINGS, keyAt, keysOf } from '@pegbar/model';
 import { useEditor } from '@/features/editor/editor-context';
-import { DiamondMinus, DiamondPlus, Trash2 } from '@/ui/icons';
+import { ClipboardPaste, Copy, DiamondMinus, DiamondPlus, Trash2 } from '@/ui/icons';
 import { Menu, type MenuItem } from '@/ui/menu';
 import type { Anchor } from '@/ui/overlay/anchored';
 import { EASING_NAMES } from './easings';
@@ -11,7 +11,7 @@ export function KeyMenu({ place, ...menu }: { place: KeyPlace; anchor: Anchor; o
   const { motion, previews } = useEditor();
   const { track, frame } = place;
   const { content } = previews;
-  const disabled = !useMayChange(track);
+  const mayChange = useMayChange(track);
   const caption = `Frame ${frame} · ${useTrackName(track)}`;
   const hasKeys = keysOf(content, track).length > 0;
   const easings = EASINGS.map((easing) => ({
@@ -23,11 +23,27 @@ export function KeyMenu({ place, ...menu }: { place: KeyPlace; anchor: Anchor; o
     ...(keyAt(content, track, frame)
       ? [...easings, { label: 'Delete key', icon: DiamondMinus, onPress: () => motion.deleteKey(place) }]
       : [{ label: 'Add key', icon: DiamondPlus, onPress: () => motion.addKey(place) }]),
-    ...(hasKeys
-      ? [{ label: 'Delete all keys', icon: Trash2, danger: true, onPress: () => motion.deleteAllKeys(track) }]
-      : []),
+    { label: 'Copy all keys', icon: Copy, disabled: !hasKeys, onPress: () => motion.copyKeys(track) },
+    {
+      label: 'Paste keys',
+      icon: ClipboardPaste,
+      disabled: !motion.hasCopy(),
+      onPress: () => motion.pasteKeys(track),
+    },
+    {
+      label: 'Delete all keys',
+      icon: Trash2,
+      danger: true,
+      disabled: !hasKeys,
+      onPress: () => motion.deleteAllKeys(track),
+    },
   ];
   return (
-    <Menu {...menu} label={caption} caption={caption} items={items.map((item) => ({ ...item, disabled }))} />
+    <Menu
+      {...menu}
+      label={caption}
+      caption={caption}
+      items={mayChange ? items : items.map((item) => ({ ...item, disabled: true }))}
+    />
   );
 }

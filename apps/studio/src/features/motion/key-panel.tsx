@@ -18,6 +18,7 @@ import { NumberField } from './number-field';
 import { useChosenPlace, useIsOnKey, useMayChange, useTrackName } from './use-keys';
 
 const OFFSETS = { least: -LIMITS.keyOffsetPx, most: LIMITS.keyOffsetPx };
+const EASING_ROWS = [EASINGS.slice(0, 2), EASINGS.slice(2)];
 const MOST_PARALLAX_PERCENT = 200;
 
 function WholeSequence({ sequenceId, onClose }: { sequenceId: string; onClose: () => void }) {
@@ -120,14 +121,18 @@ export function KeyPanel(panel: OpenPanelProps) {
       />
       <PanelSection title="On to the next key">
         <View style={styles.choices}>
-          {EASINGS.map((easing) => (
-            <ToggleButton
-              key={easing}
-              label={EASING_NAMES[easing]}
-              on={key.easing === easing}
-              disabled={!editable}
-              onChange={() => motion.setEasing(easing)}
-            />
+          {EASING_ROWS.map((row) => (
+            <View key={row[0]} style={styles.row}>
+              {row.map((easing) => (
+                <ToggleButton
+                  key={easing}
+                  label={EASING_NAMES[easing]}
+                  on={key.easing === easing}
+                  disabled={!editable}
+                  onChange={() => motion.setEasing(easing)}
+                />
+              ))}
+            </View>
           ))}
         </View>
       </PanelSection>
@@ -138,6 +143,6 @@ export function KeyPanel(panel: OpenPanelProps) {
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', gap: space.sm },
-  choices: { flexDirection: 'row', flexWrap: 'wrap', gap: space.sm },
+  choices: { gap: space.sm },
   note: { marginBottom: space.md },
 });

@@ -30,11 +30,13 @@ function TrackName({ track, width }: { track: Track; width: number }) {
       onActivate={() => motion.animate(track)}
       style={[styles.name, { width }]}
     >
-      <Icon
-        icon={track === null ? Video : Spline}
-        size={sizes.smallIcon}
-        color={isCurrent ? colors.accent : colors.textSecondary}
-      />
+      <View>
+        <Icon
+          icon={track === null ? Video : Spline}
+          size={sizes.smallIcon}
+          color={isCurrent ? colors.accent : colors.textSecondary}
+        />
+      </View>
       <Text
         strong={isCurrent}
         secondary={!isCurrent}

@@ -2,6 +2,7 @@ import { useRef, useState } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useStore } from 'zustand';
 import { useEditor } from '@/features/editor/editor-context';
+import { useIsAnimating } from '@/features/motion/use-keys';
 import { DragArea } from '@/ui/drag-area';
 import { useIsShort } from '@/ui/layout-class';
 import { colors, radius } from '@/ui/tokens';
@@ -26,9 +27,10 @@ export function useRowsHeight(): number {
   const rowsThatFit = Math.floor((useWindowDimensions().height * USUAL_SHARE) / ROW_HEIGHT);
   const soundRows = useStore(sound.state, ({ tracks }) => Math.min(tracks.length, 1));
   const [most, isShort] = [useMostHeight(), useIsShort()];
+  const keyRows = Number(useIsAnimating());
   if (collapsed) return 0;
   const rows = isShort
-    ? Math.min(count, rowsThatFit - soundRows)
+    ? Math.min(count, rowsThatFit - soundRows - keyRows)
     : Math.min(Math.max(count, USUAL_ROWS - soundRows), rowsThatFit);
   return Math.min(most, rowsHeight ?? Math.max(1, rows) * ROW_HEIGHT);
 }
