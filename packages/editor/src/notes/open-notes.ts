@@ -13,6 +13,8 @@ import { NO_NOTES, placeNotes, type PlacedNote } from './placed-notes.ts';
 
 /** More on one frame would hide the drawing. The newest show, and any other when it is selected. */
 const MOST_DRAW_OVERS_SHOWN = 6;
+/** A scrub passes many notes, and fetches none of their draw-overs until it slows to this. */
+const REST_MS = 120;
 
 interface NotesParts {
   readonly shotId: string;
@@ -36,7 +38,7 @@ interface Reading {
 /** The open shot's notes: where they are, which is selected, and which draw-overs show. */
 export function openNotes({ shotId, editing, screen, view, playback, workspace }: NotesParts) {
   const { previews, cursor } = editing;
-  const { store } = workspace.platform;
+  const { store, clock } = workspace.platform;
   const list = openShotNotes(workspace.platform, workspace.notes, shotId);
   const placed = createStore(() => NO_NOTES);
   const state = createStore<Reading>(() => ({
@@ -50,6 +52,7 @@ export function openNotes({ shotId, editing, screen, view, playback, workspace }
   const drawOvers = drawOverOverlay({ ...editing, screen, view });
   /** A note that was asked for before it had arrived. */
   let awaitedId: string | undefined;
+  let restTimer: unknown;
 
   const lightTableKey = `light-table-notes/shot/${shotId}`;
   store.get(lightTableKey).then(
@@ -74,7 +77,7 @@ export function openNotes({ shotId, editing, screen, view, playback, workspace }
     const { isReading, selectedId, onLightTable } = state.getState();
     const { byId } = placed.getState();
     const selected = byId.get(selectedId ?? '');
-    const atPlayhead = isReading ? openAtPlayhead() : [];
+    const atPlayhead = isReading && restTimer === undefined ? openAtPlayhead() : [];
     const inSight =
       selected && isInSight(selected)
         ? [selected]
@@ -91,6 +94,16 @@ export function openNotes({ shotId, editing, screen, view, playback, workspace }
       isTracing: traced.length > 0,
     };
     if (!shallow(seen, sight.getState())) sight.setState(seen);
+  }
+
+  function followPlayhead(): void {
+    clock.clearTimeout(restTimer);
+    const rest = () => {
+      restTimer = undefined;
+      showDrawOvers();
+    };
+    restTimer = state.getState().isReading ? clock.setTimeout(rest, REST_MS) : undefined;
+    showDrawOvers();
   }
 
   /** Goes to a note, now or once it has arrived. */
@@ -124,7 +137,9 @@ export function openNotes({ shotId, editing, screen, view, playback, workspace }
   const stops = [
     list.state.subscribe(place),
     previews.state.subscribe(({ content }, before) => content !== before.content && place()),
-    ...[state, cursor.state, playback.state].map((each) => each.subscribe(showDrawOvers)),
+    cursor.state.subscribe(({ frame }, before) => frame !== before.frame && followPlayhead()),
+    playback.state.subscribe(showDrawOvers),
+    state.subscribe(showDrawOvers),
   ];
 
   return {
@@ -164,6 +179,7 @@ export function openNotes({ shotId, editing, screen, view, playback, workspace }
 
     dispose(): void {
       for (const stop of stops) stop();
+      clock.clearTimeout(restTimer);
       drawOvers.dispose();
       list.close();
     },

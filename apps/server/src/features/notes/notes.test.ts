@@ -221,8 +221,8 @@ test('notes pass the check, and come back from a backup and from a .pegbar', asy
   expect(await admin.json('GET', path)).toEqual(notes);
 
   const job = await finishedExport(admin, `/shots/${shot.id}`, { format: 'pegbar' });
-  const { url } = await admin.json<{ url: string }>('POST', `/exports/${job.id}/link`);
-  const file = new Uint8Array(await (await fetch(new URL(url, own.address))).arrayBuffer());
+  const link = await admin.json<{ path: string }>('POST', `/exports/${job.id}/link`);
+  const file = new Uint8Array(await (await fetch(own.address + link.path)).arrayBuffer());
   const answer = await sendFiles(own, admin, `/films/${shot.filmId}/shots/import`, { 'shot.pegbar': file });
   const [copy] = ((await answer.json()) as ImportedShots).shots;
   const [sequence] = await admin.json<{ id: string }[]>('GET', `/shots/${copy!.id}/sequences`);

@@ -5,7 +5,7 @@ import { Avatar } from '@/ui/avatar';
 import { Text } from '@/ui/text';
 import { space } from '@/ui/tokens';
 import { timeAgo } from '@/ui/wording';
-import { useAuthorName } from './use-team';
+import { useAuthorName } from './use-author-name';
 
 /** Who wrote a note or a reply, and when. The children come at its end. */
 export function Byline({

@@ -4,6 +4,7 @@ import { useEffect, useState, type ReactNode } from 'react';
 import { KeyboardAvoidingView, ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 import { useStore } from 'zustand';
+import { useTeam } from '@/features/production/film-team';
 import { warnBeforeLeaving } from '@/platform/leave-warning';
 import { Button } from '@/ui/button';
 import { ConfirmDialog } from '@/ui/confirm-dialog';
@@ -21,7 +22,6 @@ import { DraftCanvas } from './draft-canvas';
 import { DraftTools } from './draft-tools';
 import { MentionField } from './mention-field';
 import { useNoteDraft } from './use-note-draft';
-import { useTeam } from './use-team';
 
 interface NoteComposerProps extends NoteSpot {
   onClose: () => void;

@@ -11,7 +11,7 @@ import { colors, space } from '@/ui/tokens';
 import { Touchable } from '@/ui/touchable';
 import { Byline } from './byline';
 import { NoteText } from './note-text';
-import { useAuthorName } from './use-team';
+import { useAuthorName } from './use-author-name';
 
 function factsOf({ note: { drawOver, replies, unsent }, hasLostDrawing }: PlacedNote) {
   const facts: { icon: LucideIcon; words: string; color?: string }[] = [];

@@ -5,6 +5,7 @@ import { useStore } from 'zustand';
 import { useEditor } from '@/features/editor/editor-context';
 import { useOnlyPanel, type OpenPanelProps } from '@/features/editor/panel-button';
 import { useCommand } from '@/features/editor/shortcuts';
+import { useTeam } from '@/features/production/film-team';
 import { IconButton } from '@/ui/icon-button';
 import { ArrowLeft, ChevronDown, ChevronUp, Plus } from '@/ui/icons';
 import { Panel } from '@/ui/panel';
@@ -14,7 +15,6 @@ import { space } from '@/ui/tokens';
 import { NoteList } from './note-list';
 import { NoteThread } from './note-thread';
 import { PANEL_WIDTH, useCanvasBesidePanel } from './use-canvas-beside-panel';
-import { useTeam } from './use-team';
 
 const FILTERS = ['Open', 'Resolved'] as const;
 const WHEN_EMPTY = {

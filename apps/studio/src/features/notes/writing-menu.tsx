@@ -1,8 +1,8 @@
-import { noteTextSchema, type MemberFilm, type Note, type Reply } from '@pegbar/model';
+import { noteTextSchema, type Note, type Reply } from '@pegbar/model';
 import { useState } from 'react';
 import { useStore } from 'zustand';
 import { useEditor } from '@/features/editor/editor-context';
-import { useResource } from '@/features/server-data/resource';
+import { useRole, useTeam } from '@/features/production/film-team';
 import { useSession } from '@/features/sign-in/session';
 import { Button } from '@/ui/button';
 import { ConfirmDialog } from '@/ui/confirm-dialog';
@@ -12,7 +12,6 @@ import type { MenuItem } from '@/ui/menu';
 import { MenuButton } from '@/ui/menu-button';
 import { MentionField } from './mention-field';
 import { tryChange } from './try-change';
-import { useTeam } from './use-team';
 
 function RewordDialog({ note, filmId, onClose }: { note: Note; filmId: string; onClose: () => void }) {
   const { list } = useEditor().notes;
@@ -46,7 +45,7 @@ function RewordDialog({ note, filmId, onClose }: { note: Note; filmId: string; o
 export function WritingMenu({ note, reply }: { note: Note; reply?: Reply }) {
   const { replica, notes } = useEditor();
   const filmId = useStore(replica.state, ({ shot }) => shot.filmId);
-  const isAdmin = useResource<MemberFilm>(`/films/${filmId}`).value?.role === 'admin';
+  const isAdmin = useRole(filmId) === 'admin';
   const isOwn = (reply ?? note).author.userId === useSession().user.id;
   const [showing, setShowing] = useState<'reword' | 'delete'>();
   if (!isOwn && !isAdmin) return null;

@@ -1,0 +1,70 @@
+import type { Note, ShotSnapshot } from '@pegbar/model';
+import type { Page } from '@playwright/test';
+import { addArtists, apiOf } from './support/api.ts';
+import { expect, test } from './support/fixtures.ts';
+import { line, type Point } from './support/paths.ts';
+import { expectSaved, openNewShot, PAPER, screenColor } from './support/shot-canvas.ts';
+import { button, enter, signIn } from './support/studio.ts';
+
+const RED = [229, 50, 45];
+
+async function middleOf(page: Page, area: string): Promise<Point> {
+  const { x, y, width, height } = (await page.getByRole('img', { name: area, exact: true }).boundingBox())!;
+  return { x: x + width / 2, y: y + height / 2 };
+}
+
+test('a note is drawn offline without the lock, arrives live, follows its drawing, and is traced and resolved', async ({
+  page,
+  server,
+  openDevice,
+}) => {
+  const canvas = await openNewShot(page, server);
+  const shotPath = `/shots/${page.url().split('/').at(-1)}`;
+  await addArtists(server, page.url(), 'artist@example.com', 'director@example.com');
+  const api = await apiOf(server, 'artist@example.com');
+  const [sequence] = (await api.json<ShotSnapshot>('GET', `${shotPath}/content`)).sequences;
+  await api.json('PATCH', `/drawings/${sequence!.drawings[0]!.id}`, { holdFrames: 2 });
+  await api.json('POST', `/sequences/${sequence!.id}/drawings`, { holdFrames: 4 });
+
+  const director = await openDevice();
+  await signIn(director.page, server, 'director@example.com', `${page.url()}?frame=4`);
+  await expect(director.page.getByText('Artist is editing.')).toBeVisible();
+  await button(director.page, 'Notes').click();
+  await button(director.page, 'New note').click();
+  await expect(director.page.getByRole('heading', { name: 'Note on frame 4' })).toBeVisible();
+  const field = director.page.getByRole('textbox', { name: 'Note', exact: true });
+  await field.fill('Higher, @a');
+  await button(director.page, 'Mention Artist').click();
+  await expect(field).toHaveValue('Higher, @Artist ');
+  const { x, y } = await middleOf(director.page, 'Draw-over');
+  await expect.poll(() => screenColor(director.page, { x, y })).toEqual(PAPER);
+  await director.pen.stroke(line({ x: x - 150, y }, { x: x + 150, y }, 6).map((each) => ({ ...each, pressure: 1 })));
+  await expect.poll(() => screenColor(director.page, { x, y })).toEqual(RED);
+  await director.page.context().setOffline(true);
+  await button(director.page, 'Add note').click();
+  await expect(director.page.getByRole('button', { name: /^Frame 4, Director: .*Waiting to send/ })).toBeVisible();
+  await expect(button(director.page, 'Save failed')).toBeVisible();
+  await director.page.context().setOffline(false);
+  await expectSaved(director.page);
+
+  await expect(page.getByRole('img', { name: 'Notes on frame 4' })).toBeAttached();
+  await api.json('PATCH', `/drawings/${sequence!.drawings[0]!.id}`, { holdFrames: 6 });
+  await expect(page.getByRole('img', { name: 'Notes on frame 8' })).toBeAttached();
+  await button(page, 'Notes').click();
+  await page.getByRole('button', { name: /^Frame 8, Director: Higher, @Artist/ }).click();
+  await page.getByRole('switch', { name: 'Keep on the light table' }).click();
+  await enter(page, 'Reply', 'On it');
+  await button(page, 'Close').click();
+  await expect.poll(async () => (await canvas.color(640, 360))[1]).toBeLessThan(200);
+
+  await button(page, 'Read the note on this frame').click();
+  await button(page, 'Resolve').click();
+  await button(page, 'Close').click();
+  await canvas.expectColor(640, 360, PAPER);
+  await expectSaved(page);
+  const [note] = await api.json<Note[]>('GET', `${shotPath}/notes`);
+  await director.page.goto(`${page.url()}?note=${note!.id}`);
+  await expect(director.page.getByRole('heading', { name: 'Frame 8' })).toBeVisible();
+  await expect(director.page.getByText('On it')).toBeVisible();
+  await expect(button(director.page, 'Reopen')).toBeVisible();
+});
