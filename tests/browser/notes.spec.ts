@@ -38,11 +38,15 @@ test('a note is drawn offline without the lock, arrives live, follows its drawin
   await expect(field).toHaveValue('Higher, @Artist ');
   const { x, y } = await middleOf(director.page, 'Draw-over');
   await expect.poll(() => screenColor(director.page, { x, y })).toEqual(PAPER);
-  await director.pen.stroke(line({ x: x - 150, y }, { x: x + 150, y }, 6).map((each) => ({ ...each, pressure: 1 })));
+  await director.pen.stroke(
+    line({ x: x - 150, y }, { x: x + 150, y }, 6).map((each) => ({ ...each, pressure: 1 })),
+  );
   await expect.poll(() => screenColor(director.page, { x, y })).toEqual(RED);
   await director.page.context().setOffline(true);
   await button(director.page, 'Add note').click();
-  await expect(director.page.getByRole('button', { name: /^Frame 4, Director: .*Waiting to send/ })).toBeVisible();
+  await expect(
+    director.page.getByRole('button', { name: /^Frame 4, Director: .*Waiting to send/ }),
+  ).toBeVisible();
   await expect(button(director.page, 'Save failed')).toBeVisible();
   await director.page.context().setOffline(false);
   await expectSaved(director.page);
