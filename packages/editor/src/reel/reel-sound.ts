@@ -4,8 +4,11 @@ import { Player } from '../sound/player.ts';
 import { SoundFiles } from '../sound/sound-files.ts';
 import type { Playback, Playhead } from '../timeline/playback.ts';
 import { laneTracksOf } from './lane-tracks.ts';
-import type { Lane } from './lane.ts';
+import { placeAt, type Lane } from './lane.ts';
 import type { ShotReels } from './shot-reels.ts';
+
+/** Only the playhead's stretch and those beside it are mixed, so a long film costs no more than a short one. */
+const STRETCH_SECONDS = 5;
 
 interface SoundParts {
   readonly platform: Platform;
@@ -19,6 +22,26 @@ interface SoundParts {
 /** To the editor's player a lane is one long shot, so its sound has no gap at a cut. */
 export function openReelSound({ platform, playback, cursor, reels, fps, onPiece }: SoundParts) {
   let tracks: readonly SoundTrack[] = [];
+  let heard: { lane: Lane; soundtrack: Soundtrack | null } | undefined;
+  const stretchFrames = STRETCH_SECONDS * fps;
+  const stretchOf = ({ frame }: { frame: number }) => Math.floor(frame / stretchFrames);
+
+  function mixNearby(): void {
+    if (!heard) return;
+    const { lane, soundtrack } = heard;
+    const indexAt = (stretches: number) =>
+      placeAt(lane, (stretchOf(cursor.current) + stretches) * stretchFrames).index;
+    tracks = lane.clips.slice(indexAt(-1), indexAt(2) + 1).flatMap((placed) => {
+      const reel = reels.reelOf(placed.clip);
+      return reel ? laneTracksOf(placed, reel, soundtrack, fps).filter(isAudible) : [];
+    });
+    player.remix();
+  }
+
+  // Before the player's own listener, which plays a grain of the new frame.
+  const stopFollowing = cursor.state.subscribe(
+    (now, before) => stretchOf(now) !== stretchOf(before) && mixNearby(),
+  );
   const files = new SoundFiles(platform, () => {
     player.remix();
     onPiece();
@@ -30,17 +53,15 @@ export function openReelSound({ platform, playback, cursor, reels, fps, onPiece 
 
   return {
     /** Call it when the lane has changed, or a clip's reel has arrived. */
-    mix({ clips }: Lane, soundtrack: Soundtrack | null): void {
-      tracks = clips.flatMap((placed) => {
-        const reel = reels.reelOf(placed.clip);
-        return reel ? laneTracksOf(placed, reel, soundtrack, fps).filter(isAudible) : [];
-      });
-      player.remix();
+    mix(lane: Lane, soundtrack: Soundtrack | null): void {
+      heard = { lane, soundtrack };
+      mixNearby();
     },
     /** Whether nothing that these frames play is still on its way. */
     isReadyFor: (frames: FrameRange) =>
       !tracks.flatMap((track) => piecesWithin(track, frames, fps)).some(files.isLoading),
     dispose(): void {
+      stopFollowing();
       player.dispose();
       files.dispose();
     },

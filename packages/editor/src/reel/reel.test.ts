@@ -170,3 +170,20 @@ test('two versions show the same frame, faded together or with their changes col
     near(255, 255, 255),
   ]);
 });
+
+test('sound that starts late in a silent film is heard on its frame', async () => {
+  const { first, second } = await twoShots();
+  await first.api.json('PATCH', `/shots/${first.id}`, { cutFrames: 600 });
+  await second.editor.sound.importClip(countingSound(1));
+  await second.save();
+  const reel = await watchReel(first, await filmProgramme(first));
+  await reel.linesAt(601);
+  await until(
+    () => reel.requests.some((request) => request.endsWith('.wav')) && reel.downloadsUnderWay() === 0,
+  );
+  await reel.linesAt(300);
+  reel.player.play();
+  await until(() => !reel.state().isWaiting);
+  while (reel.state().frame < 605 && !reel.state().isWaiting) reel.run(10);
+  expect([reel.state().frame, reel.audio.valueAt(reel.audio.heard()) / STEP]).toEqual([605, 5]);
+});

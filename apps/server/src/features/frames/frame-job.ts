@@ -44,7 +44,9 @@ async function fileOf(job: FrameJob): Promise<Uint8Array> {
   const frame = await drawWithCanvas(job.steps, job.size, shelf);
   const canvas = reduced(frame, job.widthPx);
   if (!job.transparent) addPaper(canvas);
-  const file = await (job.format === 'png' ? canvas.encode('png', QUICK_PNG) : canvas.encode('jpeg', JPEG_QUALITY));
+  const file = await (job.format === 'png'
+    ? canvas.encode('png', QUICK_PNG)
+    : canvas.encode('jpeg', JPEG_QUALITY));
   for (const each of new Set([frame, canvas])) releaseCanvas(each);
   return file;
 }

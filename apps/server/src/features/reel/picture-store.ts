@@ -1,5 +1,5 @@
 import { frameSteps } from '@pegbar/render';
-import type { FastifyBaseLogger } from 'fastify';
+import type { FastifyInstance } from 'fastify';
 import { posix } from 'node:path';
 import { notFound } from '../../platform/http/problem.ts';
 import type { Services } from '../../services.ts';
@@ -14,12 +14,12 @@ export const reelFolderOf = ({ id, filmId }: Pick<PlannedShot, 'id' | 'filmId'>)
   `films/${filmId}/reel/${id}`;
 
 /** The rendered pictures of shots. It is only a cache, so a store that cannot be written to fails no request. */
-export function createPictureStore(
-  { files, jobs }: Pick<Services, 'files' | 'jobs'>,
-  log: FastifyBaseLogger,
-) {
+export function createPictureStore({ files, jobs }: Pick<Services, 'files' | 'jobs'>, app: FastifyInstance) {
   const render = createFrameRenderer(files, jobs);
-  const warn = (err: unknown) => log.warn({ err }, 'The reel’s pictures could not be kept up.');
+  const warn = (err: unknown) => app.log.warn({ err }, 'The reel’s pictures could not be kept up.');
+
+  let removing = Promise.resolve();
+  app.addHook('onClose', () => removing);
 
   async function removeOthers({ shot, frames }: ShotPlan): Promise<void> {
     for await (const key of files.keysIn(reelFolderOf(shot))) {
@@ -46,6 +46,9 @@ export function createPictureStore(
       return jpeg;
     },
 
-    keepOnly: (plan: ShotPlan) => removeOthers(plan).catch(warn),
+    /** Drops the shot's other pictures, and keeps nobody waiting for that. */
+    keepOnly(plan: ShotPlan): void {
+      removing = removing.then(() => removeOthers(plan)).catch(warn);
+    },
   };
 }

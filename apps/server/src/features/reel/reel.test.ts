@@ -66,7 +66,8 @@ test('a change drops only the pictures that it outdates, and deleting a shot dro
 
   await shot.change(shot.paint(await shot.upload(2), shot.picture(1)));
   expect((await shot.ask(picture)).status).toBe(404);
-  expect([await shot.stored(), await other.stored()]).toEqual([[], [expect.any(String)]]);
+  await expect.poll(() => shot.stored(), { timeout: 20_000 }).toEqual([]);
+  expect(await other.stored()).toHaveLength(1);
   await ada.send('DELETE', `/shots/${other.id}`);
   expect(await other.stored()).toEqual([]);
 });

@@ -23,7 +23,7 @@ type Needs = Pick<Services, 'database' | 'contents' | 'files' | 'jobs'>;
 export function reelRoutes(app: Routes, { database, contents, files, jobs }: Needs): void {
   const config = { access: membersOf('shot') };
   const cachedPlan = createPlanCache();
-  const pictures = createPictureStore({ files, jobs }, app.log);
+  const pictures = createPictureStore({ files, jobs }, app);
 
   async function planOfShot(id: string): Promise<ShotPlan> {
     const { row, content } = await database.read(async (db) => {
@@ -32,7 +32,7 @@ export function reelRoutes(app: Routes, { database, contents, files, jobs }: Nee
     });
     return cachedPlan(`${id} ${row.contentStamp} ${row.cutFrames}`, async () => {
       const plan = await planShot(row, content);
-      await pictures.keepOnly(plan);
+      pictures.keepOnly(plan);
       return plan;
     });
   }

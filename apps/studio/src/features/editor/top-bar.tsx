@@ -1,5 +1,5 @@
 import type { MemberFilm } from '@pegbar/model';
-import { router } from 'expo-router';
+import { router, useNavigation } from 'expo-router';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useStore } from 'zustand';
 import { BrushButton } from '@/features/brushes/brush-button';
@@ -36,12 +36,18 @@ function Title({ isPhone, holdsPeople }: { isPhone: boolean; holdsPeople: boolea
   const name = useStore(replica.state, ({ shot }) => shot.name);
   const filmId = useStore(replica.state, ({ shot }) => shot.filmId);
   const film = useResource<MemberFilm>(`/films/${filmId}`).value;
+  const navigation = useNavigation();
+  function goBack(): void {
+    const isFromReel = navigation.getState()?.routes.at(-2)?.name === 'reel/[id]';
+    if (isFromReel) router.back();
+    else router.dismissTo(`/film/${filmId}`);
+  }
   const [someone, ...more] = useOthers();
   const hasSwitch = useWindowDimensions().width >= SWITCH_FROM_WIDTH;
   const showsPeople = holdsPeople && someone !== undefined;
   return (
     <View style={styles.side}>
-      <IconButton label="Back" icon={ChevronLeft} onPress={() => router.dismissTo(`/film/${filmId}`)} />
+      <IconButton label="Back" icon={ChevronLeft} onPress={goBack} />
       <View style={[styles.names, showsPeople && styles.namesWithPeople]}>
         <Text strong role="heading" numberOfLines={1}>
           {name}

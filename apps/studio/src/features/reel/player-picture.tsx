@@ -1,8 +1,9 @@
 import type { Arrangement, ReelPlayer } from '@pegbar/editor/reel';
 import type { Size } from '@pegbar/render';
 import { UnreachableError } from '@pegbar/sync';
+import { useKeepAwake } from 'expo-keep-awake';
 import { useEffect, useState, type ReactNode } from 'react';
-import { ActivityIndicator, StyleSheet, View } from 'react-native';
+import { ActivityIndicator, Pressable, StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 import { DisplayView } from '@/platform/display/display-view';
 import { errorMessage } from '@/ui/error-message';
@@ -28,6 +29,12 @@ function Spinner() {
   );
 }
 
+function KeepAwake() {
+  // A browser gives no wake lock to a plain http address, and releasing none would throw.
+  useKeepAwake(undefined, { suppressDeactivateWarnings: true });
+  return null;
+}
+
 function Waiting({ player }: { player: ReelPlayer }) {
   const isWaiting = useStore(player.state, (state) => state.isWaiting);
   const error = useStore(player.state, (state) => state.error);
@@ -45,8 +52,9 @@ interface PlayerPictureProps {
   children?: (arrangement: Arrangement) => ReactNode;
 }
 
-/** Fills the room that it is given with a player's pictures. */
+/** Fills the room that it is given with a player's pictures. A tap on them plays or pauses. */
 export function PlayerPicture({ player, arrange, children }: PlayerPictureProps) {
+  const isPlaying = useStore(player.state, (state) => state.isPlaying);
   const [room, setRoom] = useState<Size>();
   useEffect(() => room && player.screen.arrange(arrange(room)), [player, arrange, room]);
   return (
@@ -56,7 +64,9 @@ export function PlayerPicture({ player, arrange, children }: PlayerPictureProps)
       style={styles.room}
     >
       <DisplayView onDisplay={player.screen.showOn} />
+      <Pressable aria-hidden tabIndex={-1} onPress={() => player.toggle()} style={styles.toggle} />
       {room && children?.(arrange(room))}
+      {isPlaying && <KeepAwake />}
       <View style={styles.middle}>
         <Waiting player={player} />
       </View>
@@ -66,6 +76,7 @@ export function PlayerPicture({ player, arrange, children }: PlayerPictureProps)
 
 const styles = StyleSheet.create({
   room: { flex: 1, overflow: 'hidden' },
+  toggle: { position: 'absolute', inset: 0, cursor: 'auto', outlineWidth: 0 },
   middle: {
     position: 'absolute',
     inset: space.lg,
