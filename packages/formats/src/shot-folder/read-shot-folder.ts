@@ -77,9 +77,19 @@ export async function readShotFolder(tree: FileTree, name: string, convert?: Con
   }
   if (!film) return { documents, losses: [] };
   const title = nameFromText(film.title ?? '') ?? nameFromText(name) ?? 'Film';
+  const modelSheets = film.modelSheets.map((sheet, i) => ({
+    name: nameFromText(sheet.name ?? '') ?? `Sheet ${i + 1}`,
+    bitmapKey: files.bitmapKey(sheet.file, randomUUID(), convert),
+  }));
   return {
     documents,
     losses: [],
-    film: { title, width: film.width, height: film.height, palette: film.palette },
+    film: {
+      title,
+      width: film.width,
+      height: film.height,
+      palette: film.palette,
+      ...(modelSheets.length > 0 && { modelSheets }),
+    },
   };
 }

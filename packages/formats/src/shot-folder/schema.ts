@@ -10,17 +10,18 @@ import {
   LIMITS,
   motionSettingsSchema,
   nameSchema,
+  NEW_PRODUCTION,
   noteAnchorSchema,
   noteTextSchema,
-  sequenceFieldsSchema,
-  NEW_PRODUCTION,
   productionSchema,
+  sequenceFieldsSchema,
   SHOT_DEFAULTS,
   sideSchema,
   soundClipFieldsSchema,
   soundSchema,
   soundtrackUseSchema,
   timestampSchema,
+  type ModelSheetInput,
 } from '@pegbar/model';
 import { z } from 'zod';
 import { anyCaseObject, anyCaseWord, listOf } from '../json-text/index.ts';
@@ -157,6 +158,10 @@ export const storedFilmSchema = anyCaseObject({
     ({ length }) => length <= LIMITS.colorsInPalette,
     `A palette holds at most ${LIMITS.colorsInPalette} colours.`,
   ),
+  modelSheets: listOf(anyCaseObject({ name, file: z.string() })).refine(
+    ({ length }) => length <= LIMITS.modelSheetsInFilm,
+    `A film holds at most ${LIMITS.modelSheetsInFilm} model sheets.`,
+  ),
   soundtrack,
   shots: listOf(z.string()).refine(
     ({ length }) => length <= LIMITS.shotsInFilm,
@@ -170,4 +175,6 @@ export interface FilmFacts {
   readonly width: number;
   readonly height: number;
   readonly palette: readonly z.output<typeof filmColorInputSchema>[];
+  /** Any of the film's shots can read their files. */
+  readonly modelSheets?: readonly ModelSheetInput[] | undefined;
 }

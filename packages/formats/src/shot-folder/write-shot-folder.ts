@@ -128,11 +128,16 @@ export function pegbarFiles(shots: readonly ShotDocument[], film?: FilmFacts): O
   }));
   const { title, width, height } = film;
   const palette = film.palette.map(({ name, hex, alpha }) => ({ name, hex, alpha }));
+  const modelSheets = film.modelSheets?.map(({ name, bitmapKey }, i) => ({
+    name,
+    file: media.bitmap(shots[0]!, bitmapKey, `model-sheets/${numbered(i)}.png`),
+  }));
   const content = jsonOf({
     title,
     width,
     height,
     palette,
+    modelSheets,
     soundtrack,
     shots: shotFiles.map(({ path }) => path),
   });

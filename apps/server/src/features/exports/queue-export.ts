@@ -7,6 +7,7 @@ import { HttpProblem, notFound } from '../../platform/http/problem.ts';
 import type { Services } from '../../services.ts';
 import { requireFilm } from '../films/films.ts';
 import { listRows } from '../lists/list-rows.ts';
+import { listSheets } from '../model-sheets/sheet-rows.ts';
 import { shownNotes } from '../notes/note-rows.ts';
 import { exportFlaw } from '../rendering/export-flaw.ts';
 import { findShot, listShots, requireShot, shotOf } from '../shots/shot-rows.ts';
@@ -88,7 +89,8 @@ async function readFilm(db: Queries, { filmId, userId, shotId }: ExportRow) {
   if (shots.length === 0)
     throw shotId ? notFound('shot') : new HttpProblem(422, 'The film has no shots yet.');
   const soundtrack = await findSoundtrack(db, filmId);
-  return { facts: { title, width, height, palette }, soundtrack, shots } satisfies FilmSource;
+  const modelSheets = shotId === null ? await listSheets(db, filmId) : [];
+  return { facts: { title, width, height, palette, modelSheets }, soundtrack, shots } satisfies FilmSource;
 }
 
 /**

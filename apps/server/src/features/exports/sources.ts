@@ -32,7 +32,11 @@ export function keepShot(db: Queries, exportId: string, source: ShotSource): Pro
 }
 
 export function keepFilm(db: Queries, exportId: string, filmId: string, source: FilmSource): Promise<void> {
-  return keep(db, exportId, filmId, source, source.soundtrack ? keysOfSound(source.soundtrack.sound) : []);
+  const { soundtrack, facts } = source;
+  return keep(db, exportId, filmId, source, [
+    ...(soundtrack ? keysOfSound(soundtrack.sound) : []),
+    ...(facts.modelSheets ?? []).map(({ bitmapKey }) => bitmapKey),
+  ]);
 }
 
 export async function loadSource<Source>(

@@ -13,6 +13,7 @@ import {
 import { randomUUID } from 'node:crypto';
 import type { Queries } from '../../platform/database/database.ts';
 import { fieldProblem } from '../../platform/http/problem.ts';
+import { addMissingSheets } from '../model-sheets/sheet-rows.ts';
 import { importNotes } from '../notes/import-notes.ts';
 import type { ContentStore } from '../shots/content-store.ts';
 import { createShotFrom } from '../shots/create-shot.ts';
@@ -69,6 +70,7 @@ export async function addShots(
     await setSoundtrack(db, filmId, brought, edit.at);
   }
   await addFilmColors(db, filmId, staged.film?.palette ?? []);
+  await addMissingSheets(db, filmId, staged.film?.modelSheets ?? []);
 
   const [shots, losses]: [ImportedShots['shots'], Loss[]] = [[], [...staged.losses]];
   for (const shot of staged.shots) {

@@ -73,12 +73,16 @@ export async function stageShots(
   // Apart, since a layer and a note may name one file, and each needs a key of its own kind.
   const drawOverKeys = new Map<string, string>();
   const files: Staged['files'][number][] = [];
-  const total = new Set(
-    documents.flatMap(({ content, notes }) => [
-      ...layersIn(content.sequences).flatMap(({ bitmapKey }) => bitmapKey ?? []),
-      ...drawOverKeysOf(notes),
-    ]),
-  ).size;
+  const sheets = film?.modelSheets ?? [];
+  const total =
+    sheets.length +
+    new Set(
+      documents.flatMap(({ content, notes }) => [
+        ...layersIn(content.sequences).flatMap(({ bitmapKey }) => bitmapKey ?? []),
+        ...drawOverKeysOf(notes),
+      ]),
+    ).size;
+  const newBitmapKey = () => formatBitmapKey({ filmId, layerId: randomUUID(), revision: 1 });
   let [allBytes, done] = [0, 0];
 
   async function keep(key: string, bytes: Uint8Array): Promise<void> {
@@ -101,7 +105,7 @@ export async function stageShots(
       png.length > LIMITS.bitmapBytes
         ? `A layer is at most ${sizeLabel(LIMITS.bitmapBytes)}.`
         : await pngFlaw(png);
-    if (flaw) throw new FormatError(`${what} of ${quoted(document.name)} cannot be kept. ${flaw}`);
+    if (flaw) throw new FormatError(`${what} cannot be kept. ${flaw}`);
     await keep(ownKey, png);
     onProgress(Math.min(++done, total), total);
   }
@@ -123,18 +127,18 @@ export async function stageShots(
     const { name, width, height, fps, content, soundtrack } = document;
     for (const layer of layersIn(content.sequences)) {
       if (!layer.bitmapKey || keys.has(layer.bitmapKey)) continue;
-      keys.set(layer.bitmapKey, formatBitmapKey({ filmId, layerId: randomUUID(), revision: 1 }));
+      keys.set(layer.bitmapKey, newBitmapKey());
       await stageBitmap(
         document,
         layer.bitmapKey,
-        `The layer ${quoted(layer.name)}`,
+        `The layer ${quoted(layer.name)} of ${quoted(name)}`,
         keys.get(layer.bitmapKey)!,
       );
     }
     for (const key of drawOverKeysOf(document.notes)) {
       if (drawOverKeys.has(key)) continue;
       drawOverKeys.set(key, formatDrawOverKey(filmId, randomUUID()));
-      await stageBitmap(document, key, 'A draw-over', drawOverKeys.get(key)!);
+      await stageBitmap(document, key, `A draw-over of ${quoted(name)}`, drawOverKeys.get(key)!);
     }
     const notes = withDrawOvers(document.notes, (each) => ({ ...each, key: drawOverKeys.get(each.key)! }));
     for (const { sound } of [...content.soundClips, ...(soundtrack ? [soundtrack] : [])]) {
@@ -161,5 +165,8 @@ export async function stageShots(
       },
     });
   }
-  return { shots, files, film, losses: [...losses, ...notices] };
+  const modelSheets = sheets.map(({ name }) => ({ name, bitmapKey: newBitmapKey() }));
+  for (const [i, { name, bitmapKey }] of sheets.entries())
+    await stageBitmap(documents[0]!, bitmapKey, `The model sheet ${quoted(name)}`, modelSheets[i]!.bitmapKey);
+  return { shots, files, film: film && { ...film, modelSheets }, losses: [...losses, ...notices] };
 }

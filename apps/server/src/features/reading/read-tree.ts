@@ -71,7 +71,7 @@ async function inTurn(parts: readonly Part[], { signal }: ReadOptions): Promise<
       ...readings.flatMap(({ losses }) => losses),
       ...films.map(({ title }) => ({
         where: title,
-        message: 'Its palette is kept only if it is imported by itself.',
+        message: 'Its palette and model sheets are kept only if it is imported by itself.',
       })),
     ],
   };
