@@ -1,6 +1,7 @@
 import { FormatError, type ShotDocument } from '@pegbar/formats';
 import { layersIn, LIMITS } from '@pegbar/model';
 import { bitmapKeysIn, type Size } from '@pegbar/render/compositor';
+import { noteGarbage } from '../../frames/release.ts';
 import type { Painters } from './painters.ts';
 import type { Picture } from './picture.ts';
 
@@ -36,7 +37,7 @@ export async function readLayers(document: ShotDocument, keys: readonly string[]
     files.set(key, png);
     largestBytes = Math.max(largestBytes, decodedBytes(size));
   }
-  return { files, largestBytes };
+  return { files, totalBytes, largestBytes };
 }
 
 /** Sends one thread its pictures, each with only the layers that the thread does not hold already. */
@@ -69,12 +70,16 @@ export class ThreadFeed {
 
   async #send({ document, picture }: Wanted) {
     const keys = bitmapKeysIn(picture.steps);
-    const { files, largestBytes } = await readLayers(
+    const { files, totalBytes, largestBytes } = await readLayers(
       document,
       keys.filter((key) => !this.#held.has(key)),
     );
     this.#held = new Set(keys);
     this.largestLayerBytes = Math.max(this.largestLayerBytes, largestBytes);
-    return { outcome: this.#painters.paint(this.#index, { picture, files }) };
+    const outcome = this.#painters.paint(this.#index, { picture, files });
+    // The thread has its own copies.
+    files.clear();
+    noteGarbage(totalBytes);
+    return { outcome };
   }
 }

@@ -44,7 +44,7 @@ function picturePart(job: ExportJob, { format, size, count }: Movie, cut: Cut, n
     name,
     args: [
       rawVideoInput(encoding, sizeOf(size), cut.document.fps),
-      video,
+      video(size),
       EXACT_TIMES,
       INDEX_FIRST,
       '-f',
