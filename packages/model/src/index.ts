@@ -4,6 +4,7 @@ export * from './changes.ts';
 export * from './claims.ts';
 export * from './content.ts';
 export * from './fields.ts';
+export * from './file-names.ts';
 export * from './layer-tree.ts';
 export * from './limits.ts';
 export * from './new-records.ts';

@@ -15,7 +15,7 @@ interface ToastOptions {
 const VISIBLE_MS = 4_000;
 const VISIBLE_WITH_ACTION_MS = 10_000;
 /** Clears the editor's top bar, and the bar of tool options under it. */
-const TOP_OFFSET = { tablet: 116, phone: 164 };
+export const TOP_OFFSET = { tablet: 116, phone: 164 };
 
 /** Replaces the toast that is showing, if any. */
 export function showToast(message: string, options: ToastOptions = {}): void {

@@ -1,4 +1,4 @@
-import { descendantsOf, startFrames, type LayerNode } from '@pegbar/model';
+import { descendantsOf, safeFileName, startFrames, type LayerNode } from '@pegbar/model';
 import {
   drawToImage,
   drawWithSkia,
@@ -11,13 +11,8 @@ import type { StrandedWork } from '@pegbar/sync';
 import { stepsOfPicture } from '../editing/flatten.ts';
 import type { Workspace } from '../workspace.ts';
 
-/** A name that every system takes as one part of a path, whatever was typed. */
-export function asFileName(typed: string): string {
-  return typed.replace(/[\p{Cc}\\/:*?"<>|]|^\.|[. ]$/gu, '_');
-}
-
 const numbered = (number: number, digits: number, name: string) =>
-  asFileName(`${String(number).padStart(digits, '0')} ${name}`);
+  safeFileName(`${String(number).padStart(digits, '0')} ${name}`);
 
 /**
  * Each painted layer as a PNG the size of the shot, by its path: sequence, frame, then layer from the bottom.

@@ -1,5 +1,5 @@
 import { zipSync, type Zippable } from 'fflate';
-import { readdir, readFile, symlink, truncate } from 'node:fs/promises';
+import { appendFile, readdir, readFile, symlink, truncate } from 'node:fs/promises';
 import { join } from 'node:path';
 import { expect, test } from 'vitest';
 import { FormatError } from '../shot-document.ts';
@@ -86,6 +86,19 @@ test('a link is not followed, in a zip or in a folder', async () => {
   for (const path of ['file', 'folder/b'])
     await expect(tree.read(path, 9)).rejects.toEqual(refusal('is a link'));
   await expect(tree.read('../other/b', 9)).rejects.toEqual(refusal('points outside'));
+});
+
+test('a .pegbar may be larger than another zip, up to what it may hold', async () => {
+  const zip = Buffer.from(zipSync({ a: HELLO }));
+  const path = join(await folderWith({ 'a.pegbar': zip }), 'a.pegbar');
+  // Its list of files is moved past a hole of 3 GB, which takes no disk.
+  const [listAt, hole] = [zip.indexOf(LIST_ENTRY), 3 * 2 ** 30];
+  zip.writeUInt32LE(hole, zip.length - 6);
+  await truncate(path, hole);
+  await appendFile(path, zip.subarray(listAt));
+  expect(await (await openZip(path)).read('a', 9)).toEqual(HELLO);
+  await truncate(path, 2 ** 32 + 1);
+  await expect(openZip(path)).rejects.toEqual(refusal('at most 4 GB'));
 });
 
 test('a zip past a limit is refused by its size or its list alone', async () => {

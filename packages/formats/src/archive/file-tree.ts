@@ -1,4 +1,4 @@
-import { LIMITS } from '@pegbar/model';
+import { mostBytesToImport } from '@pegbar/model';
 import { foldName } from '../file-names/index.ts';
 import { FormatError } from '../shot-document.ts';
 
@@ -40,10 +40,9 @@ export function sizeLabel(bytes: number): string {
 }
 
 export function requireImportableSize(name: string, bytes: number): void {
-  if (bytes > LIMITS.importedFileBytes) {
-    throw new FormatError(
-      `An imported file is at most ${sizeLabel(LIMITS.importedFileBytes)}, and ${quoted(name)} is larger.`,
-    );
+  const mostBytes = mostBytesToImport(name);
+  if (bytes > mostBytes) {
+    throw new FormatError(`Such a file is at most ${sizeLabel(mostBytes)}, and ${quoted(name)} is larger.`);
   }
 }
 
@@ -93,7 +92,7 @@ export function treeOf(files: ReadonlyMap<string, TreeFile>): FileTree {
     paths,
     find,
     read: async (path, mostBytes) => (await fileWithin(path, mostBytes)).read(),
-    onDisk: async (path, scratch) => (await fileWithin(path, LIMITS.importedFileBytes)).onDisk(scratch),
+    onDisk: async (path, scratch) => (await fileWithin(path, mostBytesToImport(path))).onDisk(scratch),
   };
 }
 

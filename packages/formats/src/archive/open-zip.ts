@@ -1,10 +1,9 @@
-import { LIMITS } from '@pegbar/model';
+import { LIMITS, safeFileName } from '@pegbar/model';
 import { isUtf8 } from 'node:buffer';
 import { mkdir, mkdtemp, stat, writeFile } from 'node:fs/promises';
 import { basename, dirname, join } from 'node:path';
 import { crc32 } from 'node:zlib';
 import type { Entry } from 'yauzl';
-import { safeFileName } from '../file-names/index.ts';
 import { FormatError } from '../shot-document.ts';
 import {
   insidePath,

@@ -1,25 +1,5 @@
 import { expect, test } from 'vitest';
-import { byNaturalOrder, safeFileName, uniqueNamer } from './index.ts';
-
-test.each([
-  ['Bird 2', 'Bird 2'],
-  ['背景 🎬', '背景 🎬'],
-  ['../../etc/passwd', '_.._etc_passwd'],
-  ['C:\\shots\\a', 'C__shots_a'],
-  ['-i evil', 'i evil'],
-  ['100%04d', '100_04d'],
-  ['NUL', '_NUL'],
-  ['com1.take', '_com1.take'],
-  ['a\u202egnp.exe', 'a_gnp.exe'],
-  ['The end. ', 'The end'],
-  ['..', 'Untitled'],
-])('the name %j makes the file %j', (typed, name) => {
-  expect(safeFileName(typed)).toBe(name);
-});
-
-test('a long name is cut between characters, with room for an ending', () => {
-  expect(safeFileName('🎬'.repeat(80))).toBe('🎬'.repeat(40));
-});
+import { byNaturalOrder, uniqueNamer } from './index.ts';
 
 test('names that a disk would take for one are told apart', () => {
   const names = ['Bird', 'bird', 'Bird 2', 'a/b', 'a:b', '\u00e9', 'e\u0301'].map(uniqueNamer());

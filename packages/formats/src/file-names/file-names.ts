@@ -1,17 +1,4 @@
-/** Leaves room, within the 255 bytes that file systems allow, for a number and an ending. */
-const MOST_BYTES = 160;
-/** What separates folders, what Windows forbids, what ffmpeg or a URL reads otherwise, and what turns text around. */
-const UNSAFE = /[/\\:*?"<>|%#\p{Cc}\p{Cs}\p{Zl}\p{Zp}\p{Bidi_Control}]/gu;
-const WINDOWS_DEVICE = /^(con|prn|aux|nul|conin\$|conout\$|(com|lpt)[\d¹²³]) *(\.|$)/i;
-
-/** A name that someone typed, as one harmless part of a path on any system. */
-export function safeFileName(text: string, fallback = 'Untitled'): string {
-  const plain = text.normalize('NFC').replace(UNSAFE, '_');
-  const { read } = new TextEncoder().encodeInto(plain, new Uint8Array(MOST_BYTES));
-  // A leading dot hides a file, a leading dash reads as an option, and Windows drops a last dot.
-  const name = plain.slice(0, read).replace(/^[\s.~-]+|[\s.]+$/g, '');
-  return WINDOWS_DEVICE.test(name) ? `_${name}` : name || fallback;
-}
+import { safeFileName } from '@pegbar/model';
 
 /** Names that fold to the same are one file on macOS and Windows. */
 export function foldName(name: string): string {

@@ -1,5 +1,6 @@
+import { safeFileName } from '@pegbar/model';
 import { posix } from 'node:path';
-import { byNaturalOrder, foldName, safeFileName } from '../file-names/index.ts';
+import { byNaturalOrder, foldName } from '../file-names/index.ts';
 import type { Loss } from '../shot-document.ts';
 import { celKey, celLosses, celsOf } from './cel-names.ts';
 import type { Timesheet, Track } from './read-timesheet.ts';

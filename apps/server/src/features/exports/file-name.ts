@@ -1,5 +1,4 @@
-import { safeFileName } from '@pegbar/formats/file-names';
-import { EXPORT_ENDINGS, type ExportFormat, type ExportRequest } from '@pegbar/model';
+import { EXPORT_ENDINGS, safeFileName, type ExportFormat, type ExportRequest } from '@pegbar/model';
 
 const STILLS: readonly ExportFormat[] = ['png', 'psd', 'ora'];
 const ZIP_WORDS: Partial<Record<ExportFormat, string>> = {

@@ -3,7 +3,7 @@ import type { Canvas } from '@napi-rs/canvas';
 import { setFlagsFromString } from 'node:v8';
 import { runInNewContext } from 'node:vm';
 
-const MOST_GARBAGE_BYTES = 24 * 2 ** 20;
+const MOST_GARBAGE_BYTES = 8 * 2 ** 20;
 
 let garbageBytes = 0;
 let collect: (() => void) | undefined;

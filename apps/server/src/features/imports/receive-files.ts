@@ -1,7 +1,6 @@
 import { Busboy } from '@fastify/busboy';
 import { insidePath, isLitter, MOST_FILES, quoted, sizeLabel } from '@pegbar/formats/archive';
-import { safeFileName } from '@pegbar/formats/file-names';
-import { LIMITS } from '@pegbar/model';
+import { LIMITS, mostBytesToImport, safeFileName } from '@pegbar/model';
 import type { IncomingMessage } from 'node:http';
 import { mkdir, writeFile } from 'node:fs/promises';
 import { dirname, join } from 'node:path';
@@ -66,20 +65,21 @@ export async function receiveFiles(
   ];
 
   async function* within(file: Readable, name: string): AsyncGenerator<Buffer> {
+    const mostOfIt = mostBytesToImport(name, mostFileBytes);
     let bytes = 0;
     try {
       for await (const chunk of addAbortSignal(failed.signal, file) as AsyncIterable<Buffer>) {
-        if ((bytes += chunk.length) > mostFileBytes) break;
+        if ((bytes += chunk.length) > mostOfIt) break;
         yield chunk;
       }
     } catch {
       throw fieldProblem(400, 'body', BROKEN_FORM);
     }
-    if (bytes > mostFileBytes) {
+    if (bytes > mostOfIt) {
       throw fieldProblem(
         413,
         'file',
-        `Such a file is at most ${sizeLabel(mostFileBytes)}, and ${quoted(name)} is larger.`,
+        `Such a file is at most ${sizeLabel(mostOfIt)}, and ${quoted(name)} is larger.`,
       );
     }
   }

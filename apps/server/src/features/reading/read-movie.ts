@@ -1,8 +1,7 @@
 import { FormatError, type Loss } from '@pegbar/formats';
 import { requireRoomForDrawings, type Hold } from '@pegbar/formats/holds';
-import { safeFileName } from '@pegbar/formats/file-names';
 import type { Reading } from '@pegbar/formats/shot-folder';
-import { LIMITS, SHOT_DEFAULTS, shotLength } from '@pegbar/model';
+import { LIMITS, safeFileName, SHOT_DEFAULTS, shotLength } from '@pegbar/model';
 import { mkdtemp } from 'node:fs/promises';
 import { basename, join } from 'node:path';
 import sharp from 'sharp';

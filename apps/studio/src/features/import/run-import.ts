@@ -1,4 +1,4 @@
-import { LIMITS, type ImportLoss } from '@pegbar/model';
+import { LIMITS, mostBytesToImport, type ImportLoss } from '@pegbar/model';
 import { UnreachableError, type ServerApi } from '@pegbar/sync';
 import { mayPass } from '@/features/server-data/resource';
 import { chooseFiles } from '@/platform/choose-files';
@@ -26,9 +26,11 @@ interface Destination<Result> {
 const sizeLabel = (bytes: number) => (bytes >= 2 ** 30 ? `${bytes / 2 ** 30} GB` : `${bytes / 2 ** 20} MB`);
 
 function requireWithinLimits(files: readonly ChosenFile[], mostFileBytes: number): void {
-  const large = files.find(({ sizeBytes }) => sizeBytes > mostFileBytes);
-  if (large)
-    throw new Error(`Such a file is at most ${sizeLabel(mostFileBytes)}, and “${large.name}” is larger.`);
+  for (const { name, sizeBytes } of files) {
+    const mostBytes = mostBytesToImport(name, mostFileBytes);
+    if (sizeBytes > mostBytes)
+      throw new Error(`Such a file is at most ${sizeLabel(mostBytes)}, and “${name}” is larger.`);
+  }
   if (files.reduce((sum, { sizeBytes }) => sum + sizeBytes, 0) > LIMITS.unpackedBytes) {
     throw new Error(`Import at most ${sizeLabel(LIMITS.unpackedBytes)} at once.`);
   }

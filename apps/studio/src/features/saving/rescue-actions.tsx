@@ -1,4 +1,5 @@
-import { asFileName, drawingFiles } from '@pegbar/editor';
+import { drawingFiles } from '@pegbar/editor';
+import { safeFileName } from '@pegbar/model';
 import type { MemberFilm } from '@pegbar/model';
 import type { StrandedWork } from '@pegbar/sync';
 import { router } from 'expo-router';
@@ -38,7 +39,7 @@ export function RescueActions({ work, onSaved }: { work: StrandedWork; onSaved: 
     if (missing > 0) setTrouble(`Left out: ${counted(missing, 'layer')} that this device never had.`);
     else if (Object.keys(files).length === 0) setTrouble('This work has no painted layers.');
     if (Object.keys(files).length === 0) return;
-    const name = `${asFileName(work.shot.name)} drawings.zip`;
+    const name = `${safeFileName(work.shot.name)} drawings.zip`;
     await saveFile(name, zipSync(files, { level: 0 }), 'application/zip');
     setFileName(name);
   }

@@ -1,5 +1,5 @@
-import { safeFileName } from '@pegbar/formats/file-names';
 import { timesheetOf, type CelToDraw } from '@pegbar/formats/timesheet';
+import { safeFileName } from '@pegbar/model';
 import { placedSteps, sequenceSteps, translation, type Rect } from '@pegbar/render';
 import { mkdir, writeFile } from 'node:fs/promises';
 import { dirname, join } from 'node:path';

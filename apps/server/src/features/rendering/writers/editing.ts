@@ -1,5 +1,5 @@
-import { safeFileName } from '@pegbar/formats/file-names';
 import { cutList } from '@pegbar/formats/otio';
+import { safeFileName } from '@pegbar/model';
 import { writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
 import { framesIn, lengthOf, titleOf } from '../cuts.ts';

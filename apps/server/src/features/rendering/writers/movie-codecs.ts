@@ -28,13 +28,19 @@ export const MOVIE_CODECS: Record<MovieFormat, MovieCodec> = {
     encoding: 'yuv420p',
     hasAlpha: false,
     sizeOf: evenSize,
-    video: (size) => [
-      ['-c:v', 'libx264', '-preset', 'veryfast', '-crf', '18', '-chroma_sample_location', 'center'],
-      // With frames in their own order and the same headers, shots can be joined without encoding them again.
-      // Drawings are redrawn, not moved, so a fine search for motion costs 40 % of the time and saves few bytes.
-      ['-bf', '0', '-x264-params', `stitchable=1:subme=1:weightp=0:partitions=i8x8,i4x4${isLarge(size) ? X264_ONE_AT_A_TIME : ''}`],
-      COLOR_TAGS,
-    ].flat(),
+    video: (size) =>
+      [
+        ['-c:v', 'libx264', '-preset', 'veryfast', '-crf', '18', '-chroma_sample_location', 'center'],
+        // With frames in their own order and the same headers, shots can be joined without encoding them again.
+        // Drawings are redrawn, not moved, so a fine search for motion costs 40 % of the time and saves few bytes.
+        [
+          '-bf',
+          '0',
+          '-x264-params',
+          `stitchable=1:subme=1:weightp=0:partitions=i8x8,i4x4${isLarge(size) ? X264_ONE_AT_A_TIME : ''}`,
+        ],
+        COLOR_TAGS,
+      ].flat(),
     audio: [
       ['-c:a', 'aac', '-aac_coder', 'fast', '-aac_pns', '0', '-aac_is', '0'],
       // With a quality, the bit rate is only an aim. To meet it, a frame of plain tones is encoded many times over.
@@ -45,11 +51,12 @@ export const MOVIE_CODECS: Record<MovieFormat, MovieCodec> = {
     encoding: 'yuva444p10le',
     hasAlpha: true,
     sizeOf: (size) => size,
-    video: (size) => [
-      ['-c:v', 'prores_ks', '-profile:v', '4444', '-qscale:v', '2', '-vendor', 'apl0'],
-      isLarge(size) ? ['-thread_type', 'slice'] : [],
-      COLOR_TAGS,
-    ].flat(),
+    video: (size) =>
+      [
+        ['-c:v', 'prores_ks', '-profile:v', '4444', '-qscale:v', '2', '-vendor', 'apl0'],
+        isLarge(size) ? ['-thread_type', 'slice'] : [],
+        COLOR_TAGS,
+      ].flat(),
     audio: ['-c:a', 'pcm_s16le'],
   },
 };

@@ -1,5 +1,6 @@
 import { FormatError } from '@pegbar/formats';
-import { safeFileName, uniqueNamer } from '@pegbar/formats/file-names';
+import { uniqueNamer } from '@pegbar/formats/file-names';
+import { safeFileName } from '@pegbar/model';
 import { mkdir, writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
 import { framesIn, titleOf } from '../cuts.ts';

@@ -1,4 +1,4 @@
-import { safeFileName } from '@pegbar/formats/file-names';
+import { safeFileName } from '@pegbar/model';
 import { join } from 'node:path';
 import type { Cut, ExportJob } from '../export-job.ts';
 
