@@ -25,9 +25,20 @@ export function documentsOf({ film, shots }: Sources, readFile: ShotDocument['re
   const soundtrack = film.soundtrack ?? undefined;
   return film.shots.map(({ id, placeFrames }) => {
     const { shot, content, notes } = shots.get(id)!;
-    const { name, width, height, fps } = shot;
+    const { name, width, height, fps, stage, status, dueDate, brief } = shot;
+    const production = { stage, status, dueDate, brief };
     const offsetFrames = content.soundtrackUse.offsetFrames ?? (soundtrack ? placeFrames : null);
     const soundtrackUse = { ...content.soundtrackUse, offsetFrames };
-    return { name, width, height, fps, content: { ...content, soundtrackUse }, notes, soundtrack, readFile };
+    return {
+      name,
+      width,
+      height,
+      fps,
+      production,
+      content: { ...content, soundtrackUse },
+      notes,
+      soundtrack,
+      readFile,
+    };
   });
 }

@@ -1,7 +1,8 @@
-import { useRef, type ReactNode } from 'react';
+import { use, useRef, type ReactNode } from 'react';
 import { Pressable, StyleSheet, View } from 'react-native';
 import { useDismissKey, useFocusTrap } from '@/platform/overlay-keys';
 import { colors } from '../tokens';
+import { IsTopModal } from './overlay';
 
 interface ModalLayerProps {
   onClose: () => void;
@@ -20,7 +21,7 @@ export function ModalLayer({ onClose, children, dimmed, closesFromOutside = true
     <View
       ref={layer}
       style={StyleSheet.absoluteFill}
-      accessibilityViewIsModal
+      accessibilityViewIsModal={use(IsTopModal)}
       onAccessibilityEscape={onClose}
     >
       <Pressable

@@ -1,4 +1,4 @@
-import { createContext, Fragment, use, useId, useLayoutEffect, useState, type ReactNode } from 'react';
+import { createContext, use, useId, useLayoutEffect, useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 interface Entry {
@@ -9,20 +9,25 @@ type Entries = ReadonlyMap<string, Entry>;
 
 const SetEntries = createContext<((change: (entries: Entries) => Entries) => void) | undefined>(undefined);
 
+/** False under a later modal overlay: two that each hid their siblings would hide each other from a screen reader. */
+export const IsTopModal = createContext(true);
+
 /**
  * Shows the overlays of its children above them, and must fill the window. Every screen has one.
  * An overlay sees the React contexts around its host: to give it a screen's own, nest a host inside them.
  */
 export function OverlayHost({ children }: { children: ReactNode }) {
   const [entries, setEntries] = useState<Entries>(new Map());
-  const covered = [...entries.values()].some((entry) => entry.modal);
+  const topModalId = [...entries].findLast(([, { modal }]) => modal)?.[0];
   return (
     <SetEntries value={setEntries}>
-      <View style={styles.screen} aria-hidden={covered} collapsable={false}>
+      <View style={styles.screen} aria-hidden={topModalId !== undefined} collapsable={false}>
         {children}
       </View>
       {[...entries].map(([id, { content }]) => (
-        <Fragment key={id}>{content}</Fragment>
+        <IsTopModal key={id} value={id === topModalId}>
+          {content}
+        </IsTopModal>
       ))}
     </SetEntries>
   );
