@@ -176,7 +176,7 @@ test('a removed member gets the drawings that they painted as files, and no othe
   mary.pen.stroke([200, 100]);
   await flush(mary);
   const { files, missing } = await drawingFiles(mary.workspace, strandedOn(mary)[0]);
-  expect([Object.keys(files), missing]).toEqual([['01 .._a_b_/frame 0003/01 Layer 1.png'], 0]);
+  expect([Object.keys(files), missing]).toEqual([['01 .._a_b/frame 0003/01 Layer 1.png'], 0]);
   const image = await graphics.decodeImage(Object.values(files)[0]);
   expect([image.width(), pixelAt(image, 200, 100)]).toEqual([1280, INK]);
   image.dispose();
