@@ -11,6 +11,7 @@ import { fullSizeImport, imageImport } from './images/index.ts';
 import { layerCommands } from './layers/index.ts';
 import { openLightTable } from './light-table/index.ts';
 import { openLive } from './live/index.ts';
+import { modelSheets } from './model-sheets/index.ts';
 import { animateTool } from './motion/animate-tool.ts';
 import { keyCommands } from './motion/key-commands.ts';
 import { moveTool } from './move/move-tool.ts';
@@ -128,6 +129,7 @@ export async function openEditor(workspace: Workspace, shotId: string, options: 
     layers: layerCommands(editing),
     importImage: imageImport(editing, platform.api),
     keepFullSize: fullSizeImport(editing, platform.api),
+    modelSheets: modelSheets(platform, previews.content.filmId, { toolMode, settings, input }),
     brushes,
     fillSettings,
     across,

@@ -16,7 +16,7 @@ function between([x0, y0]: Spot, [x1, y1]: Spot, steps: number): Spot[] {
 }
 
 /** A pen and fingers on the real recogniser. Their events carry their own time; only rests move the clock. */
-export function hands(input: GestureRecogniser, clock: ManualClock) {
+export function hands(input: Pick<GestureRecogniser, 'pointer'>, clock: ManualClock) {
   let timeMs = 0;
 
   function send(

@@ -5,6 +5,7 @@ import { useClipboardItems } from '@/features/canvas/clipboard-menu';
 import { useEditorExportItem } from '@/features/export/use-editor-export-item';
 import { useImportItem } from '@/features/import/use-import-item';
 import { useLockItems } from '@/features/locks/use-lock-items';
+import { toggleSheetWindow } from '@/features/model-sheets/window-state';
 import { useNotesItems } from '@/features/notes/notes-button';
 import { detailsItem } from '@/features/production/status-items';
 import { useOpenShot } from '@/features/production/title-status';
@@ -16,6 +17,7 @@ import {
   FlipVertical2,
   Hand,
   History,
+  Images,
   Keyboard,
   PanelLeft,
   PanelRight,
@@ -59,6 +61,7 @@ export function MoreButton() {
     ...useLockItems(),
     ...useNotesItems(),
     detailsItem(useOpenShot()),
+    { label: 'Model sheets', icon: Images, onPress: toggleSheetWindow },
     history,
     useImportItem(),
     useEditorExportItem(),

@@ -1,6 +1,7 @@
 import { strokeToolOf, type Editor } from '@pegbar/editor';
 import { pasteOwnCopy, systemClipboardMayBeOlder } from '@/features/image-import/latest-copy';
 import { LIGHT_TABLE_SHORTCUTS } from '@/features/light-table/light-table-shortcuts';
+import { toggleSheetWindow } from '@/features/model-sheets/window-state';
 import { NOTE_SHORTCUTS } from '@/features/notes/note-shortcuts';
 import { MOTION_SHORTCUTS } from '@/features/motion/motion-shortcuts';
 import { TIMELINE_SHORTCUT_GROUPS, TIMELINE_SHORTCUTS } from '@/features/timeline/timeline-shortcuts';
@@ -57,6 +58,7 @@ const VIEW_SHORTCUTS = {
   'Turn view left': { combos: ['4'], run: ({ view }) => view.rotateBy(-TURN_STEP) },
   'Turn view right': { combos: ['6'], run: ({ view }) => view.rotateBy(TURN_STEP) },
   'Whole stage': { combos: ['s'], run: ({ view }) => view.showStage(!view.showsStage) },
+  'Model sheets': { combos: ['shift+i'], run: toggleSheetWindow },
   'Mirror view': { combos: ['m'], run: ({ view }) => view.toggleMirror() },
 } satisfies Record<string, Shortcut>;
 
