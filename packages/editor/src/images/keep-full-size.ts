@@ -26,8 +26,8 @@ export function fullSizeImport(editing: Editing, api: ServerApi) {
     const whole = rectOfRaster(image);
     const centre = transformPoint(fitted.transform, { x: size.width / 2, y: size.height / 2 });
     const transform = translation(
-      Math.floor(centre.x - whole.width / 2),
-      Math.floor(centre.y - whole.height / 2),
+      Math.round(centre.x - whole.width / 2),
+      Math.round(centre.y - whole.height / 2),
     );
     const bitmapKey = newBitmapKey(editing, { id: at.layerId, ...fitted });
 

@@ -76,7 +76,8 @@ export class View {
     const shown = this.#shown;
     if (!shown) return this.#still;
     const sequence = sequenceId === undefined ? undefined : findSequence(shown.previews.content, sequenceId);
-    return compose(this.frameTransform, placementOf(shown, sequence));
+    const placement = placementOf(shown, sequence);
+    return placement === IDENTITY ? this.frameTransform : compose(this.frameTransform, placement);
   }
 
   /** From the frame's pixels to the area's points, at the playhead. */
