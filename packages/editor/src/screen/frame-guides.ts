@@ -17,7 +17,8 @@ import type { View } from './view.ts';
 /** Shares of the frame's width and height, as broadcasters set them for 16:9 (EBU R 95). */
 const ACTION_SAFE = 0.93;
 const TITLE_SAFE = 0.9;
-const GUIDE_COLOR = '#1E88E5B0';
+/** A colour that skies and fields do not have. */
+const GUIDE_COLOR = '#E0218AB0';
 
 interface GuideParts extends Pick<Editing, 'graphics' | 'canvasSize'> {
   readonly screen: Screen;
@@ -47,7 +48,7 @@ export function showFrameGuides({ graphics: { skia }, canvasSize, screen, view, 
   screen.addOverlay((canvas) => {
     if (view.showsStage) {
       withPath(skia, inArea(cornersOf(rectOfSize(canvasSize))), (path) =>
-        drawGuide(skia, (paint) => canvas.drawPath(path, paint)),
+        drawGuide(skia, (paint) => canvas.drawPath(path, paint), { weight: 2 }),
       );
     }
     const { showsSafeAreas, showsThirds } = preferences.getState();
