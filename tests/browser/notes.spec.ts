@@ -42,6 +42,10 @@ test('a note is drawn offline without the lock, arrives live, follows its drawin
     line({ x: x - 150, y }, { x: x + 150, y }, 6).map((each) => ({ ...each, pressure: 1 })),
   );
   await expect.poll(() => screenColor(director.page, { x, y })).toEqual(RED);
+  await director.pen.stroke(line({ x, y: y + 40 }, { x, y: y + 120 }, 4));
+  await expect.poll(() => screenColor(director.page, { x, y: y + 80 })).not.toEqual(PAPER);
+  await director.page.keyboard.press('ControlOrMeta+z');
+  await expect.poll(() => screenColor(director.page, { x, y: y + 80 })).toEqual(PAPER);
   await director.page.context().setOffline(true);
   await button(director.page, 'Add note').click();
   await expect(

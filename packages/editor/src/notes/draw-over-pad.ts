@@ -6,7 +6,7 @@ import { withCatchUp } from '../tools/catch-up.ts';
 import type { Drag } from '../tools/tool.ts';
 import type { Workspace } from '../workspace.ts';
 
-interface Mark {
+export interface Mark {
   readonly style: StrokeStyle;
   readonly samples: StrokeSample[];
 }
@@ -18,15 +18,26 @@ export class DrawOverPad {
   readonly #workspace: Pick<Workspace, 'platform' | 'strokes'>;
   readonly #size: Size;
   readonly #redraw: () => void;
-  readonly #marks: Mark[] = [];
+  readonly #marks: Mark[];
   #undone: Mark[] = [];
   #bitmap: Bitmap | undefined;
   #wet: Stroke | undefined;
 
-  constructor(workspace: Pick<Workspace, 'platform' | 'strokes'>, size: Size, redraw: () => void) {
+  constructor(
+    workspace: Pick<Workspace, 'platform' | 'strokes'>,
+    size: Size,
+    marks: readonly Mark[],
+    redraw: () => void,
+  ) {
     this.#workspace = workspace;
     this.#size = size;
+    this.#marks = [...marks];
     this.#redraw = redraw;
+    this.#replayAll();
+  }
+
+  get marks(): readonly Mark[] {
+    return this.#marks;
   }
 
   /** Cropped to its ink. Valid until the next change. */
@@ -58,9 +69,7 @@ export class DrawOverPad {
 
   undo(): void {
     this.#undone.push(...this.#marks.splice(-1));
-    this.dispose();
-    for (const mark of this.#marks) this.#replay(mark);
-    this.#publish();
+    this.#replayAll();
   }
 
   redo(): void {
@@ -94,6 +103,12 @@ export class DrawOverPad {
   dispose(): void {
     this.#bitmap?.image.dispose();
     this.#bitmap = undefined;
+  }
+
+  #replayAll(): void {
+    this.dispose();
+    for (const mark of this.#marks) this.#replay(mark);
+    this.#publish();
   }
 
   #replay({ style, samples }: Mark): void {

@@ -4,6 +4,7 @@ import {
   IDENTITY,
   noteTextSchema,
   placementAt,
+  placeOfNote,
   sequencesShownAt,
   type DrawOver,
 } from '@pegbar/model';
@@ -19,6 +20,7 @@ import { Playback } from '../timeline/playback.ts';
 import type { Drag } from '../tools/tool.ts';
 import type { Workspace } from '../workspace.ts';
 import { DrawOverPad } from './draw-over-pad.ts';
+import { unfinishedNote } from './unfinished-note.ts';
 
 export type NoteDraft = Awaited<ReturnType<typeof openNoteDraft>>;
 
@@ -46,15 +48,19 @@ export async function openNoteDraft(workspace: Workspace, spot: NoteSpot) {
   const { shot, content } = seen;
   const canvasSize = { width: shot.width, height: shot.height };
 
+  const unfinished = unfinishedNote(platform.store, shot.id);
+  const resumed = await unfinished.load();
+  const place = resumed && placeOfNote(resumed.anchor, content);
+
   const previews = new Previews({ state: createStore(() => seen) });
   const cursor = new Cursor(previews);
-  cursor.seek(spot.frame);
+  cursor.seek(place?.frame ?? spot.frame);
   const { frame } = cursor.current;
   const playback = new Playback({ ...platform, cursor, previews, fps: shot.fps });
   const view = new View(canvasSize);
   const screen = new Screen({ ...platform, canvasSize, images, previews, cursor, view, playback });
 
-  const pad = new DrawOverPad(workspace, canvasSize, screen.redraw);
+  const pad = new DrawOverPad(workspace, canvasSize, resumed?.marks ?? [], screen.redraw);
   screen.addOverlay((canvas) => {
     const [a, b, c, d, e, f] = view.frameTransform;
     canvas.save();
@@ -64,8 +70,18 @@ export async function openNoteDraft(workspace: Workspace, spot: NoteSpot) {
   });
 
   const sequences = sequencesShownAt(content, frame);
-  const { sequenceId } = anchorAt(content, frame, sequences.find(({ id }) => id === spot.sequenceId)?.id);
-  const state = createStore(() => ({ sequenceId, isErasing: false }));
+  const { sequenceId } = anchorAt(
+    content,
+    frame,
+    sequences.find(({ id }) => id === (place?.sequence?.id ?? spot.sequenceId))?.id,
+  );
+  const state = createStore(() => ({ sequenceId, text: resumed?.text ?? '', isErasing: false }));
+  const words = () => ({
+    anchor: anchorAt(content, frame, state.getState().sequenceId),
+    text: state.getState().text,
+  });
+  state.subscribe(() => unfinished.keep(words()));
+  pad.state.subscribe(() => unfinished.keep(words(), pad.marks));
 
   function styleOf(isErasing: boolean): StrokeStyle {
     const { brush, hex } = notePen.getState();
@@ -125,6 +141,8 @@ export async function openNoteDraft(workspace: Workspace, spot: NoteSpot) {
   return {
     shot,
     frame,
+    /** It is the note that was left unfinished in this shot, on its own frame, and not a new one. */
+    isResumed: resumed !== undefined,
     /** Those that the note could be about, top first. */
     sequences,
     state,
@@ -136,11 +154,12 @@ export async function openNoteDraft(workspace: Workspace, spot: NoteSpot) {
     input,
 
     /** Gives the note's id once the note is safe on the device. */
-    async post(text: string): Promise<string> {
+    async post(): Promise<string> {
       input.reset();
       const { drawOver = null, png } = (await finishDrawOver()) ?? {};
+      const { anchor, text } = words();
       const note = {
-        ...anchorAt(content, frame, state.getState().sequenceId),
+        ...anchor,
         text: noteTextSchema.parse(text),
         drawOver,
         // With unsent work, what its author saw is the shot as it will be once that has arrived.
@@ -148,7 +167,13 @@ export async function openNoteDraft(workspace: Workspace, spot: NoteSpot) {
       };
       const noteId = platform.newId();
       await workspace.notes.add(shot.id, { type: 'add', noteId, note }, png);
+      await unfinished.forget();
       return noteId;
+    },
+
+    discard(): void {
+      input.reset();
+      void unfinished.forget();
     },
 
     close(): void {

@@ -23,7 +23,8 @@ async function draftOn(shot: Shot, frame: number) {
 async function leaveNote(shot: Shot, frame: number, text: string, line?: [Spot, Spot]): Promise<string> {
   const { draft, pen } = await draftOn(shot, frame);
   if (line) pen.stroke(...line);
-  return draft.post(text).finally(() => draft.close());
+  draft.state.setState({ text });
+  return draft.post().finally(() => draft.close());
 }
 
 const placed = (shot: Shot) => shot.editor.notes.placed.getState().inOrder;
@@ -84,7 +85,7 @@ test('the eraser, undo and redo act on the draw-over alone, and a gesture leaves
   pen.stroke([400, 250], [400, 350]);
   fingers.tap(2);
   fingers.tap(3);
-  shot.editor.notes.read(await draft.post(''));
+  shot.editor.notes.read(await draft.post());
   draft.close();
   await sent(shot);
   await shows(shot, [250, 300], RED);
@@ -138,6 +139,28 @@ test('on the light table it shows faintly on every frame, and no fill, eyedroppe
 
   await notes.list.setResolved(id, true);
   expect(shot.onScreen(640, 300)).toEqual([0, 0, 255, 255]);
+});
+
+test('a note that was being made when the app closed is taken up again on its drawing, unless it was discarded', async () => {
+  const shot = await openShot({ drawings: 2 });
+  const [first] = shot.drawings();
+  const { draft, pen } = await draftOn(shot, first!.holdFrames + 1);
+  pen.stroke(...LINE);
+  draft.state.setState({ text: 'High' });
+  await send(shot, { type: 'setHold', drawingId: first!.id, holdFrames: 9 });
+
+  const reopened = await shot.openElsewhere({ store: shot.store, watch: true });
+  const resumed = (await draftOn(reopened, 1)).draft;
+  expect([resumed.frame, resumed.state.getState().text]).toEqual([10, 'High']);
+  reopened.editor.notes.read(await resumed.post());
+  await shows(reopened, [400, 300], RED);
+
+  const next = await draftOn(reopened, 1);
+  expect(next.draft.isResumed).toBe(false);
+  next.pen.stroke(...LINE);
+  next.draft.discard();
+  expect((await draftOn(reopened, 1)).draft.isResumed).toBe(false);
+  await sent(reopened);
 });
 
 describe('offline', () => {

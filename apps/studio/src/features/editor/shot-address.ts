@@ -12,3 +12,12 @@ export function shotAddress(shotId: string, { frame, noteId }: ShotPlace) {
 export function placeInAddress({ frame, note }: { frame?: string; note?: string }): ShotPlace {
   return { frame: /^[1-9]\d*$/.test(frame ?? '') ? Number(frame) : undefined, noteId: note };
 }
+
+/** Of an address's query, what must outlast a sign-in. Without it, someone who came to look would take the lock. */
+export function visitQuery(valueOf: (name: string) => unknown): string {
+  const kept = ['watch', 'frame', 'note'].flatMap((name) => {
+    const value = valueOf(name);
+    return typeof value === 'string' && /^[\w-]{1,36}$/.test(value) ? `${name}=${value}` : [];
+  });
+  return kept.length > 0 ? `?${kept.join('&')}` : '';
+}

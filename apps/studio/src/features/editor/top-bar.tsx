@@ -9,7 +9,7 @@ import { OnionButton } from '@/features/light-table/onion-button';
 import { PeopleButtons, PeopleOverTitle } from '@/features/live/people-buttons';
 import { useOthers } from '@/features/live/use-people';
 import { TogetherSwitch } from '@/features/locks/together-switch';
-import { NotesButton } from '@/features/notes/notes-button';
+import { NotesButton, useHasNotesButton } from '@/features/notes/notes-button';
 import { TitleStatus } from '@/features/production/title-status';
 import { CloudButton } from '@/features/saving/cloud-button';
 import { useResource } from '@/features/server-data/resource';
@@ -73,13 +73,15 @@ export function TopBar() {
   const { width } = useWindowDimensions();
   const hasOneRow = width >= ONE_ROW_FROM_WIDTH;
   const peopleRoom = roomForPeople(width);
+  const extraButtons = Number(useHasNotesButton()) + Math.min(useOthers().length, peopleRoom);
+  const minWidth = END_WIDTH + extraButtons * sizes.target;
   const tools = <ToolButtons>{isPhone && <BrushButton />}</ToolButtons>;
   return (
     <View style={styles.bar}>
       <View style={styles.row}>
         <Title isPhone={isPhone} holdsPeople={peopleRoom === 0} />
         {hasOneRow && tools}
-        <View style={[styles.side, styles.end, isPhone && styles.snug]}>
+        <View style={[styles.side, styles.end, isPhone ? styles.snug : { minWidth }]}>
           <ColorButton />
           {!isPhone && <BrushButton />}
           <LayersButton />

@@ -1,11 +1,10 @@
 import type { NoteDraft, NoteSpot } from '@pegbar/editor/notes';
 import { useMutation } from '@tanstack/react-query';
-import { useEffect, useState, type ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { KeyboardAvoidingView, ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 import { useStore } from 'zustand';
 import { useTeam } from '@/features/production/film-team';
-import { warnBeforeLeaving } from '@/platform/leave-warning';
 import { Button } from '@/ui/button';
 import { ConfirmDialog } from '@/ui/confirm-dialog';
 import { errorMessage } from '@/ui/error-message';
@@ -40,8 +39,11 @@ interface SheetProps {
 function Sheet({ frame, draft, action, onClose, children }: SheetProps) {
   // A modal layer keeps keys from the window, where shortcuts otherwise listen.
   const keys = {
-    onKeyDown({ key, ctrlKey, metaKey, shiftKey }: KeyboardEvent) {
-      if (key.toLowerCase() === 'z' && (ctrlKey || metaKey)) draft?.pad[shiftKey ? 'redo' : 'undo']();
+    onKeyDown(event: KeyboardEvent) {
+      if (event.key.toLowerCase() !== 'z' || !(event.ctrlKey || event.metaKey)) return;
+      // Otherwise the browser would undo the last typing too.
+      event.preventDefault();
+      draft?.pad[event.shiftKey ? 'redo' : 'undo']();
     },
   };
   return (
@@ -99,18 +101,21 @@ function Writing({
   onClose,
 }: { draft: NoteDraft } & Pick<NoteComposerProps, 'onAdded' | 'onClose'>) {
   const team = useTeam(draft.shot.filmId);
-  const [text, setText] = useState('');
+  const text = useStore(draft.state, (state) => state.text);
   const [isAsking, setAsking] = useState(false);
   const hasContent = useStore(draft.pad.state, ({ hasInk }) => hasInk) || text.trim() !== '';
-  useEffect(() => warnBeforeLeaving(() => hasContent), [hasContent]);
   const adding = useMutation({
-    mutationFn: () => draft.post(text),
+    mutationFn: () => draft.post(),
     onSuccess(noteId) {
       onAdded?.(noteId);
       onClose();
     },
   });
   const add = () => hasContent && !adding.isPending && adding.mutate();
+  function discard(): void {
+    draft.discard();
+    onClose();
+  }
   const { width, height } = useWindowDimensions();
   const [isWide, isShort] = [width > height, useIsShort()];
 
@@ -122,7 +127,7 @@ function Writing({
       frame={draft.frame}
       draft={draft}
       action={action}
-      onClose={() => (hasContent ? setAsking(true) : onClose())}
+      onClose={() => (hasContent ? setAsking(true) : discard())}
     >
       <View style={[styles.fill, isWide && styles.row]}>
         <DraftCanvas draft={draft} />
@@ -131,6 +136,11 @@ function Writing({
           style={isWide ? styles.beside : styles.below}
           contentContainerStyle={styles.form}
         >
+          {draft.isResumed && (
+            <Text role="status" size="small" color={colors.information}>
+              You left this note unfinished. Add it, or cancel to discard it.
+            </Text>
+          )}
           <DraftTools draft={draft} />
           <MentionField
             label="Note"
@@ -139,7 +149,7 @@ function Writing({
             lines={isWide && !isShort ? 6 : 2}
             text={text}
             error={adding.error ? errorMessage(adding.error) : undefined}
-            onChange={setText}
+            onChange={(typed) => draft.state.setState({ text: typed })}
             onSubmit={add}
           />
           <SequenceChoice draft={draft} />
@@ -151,7 +161,7 @@ function Writing({
           title="Discard this note?"
           message="It has not been added, so what you wrote and drew will be lost."
           confirmLabel="Discard"
-          onConfirm={onClose}
+          onConfirm={discard}
           onClose={() => setAsking(false)}
         />
       )}

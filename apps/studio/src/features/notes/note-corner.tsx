@@ -3,16 +3,15 @@ import { useStore } from 'zustand';
 import { useEditor } from '@/features/editor/editor-context';
 import { IconButton } from '@/ui/icon-button';
 import { MessageSquare, MessageSquareText, PencilOff } from '@/ui/icons';
-import { useLayoutClass } from '@/ui/layout-class';
 import { colors } from '@/ui/tokens';
-import { OpenNoteCount, useOpenNoteCount } from './notes-button';
+import { OpenNoteCount, useHasNotesButton, useOpenNoteCount } from './notes-button';
 
 /** On the stage: the way to the note at the playhead, and to take draw-overs off the light table. */
 export function NoteCorner() {
   const { notes } = useEditor();
   const { isAtNote, isTracing } = useStore(notes.sight);
   const isReading = useStore(notes.state, (state) => state.isReading);
-  const [isPhone, count] = [useLayoutClass() === 'phone', useOpenNoteCount()];
+  const [hasButton, count] = [useHasNotesButton(), useOpenNoteCount()];
   return (
     <>
       {isTracing && (
@@ -23,7 +22,7 @@ export function NoteCorner() {
           style={styles.button}
         />
       )}
-      {!isReading && (isAtNote || (isPhone && count > 0)) && (
+      {!isReading && (isAtNote || (!hasButton && count > 0)) && (
         <IconButton
           label={isAtNote ? 'Read the note on this frame' : 'Notes'}
           icon={isAtNote ? MessageSquareText : MessageSquare}

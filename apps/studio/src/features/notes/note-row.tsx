@@ -46,7 +46,13 @@ export const NoteRow = memo(function NoteRow({
       style={styles.row}
     >
       <Byline writing={note}>
-        <Text size="small" strong tabular color={isAtPlayhead ? colors.accent : colors.textSecondary}>
+        <Text
+          size="small"
+          strong
+          tabular
+          color={isAtPlayhead ? colors.accent : colors.textSecondary}
+          style={styles.frame}
+        >
           frame {frame}
         </Text>
       </Byline>
@@ -69,6 +75,7 @@ export const NoteRow = memo(function NoteRow({
 
 const styles = StyleSheet.create({
   row: { paddingHorizontal: space.sm, paddingVertical: space.md, gap: space.sm },
+  frame: { flexShrink: 0 },
   facts: { flexDirection: 'row', flexWrap: 'wrap', columnGap: space.md, rowGap: space.xs },
   fact: { flexDirection: 'row', alignItems: 'center', gap: space.xs },
 });

@@ -1,11 +1,10 @@
 import { useRef } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useStore } from 'zustand';
 import { useEditor } from '@/features/editor/editor-context';
 import { useCommand } from '@/features/editor/shortcuts';
 import { IconButton } from '@/ui/icon-button';
 import { MessageSquare } from '@/ui/icons';
-import { useLayoutClass } from '@/ui/layout-class';
 import type { MenuItem } from '@/ui/menu';
 import { Text } from '@/ui/text';
 import { colors, radius } from '@/ui/tokens';
@@ -13,6 +12,10 @@ import { NoteComposer } from './note-composer';
 import { NotesPanel } from './notes-panel';
 
 const MOST_COUNTED = 99;
+/** In a narrower window the bar has no room for it, and notes are under More and on the stage. */
+const BUTTON_FROM_WIDTH = 820;
+
+export const useHasNotesButton = () => useWindowDimensions().width >= BUTTON_FROM_WIDTH;
 
 export const useOpenNoteCount = () =>
   useStore(useEditor().notes.placed, ({ inOrder }) => inOrder.filter(({ note }) => !note.resolved).length);
@@ -29,10 +32,9 @@ export function OpenNoteCount() {
   );
 }
 
-/** For the More menu of a phone, whose bar has no room for the button. */
 export function useNotesItems(): MenuItem[] {
   const item = { ...useCommand('Notes'), icon: MessageSquare };
-  return useLayoutClass() === 'phone' ? [item] : [];
+  return useHasNotesButton() ? [] : [item];
 }
 
 /** Also holds the panel and the composer, which keys, marks and addresses open too. */
@@ -45,10 +47,12 @@ export function NotesButton() {
   const command = useCommand('Notes');
   return (
     <>
-      {useLayoutClass() !== 'phone' && (
+      {useHasNotesButton() ? (
         <IconButton {...command} ref={anchor} icon={MessageSquare} open={isReading}>
           <OpenNoteCount />
         </IconButton>
+      ) : (
+        <View ref={anchor} collapsable={false} style={styles.anchor} />
       )}
       {isReading && <NotesPanel anchor={anchor} onClose={() => notes.setReading(false)} />}
       {writingAt && (
@@ -64,6 +68,7 @@ export function NotesButton() {
 }
 
 const styles = StyleSheet.create({
+  anchor: { alignSelf: 'stretch' },
   badge: {
     position: 'absolute',
     top: 3,

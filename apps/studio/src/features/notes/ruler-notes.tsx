@@ -39,7 +39,7 @@ export const RulerNotes = memo(function RulerNotes() {
     >
       <Svg width={Math.ceil(leftOf(last + 1)) - left + HEIGHT} height={HEIGHT}>
         <Path d={pathOf(resolved)} fill={colors.textSecondary} fillOpacity={0.45} />
-        <Path d={pathOf(open)} fill={colors.information} />
+        <Path d={pathOf(open)} fill={colors.information} stroke={colors.bar} />
       </Svg>
     </View>
   );

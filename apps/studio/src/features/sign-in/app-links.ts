@@ -1,3 +1,5 @@
+import { visitQuery } from '@/features/editor/shot-address';
+
 const LINK = /^(?:pegbar:\/\/\/?|(https?:\/\/[^/?#]+)\/?)([^?#]*)(?:\?([^#]*))?/i;
 const SERVER_PAGE = /^(sign-in$|invite\/|film\/|shot\/)/;
 const HOLDS_SECRET = /^(sign-in$|invite\/)/;
@@ -20,7 +22,7 @@ export function routeForLink({ path: link, initial }: { path: string; initial: b
   const query = new URLSearchParams(search);
   const server = origin ?? query.get('server');
   if (!server) return HOLDS_SECRET.test(page) ? '/' : link;
-  const next = `/${page}${query.get('watch') === '1' ? '?watch=1' : ''}`;
+  const next = `/${page}${visitQuery((name) => query.get(name))}`;
   if (page !== 'sign-in') return `/sign-in?${new URLSearchParams({ server, next }).toString()}`;
   query.set('server', server);
   return `/sign-in?${query.toString()}`;

@@ -1,5 +1,6 @@
 import { Redirect, useGlobalSearchParams, usePathname } from 'expo-router';
 import { useState, type ReactNode } from 'react';
+import { visitQuery } from '@/features/editor/shot-address';
 import { SessionContext, useSignInState } from './session';
 
 /** Sends people to sign in, and back to this page afterwards. */
@@ -7,8 +8,8 @@ export function RequireSession({ children }: { children: ReactNode }) {
   const session = useSignInState((state) => state.session);
   const expired = useSignInState((state) => state.expired);
   const [wasSignedIn] = useState(session !== undefined);
-  // Without this, someone who came to watch would take the shot's lock.
-  const page = usePathname() + (useGlobalSearchParams()['watch'] === '1' ? '?watch=1' : '');
+  const params = useGlobalSearchParams();
+  const page = usePathname() + visitQuery((name) => params[name]);
   // After signing out, the next person has no business on this page.
   const next = wasSignedIn && !expired ? '/' : page;
   if (!session) return <Redirect href={{ pathname: '/sign-in', params: next === '/' ? {} : { next } }} />;
