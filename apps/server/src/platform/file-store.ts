@@ -1,5 +1,6 @@
+import { LRUCache } from 'lru-cache';
 import { randomUUID } from 'node:crypto';
-import { access, link, mkdir, open, readdir, readFile, rm, rmdir, stat } from 'node:fs/promises';
+import { access, link, mkdir, open, readdir, readFile, rm, rmdir, stat, unlink } from 'node:fs/promises';
 import { dirname, join, posix } from 'node:path';
 import { DAY_MS } from './clock.ts';
 import { codeOf } from './errors.ts';
@@ -21,6 +22,8 @@ export interface FileStore {
 /** At least one folder deep, and with no dot but the extension's, so a key can name nothing but a stored file. */
 const KEY = /^(?:[a-z0-9-]+\/)+[a-z0-9-]+\.[a-z0-9]+$/;
 const FOLDER = /^[a-z0-9-]+(?:\/[a-z0-9-]+)*$/;
+
+const REMEMBERED_FOLDERS = 10_000;
 
 export const isFileKey = (key: string) => KEY.test(key);
 
@@ -61,16 +64,21 @@ export async function flushFolder(path: string): Promise<void> {
 }
 
 /** Unlike a rename, a link never replaces a file, so of two racing writers exactly one wins. */
-async function linkIfAbsent(from: string, to: string, triesLeft = 20): Promise<boolean> {
+async function linkIfAbsent(
+  from: string,
+  to: string,
+  makeFolder: () => Promise<unknown>,
+  triesLeft = 20,
+): Promise<boolean> {
   try {
-    await mkdir(dirname(to), { recursive: true });
     await link(from, to);
     return true;
   } catch (error) {
     if (codeOf(error) === 'EEXIST') return false;
-    // The removal of another file found the folder empty.
-    if (codeOf(error) === 'ENOENT' && triesLeft > 0) return linkIfAbsent(from, to, triesLeft - 1);
-    throw error;
+    if (codeOf(error) !== 'ENOENT' || triesLeft === 0) throw error;
+    // The folder is new, or the removal of another file found it empty.
+    await unlessMissing(makeFolder());
+    return linkIfAbsent(from, to, makeFolder, triesLeft - 1);
   }
 }
 
@@ -95,6 +103,23 @@ export async function openDiskStore(root: string): Promise<FileStore> {
   const incoming = await prepareIncoming(root);
   const pathOf = (key: string) => join(root, checkedKey(key));
   const folderPathOf = (folder: string) => join(root, checkedFolder(folder));
+  /** For each folder lately written to: the flush of all those above it. It is forgotten when the folder is made anew. */
+  const waysFlushed = new LRUCache<string, Promise<unknown>>({ max: REMEMBERED_FOLDERS });
+
+  function makeFolder(folder: string): Promise<unknown> {
+    waysFlushed.delete(folder);
+    return mkdir(join(root, folder), { recursive: true });
+  }
+
+  /** A racing writer may have made any of them, and not yet flushed it. */
+  function flushWayTo(folder: string): Promise<unknown> {
+    const names = folder.split('/');
+    const flushed =
+      waysFlushed.get(folder) ??
+      Promise.all(names.map((_, depth) => flushFolder(join(root, ...names.slice(0, depth)))));
+    waysFlushed.set(folder, flushed);
+    return flushed.catch((error: unknown) => (waysFlushed.delete(folder), Promise.reject(error)));
+  }
 
   async function remove(key: string): Promise<void> {
     await rm(pathOf(key), { force: true });
@@ -118,20 +143,19 @@ export async function openDiskStore(root: string): Promise<FileStore> {
   return {
     async putOnce(key, bytes) {
       const path = pathOf(key);
+      const folder = posix.dirname(key);
       const draft = join(incoming, randomUUID());
       try {
         await writeAndFlush(draft, bytes);
-        while (!(await linkIfAbsent(draft, path))) {
+        while (!(await linkIfAbsent(draft, path, () => makeFolder(folder)))) {
           const present = await unlessMissing(readFile(path));
           if (present?.equals(bytes)) break;
           if (present) return 'conflict';
         }
       } finally {
-        await rm(draft, { force: true });
+        await unlessMissing(unlink(draft));
       }
-      // Every folder on the way: a racing writer may have made one, or the file itself, and not yet flushed it.
-      const names = key.split('/');
-      await Promise.all(names.map((_, depth) => flushFolder(join(root, ...names.slice(0, depth)))));
+      await Promise.all([flushFolder(dirname(path)), flushWayTo(folder)]);
       return 'stored';
     },
 

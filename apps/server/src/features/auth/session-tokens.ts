@@ -1,5 +1,6 @@
 import type { User } from '@pegbar/model';
 import { errors, jwtVerify, SignJWT } from 'jose';
+import { LRUCache } from 'lru-cache';
 import { randomUUID } from 'node:crypto';
 import { DAY_MS, timestamp, type Clock } from '../../platform/clock.ts';
 import type { Queries } from '../../platform/database/database.ts';
@@ -11,6 +12,7 @@ const TOKEN_MS = 90 * DAY_MS;
 const ALGORITHM = 'HS256';
 /** Keeps anything else that the same secret signs from passing as a session. */
 const AUDIENCE = 'pegbar:session';
+const REMEMBERED_TOKENS = 10_000;
 
 /** A token names a session, and is good until it expires or the session's row is deleted. */
 export interface SessionTokens {
@@ -39,6 +41,8 @@ export async function createSessionTokens(
   const secret = Buffer.from(installation.secret);
   const key = await crypto.subtle.importKey('raw', secret, hmac, false, ['sign', 'verify']);
   const nextExpiry = () => timestamp(clock() + TOKEN_MS);
+  /** Only a signature is remembered. Whether the session lasts is asked of the database each time. */
+  const verified = new LRUCache<string, { sid?: string; exp?: number }>({ max: REMEMBERED_TOKENS });
 
   const tokenFor = (session: { id: string; userId: string; expiresAt: string }) =>
     new SignJWT({ sid: session.id })
@@ -73,9 +77,13 @@ export async function createSessionTokens(
     },
 
     async sessionIdIn(token) {
+      const known = verified.get(token);
+      if (known && clock() < 1000 * (known.exp ?? 0)) return known.sid;
       try {
         const rules = { algorithms: [ALGORITHM], audience: AUDIENCE, currentDate: new Date(clock()) };
-        return (await jwtVerify<{ sid?: string }>(token, key, rules)).payload.sid;
+        const { payload } = await jwtVerify<{ sid?: string }>(token, key, rules);
+        verified.set(token, payload);
+        return payload.sid;
       } catch (error) {
         if (error instanceof errors.JOSEError) return undefined;
         throw error;

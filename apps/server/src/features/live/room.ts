@@ -24,6 +24,8 @@ export class Room {
   /** Presence messages by peer id: of everyone, and of those whose sockets this process holds. */
   readonly #everyone = new Map<string, { readonly text: string; sweepsUnheard: number }>();
   readonly #own = new Map<string, string>();
+  /** The message being published. In one process it comes straight back, and need not be parsed. */
+  #publishing: { readonly text: string; readonly message: RoomMessage } | undefined;
 
   constructor(bus: Bus, topic: string) {
     this.#publishText = (text) => bus.publish(topic, text);
@@ -36,7 +38,10 @@ export class Room {
   }
 
   publish(message: RoomMessage): void {
-    this.#publishText(JSON.stringify(message));
+    const text = JSON.stringify(message);
+    this.#publishing = { text, message };
+    this.#publishText(text);
+    this.#publishing = undefined;
   }
 
   /** Returns the function that removes it. */
@@ -71,7 +76,8 @@ export class Room {
   }
 
   #receive(text: string): void {
-    const message = JSON.parse(text) as RoomMessage;
+    const message =
+      this.#publishing?.text === text ? this.#publishing.message : (JSON.parse(text) as RoomMessage);
     switch (message.type) {
       case 'rollCall':
         return this.#repeatOwn();

@@ -4,6 +4,7 @@ import { chunksOf, PNG_SIGNATURE } from './png-chunks.ts';
 
 const PALETTED = 3;
 const LAST_FILTER = 4;
+const LARGEST_PIECE_BYTES = 2 ** 21;
 
 const COLOR_TYPES: Partial<Record<number, { channels: number; depths: number[] }>> = {
   0: { channels: 1, depths: [1, 2, 4, 8, 16] },
@@ -43,7 +44,9 @@ function rowLengths(header: Buffer, width: number, height: number): number[] | u
 
 /** Unpacks on Node's thread pool, keeps nothing, and stops at the first byte too many. */
 async function unpacksToRows(packed: Buffer, rows: readonly number[]): Promise<boolean> {
-  const inflate = createInflate({ chunkSize: 256 * 1024 });
+  // Each piece is a trip to the pool and back, so most layers come in one.
+  const length = rows.reduce((sum, row) => sum + row, 64);
+  const inflate = createInflate({ chunkSize: Math.min(length, LARGEST_PIECE_BYTES) });
   inflate.end(packed);
   let row = 0;
   // Where the next row starts, counted from the start of the piece in hand.

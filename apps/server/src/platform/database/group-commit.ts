@@ -1,9 +1,13 @@
 import { isAbortedTransactionError, sql, type Kysely } from 'kysely';
-import { setImmediate as nextTurn } from 'node:timers/promises';
+import { setImmediate as nextTurn, setTimeout as sleep } from 'node:timers/promises';
 import type { Bus } from '../bus.ts';
 import { gatherAnnouncements, type Announcement } from './after-commit.ts';
 import type { Database, Queries, Work } from './database.ts';
 import type { Tables } from './tables.ts';
+
+/** A flush holds up the event loop. While writes come thick, a group gathers for this many times as long as the last flush took. */
+const PAUSE_TO_FLUSH = 8;
+const LONGEST_PAUSE_MS = 20;
 
 /** Runs work in a savepoint, so that its failure leaves the rest of the group alone. */
 async function attempt(db: Queries, work: Work<unknown>): Promise<PromiseSettledResult<unknown>> {
@@ -21,23 +25,29 @@ async function attempt(db: Queries, work: Work<unknown>): Promise<PromiseSettled
   return outcome;
 }
 
-/** Flushing to disk is most of a write's cost, so writes that arrive in one turn of the event loop share a commit. */
+/** Flushing to disk is most of a write's cost, so writes that arrive together share a commit. A lone one does not wait. */
 export function groupCommits(kysely: Kysely<Tables>, bus: Bus): Database['write'] {
   let gathering: { works: Work<unknown>[]; committed: Promise<PromiseSettledResult<unknown>[]> } | undefined;
+  let pauseUntilMs = 0;
 
   async function commitSoon(works: readonly Work<unknown>[]) {
-    await nextTurn();
+    const pauseMs = pauseUntilMs - performance.now();
+    await (pauseMs > 0 ? sleep(pauseMs) : nextTurn());
     gathering = undefined;
     const outcomes: PromiseSettledResult<unknown>[] = [];
     const announcements: (readonly Announcement[])[] = [];
-    await kysely.transaction().execute(async (db) => {
+    const flushFromMs = await kysely.transaction().execute(async (db) => {
       for (const work of works) {
         const own = gatherAnnouncements(db);
         const outcome = await attempt(db, work);
         outcomes.push(outcome);
         if (outcome.status === 'fulfilled') announcements.push(own);
       }
+      return performance.now();
     });
+    const nowMs = performance.now();
+    if (works.length > 1)
+      pauseUntilMs = nowMs + Math.min(LONGEST_PAUSE_MS, PAUSE_TO_FLUSH * (nowMs - flushFromMs));
     for (const [topic, message] of announcements.flat()) bus.publish(topic, message);
     return outcomes;
   }
