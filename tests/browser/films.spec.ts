@@ -26,6 +26,9 @@ test('shots are numbered in tens, show a picture, and are renamed with the keybo
   await expect(button(page, 'Shot 020').locator('img')).toHaveJSProperty('naturalWidth', 480);
 
   await button(page, 'Menu for Shot 020').press('Enter');
+  await expect(page.getByRole('menuitem', { name: 'Submit for review' })).toBeFocused();
+  await page.keyboard.press('ArrowDown');
+  await page.keyboard.press('ArrowDown');
   await expect(page.getByRole('menuitem', { name: 'Rename' })).toBeFocused();
   await page.keyboard.press('Enter');
   await expect(page.getByRole('textbox', { name: 'Name' })).toBeFocused();
