@@ -2,7 +2,8 @@ import { keysOf, keysSchema, placementAt, type Track } from '@pegbar/model';
 import { transformPoint } from '@pegbar/render';
 import { expect, test } from 'vitest';
 import type { Spot } from '../testing/hands.ts';
-import { INK, OFFLINE, testStudio } from '../testing/index.ts';
+import { INK, OFFLINE, testStudio, until } from '../testing/index.ts';
+import { watch } from '../live/testing/watched-shot.ts';
 import { handlesOf } from '../move/handles.ts';
 import { openKeySurface } from './key-surface.ts';
 import { pivotInArea, rigAtPlayhead } from './rig.ts';
@@ -12,8 +13,8 @@ const PAPER = [255, 255, 255, 255];
 const keys = (...fields: object[]) => keysSchema.parse(fields);
 
 /** A stroke from (200, 300) to (400, 300), held for 24 frames, with the Animate tool at frame 11. */
-async function openStroke() {
-  const shot = await openShot();
+async function openStroke(options = {}) {
+  const shot = await openShot(options);
   const { editor, timeline } = shot;
   shot.pen.stroke([200, 300], [400, 300]);
   timeline.setHold(shot.drawings()[0]!.id, 24);
@@ -174,6 +175,16 @@ test('on the timeline a key is dragged as far as its neighbour, as one undo step
   expect(frames()).toEqual([14, 15]);
   shot.editor.history.undo();
   expect(frames()).toEqual([9, 15]);
+});
+
+test('someone who watches sees a camera key as soon as it is saved', async () => {
+  const shot = await openStroke({ live: true });
+  await shot.save();
+  const viewer = await watch(shot);
+  shot.motion.change({ y: 200 }, { track: null, frame: 1 });
+  await shot.save();
+  await until(() => String(viewer.onScreen(300, 100)) === String(INK));
+  expect(viewer.content().camera).toEqual(keys({ frame: 1, y: 200 }));
 });
 
 test('keys set offline outlast a crash, and merge with another’s changes to the same key', async () => {
