@@ -45,6 +45,11 @@ export function showingsByCel(sequences: Sequences): Map<string, number> {
   return counts;
 }
 
+/** The cels that several drawings show. */
+export function linkedCelsIn(sequences: Sequences): Set<string> {
+  return new Set([...showingsByCel(sequences)].flatMap(([celId, count]) => (count > 1 ? celId : [])));
+}
+
 export function isLinked(sequences: Sequences, drawing: Showing): boolean {
   const celId = celOf(drawing);
   return sequences.some(({ drawings }) =>

@@ -73,7 +73,7 @@ test('a sheet fits its window, moves and zooms, and the eyedropper takes the col
   toolMode.choose('eyedropper');
   pen.stroke([10, 75]);
   expect([color(), toolMode.tool]).toEqual([before, 'eyedropper']);
-  fingers.stroke([30, 30], [140, 30]);
+  fingers.drag([[30, 30]], [[140, 30]]);
   expect([color(), toolMode.tool]).toEqual(['#3A7BD5', 'brush']);
   expect([await shot.pixel(75, 75), shot.editor.history.state.getState().canUndo]).toEqual([
     TRANSPARENT,

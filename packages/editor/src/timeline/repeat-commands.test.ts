@@ -53,6 +53,14 @@ test('lip sync is one tap a mouth: each splits the hold and steps on, and later 
   expect([sheetOf(shot), shot.editor.cursor.current.frame]).toEqual(['AABBCCAABBBBCCAACC', 22]);
 });
 
+test('past the end of its sequence, a repeat is held for the rest of the shot', async () => {
+  const shot = await mouths();
+  await shot.timeline.setCutLength(24);
+  shot.timeline.seek(19);
+  tap(shot, 'AB');
+  expect(sheetOf(shot)).toBe('AABBCCCCCCCCCCCCCCAABBBB');
+});
+
 test('a drawing that is shown nowhere else makes way to the end, and keeps its place in the picker', async () => {
   const shot = await mouths();
   shot.timeline.seek(1);

@@ -1,6 +1,7 @@
 import {
   celOf,
   findDrawing,
+  linkedCelsIn,
   oneOfEachCel,
   showingsByCel,
   unlinkStep,
@@ -8,6 +9,7 @@ import {
   type SequenceNode,
   type ShotContent,
 } from '@pegbar/model';
+import { dequal } from 'dequal';
 import { createStore } from 'zustand/vanilla';
 import type { Editing } from '../editing/editing.ts';
 import { drawingsOf } from './ops/drawing-ops.ts';
@@ -33,7 +35,7 @@ export function repeatCommands(
   const repeating = createStore(() => ({ isOpen: false, stepFrames: 2 }));
   /** By sequence and cel. A cel keeps its place while the shot is open, so that the picker never shifts under a finger. */
   const ranks = new Map<string, Map<string, number>>();
-  let counted: { sequences: ShotContent['sequences']; showings: Map<string, number> } | undefined;
+  let linked: { sequences: ShotContent['sequences']; celIds: ReadonlySet<string> } | undefined;
 
   function rankIn({ id: sequenceId, drawings }: SequenceNode, drawing: DrawingNode): number {
     const known = ranks.get(sequenceId) ?? new Map<string, number>();
@@ -43,16 +45,22 @@ export function repeatCommands(
     return known.get(celOf(drawing))!;
   }
 
-  /** How many drawings of the shot show this one's layers, itself included. */
-  function showingsOf(drawing: DrawingNode): number {
+  /** The cels that several drawings show. It is the same set for as long as they are the same. */
+  function linkedCels(): ReadonlySet<string> {
     const { sequences } = previews.content;
-    if (counted?.sequences !== sequences) counted = { sequences, showings: showingsByCel(sequences) };
-    return counted.showings.get(celOf(drawing)) ?? 0;
+    if (linked?.sequences !== sequences) {
+      const celIds = linkedCelsIn(sequences);
+      linked = {
+        sequences,
+        celIds: linked && dequal([...celIds], [...linked.celIds]) ? linked.celIds : celIds,
+      };
+    }
+    return linked.celIds;
   }
 
   return {
     repeating,
-    showingsOf,
+    linkedCels,
     toggleRepeating: () => repeating.setState(({ isOpen }) => ({ isOpen: !isOpen })),
     celLetterOf: (sequence: SequenceNode, drawing: DrawingNode) => letterAt(rankIn(sequence, drawing)),
 

@@ -167,3 +167,13 @@ test('a PNG that is cut short is named when it is read', async () => {
   const key = layersIn(shot!.content.sequences)[0]!.bitmapKey!;
   await expect(shot!.readFile(key)).rejects.toThrow('“bird/1.png” is damaged or cut short.');
 });
+
+test('drawings with one `cel` are linked, and may leave out their layers but not list others', async () => {
+  const withRepeat = (layers: object[]) => ({
+    sequences: [{ drawings: [{ cel: 'A', layers: [LINE] }, { layers: [LINE] }, { cel: 'A', layers }] }],
+  });
+  const { content } = (await read(withRepeat([]))).documents[0]!;
+  const [first, , repeat] = content.sequences[0]!.drawings;
+  expect([repeat!.celId, repeat!.layers, brokenInvariants(content)]).toEqual([first!.id, first!.layers, []]);
+  await expect(read(withRepeat([{ name: 'Other' }]))).rejects.toThrow(/Drawing 3 .* other layers/);
+});

@@ -1,9 +1,9 @@
 import {
   celOf,
   descendantsOf,
+  linkedCelsIn,
   pieceIndexAt,
   pieceKey,
-  showingsByCel,
   type LayerNode,
   type Sound,
 } from '@pegbar/model';
@@ -65,8 +65,7 @@ function storedShot(shot: ShotDocument, media: Media, folder: string) {
   const { name, width, height, fps, production, content } = shot;
   const folderFor = uniqueNamer();
   for (const taken of ['sounds', SHOT_FILE, FILM_FILE]) folderFor(taken);
-  const linked = [...showingsByCel(content.sequences)].filter(([, count]) => count > 1);
-  const celLabels = new Map(linked.map(([celId], i) => [celId, String(i + 1)]));
+  const celLabels = new Map([...linkedCelsIn(content.sequences)].map((celId, i) => [celId, String(i + 1)]));
   const sequences = content.sequences.map(({ id: _id, order: _order, drawings, ...sequence }) => {
     const start = folder + folderFor(sequence.name);
     return {

@@ -50,7 +50,9 @@ function OpenWindow({ stage }: { stage: Size }) {
     >
       <View style={styles.bar}>
         <Grip testID="sheet-move-grip" frame={frame} change={moved} style={styles.title}>
-          <Icon icon={GripVertical} size={sizes.smallIcon} color={colors.textSecondary} />
+          <View>
+            <Icon icon={GripVertical} size={sizes.smallIcon} color={colors.textSecondary} />
+          </View>
           <Text strong role="heading" numberOfLines={1} style={styles.name}>
             {sheet?.name ?? 'Model sheets'}
           </Text>

@@ -4,6 +4,8 @@ import { create } from 'zustand';
 const SMALLEST = { width: 264, height: 180 };
 const USUAL = { width: 340, height: 320 };
 const MARGIN = 12;
+/** On a stage this wide, the flip strip stands at the side. */
+const STRIP = { fromStageWidth: 600, room: 64 };
 
 interface WindowState {
   readonly isOpen: boolean;
@@ -27,7 +29,8 @@ export function frameOn(stage: Size, railSide: 'left' | 'right', wanted: Rect | 
   };
   const width = within(size.width, SMALLEST.width, stage.width);
   const height = within(size.height, SMALLEST.height, stage.height);
-  const { x, y } = wanted ?? { x: railSide === 'left' ? stage.width - width - MARGIN : MARGIN, y: MARGIN };
+  const inset = stage.width >= STRIP.fromStageWidth ? STRIP.room : MARGIN;
+  const { x, y } = wanted ?? { x: railSide === 'left' ? stage.width - width - inset : inset, y: MARGIN };
   return { x: within(x, 0, stage.width - width), y: within(y, 0, stage.height - height), width, height };
 }
 

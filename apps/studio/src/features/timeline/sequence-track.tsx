@@ -1,9 +1,15 @@
 import { repeatedFrames } from '@pegbar/editor';
-import { drawingIndexAt, sequenceLength, shotLength, startFrames, type SequenceNode } from '@pegbar/model';
+import {
+  celOf,
+  drawingIndexAt,
+  sequenceLength,
+  shotLength,
+  startFrames,
+  type SequenceNode,
+} from '@pegbar/model';
 import { memo, useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
-import { useShallow } from 'zustand/react/shallow';
 import { useEditor } from '@/features/editor/editor-context';
 import { useMayEdit } from '@/features/locks/use-may-edit';
 import { KeyTicks } from '@/features/motion/key-marks';
@@ -21,11 +27,7 @@ import { ROW_HEIGHT, useFramesInSight, useFrameWidth, useLeftOfFrame } from './t
 function useDrawingsInSight(sequence: SequenceNode): PlacedDrawing[] {
   const { cursor, previews, timeline } = useEditor();
   // A drawing may be linked with one of another sequence, which changes without this one.
-  const linked = useStore(
-    previews.state,
-    useShallow(() => sequence.drawings.filter((each) => timeline.showingsOf(each) > 1)),
-  );
-  const linkedIds = useMemo(() => new Set(linked.map(({ id }) => id)), [linked]);
+  const linkedCels = useStore(previews.state, timeline.linkedCels);
   const selected = useStore(cursor.state, (state) =>
     state.sequence?.id === sequence.id ? state.selectedDrawings : undefined,
   );
@@ -40,7 +42,7 @@ function useDrawingsInSight(sequence: SequenceNode): PlacedDrawing[] {
     left: leftOf(starts[from + i]!),
     width: drawing.holdFrames * frameWidth,
     selected: selectedIds.has(drawing.id),
-    linkLetter: linkedIds.has(drawing.id) ? timeline.celLetterOf(sequence, drawing) : undefined,
+    linkLetter: linkedCels.has(celOf(drawing)) ? timeline.celLetterOf(sequence, drawing) : undefined,
   }));
 }
 

@@ -2,6 +2,7 @@ import {
   celOf,
   exposureAt,
   isLinked,
+  LIMITS,
   picturesLeavingWith,
   repeatOf,
   shotLength,
@@ -17,7 +18,7 @@ interface Repeat {
   readonly sequence: SequenceNode;
   readonly source: DrawingNode;
   readonly frame: number;
-  /** Its hold, if it comes past the end. Elsewhere it is held until the next drawing. */
+  /** It is held until the next drawing or the shot's end, but past the sequence's end for at least this long. */
   readonly holdFrames: number;
 }
 
@@ -32,7 +33,8 @@ export function repeatSteps(
   { sequence, source, frame, holdFrames }: Repeat,
   newId: () => string,
 ): { steps: Step[]; displaced?: DrawingNode } {
-  const repeat = repeatOf(source, { id: newId(), holdFrames });
+  const toShotEnd = Math.min(shotLength(content) - frame + 1, LIMITS.holdFrames);
+  const repeat = repeatOf(source, { id: newId(), holdFrames: Math.max(holdFrames, toShotEnd) });
   const exposure = exposureAt(sequence, frame, shotLength(content));
   if (!exposure) return { steps: appendAtSteps(sequence, frame, repeat, newId) };
   const { drawing, index, firstFrame } = exposure;

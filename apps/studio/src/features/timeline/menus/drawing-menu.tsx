@@ -1,4 +1,4 @@
-import { findDrawing } from '@pegbar/model';
+import { celOf, findDrawing } from '@pegbar/model';
 import { useEditor } from '@/features/editor/editor-context';
 import { useMayEdit } from '@/features/locks/use-may-edit';
 import {
@@ -85,7 +85,7 @@ export function DrawingMenu({ drawingId, ask, ...menu }: TimelineMenuProps & { d
     markItem('Key', 'key', Diamond),
     markItem('Breakdown', 'breakdown', Circle),
     { label: 'Duplicate', icon: CopyPlus, onPress: () => timeline.duplicateDrawing(ids) },
-    ...(drawings.some((each) => timeline.showingsOf(each) > 1) ? [unlink] : []),
+    ...(drawings.some((each) => timeline.linkedCels().has(celOf(each))) ? [unlink] : []),
     copy,
     ...(session.getState().copied ? [paste] : []),
     {
