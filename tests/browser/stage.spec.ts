@@ -18,7 +18,7 @@ test('a background three frames wide is kept at full size, and painted on beyond
   await button(page, 'Import image').click();
   const buffer = await quartered(3840, 720).png().toBuffer();
   await (await chooser).setFiles({ name: 'Hills.png', mimeType: 'image/png', buffer });
-  await canvas.expectColor(100, 300, [...RED!]);
+  await canvas.expectColor(100, 300, [...RED]);
   await button(page, 'Layers').click();
   await canvas.expectColor(100, 50, PAPER);
 
@@ -36,8 +36,8 @@ test('a background three frames wide is kept at full size, and painted on beyond
 
   await page.reload();
   const reopened = await ShotCanvas.on(page);
-  await reopened.expectColor(100, 50, [...RED!]);
-  await reopened.expectColor(200, 300, [...RED!]);
+  await reopened.expectColor(100, 50, [...RED]);
+  await reopened.expectColor(200, 300, [...RED]);
   await page.keyboard.press('s');
   await colorAt(middle).toEqual(INK);
 });
