@@ -18,23 +18,23 @@ import {
   type Size,
   type StepCanvas,
 } from '@pegbar/render/compositor';
+import { Bitmap, mipmapLevel } from './bitmap.ts';
 import { releaseCanvas, releasePixels } from './release.ts';
-import { drawMipmap, mipmapLevel, releaseBitmap, type Bitmap } from './smooth-bitmap.ts';
 
 type ColorType = 'unorm8' | 'float16';
 
-export interface PlacedPicture extends Point {
-  readonly picture: Bitmap;
+export interface PlacedBitmap extends Point {
+  readonly bitmap: Bitmap;
 }
 
 export interface CanvasSource {
   /** A bitmap with no size is left out. */
   sizeOf(key: string): Size | undefined;
-  decode(key: string): Promise<Image>;
+  decode(key: string): Promise<Image | Bitmap>;
   /** A part of the bitmap that has all its ink. */
   inkOf?(key: string): Rect;
   /** Decodes no more than it must to have that part, and says where it lies. */
-  decodeInk?(key: string): Promise<PlacedPicture>;
+  decodeInk?(key: string): Promise<PlacedBitmap>;
   /** Told when a bitmap has been drawn, by a source that frees them itself. */
   drawn?(key: string): void;
 }
@@ -123,31 +123,36 @@ export async function drawWithCanvas(
     releaseCanvas(sheet.canvas);
   }
 
-  async function drawBitmap(bitmap: BitmapStep, mix: Mix) {
-    const { key, transform } = bitmap;
-    const bounds = boundsOf(bitmap);
+  async function whole(key: string): Promise<PlacedBitmap> {
+    const decoded = await source.decode(key);
+    return { bitmap: decoded instanceof Bitmap ? decoded : new Bitmap(decoded), x: 0, y: 0 };
+  }
+
+  async function drawBitmap(step: BitmapStep, mix: Mix) {
+    const { key, transform } = step;
+    const bounds = boundsOf(step);
     if (!bounds || !intersectionOf(top().rect, bounds)) return;
     const level = mipmapLevel(source.sizeOf(key)!, transform);
     // Mipmaps are made of the whole bitmap, as the app's are.
     const ink = level === 0 ? await source.decodeInk?.(key) : undefined;
-    const { picture, x, y } = ink ?? { picture: await source.decode(key), x: 0, y: 0 };
+    const { bitmap, x, y } = ink ?? (await whole(key));
     const placed = compose(transform, translation(x, y));
     const [larger, share] = [Math.floor(level), level % 1];
     if (isWholePixelShift(placed)) {
-      mixing(top(), mix, (context) => context.drawImage(picture, placed[4], placed[5]));
+      mixing(top(), mix, (context) => bitmap.drawAt(context, placed[4], placed[5]));
     } else if (share === 0) {
-      mixing(top(), mix, (context) => drawMipmap(context, picture, larger, placed));
+      mixing(top(), mix, (context) => bitmap.drawMipmap(context, larger, placed));
     } else {
       beginGroup({ ...mix, bounds });
       for (const [i, opacity] of [1 - share, share].entries()) {
         mixing(top(), { operator: 'add', opacity }, (context) =>
-          drawMipmap(context, picture, larger + i, placed),
+          bitmap.drawMipmap(context, larger + i, placed),
         );
       }
       endGroup();
     }
     if (source.drawn) source.drawn(key);
-    else releaseBitmap(picture);
+    else bitmap.release();
   }
 
   // The compositor cannot wait, so its calls are noted and then made in turn. Each bitmap is thus decoded

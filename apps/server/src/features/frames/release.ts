@@ -22,7 +22,7 @@ export function releasePixels({ buffer }: Uint8Array | Uint8ClampedArray): void 
   (buffer as ArrayBuffer).transfer(0);
 }
 
-/** For native memory that cannot be freed by hand. V8 does not see it, and would put off collecting it for long. */
+/** For memory that cannot be freed by hand. V8 would put off collecting it until each thread held 64 MB of it. */
 export function noteGarbage(bytes: number): void {
   if ((garbageBytes += bytes) < MOST_GARBAGE_BYTES) return;
   garbageBytes = 0;

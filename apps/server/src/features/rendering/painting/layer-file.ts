@@ -1,7 +1,7 @@
-import { createCanvas, ImageData, loadImage, type Image } from '@napi-rs/canvas';
+import { createCanvas, ImageData, loadImage } from '@napi-rs/canvas';
 import { rectOfSize, type Rect, type Size } from '@pegbar/render/compositor';
-import type { PlacedPicture } from '../../frames/draw-with-canvas.ts';
-import { bytesOf, releaseBitmap } from '../../frames/smooth-bitmap.ts';
+import type { PlacedBitmap } from '../../frames/draw-with-canvas.ts';
+import { Bitmap } from '../../frames/bitmap.ts';
 import { chunksOf, PNG_SIGNATURE, type Chunk } from '../../media/png-chunks.ts';
 import { readCel, type Ink } from '../png/read-cel.ts';
 
@@ -18,7 +18,7 @@ function celOf(ink: Ink | undefined) {
   if (!ink) return undefined;
   const picture = createCanvas(ink.width, ink.height);
   picture.getContext('2d').putImageData(new ImageData(ink.data, ink.width, ink.height), 0, 0);
-  return { picture, x: ink.x, y: ink.y };
+  return { bitmap: new Bitmap(picture), x: ink.x, y: ink.y };
 }
 
 /** A layer's PNG, which is decoded when it is first drawn. */
@@ -29,7 +29,7 @@ export class LayerFile {
   readonly #chunks: readonly Chunk[];
   readonly #whole: Rect;
   #inkRect: Rect | undefined;
-  #image: Image | undefined;
+  #image: Bitmap | undefined;
   #cel: ReturnType<typeof celOf>;
 
   constructor(key: string, bytes: Uint8Array) {
@@ -44,8 +44,8 @@ export class LayerFile {
     this.#whole = rectOfSize(this.size);
   }
 
-  async image(): Promise<Image> {
-    this.#image ??= await loadImage(this.#png).catch(() => undefined);
+  async image(): Promise<Bitmap> {
+    this.#image ??= await loadImage(this.#png).then((image) => new Bitmap(image), () => undefined);
     if (!this.#image) throw new DamagedFile(this.#key);
     return this.#image;
   }
@@ -58,9 +58,9 @@ export class LayerFile {
     return (this.#inkRect = ink ? { x: ink.x, y: ink.y, width: ink.width, height: ink.height } : this.#whole);
   }
 
-  async ink(): Promise<PlacedPicture> {
+  async ink(): Promise<PlacedBitmap> {
     if (this.inkRect() !== this.#whole) this.#cel ??= celOf(readCel(this.#chunks, this.size));
-    return this.#cel ?? { picture: await this.image(), x: 0, y: 0 };
+    return this.#cel ?? { bitmap: await this.image(), x: 0, y: 0 };
   }
 
   get fileBytes(): number {
@@ -68,13 +68,13 @@ export class LayerFile {
   }
 
   get decodedBytes(): number {
-    return (this.#cel ? bytesOf(this.#cel.picture) : 0) + (this.#image ? bytesOf(this.size) : 0);
+    return (this.#cel?.bitmap.bytes ?? 0) + (this.#image?.bytes ?? 0);
   }
 
   /** Frees what was decoded. */
   release(): void {
-    if (this.#cel) releaseBitmap(this.#cel.picture);
-    if (this.#image) releaseBitmap(this.#image);
+    this.#cel?.bitmap.release();
+    this.#image?.release();
     this.#cel = this.#image = undefined;
   }
 }

@@ -1,12 +1,13 @@
 import { bitmapKeysIn, type Rect, type Size } from '@pegbar/render/compositor';
 import type { CanvasSource } from '../../frames/draw-with-canvas.ts';
 import { noteGarbage } from '../../frames/release.ts';
-import { bytesOf } from '../../frames/smooth-bitmap.ts';
+import { bytesOf } from '../../frames/bitmap.ts';
 import { LayerFile } from './layer-file.ts';
 import type { PaintJob } from './picture.ts';
 
-/** For decoded layers beside the largest one. A frame that is larger gets its own size. */
+/** For decoded layers beside the largest one. */
 const ROOM_BYTES = 24 * 2 ** 20;
+const WITH_MIPMAPS = 4 / 3;
 
 /** The layers of the picture in hand. As many as fit stay decoded, for its other parts and for the next picture. */
 export class LayerShelf implements CanvasSource {
@@ -22,7 +23,7 @@ export class LayerShelf implements CanvasSource {
     for (const [key, bytes] of files)
       if (!this.#files.has(key)) this.#files.set(key, new LayerFile(key, bytes));
     const largest = [...this.#files.values()].reduce((most, { size }) => Math.max(most, bytesOf(size)), 0);
-    this.#roomBytes = largest + Math.max(ROOM_BYTES, bytesOf(picture.size));
+    this.#roomBytes = WITH_MIPMAPS * largest + ROOM_BYTES;
   }
 
   keepOnly(keys: ReadonlySet<string>): void {

@@ -1,5 +1,5 @@
 import type { Rect, Size } from '@pegbar/render/compositor';
-import { bytesOf } from '../../frames/smooth-bitmap.ts';
+import { bytesOf } from '../../frames/bitmap.ts';
 import type { Encoding } from './picture.ts';
 import { evenSize, layYuv420, layYuva444 } from './video-planes.ts';
 
