@@ -39,6 +39,8 @@ export async function runPegbar(args, cwd) {
     ...settings,
     // Node then keeps what it compiles, which shortens a command's start-up.
     NODE_COMPILE_CACHE: process.env.NODE_COMPILE_CACHE || join(cacheFolder(process.env), 'compiled'),
+    // Otherwise glibc keeps freed blocks of up to 32 MB for itself, which is 100 MB in a large shot's render.
+    ...(renders && { MALLOC_MMAP_THRESHOLD_: '8500000', MALLOC_TRIM_THRESHOLD_: '16000000' }),
     ...(needsFfmpeg && (await ffmpegSetting(process.env))),
   };
   // A render makes few objects, and V8 would let its young generation grow to a tenth of its memory.

@@ -15,6 +15,11 @@ const KILLED_AFTER_MS = 2_000;
 interface Order extends ResultOrder {
   readonly paintsMany: boolean;
 }
+/** As the launcher starts `pegbar render`: with a small young generation, and giving large blocks back when freed. */
+const IN_LITTLE_MEMORY = {
+  execArgv: ['--max-semi-space-size=4'],
+  env: { ...process.env, MALLOC_MMAP_THRESHOLD_: '8500000', MALLOC_TRIM_THRESHOLD_: '16000000' },
+};
 
 export interface WriterOrder extends Order, Pick<Settings, 'dataDir' | 'ffmpeg'> {
   readonly s3: S3Settings | undefined;
@@ -36,7 +41,7 @@ export async function writeApart(
   { signal, onProgress }: Watcher,
 ): Promise<Loss[]> {
   signal.throwIfAborted();
-  const child = fork(WRITER, { execArgv: [], stdio: ['ignore', 'ignore', 'inherit', 'ipc'] });
+  const child = fork(WRITER, { ...IN_LITTLE_MEMORY, stdio: ['ignore', 'ignore', 'inherit', 'ipc'] });
   if (child.pid !== undefined) lowerPriorityOf(child.pid);
   const exited = once(child, 'exit');
   let killer: ReturnType<typeof setTimeout> | undefined;

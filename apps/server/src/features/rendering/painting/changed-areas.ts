@@ -12,8 +12,6 @@ import { inkBoundsOf, type CanvasSource } from '../../frames/draw-with-canvas.ts
 
 /** Beyond these, one area around them all is drawn sooner than they are sorted out. */
 const MOST_AREAS = 64;
-/** Larger areas are drawn in bands, so that groups, at eight bytes a pixel, stay small. */
-const MOST_BAND_PIXELS = 1_920 * 1_152;
 
 /** One of a picture's outermost steps, and where it can show. */
 export interface Trace {
@@ -65,8 +63,8 @@ function withArea(areas: readonly Rect[], area: Rect): Rect[] {
   return withArea(apart, met.reduce(unionOf, area));
 }
 
-function bandsOf(area: Rect): Rect[] {
-  const count = Math.ceil((area.width * area.height) / MOST_BAND_PIXELS);
+export function bandsOf(area: Rect, mostPixels: number): Rect[] {
+  const count = Math.ceil((area.width * area.height) / mostPixels);
   const rows = 2 * Math.ceil(area.height / count / 2);
   return Array.from({ length: count }, (_, i) => ({ ...area, y: area.y + i * rows, height: rows })).flatMap(
     (band) => intersectionOf(band, area) ?? [],
@@ -76,6 +74,5 @@ function bandsOf(area: Rect): Rect[] {
 /** Parts of the frame that do not overlap, and that cover all the rectangles. */
 export function areasCovering(rects: readonly Rect[], frame: Size): Rect[] {
   const within = rects.flatMap((rect) => intersectionOf(onEvenPixels(rect), rectOfSize(frame)) ?? []);
-  const areas = within.length > MOST_AREAS ? [within.reduce(unionOf)] : within.reduce<Rect[]>(withArea, []);
-  return areas.flatMap(bandsOf);
+  return within.length > MOST_AREAS ? [within.reduce(unionOf)] : within.reduce<Rect[]>(withArea, []);
 }

@@ -5,7 +5,7 @@ import { addPaper, colorTypeFor, drawWithCanvas } from '../../frames/draw-with-c
 import { releaseCanvas, releasePixels } from '../../frames/release.ts';
 import { writePng } from '../png/write-png.ts';
 import { burnInStrip, drawBurnIn } from './burn-in.ts';
-import { areasCovering, differencesOf, tracesOf, type Trace } from './changed-areas.ts';
+import { areasCovering, bandsOf, differencesOf, tracesOf, type Trace } from './changed-areas.ts';
 import { DamagedFile } from './layer-file.ts';
 import { LayerShelf } from './layer-shelf.ts';
 import type { PaintJob, PaintOutcome, Picture } from './picture.ts';
@@ -13,6 +13,10 @@ import { RAW_LAYOUTS } from './raw-layouts.ts';
 
 /** A larger frame is handed over, and not kept beside its copy. */
 const MOST_KEPT_BYTES = 40 * 2 ** 20;
+/** Larger areas are drawn in bands, so that groups, at eight bytes a pixel, stay small. */
+const BAND_PIXELS = 1_920 * 1_152;
+/** Layers that cannot all stay decoded are decoded again for each band, so then there are fewer. */
+const DEEP_BAND_PIXELS = 3 * BAND_PIXELS;
 
 interface DrawnFrame {
   /** All that decides its pixels, apart from its steps and the burn-in's words. */
@@ -67,12 +71,18 @@ export class Easel {
     const raw = base?.raw ?? new Uint8Array(RAW_LAYOUTS[picture.encoding].bytesFor(size));
     const changes = base ? differencesOf(base.traces, traces) : [rectOfSize(size)];
     if (picture.burnIn) changes.push(burnInStrip(size));
-    for (const area of picture.within ? [rectOfSize(size)] : areasCovering(changes, size)) {
+    for (const area of picture.within ? [rectOfSize(size)] : this.#partsCovering(changes, size)) {
       await this.#drawArea(picture, area, raw);
       // Finalizers free native memory, and run only between turns of the event loop.
       await setImmediate();
     }
     return { settings, traces, raw };
+  }
+
+  #partsCovering(changes: readonly Rect[], size: Size): Rect[] {
+    const isDeep = size.width * size.height > BAND_PIXELS && !this.#shelf.hasRoomForAll();
+    if (isDeep) this.#shelf.makeRoom();
+    return areasCovering(changes, size).flatMap((area) => bandsOf(area, isDeep ? DEEP_BAND_PIXELS : BAND_PIXELS));
   }
 
   async #drawArea(picture: Picture, area: Rect, raw: Uint8Array): Promise<void> {

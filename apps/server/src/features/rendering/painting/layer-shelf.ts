@@ -5,7 +5,7 @@ import { bytesOf } from '../../frames/bitmap.ts';
 import { LayerFile } from './layer-file.ts';
 import type { PaintJob } from './picture.ts';
 
-/** For decoded layers beside the largest one. */
+/** For decoded layers beside the largest one. A frame that is larger gets its own size. */
 const ROOM_BYTES = 24 * 2 ** 20;
 const WITH_MIPMAPS = 4 / 3;
 
@@ -23,7 +23,19 @@ export class LayerShelf implements CanvasSource {
     for (const [key, bytes] of files)
       if (!this.#files.has(key)) this.#files.set(key, new LayerFile(key, bytes));
     const largest = [...this.#files.values()].reduce((most, { size }) => Math.max(most, bytesOf(size)), 0);
-    this.#roomBytes = WITH_MIPMAPS * largest + ROOM_BYTES;
+    this.#roomBytes = WITH_MIPMAPS * largest + Math.max(ROOM_BYTES, bytesOf(picture.size));
+  }
+
+  /** Whether all the layers can stay decoded at once. */
+  hasRoomForAll(): boolean {
+    const inkBytes = [...this.#files.keys()].reduce((sum, key) => sum + bytesOf(this.inkOf(key)), 0);
+    return inkBytes <= this.#roomBytes;
+  }
+
+  /** Keeps only small layers decoded, until the next picture. */
+  makeRoom(): void {
+    this.#roomBytes = ROOM_BYTES;
+    for (const key of this.#files.keys()) this.drawn(key);
   }
 
   keepOnly(keys: ReadonlySet<string>): void {
