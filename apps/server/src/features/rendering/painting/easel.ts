@@ -82,7 +82,9 @@ export class Easel {
   #partsCovering(changes: readonly Rect[], size: Size): Rect[] {
     const isDeep = size.width * size.height > BAND_PIXELS && !this.#shelf.hasRoomForAll();
     if (isDeep) this.#shelf.makeRoom();
-    return areasCovering(changes, size).flatMap((area) => bandsOf(area, isDeep ? DEEP_BAND_PIXELS : BAND_PIXELS));
+    return areasCovering(changes, size).flatMap((area) =>
+      bandsOf(area, isDeep ? DEEP_BAND_PIXELS : BAND_PIXELS),
+    );
   }
 
   async #drawArea(picture: Picture, area: Rect, raw: Uint8Array): Promise<void> {

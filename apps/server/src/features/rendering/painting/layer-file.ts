@@ -45,7 +45,10 @@ export class LayerFile {
   }
 
   async image(): Promise<Bitmap> {
-    this.#image ??= await loadImage(this.#png).then((image) => new Bitmap(image), () => undefined);
+    this.#image ??= await loadImage(this.#png).then(
+      (image) => new Bitmap(image),
+      () => undefined,
+    );
     if (!this.#image) throw new DamagedFile(this.#key);
     return this.#image;
   }
