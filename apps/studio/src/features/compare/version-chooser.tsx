@@ -28,7 +28,7 @@ export function VersionChooser({ label, versions, chosen, color, onChoose }: Ver
   const [isOpen, setOpen] = useState(false);
   const items = [undefined, ...versions].map((version) => ({
     label: version
-      ? `${version.name ? `${version.name} · ` : ''}Version ${version.number} · ${whenOf(version)}`
+      ? `v${version.number}${version.name ? ` ${version.name}` : ''} · ${whenOf(version)}`
       : 'Now',
     checked: version === chosen,
     onPress: () => onChoose(version?.id),
