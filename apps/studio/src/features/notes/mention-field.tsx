@@ -25,14 +25,18 @@ const LINE_HEIGHT = 22;
 export function MentionField({ text, team, lines, onChange, onSubmit, ...field }: MentionFieldProps) {
   const { user } = useSession();
   const input = useRef<TextInput>(null);
-  // Counted from the end, where it stays put while one types.
-  const [afterCaret, setAfterCaret] = useState(0);
-  const caret = text.length - afterCaret;
+  // After a change, it counts as at the end until the field says where it is.
+  const [placedAt, setPlacedAt] = useState<number>();
+  const caret = placedAt ?? text.length;
+  function change(typed: string): void {
+    setPlacedAt(undefined);
+    onChange(typed);
+  }
   const others = team.filter(({ userId }) => userId !== user.id);
   const mention = mentionUnderWay(text.slice(0, caret), others);
 
   function complete({ displayName }: TeamMember): void {
-    onChange(`${text.slice(0, mention!.start)}@${displayName} ${text.slice(caret)}`);
+    change(`${text.slice(0, mention!.start)}@${displayName} ${text.slice(caret)}`);
     input.current?.focus();
   }
   const enter = () => (mention?.people[0] ? complete(mention.people[0]) : onSubmit());
@@ -54,9 +58,9 @@ export function MentionField({ text, team, lines, onChange, onSubmit, ...field }
         enterKeyHint="send"
         maxLength={LIMITS.noteCharacters}
         value={text}
-        onChangeText={onChange}
+        onChangeText={change}
         onSelectionChange={({ nativeEvent }) =>
-          setAfterCaret(Math.max(0, text.length - nativeEvent.selection.end))
+          setPlacedAt(nativeEvent.selection.end)
         }
         onKeyPress={onKeyPress}
         onSubmit={enter}

@@ -1,26 +1,35 @@
+import type { Rect } from '@pegbar/render';
 import { useEffect } from 'react';
+import { useWindowDimensions } from 'react-native';
+import { RAIL_ROOM } from '@/features/canvas/width-rail';
 import { useEditor } from '@/features/editor/editor-context';
 import { useLayoutClass } from '@/ui/layout-class';
 import { space } from '@/ui/tokens';
 
 export const PANEL_WIDTH = 340;
-/** Narrower than this, the canvas is better left partly covered. */
-const LEAST_CANVAS_WIDTH = 520;
 
-/** A note is read with its frame in sight, so the canvas makes way: above a phone's sheet, and beside a popover. */
+/** Above a phone's sheet, and below or beside a popover. */
+function roomLeftOf(whole: Rect, isPhone: boolean, windowWidth: number): Rect {
+  const height = whole.height / 2;
+  if (isPhone) return { ...whole, height };
+  if (whole.height > whole.width) return { ...whole, y: whole.y + height, height };
+  const x = Math.min(whole.x, RAIL_ROOM);
+  return { ...whole, x, width: windowWidth - RAIL_ROOM - PANEL_WIDTH - space.lg - x };
+}
+
+/** A note is read with its frame in sight, so the canvas makes way for the panel. */
 export function useCanvasBesidePanel(): void {
   const { view } = useEditor();
   const isPhone = useLayoutClass() === 'phone';
+  const { width } = useWindowDimensions();
   useEffect(() => {
     let whole = view.room;
-    let rest: typeof whole | undefined;
+    let rest: Rect | undefined;
     // The stage sets the whole room again whenever its size changes.
     function makeWay(): void {
       if (view.room === rest) return;
       whole = view.room;
-      const width = whole.width - PANEL_WIDTH - space.lg;
-      if (isPhone) rest = { ...whole, height: whole.height / 2 };
-      else rest = width < LEAST_CANVAS_WIDTH ? whole : { ...whole, width };
+      rest = roomLeftOf(whole, isPhone, width);
       view.setRoom(rest);
     }
     makeWay();
@@ -29,5 +38,5 @@ export function useCanvasBesidePanel(): void {
       unsubscribe();
       if (view.room === rest) view.setRoom(whole);
     };
-  }, [view, isPhone]);
+  }, [view, isPhone, width]);
 }

@@ -9,7 +9,7 @@ import { shotAddress } from '@/features/editor/shot-address';
 import { Byline } from '@/features/notes/byline';
 import { FrameDrawOvers } from '@/features/notes/frame-draw-overs';
 import { NoteText } from '@/features/notes/note-text';
-import { useTeam } from '@/features/notes/use-team';
+import { useTeam } from '@/features/production/film-team';
 import { IconButton } from '@/ui/icon-button';
 import { X } from '@/ui/icons';
 import { useIsShort } from '@/ui/layout-class';

@@ -1,1 +1,0 @@
-export { useTeam } from '@/features/production/film-team';
