@@ -16,10 +16,6 @@ import type { ShotRow } from '../shots/shot-rows.ts';
 export type NoteRow = Tables['notes'];
 type ReplyRow = Tables['noteReplies'];
 
-export function drawOverOf({ drawOver }: Pick<NoteRow, 'drawOver'>): DrawOver | null {
-  return drawOver === null ? null : (JSON.parse(drawOver) as DrawOver);
-}
-
 export function findNote(db: Queries, id: string): Promise<NoteRow | undefined> {
   return db.selectFrom('notes').selectAll().where('id', '=', id).executeTakeFirst();
 }
@@ -73,15 +69,13 @@ export async function shownNotes(
       intoHold,
       repeat,
       frame,
-      drawOver: drawOverOf(row),
+      drawOver: row.drawOver === null ? null : (JSON.parse(row.drawOver) as DrawOver),
       versionId,
       resolved: row.resolvedAt !== null,
       replies: replies.get(row.id)!,
     };
   });
 }
-
-const ANCHOR = ['sequenceId', 'drawingId', 'intoHold', 'repeat', 'frame'] as const;
 
 export async function noteCounts(db: Queries, filmId: string): Promise<NoteCount[]> {
   const rows = await db
@@ -96,17 +90,6 @@ export async function noteCounts(db: Queries, filmId: string): Promise<NoteCount
   return rows.map(({ shotId, count }) => ({ shotId, unresolved: Number(count) }));
 }
 
-/** The frames that have an unresolved note, in order. */
-export async function openNoteFrames(db: Queries, shotId: string, content: ShotContent): Promise<number[]> {
-  const anchors = await db
-    .selectFrom('notes')
-    .select(ANCHOR)
-    .where('shotId', '=', shotId)
-    .where('resolvedAt', 'is', null)
-    .execute();
-  return [...new Set(anchors.map((anchor) => noteFrame(anchor, content)))].sort((a, b) => a - b);
-}
-
 /** Notes on drawings that are being deleted stay on the frames where they last were. */
 export async function leaveNotesInPlace(
   db: Queries,
@@ -117,7 +100,7 @@ export async function leaveNotesInPlace(
   for (const ids of inChunks(drawingIds)) {
     const notes = await db
       .selectFrom('notes')
-      .select(['id', ...ANCHOR])
+      .select(['id', 'sequenceId', 'drawingId', 'intoHold', 'repeat', 'frame'])
       .where('shotId', '=', shot.id)
       .where('drawingId', 'in', ids)
       .execute();

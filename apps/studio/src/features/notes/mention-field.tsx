@@ -59,9 +59,7 @@ export function MentionField({ text, team, lines, onChange, onSubmit, ...field }
         maxLength={LIMITS.noteCharacters}
         value={text}
         onChangeText={change}
-        onSelectionChange={({ nativeEvent }) =>
-          setPlacedAt(nativeEvent.selection.end)
-        }
+        onSelectionChange={({ nativeEvent }) => setPlacedAt(nativeEvent.selection.end)}
         onKeyPress={onKeyPress}
         onSubmit={enter}
         style={[styles.input, { height: lines * LINE_HEIGHT + 22 }]}

@@ -12,7 +12,8 @@ afterEach(() => server.dispose());
 
 test('a person writes a note, replies to it and resolves it', async () => {
   await openNewShot(server);
-  await press('Notes');
+  await press('More');
+  await press('Notes', 'menuitem');
   await press('New note');
   await fill('Note', 'Higher');
   await press('Cancel');
