@@ -1,14 +1,15 @@
 import { celOf, exposureAt, shotLength, type Shot, type ShotSnapshot, type Version } from '@pegbar/model';
 import { TRANSPARENT } from '@pegbar/render/testing';
 import { expect, test } from 'vitest';
-import { INK, testStudio } from '../testing/index.ts';
+import { delivered, watch } from '../live/testing/watched-shot.ts';
+import { INK, testStudio, until } from '../testing/index.ts';
 
 const { openShot } = testStudio();
 type Opened = Awaited<ReturnType<typeof openShot>>;
 
 /** Three mouths on twos, each a line at its own height, and the last held to frame 16. */
-async function mouths() {
-  const shot = await openShot();
+async function mouths(options?: Parameters<typeof openShot>[0]) {
+  const shot = await openShot(options);
   for (const y of [100, 200, 300]) {
     if (y > 100) shot.timeline.addDrawing();
     shot.pen.stroke([100, y], [300, y]);
@@ -139,6 +140,20 @@ test('an onion skin passes over repeats of the drawing in hand', async () => {
   expect(shot.editor.lightTable.skins.getState().skins.map(({ drawingId }) => drawingId)).toEqual([
     shot.drawings()[0]!.id,
   ]);
+});
+
+test('a watcher on one linked drawing sees wet ink on another', async () => {
+  const shot = await mouths({ live: true });
+  shot.timeline.seek(7);
+  tap(shot, 'A');
+  await shot.save();
+  const viewer = await watch(shot);
+  expect(await viewer.pixel(200, 100, 1)).toEqual(INK);
+  shot.pen.down([100, 400]);
+  shot.pen.moveTo([500, 400]);
+  await delivered(shot, viewer);
+  await until(() => String(viewer.onScreen(200, 400)) === String(INK));
+  expect([viewer.editor.cursor.current.frame, await viewer.pixel(200, 400)]).toEqual([1, TRANSPARENT]);
 });
 
 test('scripts repeat and unlink, and links come through a duplicate and a restored version', async () => {
