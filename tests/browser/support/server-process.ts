@@ -35,8 +35,14 @@ export class ServerProcess {
   /** Until the first start, 0 asks for any free one. */
   #port = 0;
 
-  static async create(settings: Record<string, string> = {}, main?: string): Promise<ServerProcess> {
-    return new ServerProcess(await mkdtemp(join(tmpdir(), 'pegbar-test-')), settings, main);
+  static async create(
+    settings: Record<string, string> = {},
+    main?: string,
+    port = 0,
+  ): Promise<ServerProcess> {
+    const server = new ServerProcess(await mkdtemp(join(tmpdir(), 'pegbar-test-')), settings, main);
+    server.#port = port;
+    return server;
   }
 
   constructor(dataFolder: string, settings: Record<string, string>, main = SERVER_MAIN) {

@@ -2,11 +2,11 @@ import { isUnfinished, type ExportJob, type ExportRequest } from '@pegbar/model'
 import { setTimeout as sleep } from 'node:timers/promises';
 import type { Client } from './client.ts';
 
-export async function endOfExport(owner: Client, id: string): Promise<ExportJob> {
+export async function endOfExport(owner: Client, id: string, everyMs = 10): Promise<ExportJob> {
   for (;;) {
     const job = await owner.json<ExportJob>('GET', `/exports/${id}`);
     if (!isUnfinished(job)) return job;
-    await sleep(10);
+    await sleep(everyMs);
   }
 }
 

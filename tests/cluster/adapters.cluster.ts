@@ -1,0 +1,129 @@
+import { sql } from 'kysely';
+import { randomBytes } from 'node:crypto';
+import { writeFile } from 'node:fs/promises';
+import { join } from 'node:path';
+import { Readable } from 'node:stream';
+import { buffer } from 'node:stream/consumers';
+import { afterAll, beforeAll, expect, onTestFinished, test } from 'vitest';
+import { requireShot } from '../../apps/server/src/features/shots/shot-rows.ts';
+import { takeOps } from '../../apps/server/src/features/shots/take-ops.ts';
+import { publishAfterCommit } from '../../apps/server/src/platform/database/after-commit.ts';
+import { EngineUnavailable } from '../../apps/server/src/platform/errors.ts';
+import { PIECE_BYTES, readPieces, storePieces } from '../../apps/server/src/platform/file-pieces.ts';
+import { readSettings } from '../../apps/server/src/platform/settings/settings.ts';
+import { openStorage } from '../../apps/server/src/platform/storage.ts';
+import { signedIn } from '../../apps/server/src/testing/client.ts';
+import { placeOn, testEngines } from '../../apps/server/src/testing/cluster-place.ts';
+import { newShot } from '../../apps/server/src/testing/new-shot.ts';
+import { keysStoredIn } from '../../apps/server/src/testing/stored-keys.ts';
+import { tempFolder } from '../../apps/server/src/testing/temp-folder.ts';
+import { startTestServer, type TestServer } from '../../apps/server/src/testing/test-server.ts';
+import { freePort } from './engines/engine.ts';
+import { startProxy } from './support/proxy.ts';
+
+let server: TestServer;
+beforeAll(async () => {
+  server = await startTestServer();
+});
+afterAll(() => server.close());
+
+const openWith = (settings: Record<string, string>) =>
+  openStorage(readSettings({ ...server.env, ...settings }, {}));
+
+test('a save does not wait for one that is under way in another shot of its film', async () => {
+  const admin = await signedIn(server, 'admin@example.com');
+  const slow = await newShot(admin);
+  const quick = await newShot(admin, slow.filmId);
+  const { database, contents } = server.services;
+  const edit = { userId: admin.user.id, at: new Date().toISOString() };
+  let meanwhile: Promise<unknown> | undefined;
+  await database.write(async (db) => {
+    await takeOps(db, contents, await requireShot(db, slow.id), { ops: [slow.hold(5)] }, edit);
+    await (meanwhile ??= quick.send({ ops: [quick.hold(7)] }));
+  });
+  const lengths = [await slow.snapshot(), await quick.snapshot()].map(({ shot }) => shot.frameCount);
+  expect(lengths).toEqual([5, 7]);
+});
+
+test('writes that all collide all end, as if in turn, and each is announced once', async () => {
+  const { database, bus } = server.services;
+  const heard: number[] = [];
+  onTestFinished(bus.subscribe('counted', (text) => heard.push(Number(text))));
+  const count = () =>
+    database.write(async (db) => {
+      const { length } = await db.selectFrom('wrongCodes').select('email').execute();
+      await db
+        .insertInto('wrongCodes')
+        .values({ email: String(length), triedAt: '' })
+        .execute();
+      publishAfterCommit(db, 'counted', String(length));
+    });
+  await Promise.all(Array.from({ length: 60 }, count));
+  expect(heard.sort((a, b) => a - b)).toEqual([...Array(60).keys()]);
+});
+
+test('a write whose failed query was swallowed is not acknowledged, and a lost connection is an outage', async () => {
+  const { database } = server.services;
+  await expect(database.write((db) => sql`select 1 / 0`.execute(db).catch(() => 'ignored'))).rejects.toThrow(
+    /abort/i,
+  );
+  await expect(
+    database.write((db) => sql`select pg_terminate_backend(pg_backend_pid())`.execute(db)),
+  ).rejects.toThrow(EngineUnavailable);
+  await database.ping();
+});
+
+test('a folder of more files than one listing holds is listed and removed whole, and its neighbour stays', async () => {
+  const { files } = server.services;
+  const keys = Array.from({ length: 1_005 }, (_, i) => `films/a/${i}.png`);
+  const store = (key: string) => files.putOnce(key, Buffer.from(key)).then(() => undefined);
+  await Readable.from([...keys, 'films/ab/1.png']).forEach(store, { concurrency: 16 });
+  expect((await keysStoredIn(server, 'films/a')).sort()).toEqual(keys.sort());
+  await files.removeFolder('films/a');
+  expect(await keysStoredIn(server, 'films')).toEqual(['films/ab/1.png']);
+});
+
+test('a file in pieces gives any range', async () => {
+  const { files } = server.services;
+  const [bytes, path] = [randomBytes(PIECE_BYTES + 10), join(await tempFolder(), 'file')];
+  await writeFile(path, bytes);
+  expect(await storePieces(files, 'pieces/a', path, new AbortController().signal)).toBe(bytes.length);
+  for (const [start, end] of [
+    [0, bytes.length - 1],
+    [5, PIECE_BYTES - 1],
+    [PIECE_BYTES - 1, PIECE_BYTES],
+    [PIECE_BYTES + 2, PIECE_BYTES + 4],
+  ] as const) {
+    const read = await buffer(readPieces(files, 'pieces/a', { start, end }));
+    expect(read.equals(bytes.subarray(start, end + 1))).toBe(true);
+  }
+});
+
+test('a wrong setting is refused in a sentence that names the engine, and holds no password', async () => {
+  const { PEGBAR_S3_URL: bucket, PEGBAR_DATABASE_URL: database } = server.env;
+  const closed = `:hunter2@127.0.0.1:${await freePort()}`;
+  const refusals: [Record<string, string>, RegExp][] = [
+    [
+      { PEGBAR_DATABASE_URL: `postgres://a${closed}/b` },
+      /^Cannot use PostgreSQL: connect ECONNREFUSED [\d.:]+\.$/,
+    ],
+    [{ PEGBAR_DATABASE_URL: `${database}x` }, /^Cannot use PostgreSQL: database "\w+" does not exist\.$/],
+    [{ PEGBAR_VALKEY_URL: `valkey://${closed}` }, /^Cannot use Valkey: connect ECONNREFUSED [\d.:]+\.$/],
+    [{ PEGBAR_S3_SECRET_ACCESS_KEY: 'hunter2' }, /^Cannot use S3: it answered 403 SignatureDoesNotMatch\.$/],
+  ];
+  for (const [settings, sentence] of refusals) await expect(openWith(settings)).rejects.toThrow(sentence);
+
+  const stranger = await placeOn(testEngines()!);
+  onTestFinished(() => stranger.remove());
+  await expect(openWith({ PEGBAR_DATABASE_URL: stranger.env.PEGBAR_DATABASE_URL! })).rejects.toThrow(
+    "another database's files",
+  );
+
+  // A signed header cannot be dropped on the way, so this store forgets a file as soon as it is asked to keep it.
+  const forgetful = await startProxy([Number(new URL(bucket!).port)]);
+  onTestFinished(() => forgetful.close());
+  forgetful.rules.treat = () => server.services.files.remove('studio/written-once.txt').then(() => 'pass');
+  await expect(openWith({ PEGBAR_S3_URL: forgetful.address + new URL(bucket!).pathname })).rejects.toThrow(
+    'If-None-Match',
+  );
+});
