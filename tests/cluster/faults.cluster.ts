@@ -2,7 +2,7 @@ import type { ExportJob } from '@pegbar/model';
 import { createServerApi, ProblemError, UnreachableError } from '@pegbar/sync';
 import { existsSync, readdirSync } from 'node:fs';
 import { join } from 'node:path';
-import { afterAll, beforeAll, expect, onTestFinished, test, vi } from 'vitest';
+import { afterAll, beforeAll, expect, onTestFailed, onTestFinished, test, vi } from 'vitest';
 import { clientOf, type Client } from '../../apps/server/src/testing/client.ts';
 import { testEngines } from '../../apps/server/src/testing/cluster-place.ts';
 import { endOfExport } from '../../apps/server/src/testing/finished-export.ts';
@@ -83,7 +83,7 @@ async function underWrites(fault: (scene: Scene) => Promise<void>): Promise<void
   const writerToken = await servers[0]!.token(`writer${++seed}@example.com`);
   const api = createServerApi({ address: balancer.address, token: writerToken, fetch });
   const workload = await startWorkload(api, seed, isOutage);
-  onTestFinished(() => workload.pause());
+  onTestFailed(() => workload.pause().catch(() => undefined));
   await workload.run(30);
 
   await fault({ workload, artists });

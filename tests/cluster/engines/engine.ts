@@ -1,7 +1,7 @@
 import { spawn, type SpawnOptions } from 'node:child_process';
 import { randomInt } from 'node:crypto';
 import { once } from 'node:events';
-import { mkdtempSync, rmSync } from 'node:fs';
+import { mkdtemp } from 'node:fs/promises';
 import { createServer } from 'node:net';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
@@ -11,6 +11,9 @@ const START_MS = 90_000;
 const KEPT_LOG_CHARACTERS = 4_000;
 /** Below the ports that a system hands out, so that nothing takes one while its engine is down. */
 const PORTS = [20_000, 32_000] as const;
+
+/** Its input ends when this process does, however that is. It then kills what it was last told of, and removes $0. */
+const WATCHDOG = 'while read line; do target=$line; done; [ -z "$target" ] || { kill $target; sleep 2; }; rm -rf "$0"';
 
 /** A server of another make, on loopback, with a folder of its own. */
 export interface Engine {
@@ -50,26 +53,28 @@ export async function freePort(): Promise<number> {
 export async function startEngine(
   prepare: (folder: string) => Promise<Program & Pick<Engine, 'env'>>,
 ): Promise<Engine> {
-  const folder = mkdtempSync(join(tmpdir(), 'pegbar-engine-'));
+  const folder = await mkdtemp(join(tmpdir(), 'pegbar-engine-'));
+  const watchdog = spawn('sh', ['-c', WATCHDOG, folder], { detached: true, stdio: ['pipe', 'ignore', 'ignore'] });
+  const hasCleanedUp = once(watchdog, 'exit');
   let running: { signal(): void; readonly exited: Promise<unknown> } | undefined;
-
-  function cleanUp(): void {
-    process.off('exit', cleanUp);
-    running?.signal();
-    rmSync(folder, { recursive: true, force: true, maxRetries: 10 });
-  }
-  process.on('exit', cleanUp);
 
   async function kill(): Promise<void> {
     running?.signal();
     await running?.exited;
     running = undefined;
   }
-  const close = () => kill().finally(cleanUp);
+
+  async function close(): Promise<void> {
+    await kill();
+    watchdog.stdin.end();
+    await hasCleanedUp;
+  }
 
   async function start({ file, args, options, killSignal, probe }: Program): Promise<void> {
     const child = spawn(file, args, { ...options, cwd: folder, stdio: ['ignore', 'pipe', 'pipe'] });
-    running = { signal: () => child.kill(killSignal), exited: once(child, 'close').catch(() => undefined) };
+    watchdog.stdin.write(`-s ${killSignal.slice(3)} ${child.pid}\n`);
+    const exited = once(child, 'close').finally(() => watchdog.stdin.write('\n'));
+    running = { signal: () => child.kill(killSignal), exited: exited.catch(() => undefined) };
     let log = '';
     for (const stream of [child.stdout, child.stderr]) {
       stream.on('data', (text) => (log = (log + text).slice(-KEPT_LOG_CHARACTERS)));
