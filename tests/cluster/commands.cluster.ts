@@ -94,8 +94,7 @@ test('a move that fails leaves the folder in use, and can be made again', async 
   const aside = join(await tempFolder(), 'aside');
   await cp(join(server.dataDir, key), aside);
   await rm(join(server.dataDir, key));
-  // The database may take a moment to see that the server has left.
-  await vi.waitFor(() => expect(move()).rejects.toThrow(`${key} is missing; run "pegbar check"`), 30_000);
+  await expect(move()).rejects.toThrow(`${key} is missing; run "pegbar check"`);
   await cp(aside, join(server.dataDir, key));
 
   const stopping = new AbortController();

@@ -2,7 +2,7 @@ import { execFile } from 'node:child_process';
 import { chown } from 'node:fs/promises';
 import { dirname, join } from 'node:path';
 import { promisify } from 'node:util';
-import pg from 'pg';
+import { runOnPostgres } from '../../../apps/server/src/testing/cluster-place.ts';
 import { condaProgram } from '../../../bin/launcher/conda-program.mjs';
 import { freePort, startEngine, type Engine } from './engine.ts';
 
@@ -25,12 +25,7 @@ export async function startPostgres({ flushes = true } = {}): Promise<Engine> {
   });
   const port = await freePort();
   const url = `postgres://pegbar@127.0.0.1:${port}`;
-
-  async function query(statement: string): Promise<void> {
-    const client = new pg.Client(`${url}/postgres`).on('error', () => undefined);
-    await client.connect();
-    await client.query(statement).finally(() => client.end());
-  }
+  const query = (statement: string) => runOnPostgres(`${url}/postgres`, statement);
 
   const engine = await startEngine(async (folder) => {
     if (user) await chown(folder, user.uid, user.gid);

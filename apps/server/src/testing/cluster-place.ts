@@ -20,12 +20,16 @@ function withDatabase(url: string, name: string): string {
   return Object.assign(new URL(url), { pathname: name }).href;
 }
 
-async function administer(url: string, statement: string): Promise<void> {
+export async function runOnPostgres(url: string, statement: string): Promise<void> {
   const { Client } = await import('pg');
-  const client = new Client(withDatabase(url, 'postgres'));
+  const client = new Client(url).on('error', () => undefined);
   await client.connect();
   await client.query(statement).finally(() => client.end());
 }
+
+const administer = (url: string, statement: string) => runOnPostgres(withDatabase(url, 'postgres'), statement);
+
+export const emptyDatabase = (url: string) => runOnPostgres(url, 'drop schema public cascade; create schema public');
 
 /** A database and a part of the bucket that nothing else uses. It starts as a copy of the engines' own, or empty. */
 export async function placeOn(engines: ClusterEnv, { isEmpty = false } = {}): Promise<ClusterPlace> {

@@ -18,7 +18,7 @@ export const SOCKET_SWEEP = 'socket sweep';
 const SWEEP_MS = 5_000;
 const GOING_AWAY = 1001;
 const SERVICE_RESTART = 1012;
-const CATCH_UP = 'catch sockets up';
+export const CATCH_UP = 'catch sockets up';
 
 const ENTER = { film: enterFilm, shot: enterShot, user: enterInbox };
 const SOCKET_PATH = new RegExp(`^/ws/(${Object.keys(ENTER).join('|')})s/([^/?]+)(?:\\?|$)`);

@@ -8,7 +8,7 @@ import { signedIn } from '../../testing/client.ts';
 import { newShot } from '../../testing/new-shot.ts';
 import { openSocket } from '../../testing/socket-client.ts';
 import { startTestServer, type TestServer } from '../../testing/test-server.ts';
-import { SOCKET_SWEEP } from './routes.ts';
+import { CATCH_UP, SOCKET_SWEEP } from './routes.ts';
 import { shotTopic } from './topics.ts';
 
 let shared: TestServer;
@@ -221,6 +221,20 @@ test('a viewer that reads nothing holds up nobody, is sent little, and is told w
   expect(stuck.all('update').map((update) => update.shot.revision)).toEqual([first.shot.revision]);
   expect(stuck.all('strokeSamples').length).toBeLessThan(reader.all('strokeSamples').length);
   expect(stuck.all('layerSaved').length).toBeLessThan(20);
+});
+
+test('a save that nobody announced is told all the same, and one that was is not told twice', async () => {
+  const { admin, shot, join } = await studio();
+  const viewer = await join('shot', admin);
+  async function catchUp(): Promise<number[]> {
+    for (let i = 0; i < 2; i++) await shared.services.chores.run(CATCH_UP);
+    await viewer.settle();
+    return viewer.all('revised').map(({ revision }) => revision);
+  }
+  await shot.send({ ops: [shot.hold(5)] });
+  expect(await catchUp()).toEqual([]);
+  await shared.services.database.write((db) => db.updateTable('shots').set({ revision: 99 }).where('id', '=', shot.id).execute());
+  expect(await catchUp()).toEqual([99]);
 });
 
 test('a request that offers another upgrade still reaches its route', async () => {

@@ -2,6 +2,7 @@ import { sql } from 'kysely';
 import { existsSync } from 'node:fs';
 import { rm, writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
+import { setTimeout as sleep } from 'node:timers/promises';
 import { localBus } from '../../platform/bus.ts';
 import { claimBucket, releaseBucket } from '../../platform/cluster/cluster-storage.ts';
 import { openPostgres } from '../../platform/cluster/postgres.ts';
@@ -12,7 +13,7 @@ import {
   tablesIn,
   tablesThatDiffer,
 } from '../../platform/database/copy-records.ts';
-import type { Database } from '../../platform/database/database.ts';
+import type { Database, Queries } from '../../platform/database/database.ts';
 import { migrate } from '../../platform/database/migrate.ts';
 import { withSqlite } from '../../platform/database/sqlite.ts';
 import { codeOf, OperatorError } from '../../platform/errors.ts';
@@ -28,6 +29,8 @@ import { copyFiles, type CopyOptions } from './copy-files.ts';
 const MOVED_NOTE =
   'This studio has moved to a cluster, so no server starts on this folder.\nDelete this file to go back to the studio as it was before the move.\n';
 
+const LOOKS_FOR_OTHERS = 30;
+
 type Outcome = { readonly rows: number; readonly files: number } | 'already moved';
 
 /** SQLite gives a connection the whole file only if no other has it open, and then keeps all others out. */
@@ -41,18 +44,21 @@ async function keepOthersOut(source: Database, dataDir: string): Promise<void> {
   }
 }
 
-function surveyOf(target: Database) {
-  return target.read(async (db) => {
-    const others = await sql`select 1 from pg_stat_activity
-      where datname = current_database() and application_name = 'pegbar' and pid <> pg_backend_pid()`.execute(
-      db,
-    );
-    return {
-      installation: await db.selectFrom('installation').selectAll().executeTakeFirst(),
-      hasAccounts: (await db.selectFrom('users').select('id').limit(1).execute()).length > 0,
-      isInUse: others.rows.length > 0,
-    };
-  });
+const findInstallation = (db: Queries) => db.selectFrom('installation').selectAll().executeTakeFirst();
+
+async function requireNoAccounts(db: Queries): Promise<void> {
+  if (await db.selectFrom('users').select('id').limit(1).executeTakeFirst()) throw holdsAStudio();
+}
+
+/** A running process would keep the signing secret that it started with. One that has just stopped gets a moment. */
+async function requireUnused(target: Database): Promise<void> {
+  const others = sql`select 1 from pg_stat_activity
+    where datname = current_database() and application_name = 'pegbar' and pid <> pg_backend_pid()`;
+  for (let looks = 0; looks < LOOKS_FOR_OTHERS; looks++) {
+    if ((await target.read((db) => others.execute(db))).rows.length === 0) return;
+    await sleep(100);
+  }
+  throw new OperatorError("Stop the cluster's servers and workers, and then run this again.");
 }
 
 /** Each table is read back and compared before the commit. */
@@ -61,7 +67,7 @@ function moveRecords(source: Database, target: Database, { signal }: CopyOptions
     target.write(
       async (to) => {
         const tables = await tablesIn(from);
-        if ((await to.selectFrom('users').select('id').limit(1).execute()).length > 0) throw holdsAStudio();
+        await requireNoAccounts(to);
         const rows = await deferringPostgresKeys(to, () => copyRecords(from, to, tables, signal));
         const [differing] = await tablesThatDiffer(from, to, tables);
         if (differing) throw new OperatorError(`The table ${differing} did not arrive as it was sent.`);
@@ -82,11 +88,11 @@ async function move(
 ): Promise<Outcome> {
   await keepOthersOut(source, dataDir);
   for (const database of [source, target]) await migrate(database);
-  const [installation, found] = [await loadInstallation(source), await surveyOf(target)];
+  const [installation, found] = [await loadInstallation(source), await target.read(findInstallation)];
   const note = join(dataDir, MOVED_NAME);
   const writeNote = () => writeFile(note, MOVED_NOTE, { flush: true });
 
-  if (found.installation?.epoch === installation.epoch) {
+  if (found?.epoch === installation.epoch) {
     // Without the note, the folder may have been worked in since.
     const differing = () =>
       source.read((from) => target.read(async (to) => tablesThatDiffer(from, to, await tablesIn(from))));
@@ -94,19 +100,19 @@ async function move(
     await writeNote();
     return 'already moved';
   }
-  if (found.hasAccounts) throw holdsAStudio();
-  if (found.isInUse)
-    throw new OperatorError("Stop the cluster's servers and workers, and then move the studio.");
+  await target.read(requireNoAccounts);
+  await requireUnused(target);
 
   // A server that was only tried out has left its mark.
-  if (found.installation) await releaseBucket(files, found.installation);
+  if (found) await releaseBucket(files, found);
   await claimBucket(files, installation);
   const fileCount = await copyFiles(source, dataDir, files, options);
   await writeNote();
   const rows = await moveRecords(source, target, options).catch(async (error: unknown) => {
     // If the database cannot say, the records may have arrived. The next run finds out.
-    const after = await surveyOf(target).catch(() => undefined);
-    if (after && after.installation?.epoch !== installation.epoch) await rm(note);
+    const isAbsent = await target.read(findInstallation).then(
+(now) => now?.epoch !== installation.epoch, () => false);
+    if (isAbsent) await rm(note);
     throw error;
   });
   return { rows, files: fileCount };

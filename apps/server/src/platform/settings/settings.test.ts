@@ -43,3 +43,37 @@ test('Apple needs the key that revokes its tokens', () => {
   expect(() => readSettings(env, {})).toThrow('PEGBAR_APPLE_KEY_FILE must be set');
   expect(() => readSettings({ ...env, PEGBAR_APPLE_KEY_FILE: import.meta.filename }, {})).toThrow('.p8 key');
 });
+
+const CLUSTER = {
+  PEGBAR_DATABASE_URL: 'postgresql://pegbar:hunter2@db/pegbar?sslmode=verify-full',
+  PEGBAR_VALKEY_URL: 'valkeys://:hunter2@valkey:6380',
+  PEGBAR_S3_URL: 'http://s3:8333/bucket/',
+  PEGBAR_S3_PREFIX: 'studio/pegbar',
+  PEGBAR_S3_ACCESS_KEY_ID: 'id',
+  PEGBAR_S3_SECRET_ACCESS_KEY: 'hunter2',
+};
+
+test('a cluster is all three engines, or none', () => {
+  expect(readSettings({}, {}).cluster).toBeUndefined();
+  expect(readSettings(CLUSTER, {}).cluster).toMatchObject({
+    databaseUrl: CLUSTER.PEGBAR_DATABASE_URL,
+    valkeyUrl: 'rediss://:hunter2@valkey:6380',
+    s3: { url: 'http://s3:8333/bucket', prefix: 'studio/pegbar/' },
+    serversRender: true,
+  });
+});
+
+test.each([
+  ['PEGBAR_DATABASE_URL', ''],
+  ['PEGBAR_DATABASE_URL', 'mysql://a:hunter2@db/pegbar'],
+  ['PEGBAR_VALKEY_URL', ''],
+  ['PEGBAR_VALKEY_URL', 'valkey:6379'],
+  ['PEGBAR_S3_URL', 's3://bucket'],
+  ['PEGBAR_S3_URL', 'https://s3/bucket/folder'],
+  ['PEGBAR_S3_URL', 'https://id:hunter2@s3/bucket'],
+  ['PEGBAR_S3_PREFIX', '../other'],
+  ['PEGBAR_S3_SECRET_ACCESS_KEY', ''],
+  ['PEGBAR_DATABASE_CONNECTIONS', '0'],
+])('in a cluster, %s=%s is refused by name, and not quoted', (name, value) => {
+  expect(() => readSettings({ ...CLUSTER, [name]: value }, {})).toThrow(new RegExp(`^${name} must (?!.*hunter2)`));
+});
