@@ -13,7 +13,8 @@ const KEPT_LOG_CHARACTERS = 4_000;
 const PORTS = [20_000, 32_000] as const;
 
 /** Its input ends when this process does, however that is. It then kills what it was last told of, and removes $0. */
-const WATCHDOG = 'while read line; do target=$line; done; [ -z "$target" ] || { kill $target; sleep 2; }; rm -rf "$0"';
+const WATCHDOG =
+  'while read line; do target=$line; done; [ -z "$target" ] || { kill $target; sleep 2; }; rm -rf "$0"';
 
 /** A server of another make, on loopback, with a folder of its own. */
 export interface Engine {
@@ -54,7 +55,10 @@ export async function startEngine(
   prepare: (folder: string) => Promise<Program & Pick<Engine, 'env'>>,
 ): Promise<Engine> {
   const folder = await mkdtemp(join(tmpdir(), 'pegbar-engine-'));
-  const watchdog = spawn('sh', ['-c', WATCHDOG, folder], { detached: true, stdio: ['pipe', 'ignore', 'ignore'] });
+  const watchdog = spawn('sh', ['-c', WATCHDOG, folder], {
+    detached: true,
+    stdio: ['pipe', 'ignore', 'ignore'],
+  });
   const hasCleanedUp = once(watchdog, 'exit');
   let running: { signal(): void; readonly exited: Promise<unknown> } | undefined;
 

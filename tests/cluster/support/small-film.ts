@@ -22,11 +22,7 @@ export async function smallFilm(admin: Client, shotCount: number) {
   const greys: number[] = [];
   for (let n = 1; n <= shotCount; n++) {
     const shot = await newShot(admin, id);
-    await admin.json(
-      'PUT',
-      `/media/${shot.picture(1).bitmapKey}`,
-      greyPng(n * SHADE_STEP),
-    );
+    await admin.json('PUT', `/media/${shot.picture(1).bitmapKey}`, greyPng(n * SHADE_STEP));
     await shot.send({ ops: [shot.paint(shot.picture(1)), shot.hold(n)] });
     shots.push(shot);
     greys.push(...Array<number>(n).fill(n));

@@ -27,9 +27,11 @@ export async function runOnPostgres(url: string, statement: string): Promise<voi
   await client.query(statement).finally(() => client.end());
 }
 
-const administer = (url: string, statement: string) => runOnPostgres(withDatabase(url, 'postgres'), statement);
+const administer = (url: string, statement: string) =>
+  runOnPostgres(withDatabase(url, 'postgres'), statement);
 
-export const emptyDatabase = (url: string) => runOnPostgres(url, 'drop schema public cascade; create schema public');
+export const emptyDatabase = (url: string) =>
+  runOnPostgres(url, 'drop schema public cascade; create schema public');
 
 /** A database and a part of the bucket that nothing else uses. It starts as a copy of the engines' own, or empty. */
 export async function placeOn(engines: ClusterEnv, { isEmpty = false } = {}): Promise<ClusterPlace> {

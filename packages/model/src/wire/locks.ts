@@ -17,7 +17,9 @@ export const heldLockSchema = shotLockSchema.extend({
 export type HeldLock = z.infer<typeof heldLockSchema>;
 
 /** It is stored as it is, and PostgreSQL's text cannot hold every control character. */
-export const deviceIdSchema = z.string().regex(/^\P{Cc}{1,64}$/u, 'Use 1 to 64 characters that can be printed.');
+export const deviceIdSchema = z
+  .string()
+  .regex(/^\P{Cc}{1,64}$/u, 'Use 1 to 64 characters that can be printed.');
 
 /** `POST /shots/{id}/lock` */
 export const lockInputSchema = z

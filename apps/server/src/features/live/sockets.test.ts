@@ -233,7 +233,9 @@ test('a save that nobody announced is told all the same, and one that was is not
   }
   await shot.send({ ops: [shot.hold(5)] });
   expect(await catchUp()).toEqual([]);
-  await shared.services.database.write((db) => db.updateTable('shots').set({ revision: 99 }).where('id', '=', shot.id).execute());
+  await shared.services.database.write((db) =>
+    db.updateTable('shots').set({ revision: 99 }).where('id', '=', shot.id).execute(),
+  );
   expect(await catchUp()).toEqual([99]);
 });
 

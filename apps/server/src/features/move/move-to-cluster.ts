@@ -111,7 +111,9 @@ async function move(
   const rows = await moveRecords(source, target, options).catch(async (error: unknown) => {
     // If the database cannot say, the records may have arrived. The next run finds out.
     const isAbsent = await target.read(findInstallation).then(
-(now) => now?.epoch !== installation.epoch, () => false);
+      (now) => now?.epoch !== installation.epoch,
+      () => false,
+    );
     if (isAbsent) await rm(note);
     throw error;
   });

@@ -75,5 +75,7 @@ test.each([
   ['PEGBAR_S3_SECRET_ACCESS_KEY', ''],
   ['PEGBAR_DATABASE_CONNECTIONS', '0'],
 ])('in a cluster, %s=%s is refused by name, and not quoted', (name, value) => {
-  expect(() => readSettings({ ...CLUSTER, [name]: value }, {})).toThrow(new RegExp(`^${name} must (?!.*hunter2)`));
+  expect(() => readSettings({ ...CLUSTER, [name]: value }, {})).toThrow(
+    new RegExp(`^${name} must (?!.*hunter2)`),
+  );
 });
