@@ -3,6 +3,7 @@ import { inspect } from 'node:util';
 import { EngineUnavailable } from '../../platform/errors.ts';
 import { ffmpegAt } from '../../platform/ffmpeg.ts';
 import { openDiskStore } from '../../platform/file-store.ts';
+import { runOnlyWhenIdle } from '../../platform/priority.ts';
 import { Painters } from '../rendering/painting/painters.ts';
 import type { FilmSource, ShotSource } from './documents.ts';
 import { foreseenFailure } from './failures.ts';
@@ -15,6 +16,8 @@ const stopping = new AbortController();
 process.once('disconnect', () => stopping.abort());
 // A terminal sends these to the server too, which decides.
 for (const signal of ['SIGINT', 'SIGTERM']) process.on(signal, () => {});
+
+runOnlyWhenIdle();
 
 const messages = on(process, 'message', { signal: stopping.signal });
 const next = async <Message>() => ((await messages.next()).value as [Message])[0];

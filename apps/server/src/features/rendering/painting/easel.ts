@@ -14,9 +14,9 @@ import { RAW_LAYOUTS } from './raw-layouts.ts';
 /** A larger frame is handed over, and not kept beside its copy. */
 const MOST_KEPT_BYTES = 40 * 2 ** 20;
 /** Larger areas are drawn in bands, so that groups, at eight bytes a pixel, stay small. */
-const BAND_PIXELS = 1_920 * 1_152;
+const BAND_PIXELS = 1_280 * 864;
 /** Layers that cannot all stay decoded are decoded again for each band, so then there are fewer. */
-const DEEP_BAND_PIXELS = 3 * BAND_PIXELS;
+const DEEP_BAND_PIXELS = 4 * BAND_PIXELS;
 
 interface DrawnFrame {
   /** All that decides its pixels, apart from its steps and the burn-in's words. */
@@ -81,7 +81,7 @@ export class Easel {
 
   #partsCovering(changes: readonly Rect[], size: Size): Rect[] {
     const isDeep = size.width * size.height > BAND_PIXELS && !this.#shelf.hasRoomForAll();
-    if (isDeep) this.#shelf.makeRoom();
+    if (isDeep && size.width * size.height > DEEP_BAND_PIXELS) this.#shelf.makeRoom();
     return areasCovering(changes, size).flatMap((area) =>
       bandsOf(area, isDeep ? DEEP_BAND_PIXELS : BAND_PIXELS),
     );

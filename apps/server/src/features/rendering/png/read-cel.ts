@@ -1,4 +1,5 @@
 import type { Rect, Size } from '@pegbar/render/compositor';
+import { releasePixels } from '../../frames/release.ts';
 import type { Chunk } from '../../media/png-chunks.ts';
 import { inflateInto, SLACK_BYTES } from './inflate.ts';
 
@@ -7,6 +8,8 @@ import { inflateInto, SLACK_BYTES } from './inflate.ts';
 
 const LEAST_PIXELS = 512 * 512;
 const MOST_PIXELS = 4_096 * 4_096;
+/** The memory that a larger cel was unpacked in is not kept for the next. */
+const MOST_KEPT_BYTES = 16 * 2 ** 20;
 const LEAST_PACKING = 20;
 /** The end of the header of an 8-bit RGBA picture that is not interlaced. */
 const PLAIN_RGBA = Buffer.of(8, 6, 0, 0, 0);
@@ -126,9 +129,11 @@ export function readCel(chunks: readonly Chunk[], size: Size): Ink | undefined {
   const rows = unpacked.subarray(0, unpackedBytes);
   const { box, add } = boxAround(rows, size);
   const isWhole = inflateInto(rows, Buffer.concat(parts), add);
-  if (isWhole && box.left >= 0) return takeInk(rows, size, box);
-  const unfiltered = isWhole ? unfilteredBox(rows, size) : undefined;
-  const ink = unfiltered && takeInk(rows, size, unfiltered);
-  rows.fill(0);
+  const isPlain = isWhole && box.left >= 0;
+  const inkBox = isPlain ? box : isWhole ? unfilteredBox(rows, size) : undefined;
+  const ink = inkBox && takeInk(rows, size, inkBox);
+  // A buffer that has been released is empty.
+  if (unpacked.length > MOST_KEPT_BYTES) releasePixels(unpacked);
+  else if (!isPlain) rows.fill(0);
   return ink;
 }
