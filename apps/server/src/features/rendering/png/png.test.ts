@@ -125,3 +125,18 @@ test('unfiltered cels give just their ink, and nothing of the one before', () =>
     expect(ink.equals(Buffer.from(data))).toBe(true);
   }
 });
+
+test('a picture that is mostly ink is left to the usual decoder, and leaves nothing behind', () => {
+  const stride = 1 + 4 * CEL.width;
+  const withDots = (...places) => {
+    const rows = Buffer.alloc(stride * CEL.height);
+    for (const [x, y] of places) rows[y * stride + 4 * x + 4] = 255;
+    return readCel(chunksOf(makePng({ ...CEL, rows }))!, CEL);
+  };
+  expect(withDots([20, 10], [101, 50], [580, 490])).toBeUndefined();
+  const { data, ...rect } = withDots([100, 50], [102, 50])!;
+  expect([rect, [...data]]).toEqual([
+    { x: 100, y: 50, width: 3, height: 1 },
+    [0, 0, 0, 255, 0, 0, 0, 0, 0, 0, 0, 255],
+  ]);
+});

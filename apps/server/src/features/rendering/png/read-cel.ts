@@ -53,6 +53,10 @@ function unfilter(filter: number, row: Uint8Array, above: Uint8Array, start: num
   }
 }
 
+/** Ink that fills its picture is no cel, and the usual decoder reads it sooner. */
+const fillsMost = ({ left, right, top, bottom }: Box, { width, height }: Size) =>
+  right > left && (right - left) * (bottom - top) > 2 * width * height;
+
 /** Unfilters the rows where they are not blank, and gives that part. */
 function unfilteredBox(rows: Uint8Array, { width, height }: Size): Box | undefined {
   const rowBytes = 4 * width;
@@ -75,6 +79,7 @@ function unfilteredBox(rows: Uint8Array, { width, height }: Size): Box | undefin
     if (filter !== FILTER.none) unfilter(filter, row, above, left);
     while (right < rowBytes && !isBlank(right, rowBytes)) right = Math.min(rowBytes, right + 64);
     [top, bottom, above] = [Math.min(top, y), y + 1, row];
+    if (fillsMost({ left, right, top, bottom }, { width, height })) return undefined;
   }
   return { left, right, top, bottom };
 }
@@ -131,9 +136,9 @@ export function readCel(chunks: readonly Chunk[], size: Size): Ink | undefined {
   const isWhole = inflateInto(rows, Buffer.concat(parts), add);
   const isPlain = isWhole && box.left >= 0;
   const inkBox = isPlain ? box : isWhole ? unfilteredBox(rows, size) : undefined;
-  const ink = inkBox && takeInk(rows, size, inkBox);
+  const ink = inkBox && !fillsMost(inkBox, size) ? takeInk(rows, size, inkBox) : undefined;
   // A buffer that has been released is empty.
   if (unpacked.length > MOST_KEPT_BYTES) releasePixels(unpacked);
-  else if (!isPlain) rows.fill(0);
+  else if (!isPlain || !ink) rows.fill(0);
   return ink;
 }
