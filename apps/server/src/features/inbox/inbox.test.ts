@@ -81,6 +81,10 @@ test('a retake opens at the first open note of this review, and with no assignee
   expect((await inboxOf(artist)).entries).toMatchObject([
     { kind: 'retake', noteId, frame: 7, excerpt: 'Lift the wing' },
   ]);
+  await admin.send('DELETE', `/notes/${noteId}`);
+  expect((await inboxOf(artist)).entries).toMatchObject([
+    { kind: 'retake', noteId: null, frame: 7, excerpt: '' },
+  ]);
 });
 
 test('the socket tells of new and read entries, and nobody marks another’s', async () => {

@@ -32,6 +32,15 @@ export async function notifyPeople(db: Queries, shot: ShotRow, said: Said, edit:
 
 /** For a note that is deleted: its entries quote it, and would lead nowhere. */
 export async function withdrawEntries(db: Queries, shotId: string, noteId: string): Promise<void> {
+  // A retake still holds without the note that it opened at.
+  const kept = await db
+    .updateTable('inboxEntries')
+    .set({ noteId: null, excerpt: '' })
+    .where('shotId', '=', shotId)
+    .where('noteId', '=', noteId)
+    .where('kind', '=', 'retake')
+    .returning('userId')
+    .execute();
   const gone = await db
     .deleteFrom('inboxEntries')
     .where('shotId', '=', shotId)
@@ -40,6 +49,6 @@ export async function withdrawEntries(db: Queries, shotId: string, noteId: strin
     .execute();
   announceInboxChange(
     db,
-    gone.map(({ userId }) => userId),
+    [...kept, ...gone].map(({ userId }) => userId),
   );
 }
