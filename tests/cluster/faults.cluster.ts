@@ -83,7 +83,7 @@ async function underWrites(fault: (scene: Scene) => Promise<void>): Promise<void
   const writerToken = await servers[0]!.token(`writer${++seed}@example.com`);
   const api = createServerApi({ address: balancer.address, token: writerToken, fetch });
   const workload = await startWorkload(api, seed, isOutage);
-  onTestFailed(() => workload.pause().catch(() => undefined));
+  onTestFailed(() => void workload.pause().catch(() => undefined));
   await workload.run(30);
 
   await fault({ workload, artists });

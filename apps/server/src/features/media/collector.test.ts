@@ -182,6 +182,18 @@ test('a file with no row goes after 30 days, unless its upload is repeated', asy
   expect([await kept(named, ...strays), await isStored(server, tip)]).toEqual([[true, false, true], true]);
 });
 
+test('all files are listed once a day, however many processes start', async () => {
+  async function listsAfterStart(): Promise<boolean> {
+    await server.stop().then(() => server.start());
+    const listing = vi.spyOn(server.services.files, 'keysIn');
+    await server.services.chores.run(FIND_STRAY_FILES);
+    return listing.mock.calls.length > 0;
+  }
+  expect([await listsAfterStart(), await listsAfterStart()]).toEqual([true, false]);
+  server.advanceClock(DAY_MS);
+  expect(await listsAfterStart()).toBe(true);
+});
+
 test('uploads and removals in one folder do not trip over its coming and going', async () => {
   const { files } = server.services;
   const png = makePng();

@@ -2,6 +2,8 @@ import type { FastifyInstance } from 'fastify';
 import { setTimeout as sleep } from 'node:timers/promises';
 import { DAY_MS, MINUTE_MS, timestamp } from '../../platform/clock.ts';
 import type { Queries } from '../../platform/database/database.ts';
+import { HttpProblem } from '../../platform/http/problem.ts';
+import { spendAllowance } from '../../platform/rate-limit.ts';
 import type { Services } from '../../services.ts';
 import { clearSomeOfDiscardedFilm } from './discard.ts';
 import { collectSomeFiles, missingAmong, UNNAMED_KEPT_MS } from './file-rows.ts';
@@ -32,6 +34,23 @@ async function queueStrays(db: Queries, keys: readonly string[], nowMs: number):
   await requestRemoval(db, strays, timestamp(nowMs + UNNAMED_KEPT_MS));
 }
 
+/** It lists every file, so one process does it for all. */
+function takeTodaysSearch({ database, clock }: Needs): Promise<boolean> {
+  const allowance = {
+    key: FIND_STRAY_FILES,
+    most: 1,
+    windowMs: DAY_MS,
+    nowMs: clock(),
+    message: 'It is taken.',
+  };
+  return database
+    .write((db) => spendAllowance(db, allowance))
+    .then(
+      () => true,
+      (error: unknown) => (error instanceof HttpProblem ? false : Promise.reject(error)),
+    );
+}
+
 /** Every step is a short write of its own, and other people's saves get in between. */
 export function startCollector(app: FastifyInstance, services: Needs): void {
   const { database, files, chores, clock } = services;
@@ -55,6 +74,7 @@ export function startCollector(app: FastifyInstance, services: Needs): void {
   chores.add(FIND_STRAY_FILES, EVERY_MS, async () => {
     if (clock() < nextSearchMs) return;
     nextSearchMs = clock() + DAY_MS;
+    if (!(await takeTodaysSearch(services))) return;
     const found: string[] = [];
     function queueFound(): Promise<void> {
       const keys = found.splice(0);

@@ -244,5 +244,5 @@ test('notes pass the check, and come back from a backup and from a .pegbar', asy
   ]);
   const png = await admin.send('GET', `/media/${imported[0]!.drawOver!.key}`);
   expect(Buffer.from(await png.arrayBuffer())).toEqual(makePng({ shade: 9 }));
-  expect(await problemsIn(own.dataDir)).toEqual([]);
+  expect(await problemsIn(own)).toEqual([]);
 });
