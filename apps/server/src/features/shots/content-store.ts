@@ -33,16 +33,18 @@ function countRecords({ sequences }: ShotContent): number {
  * is the row's. A revision would not do: after a rollback or a restore, the same one can come to mean other content.
  */
 export function createContentStore(): ContentStore {
-  const cache = new LRUCache<string, { stamp: string; content: ShotContent }>({
+  /** The newest state, and the one that it came from: a write may be undone, and run again. They share their records. */
+  const cache = new LRUCache<string, readonly { stamp: string; content: ShotContent }[]>({
     maxSize: CACHED_RECORDS,
-    sizeCalculation: ({ content }) => countRecords(content),
+    sizeCalculation: ([newest]) => countRecords(newest!.content),
   });
+  const stateOf = (row: ShotRow) => cache.get(row.id)?.find(({ stamp }) => stamp === row.contentStamp);
 
   return {
     async load(db, row) {
-      const cached = cache.get(row.id);
-      const content = cached?.stamp === row.contentStamp ? cached.content : await readContent(db, row);
-      if (content !== cached?.content) cache.set(row.id, { stamp: row.contentStamp, content });
+      const cached = stateOf(row);
+      const content = cached?.content ?? (await readContent(db, row));
+      if (!cached) cache.set(row.id, [{ stamp: row.contentStamp, content }]);
       return { ...content, cutFrames: row.cutFrames };
     },
 
@@ -51,7 +53,8 @@ export function createContentStore(): ContentStore {
       const stamp = randomUUID();
       await writeChanges(db, row.id, changes);
       await followShotChanges(db, row.id, changes, edit.at);
-      cache.set(row.id, { stamp, content });
+      const before = stateOf(row);
+      cache.set(row.id, [{ stamp, content }, ...(before ? [before] : [])]);
       return reviseShot(db, row, { contentStamp: stamp, frameCount: shotLength(content) }, edit);
     },
   };

@@ -15,6 +15,7 @@ import { signedIn, type Person } from '../../testing/client.ts';
 import { startTestServer, type TestServer } from '../../testing/index.ts';
 import { newShot } from '../../testing/new-shot.ts';
 import { requireShot } from './shot-rows.ts';
+import { takeOps } from './take-ops.ts';
 
 let server: TestServer;
 let admin: Person;
@@ -271,6 +272,14 @@ test('an op does not read the shot again: what it leaves alone is the same objec
     );
   const before = await layer();
   await shot.send({ ops: [shot.hold(9)] });
+  expect(await layer()).toBe(before);
+  // Nor does one that was undone, as when it collides with another on PostgreSQL.
+  const undone = database.write(async (db) => {
+    const edit = { userId: admin.user.id, at: new Date().toISOString() };
+    await takeOps(db, contents, await requireShot(db, shot.id), { ops: [shot.hold(3)] }, edit);
+    throw new Error('Undone.');
+  });
+  await expect(undone).rejects.toThrow('Undone.');
   expect(await layer()).toBe(before);
 });
 
