@@ -67,7 +67,7 @@ test('while the notes are being read, a draw-over shows where the playhead rests
   await reader.editor.notes.list.refresh();
   reader.editor.notes.setReading(true);
   for (const frame of [2, 3]) reader.editor.cursor.seek(frame);
-  reader.clock.advance(200);
+  reader.clock.advance(250);
   await shows(reader, [400, 300], RED);
   expect(reader.requests.filter((request) => request.includes('draw-overs'))).toHaveLength(1);
   reader.editor.notes.setReading(false);

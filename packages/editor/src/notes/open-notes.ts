@@ -14,7 +14,7 @@ import { NO_NOTES, placeNotes, type PlacedNote } from './placed-notes.ts';
 /** More on one frame would hide the drawing. The newest show, and any other when it is selected. */
 const MOST_DRAW_OVERS_SHOWN = 6;
 /** A scrub passes many notes, and fetches none of their draw-overs until it slows to this. */
-const REST_MS = 120;
+const REST_MS = 200;
 
 interface NotesParts {
   readonly shotId: string;

@@ -27,6 +27,22 @@ function factsOf({ note: { drawOver, replies, unsent }, hasLostDrawing }: Placed
   return facts;
 }
 
+/** Only this renders as the playhead passes. */
+function FrameLabel({ frame }: { frame: number }) {
+  const isAtPlayhead = useStore(useEditor().cursor.state, (state) => state.frame === frame);
+  return (
+    <Text
+      size="small"
+      strong
+      tabular
+      color={isAtPlayhead ? colors.accent : colors.textSecondary}
+      style={styles.frame}
+    >
+      frame {frame}
+    </Text>
+  );
+}
+
 export const NoteRow = memo(function NoteRow({
   placed,
   team,
@@ -34,9 +50,8 @@ export const NoteRow = memo(function NoteRow({
   placed: PlacedNote;
   team: readonly TeamMember[];
 }) {
-  const { notes, cursor } = useEditor();
+  const { notes } = useEditor();
   const { note, frame } = placed;
-  const isAtPlayhead = useStore(cursor.state, (state) => state.frame === frame);
   const facts = factsOf(placed);
   const gist = [note.text.slice(0, 80), ...facts.map(({ words }) => words)].filter(Boolean).join(', ');
   return (
@@ -46,15 +61,7 @@ export const NoteRow = memo(function NoteRow({
       style={styles.row}
     >
       <Byline writing={note}>
-        <Text
-          size="small"
-          strong
-          tabular
-          color={isAtPlayhead ? colors.accent : colors.textSecondary}
-          style={styles.frame}
-        >
-          frame {frame}
-        </Text>
+        <FrameLabel frame={frame} />
       </Byline>
       {note.text !== '' && <NoteText text={note.text} team={team} lines={3} />}
       {facts.length > 0 && (
