@@ -1,5 +1,7 @@
 import { expect, test } from '@jest/globals';
-import { idSchema } from '@pegbar/model';
+import { idSchema, LINKED_PAGES } from '@pegbar/model';
+import { readdirSync } from 'node:fs';
+import { join } from 'node:path';
 import type { Shortcut } from '@/features/editor/shortcut';
 import { keysFor, SHORTCUT_GROUPS } from '@/features/editor/shortcuts';
 import { nextShotName } from '@/features/shots/next-shot-name';
@@ -7,6 +9,7 @@ import { serverAddressSchema } from '@/features/sign-in/server-address';
 import { newId } from '@/platform/new-id';
 import { placeBeside } from '@/ui/overlay/placement';
 import { timeAgo } from '@/ui/wording';
+import withAppLinks from '../app.config';
 
 test.each([
   [' 192.168.1.20:4024/ ', 'http://192.168.1.20:4024'],
@@ -66,6 +69,18 @@ test('no two shortcuts share a key or a name, and arrow keys are shown as arrows
     '↓',
     'Ctrl+→',
   ]);
+});
+
+test('an installed app claims the links of every page that it has', () => {
+  const pages = readdirSync(join(__dirname, '../app'))
+    .filter((name) => !/^([_+]|index)/.test(name))
+    .map((name) => (name.endsWith('.tsx') ? `/${name.slice(0, -4)}` : `/${name}/`));
+  expect([...LINKED_PAGES].sort()).toEqual(pages.sort());
+
+  process.env.PEGBAR_PUBLIC_URL = 'https://studio.test';
+  const { android } = withAppLinks({ config: {} } as never);
+  delete process.env.PEGBAR_PUBLIC_URL;
+  expect(android?.intentFilters?.[0]?.data).toMatchObject(LINKED_PAGES.map((pathPrefix) => ({ pathPrefix })));
 });
 
 test('new ids differ, and are ids that the server takes', () => {

@@ -1,6 +1,7 @@
 import { expect, test } from '@jest/globals';
 import { fireEvent, render, screen } from '@testing-library/react-native';
 import { useState } from 'react';
+import { ProgressBar } from '@/ui/progress-bar';
 import { Slider } from '@/ui/slider';
 
 const logarithmic = {
@@ -31,5 +32,10 @@ test('a screen reader moves a logarithmic slider by at least one step, and not b
 
 test('near the top it takes larger steps, and stops at the maximum', () => {
   expect(adjust(900, ['increment', 'increment', 'increment'])).toEqual([965, 1024]);
-  expect(screen.getByRole('slider')).toHaveAccessibilityValue({ min: 1, max: 1024, now: 1024 });
+  expect(screen.getByRole('slider')).toHaveAccessibilityValue({ min: 1, max: 1024, now: 1024, text: '1024' });
+});
+
+test('a progress bar gives a device whole numbers, and all three of them', () => {
+  render(<ProgressBar label="Sending" done={2 ** 30 + 0.5} total={2 ** 32} />);
+  expect(screen.getByLabelText('Sending')).toHaveAccessibilityValue({ min: 0, max: 100, now: 25 });
 });

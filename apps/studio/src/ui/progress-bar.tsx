@@ -6,8 +6,10 @@ export function ProgressBar({ label, done, total }: { label: string; done: numbe
     <View
       role="progressbar"
       aria-label={label}
-      aria-valuenow={done}
-      aria-valuemax={total}
+      // A device reads out the value only if it has all three, and takes only whole numbers of 32 bits.
+      aria-valuemin={0}
+      aria-valuenow={total > 0 ? Math.round((100 * done) / total) : 0}
+      aria-valuemax={100}
       style={styles.track}
     >
       <View style={[styles.done, { width: `${(100 * done) / total}%` }]} />

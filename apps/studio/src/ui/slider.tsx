@@ -76,6 +76,8 @@ export function Slider(props: SliderProps) {
       aria-valuemin={spoken(range.min)}
       aria-valuemax={spoken(range.max)}
       aria-valuenow={spoken(value)}
+      // Without it, iOS reads any value as a percentage of the range.
+      aria-valuetext={`${spoken(value)}${range.max <= 1 ? '%' : ''}`}
       aria-disabled={disabled}
       {...{ 'aria-orientation': vertical ? 'vertical' : 'horizontal', ...keys }}
       tabIndex={disabled ? -1 : 0}

@@ -50,6 +50,7 @@ jest.mock('@shopify/react-native-skia', () => {
   const skia = require('@shopify/react-native-skia/lib/module/mock').Mock(
     Reflect.get(globalThis, 'CanvasKit'),
   );
+  require('../../../../packages/render/src/testing/native-rules').applyNativeRules(skia.Skia);
   Reflect.set(globalThis, 'SkiaViewApi', require('./native-display').skiaViewApi);
   class SkiaPictureView extends Component {
     nativeId = 1;

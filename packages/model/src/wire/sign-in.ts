@@ -27,6 +27,9 @@ export const signInOptionsSchema = mailSentSchema.extend({
 });
 export type SignInOptions = z.infer<typeof signInOptionsSchema>;
 
+/** The pages whose links an installed app opens. One that ends in a slash goes on with an id or a token. */
+export const LINKED_PAGES = ['/sign-in', '/account', '/inbox', '/invite/', '/film/', '/shot/', '/reel/'];
+
 /** A page of this app, and never another site. */
 export const ownPageSchema = z
   .string()

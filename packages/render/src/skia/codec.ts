@@ -1,5 +1,5 @@
 import { rectOfSize } from '../geometry.ts';
-import { imageFromPixels, readPixels, type Pixels, type SkiaApi } from './graphics.ts';
+import { dataOf, imageFromPixels, readPixels, type Pixels, type SkiaApi } from './graphics.ts';
 
 /** Turns files into pixels and back. In a browser it runs in a worker. */
 export interface Codec {
@@ -12,7 +12,7 @@ export interface Codec {
 export function skiaCodec(skia: SkiaApi): Codec {
   return {
     async decode(bytes) {
-      const image = skia.Image.MakeImageFromEncoded(skia.Data.fromBytes(bytes));
+      const image = skia.Image.MakeImageFromEncoded(dataOf(skia, bytes));
       if (!image) throw new Error('The file is not an image that can be read.');
       try {
         return readPixels(image, rectOfSize({ width: image.width(), height: image.height() }));

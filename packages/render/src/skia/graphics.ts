@@ -1,4 +1,4 @@
-import type { SkCanvas, SkImage, SkSurface, Skia } from '@shopify/react-native-skia';
+import type { SkCanvas, SkData, SkImage, SkSurface, Skia } from '@shopify/react-native-skia';
 import type { Rect, Size } from '../geometry.ts';
 import { AlphaType, ColorType } from './enums.ts';
 
@@ -30,8 +30,13 @@ export function readPixels(source: SkImage | SkCanvas, { x, y, width, height }: 
   return { width, height, data: data as Uint8Array };
 }
 
+/** On a device, Skia reads an array's buffer from its start, wherever in it the array begins. */
+export function dataOf(skia: SkiaApi, bytes: Uint8Array): SkData {
+  return skia.Data.fromBytes(bytes.byteOffset === 0 ? bytes : new Uint8Array(bytes));
+}
+
 export function imageFromPixels(skia: SkiaApi, pixels: Pixels): SkImage {
-  const data = skia.Data.fromBytes(pixels.data);
+  const data = dataOf(skia, pixels.data);
   const image = skia.Image.MakeImage(premultipliedInfo(pixels), data, pixels.width * 4);
   data.dispose();
   if (!image) throw new Error(`Could not make an image of ${pixels.width}x${pixels.height} pixels.`);

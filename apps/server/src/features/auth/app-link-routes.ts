@@ -1,8 +1,9 @@
+import { LINKED_PAGES } from '@pegbar/model';
 import type { Routes } from '../../platform/http/create-http-app.ts';
 import { notFound } from '../../platform/http/problem.ts';
 import type { Services } from '../../services.ts';
 
-const APP_PATHS = ['/sign-in', '/invite/*', '/film/*', '/shot/*'];
+const APP_PATHS = LINKED_PAGES.map((page) => (page.endsWith('/') ? `${page}*` : page));
 
 /** The files by which iOS and Android learn that an installed app may open this server's links. */
 export function appLinkRoutes(app: Routes, { settings }: Pick<Services, 'settings'>): void {

@@ -15,7 +15,7 @@ export function placeInAddress({ frame, note }: { frame?: string; note?: string 
 
 /** Of an address's query, what must outlast a sign-in. Without it, someone who came to look would take the lock. */
 export function visitQuery(valueOf: (name: string) => unknown): string {
-  const kept = ['watch', 'frame', 'note'].flatMap((name) => {
+  const kept = ['watch', 'frame', 'note', 'shot'].flatMap((name) => {
     const value = valueOf(name);
     return typeof value === 'string' && /^[\w-]{1,36}$/.test(value) ? `${name}=${value}` : [];
   });

@@ -1,8 +1,11 @@
+import { LINKED_PAGES } from '@pegbar/model';
 import { visitQuery } from '@/features/editor/shot-address';
 
 const LINK = /^(?:pegbar:\/\/\/?|(https?:\/\/[^/?#]+)\/?)([^?#]*)(?:\?([^#]*))?/i;
-const SERVER_PAGE = /^(sign-in$|invite\/|film\/|shot\/)/;
 const HOLDS_SECRET = /^(sign-in$|invite\/)/;
+
+const isLinked = (path: string) =>
+  LINKED_PAGES.some((page) => (page.endsWith('/') ? path.startsWith(page) : path === page));
 
 /** The link that passes a mail's sign-in link from a browser to the installed app. */
 export function appLink(server: string, token: string, next: string): string {
@@ -17,7 +20,7 @@ export function routeForLink({ path: link, initial }: { path: string; initial: b
   const [, origin, page, search] = LINK.exec(link) ?? [];
   // The sign-in that opened the provider's page hears of this by itself.
   if (page?.startsWith('provider-return')) return initial ? '/' : null;
-  if (page === undefined || !SERVER_PAGE.test(page)) return link;
+  if (page === undefined || !isLinked(`/${page}`)) return link;
 
   const query = new URLSearchParams(search);
   const server = origin ?? query.get('server');

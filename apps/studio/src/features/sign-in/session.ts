@@ -3,6 +3,7 @@ import { createServerApi, type DeviceStore, type ServerApi } from '@pegbar/sync'
 import { createContext, use } from 'react';
 import { create } from 'zustand';
 import { queryClient } from '@/features/server-data/query-client';
+import { askForLocalNetwork } from '@/platform/local-network';
 import { storeFor } from './device-stores';
 import { savedAttempt, savedCredentials, type Credentials } from './saved-sign-in';
 
@@ -110,8 +111,15 @@ function adopt(credentials: Credentials | undefined, { expired = false, offersNa
   });
 }
 
+/** Plain HTTP is for a server on the studio's own network. */
+export async function prepareToReach(address: string): Promise<void> {
+  if (address.startsWith('http:')) await askForLocalNetwork();
+}
+
 async function restoreSession(): Promise<void> {
-  adopt(await savedCredentials.read());
+  const credentials = await savedCredentials.read();
+  adopt(credentials);
+  if (credentials) await prepareToReach(credentials.address);
 }
 
 /** Needs no network. Signing in or out in one tab does so in all, so none goes on showing the last person's films. */

@@ -1,4 +1,4 @@
-import type { Graphics } from '@pegbar/render';
+import { dataOf, type Graphics } from '@pegbar/render';
 import { Skia, type SkImage } from '@shopify/react-native-skia';
 import { createWorkletRuntime, runOnRuntimeAsync } from 'react-native-worklets';
 
@@ -25,7 +25,7 @@ export const graphics: Graphics = {
     return surface;
   },
   async decodeImage(bytes) {
-    const data = Skia.Data.fromBytes(bytes);
+    const data = dataOf(Skia, bytes);
     const lazy = Skia.Image.MakeImageFromEncoded(data);
     data.dispose();
     const image = lazy && (await runOnRuntimeAsync(decoder, decodeNow, lazy).finally(() => lazy.dispose()));

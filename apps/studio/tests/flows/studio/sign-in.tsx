@@ -16,6 +16,8 @@ test.each([
   ['https://studio.test/invite/abc?server=https://other.test', `/sign-in?${STUDIO}&next=%2Finvite%2Fabc`],
   [`pegbar://invite/abc?${STUDIO}`, `/sign-in?${STUDIO}&next=%2Finvite%2Fabc`],
   ['https://studio.test/shot/1?watch=1', `/sign-in?${STUDIO}&next=%2Fshot%2F1%3Fwatch%3D1`],
+  ['https://studio.test/reel/1?shot=2', `/sign-in?${STUDIO}&next=%2Freel%2F1%3Fshot%3D2`],
+  ['https://studio.test/inbox', `/sign-in?${STUDIO}&next=%2Finbox`],
   ['pegbar://invite/abc', '/'],
   ['pegbar:///sign-in?token=abc', '/'],
   ['pegbar://film/1', 'pegbar://film/1'],
