@@ -1,10 +1,10 @@
 import { join } from 'node:path';
-import { prepareCheckout } from '../launcher/pegbar-command.mjs';
+import { prepareCheckout, prepareWebApp } from '../launcher/pegbar-command.mjs';
 import { ROOT } from '../launcher/places.mjs';
 import { runInSeries } from '../launcher/processes.mjs';
 import { Failure } from '../launcher/report.mjs';
 
-const PROOFS = ['simulation', 'durability', 'peers'];
+const PROOFS = ['simulation', 'durability', 'peers', 'webkit'];
 
 /** The long runs of the proofs: all of them, or the one named, which gets the words after its name. */
 export async function runProofs([name, ...args]) {
@@ -14,6 +14,7 @@ export async function runProofs([name, ...args]) {
   const tools = await prepareCheckout();
   let code = 0;
   for (const proof of name ? [name] : PROOFS) {
+    if (proof === 'webkit') await prepareWebApp(tools);
     code = (await runInSeries(tools.node(join(ROOT, 'tests', proof, 'long-run.ts'), ...args))) || code;
   }
   return code;

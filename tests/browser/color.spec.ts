@@ -18,7 +18,7 @@ async function hexAsRgb(page: Page): Promise<number[]> {
   return (await hexField(page).inputValue()).match(/\w\w/g)!.map((digits) => parseInt(digits, 16));
 }
 
-test('acceptance check 12: #3A7BD5 reads 58, 123, 213, and the pickers keep its hue', async ({
+test('check 12: #3A7BD5 reads 58, 123, 213, and the pickers keep its hue', async ({
   page,
   server,
   pen,

@@ -23,6 +23,8 @@ test('the device store keeps its calls in order while it opens, and its values t
   page,
 }) => {
   const answers = await page.evaluate(() => {
+    // Some builds of WebKit lack it, even on a secure page.
+    Reflect.deleteProperty(Navigator.prototype, 'storage');
     const store = openDeviceStore('test');
     const partOfHeap = Uint8Array.of(9, 1, 2, 9).subarray(1, 3);
     return Promise.all([

@@ -10,7 +10,7 @@ async function setWidth(page: Page, presses: string[]) {
   for (const key of presses) await widthSlider(page).press(key);
 }
 
-test('acceptance check 5: brush width stays within 1 to 1024', async ({ page, server, fingers, pen }) => {
+test('check 5: brush width stays within 1 to 1024', async ({ page, server, fingers, pen }) => {
   await openNewShot(page, server);
   const box = (await widthSlider(page).boundingBox())!;
   const middle = { x: box.x + box.width / 2, y: box.y + box.height / 2 };
@@ -23,7 +23,7 @@ test('acceptance check 5: brush width stays within 1 to 1024', async ({ page, se
   await expect(widthSlider(page)).toHaveAttribute('aria-valuenow', '32');
 });
 
-test('acceptance check 6: two fingers undo and three redo', async ({ page, server, fingers }) => {
+test('check 6: two fingers undo and three redo', async ({ page, server, fingers }) => {
   const canvas = await openNewShot(page, server);
   const blank = await canvas.picture();
   await fingers.stroke(line(canvas.at(200, 200), canvas.at(600, 200)));
@@ -39,7 +39,7 @@ test('acceptance check 6: two fingers undo and three redo', async ({ page, serve
   expect((await canvas.picture()).equals(drawn)).toBe(true);
 });
 
-test('acceptance check 7: holds of 12 and 24 make 36 frames, and frame 30 reads 1s', async ({
+test('check 7: holds of 12 and 24 make 36 frames, and frame 30 reads 1s', async ({
   page,
   server,
   fingers,
@@ -123,7 +123,7 @@ test('two fingers move the view, and paint then lands under the pen', async ({
   expect(await canvas.color(640, 500)).toEqual(PAPER);
 });
 
-test('work drawn while the server is down survives a reload, and is saved when it is back', async ({
+test('check 9: work drawn offline survives a reload, and is saved once the connection is back', async ({
   page,
   server,
   pen,
@@ -147,7 +147,7 @@ test('work drawn while the server is down survives a reload, and is saved when i
   await (await ShotCanvas.on(second)).expectColor(400, 200, INK);
 });
 
-test('acceptance check 11: two layers are copied by a three-finger hold, and pasted on a third', async ({
+test('check 11: two layers are copied by a three-finger hold, and pasted on a third', async ({
   page,
   server,
   fingers,

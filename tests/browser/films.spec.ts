@@ -3,7 +3,7 @@ import { addShot, button, createFilm, enter, signIn } from './support/studio.ts'
 
 test.beforeEach(({ page, server }) => signIn(page, server, 'ada@example.com'));
 
-test('acceptance check 1: create a film', async ({ page }) => {
+test('check 1: create a film', async ({ page }) => {
   await expect(page.getByRole('heading', { name: 'Create your first film' })).toBeVisible();
   await createFilm(page, 'Pilot');
 

@@ -74,7 +74,7 @@ async function expectTint(canvas: ShotCanvas, x: number, y: number, tint: number
 const RED = [229, 56, 59];
 const BLUE = [47, 125, 225];
 
-test('acceptance check 8: before stays at 6, and six tinted drawings show above a white background and in no export', async ({
+test('check 8: before stays at 6, and six tinted drawings show above a white background and in no export', async ({
   page,
   server,
 }) => {

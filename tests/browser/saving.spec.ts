@@ -4,7 +4,7 @@ import { line } from './support/paths.ts';
 import { expectSaved, INK, openNewShot, PAPER, ShotCanvas } from './support/shot-canvas.ts';
 import { button, signIn } from './support/studio.ts';
 
-test('acceptance 10: Reload discards unsent edits once it is confirmed, and closing the tab warns of them', async ({
+test('check 10: Reload discards unsent edits once it is confirmed, and closing the tab warns of them', async ({
   page,
   server,
   pen,

@@ -44,7 +44,7 @@ async function choose(page: Page, shot: string, item: string): Promise<void> {
   await page.getByRole('menuitem', { name: item }).click();
 }
 
-test('acceptance check 4: by touch, and then by mouse, pen and keyboard', async ({
+test('check 4: shots are ordered and duplicated by touch, and then by mouse, pen and keyboard', async ({
   page,
   server,
   fingers,

@@ -17,7 +17,7 @@ const members = (page: Page) => page.getByRole('list', { name: 'Team' }).getByRo
 const pending = (page: Page) => page.getByRole('list', { name: 'Pending invitations' }).getByRole('listitem');
 const teamControls = (page: Page) => page.getByRole('button', { name: /^(Invite|Role of|Remove|Copy link)/ });
 
-test('acceptance checks 2 and 3: invite by mail, and what an artist cannot do', async ({
+test('check 2: an invitee accepts and is an artist; check 3: an artist has no team controls', async ({
   page,
   post,
   openDevice,

@@ -92,8 +92,8 @@ export function openDeviceStore(name: string): DeviceStore {
     });
   }
 
-  // Safari may otherwise clear the storage after a week. A page on plain HTTP cannot ask.
-  if (isSecureContext) navigator.storage.persist().catch(() => false);
+  // Safari may otherwise clear the storage after a week. A page on plain HTTP cannot ask, nor can every WebKit.
+  if ('storage' in navigator) navigator.storage.persist().catch(() => false);
 
   return {
     runs: 'locks' in navigator ? tabs : undefined,
