@@ -24,10 +24,12 @@ import {
   PenTool,
   Scan,
   Search,
+  ZoomIn,
 } from '@/ui/icons';
 import { Menu, type MenuItem } from '@/ui/menu';
 import { useEditor } from './editor-context';
 import { ShortcutSheet } from './shortcut-sheet';
+import { ZoomPanel } from './zoom-panel';
 
 function useViewItems(): MenuItem[] {
   const { view, preferences } = useEditor();
@@ -53,7 +55,7 @@ function useViewItems(): MenuItem[] {
 /** A button for every gesture that has none of its own, since the system may take gestures for itself. */
 export function MoreButton() {
   const anchor = useRef<View>(null);
-  const [showing, setShowing] = useState<'menu' | 'shortcuts'>();
+  const [showing, setShowing] = useState<'menu' | 'shortcuts' | 'zoom'>();
   const close = () => setShowing(undefined);
   const help = { label: 'Gestures and keys', icon: Keyboard, onPress: () => setShowing('shortcuts') };
   const history = { label: 'Version history', icon: History, onPress: useOpenHistory() };
@@ -66,6 +68,7 @@ export function MoreButton() {
     useImportItem(),
     useEditorExportItem(),
     ...useClipboardItems(),
+    { label: 'Zoom and turn', icon: ZoomIn, onPress: () => setShowing('zoom') },
     ...useViewItems(),
     help,
   ];
@@ -83,6 +86,7 @@ export function MoreButton() {
         onPress={() => setShowing('menu')}
       />
       {showing === 'menu' && <Menu label="More" anchor={anchor} items={items} onClose={close} />}
+      {showing === 'zoom' && <ZoomPanel anchor={anchor} onClose={close} />}
       {showing === 'shortcuts' && <ShortcutSheet onClose={close} />}
     </>
   );
