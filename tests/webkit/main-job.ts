@@ -99,6 +99,18 @@ export function mainJob(page: Page, server: ServerProcess): Record<string, () =>
       await page.press('Next drawing');
       await page.seeColors([[spot, BLUE]]);
     },
+    async 'Open the panels'() {
+      for (const name of ['Layers', 'Brush settings', 'Onion skin settings', 'Notes']) {
+        await page.press(name);
+        await page.press('Close');
+      }
+      const spot = beside(await page.middleOf(CANVAS), 0, 190);
+      await page.seeColors([[spot, PAPER]]);
+      await page.press('More');
+      await page.press('Zoom and turn');
+      await page.press('Zoom in');
+      await page.seeColors([[spot, BLUE]]);
+    },
     async 'Play the reel'() {
       const picture = '//*[@data-testid="player picture"]';
       await page.press('Back');

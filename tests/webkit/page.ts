@@ -5,8 +5,11 @@ import { until, type WebKit } from './browser.ts';
 const ELEMENT = 'element-6066-11e4-a52e-4f735466cecf';
 const ENTER = '\uE007';
 
+type Element = Record<typeof ELEMENT, string>;
+const pathOf = (element: Element) => `/element/${element[ELEMENT]}`;
+
 const named = (name: string) =>
-  `//*[@aria-label="${name}" or (@role="button" and normalize-space()="${name}")]`;
+  `//*[@aria-label="${name}" or ((@role="button" or @role="menuitem") and normalize-space()="${name}")]`;
 
 const KEEP_ERRORS = `
   window.errors = [];
@@ -17,15 +20,14 @@ const KEEP_ERRORS = `
 
 /** A page as a person meets it: controls by their names, and colours as they are on the screen. */
 export function pageOf({ send }: WebKit) {
-  const run = (script: string) => send('POST', '/execute/sync', { script, args: [] });
+  const run = (script: string, ...args: object[]) => send('POST', '/execute/sync', { script, args });
   const errors: string[] = [];
 
   /** Screens that were left stay in the page, hidden. */
-  const find = (xpath: string): Promise<string> =>
+  const find = (xpath: string): Promise<Element> =>
     until(xpath, async () => {
       for (const found of await send('POST', '/elements', { using: 'xpath', value: xpath })) {
-        const path = `/element/${found[ELEMENT]}`;
-        if (await send('GET', `${path}/displayed`)) return path;
+        if (await run('return arguments[0].checkVisibility()', found)) return found;
       }
       return undefined;
     });
@@ -38,7 +40,6 @@ export function pageOf({ send }: WebKit) {
   const screenshot = async () => Buffer.from(await send('GET', '/screenshot'), 'base64');
 
   return {
-    run,
     screenshot,
     /** WebDriver can run nothing before a page's own scripts, so those of its first moments are missed. */
     errors: collectErrors,
@@ -52,18 +53,18 @@ export function pageOf({ send }: WebKit) {
     read: (text: string) => find(`//*[normalize-space()="${text}"]`),
     press: (name: string) =>
       until(`a press on ${name}`, async () => {
-        await send('POST', `${await find(named(name))}/click`, {});
+        await send('POST', `${pathOf(await find(named(name)))}/click`, {});
         return true;
       }),
     /** Types over what is selected, and presses Enter. */
     async enter(label: string, text: string): Promise<void> {
-      const field = await find(`//*[self::input or self::textarea][@aria-label="${label}"]`);
+      const field = pathOf(await find(`//*[self::input or self::textarea][@aria-label="${label}"]`));
       await send('POST', `${field}/click`, {});
       await run('document.activeElement.select()');
       await send('POST', `${field}/value`, { text: text + ENTER });
     },
     async middleOf(xpath: string): Promise<Point> {
-      const { x, y, width, height } = await send('GET', `${await find(xpath)}/rect`);
+      const { x, y, width, height } = await run('return arguments[0].getBoundingClientRect().toJSON()', await find(xpath));
       return { x: Math.round(x + width / 2), y: Math.round(y + height / 2) };
     },
     async drag([start, ...rest]: Point[]): Promise<void> {
