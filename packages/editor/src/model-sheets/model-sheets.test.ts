@@ -96,3 +96,18 @@ test('a kept shot has its film’s sheets offline, even after the cache is empti
   await viewer.show(later.bitmapKey);
   expect([viewer.state.getState().error, shown(25, 75)]).toEqual([expect.any(UnreachableError), TRANSPARENT]);
 });
+
+test('a sheet has a small picture to choose it by, which is tried again after a failure', async () => {
+  const shot = await openShot();
+  const { add, thumbnailOf } = shot.editor.modelSheets;
+  const { bitmapKey } = await add(await sheetFile());
+  shot.network.intercept = OFFLINE;
+  expect(await thumbnailOf(bitmapKey)).toBeUndefined();
+  shot.network.intercept = undefined;
+  expect(await thumbnailOf(bitmapKey, () => false)).toBeUndefined();
+  const image = await graphics.decodeImage(
+    Buffer.from((await thumbnailOf(bitmapKey))!.split(',')[1]!, 'base64'),
+  );
+  onTestFinished(() => image.dispose());
+  expect([image.width(), pixelAt(image, 40, 40), pixelAt(image, 140, 40)]).toEqual([280, RED, BLUE]);
+});

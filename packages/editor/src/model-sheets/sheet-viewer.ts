@@ -12,7 +12,6 @@ import {
   type Point,
   type Size,
 } from '@pegbar/render';
-import { BitmapFiles } from '@pegbar/sync';
 import type { SkCanvas, SkImage } from '@shopify/react-native-skia';
 import { createStore } from 'zustand/vanilla';
 import { bytesOf } from '../bitmaps/image-cache.ts';
@@ -22,6 +21,7 @@ import type { Display } from '../screen/screen.ts';
 import { drawLoupe, loupeOver, type Loupe } from '../tools/loupe.ts';
 import type { ToolMode } from '../tools/tool-mode.ts';
 import type { ToolSettings } from '../tools/tool-settings.ts';
+import { loadSheet } from './sheet-images.ts';
 
 /** Points to a pixel. From `SHARP_FROM_SCALE`, pixels show as squares, which is what the eyedropper takes. */
 const LARGEST_SCALE = 32;
@@ -72,17 +72,13 @@ export class SheetViewer {
     };
   }
 
-  /** The image is the viewer's own: in the editor's cache, one large sheet would push out every drawing. */
   async show(bitmapKey: string | undefined): Promise<void> {
-    const { graphics, store, api } = this.#platform;
     const load = ++this.#loads;
     this.#setImage(undefined);
     this.state.setState({ isLoading: bitmapKey !== undefined }, true);
     if (bitmapKey === undefined) return;
     try {
-      const file = await new BitmapFiles(store, api).read(bitmapKey);
-      if (!('png' in file)) throw new Error('That sheet has not been saved yet.');
-      const image = await graphics.decodeImage(file.png);
+      const image = await loadSheet(this.#platform, bitmapKey);
       if (load !== this.#loads) return image.dispose();
       this.#setImage(image);
       this.state.setState({ isLoading: false });

@@ -1,3 +1,5 @@
+import { formatBitmapKey } from '@pegbar/model';
+import { randomUUID } from 'node:crypto';
 import { existsSync, readFileSync, writeFileSync } from 'node:fs';
 import { mkdir, readdir, readFile, rm, stat, utimes, writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
@@ -5,6 +7,7 @@ import { extract } from 'tar';
 import { afterAll, beforeAll, expect, test } from 'vitest';
 import { withSqlite } from '../../platform/database/sqlite.ts';
 import { MINUTE_MS, timestamp } from '../../platform/clock.ts';
+import { makePng } from '../../testing/png.ts';
 import {
   problemsIn,
   smallStudio,
@@ -44,6 +47,30 @@ test('a backup of a running server is one private file, which restores to the sa
   await restoreBackup(file, restored);
   expect(await storedIn(restored)).toEqual(await storedIn(data));
   expect(await problemsIn(restored)).toEqual([]);
+});
+
+test('model sheets and camera keys come through a backup', async () => {
+  const { admin, shot, data, folder, file } = await setUp(await studioForThisTest());
+  const bitmapKey = formatBitmapKey({ filmId: shot.filmId, layerId: randomUUID(), revision: 1 });
+  await admin.json('PUT', `/media/${bitmapKey}`, makePng({ shade: 9 }));
+  await admin.json('POST', `/films/${shot.filmId}/model-sheets`, { name: 'Fox', bitmapKey });
+  await admin.json('PUT', `/shots/${shot.id}/camera`, { keys: [{ frame: 1, x: 40 }] });
+  expect((await writeBackup(data, file)).files).toBe(4);
+
+  const restored = join(folder, 'restored');
+  await restoreBackup(file, restored);
+  const rowsIn = (dataDir: string) =>
+    withSqlite(join(dataDir, 'pegbar.sqlite'), (database) =>
+      database.read(async (db) => [
+        ...(await db.selectFrom('modelSheets').selectAll().execute()),
+        ...(await db.selectFrom('cameras').selectAll().execute()),
+      ]),
+    );
+  expect(await rowsIn(restored)).toMatchObject([
+    { name: 'Fox', bitmapKey },
+    { record: expect.stringContaining('"x":40') },
+  ]);
+  expect([await storedIn(restored), await problemsIn(restored)]).toEqual([await storedIn(data), []]);
 });
 
 test('files stay while they are held, whatever is deleted, and go afterwards', async () => {

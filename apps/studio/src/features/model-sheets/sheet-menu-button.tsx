@@ -3,32 +3,7 @@ import { useRef, useState } from 'react';
 import type { View } from 'react-native';
 import { RecordMenu } from '@/features/server-data/record-menu';
 import { IconButton } from '@/ui/icon-button';
-import { EllipsisVertical, ImagePlus, Images } from '@/ui/icons';
-import { Menu } from '@/ui/menu';
-import { useSheetWindow } from './window-state';
-
-export function SheetListButton({ sheets, shown }: { sheets: readonly ModelSheet[]; shown: ModelSheet }) {
-  const button = useRef<View>(null);
-  const [isOpen, setOpen] = useState(false);
-  const items = sheets.map(({ id, name }, i) => ({
-    // Two may have one name.
-    label: `${i + 1}. ${name}`,
-    checked: id === shown.id,
-    onPress: () => useSheetWindow.setState({ sheetId: id }),
-  }));
-  return (
-    <>
-      <IconButton
-        ref={button}
-        label="Choose a sheet"
-        icon={Images}
-        open={isOpen}
-        onPress={() => setOpen(true)}
-      />
-      {isOpen && <Menu label="Model sheets" anchor={button} items={items} onClose={() => setOpen(false)} />}
-    </>
-  );
-}
+import { EllipsisVertical, ImagePlus } from '@/ui/icons';
 
 export function SheetMenuButton({ sheet, onAdd }: { sheet: ModelSheet; onAdd: () => void }) {
   const button = useRef<View>(null);

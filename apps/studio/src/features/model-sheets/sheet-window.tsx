@@ -1,6 +1,6 @@
 import { modelSheetsPath, type ModelSheet } from '@pegbar/model';
 import type { Size } from '@pegbar/render';
-import { useEffect } from 'react';
+import { useEffect, useState } from 'react';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 import { useEditor } from '@/features/editor/editor-context';
@@ -9,12 +9,13 @@ import { useResource } from '@/features/server-data/resource';
 import { Button } from '@/ui/button';
 import { Icon } from '@/ui/icon';
 import { IconButton } from '@/ui/icon-button';
-import { GripVertical, ImagePlus, MoveDiagonal2, X } from '@/ui/icons';
+import { GripVertical, ImagePlus, Images, MoveDiagonal2, X } from '@/ui/icons';
 import { LoadingState } from '@/ui/states';
 import { Text } from '@/ui/text';
 import { colors, floatingSurface, sizes, space } from '@/ui/tokens';
 import { Grip } from './grip';
-import { SheetListButton, SheetMenuButton } from './sheet-menu-button';
+import { SheetGrid } from './sheet-grid';
+import { SheetMenuButton } from './sheet-menu-button';
 import { SheetNote, SheetTrouble } from './sheet-notes';
 import { SheetPicture, ZoomButtons } from './sheet-picture';
 import { useAddSheets } from './use-add-sheets';
@@ -41,6 +42,11 @@ function OpenWindow({ stage }: { stage: Size }) {
   const { isAdding, add } = useAddSheets();
   const sheet = sheets?.find(({ id }) => id === sheetId) ?? sheets?.[0];
   const frame = frameOn(stage, railSide, wanted);
+  const [isChoosing, setChoosing] = useState(false);
+  function choose(id: string): void {
+    useSheetWindow.setState({ sheetId: id });
+    setChoosing(false);
+  }
 
   return (
     <View
@@ -61,8 +67,13 @@ function OpenWindow({ stage }: { stage: Size }) {
         {sheet && <SheetMenuButton key={sheet.id} sheet={sheet} onAdd={add} />}
         <IconButton label="Close model sheets" icon={X} onPress={toggleSheetWindow} />
       </View>
-      {sheet ? (
-        <SheetPicture bitmapKey={sheet.bitmapKey} />
+      {sheets && sheet ? (
+        <View style={styles.body}>
+          <SheetPicture bitmapKey={sheet.bitmapKey} />
+          {isChoosing && (
+            <SheetGrid sheets={sheets} shownId={sheet.id} width={frame.width} onChoose={choose} />
+          )}
+        </View>
       ) : sheets ? (
         <SheetNote text="Keep characters and props on model. The whole team sees the images that you add, and can pick colours from them.">
           <Button kind="primary" icon={ImagePlus} label="Add model sheets" busy={isAdding} onPress={add} />
@@ -72,10 +83,19 @@ function OpenWindow({ stage }: { stage: Size }) {
       ) : (
         <LoadingState label="Loading…" />
       )}
-      {sheets && sheet && (
+      {sheet && (
         <View style={styles.bar}>
-          <SheetListButton sheets={sheets} shown={sheet} />
-          <ZoomButtons />
+          <IconButton
+            label="Choose a sheet"
+            icon={Images}
+            open={isChoosing}
+            onPress={() => setChoosing(!isChoosing)}
+          />
+          {isChoosing ? (
+            <IconButton label="Add model sheets" icon={ImagePlus} disabled={isAdding} onPress={add} />
+          ) : (
+            <ZoomButtons />
+          )}
           <Grip
             testID="sheet-size-grip"
             frame={frame}
@@ -97,6 +117,7 @@ export function SheetWindow({ stage }: { stage: Size }) {
 
 const styles = StyleSheet.create({
   window: { ...floatingSurface, position: 'absolute', overflow: 'hidden' },
+  body: { flex: 1 },
   bar: { flexDirection: 'row', alignItems: 'center' },
   title: {
     flex: 1,
