@@ -2,7 +2,7 @@ import type { Loss, ShotDocument } from '@pegbar/formats';
 import type { FileTree } from '@pegbar/formats/archive';
 import { heldContent, type HeldSequence, type Hold } from '@pegbar/formats/holds';
 import { formatBitmapKey, LIMITS, nameFromText, newLayer, SHOT_DEFAULTS } from '@pegbar/model';
-import type { Size } from '@pegbar/render';
+import { translation, type Point, type Size } from '@pegbar/render';
 import { randomUUID, subtle } from 'node:crypto';
 import { decodeImage, hasMorePictures, pngOf, type Pixels } from './decode-image.ts';
 import { fitted } from './fit-shot.ts';
@@ -10,6 +10,7 @@ import type { ReadOptions } from './read-options.ts';
 import { scratchFiles } from './scratch-files.ts';
 
 const LARGEST_SHOT = { width: LIMITS.shotSidePx, height: LIMITS.shotSidePx };
+const LARGEST_LAYER = { width: LIMITS.bitmapSidePx, height: LIMITS.bitmapSidePx };
 
 /** Clears the colour under clear pixels, so that pictures which look the same are the same. */
 function inkBox({ data, width, height }: Pixels) {
@@ -38,21 +39,29 @@ export function pictureStore(options: ReadOptions, files = scratchFiles(options.
   /** Without a film to fit, the first picture decides. */
   let canvas: Size | undefined = options.fitTo;
 
-  async function store(pixels: Pixels, box: NonNullable<ReturnType<typeof inkBox>>, name: string) {
+  async function store(
+    pixels: Pixels,
+    box: NonNullable<ReturnType<typeof inkBox>>,
+    name: string,
+    corner?: Point,
+  ) {
     const id = randomUUID();
     const bitmapKey = formatBitmapKey({ filmId, layerId: id, revision: 1 });
     await files.write(bitmapKey, await pngOf(pixels).extract(box).toBuffer());
-    const transform = fitted(pixels, canvas!, [1, 0, 0, 1, box.left, box.top]);
+    const transform = corner
+      ? translation(corner.x + box.left, corner.y + box.top)
+      : fitted(pixels, canvas!, [1, 0, 0, 1, box.left, box.top]);
     return [newLayer({ id, kind: 'image', name: nameFromText(name) ?? 'Image', bitmapKey, transform })];
   }
 
-  async function add(pixels: Pixels, layerName: string): Promise<Hold['layers']> {
+  /** It is fitted to the shot, unless it is given a `corner` to lie at in its own size. */
+  async function add(pixels: Pixels, layerName: string, corner?: Point): Promise<Hold['layers']> {
     canvas ??= { width: pixels.width, height: pixels.height };
     const box = inkBox(pixels);
     if (!box) return undefined;
     const hash = await subtle.digest('SHA-256', pixels.data);
     const digest = `${layerName} ${pixels.width} ${Buffer.from(hash).toString('base64')}`;
-    if (!byDigest.has(digest)) byDigest.set(digest, store(pixels, box, layerName));
+    if (!byDigest.has(digest)) byDigest.set(digest, store(pixels, box, layerName, corner));
     return byDigest.get(digest);
   }
 
@@ -61,12 +70,12 @@ export function pictureStore(options: ReadOptions, files = scratchFiles(options.
     add,
     losses,
 
-    async addFile(tree: FileTree, path: string, layerName: string): Promise<Hold['layers']> {
+    async addFile(tree: FileTree, path: string, layerName: string, corner?: Point): Promise<Hold['layers']> {
       const file = await tree.read(path, LIMITS.importedImageBytes);
-      const pixels = await decodeImage(file, path, canvas ?? within, options);
+      const pixels = await decodeImage(file, path, corner ? LARGEST_LAYER : (canvas ?? within), options);
       if (await hasMorePictures(file))
         losses.push({ where: path, message: 'Only its first picture is kept.' });
-      return add(pixels, layerName);
+      return add(pixels, layerName, corner);
     },
 
     shot(name: string, sequences: readonly HeldSequence[]): ShotDocument {

@@ -13,6 +13,7 @@ import { kindByName, stemOf, type FileKind } from './file-kinds.ts';
 import { inPairs } from './in-pairs.ts';
 import { leftOut } from './left-out.ts';
 import { pictureStore } from './picture-store.ts';
+import { readKeysFile, withKeys, type KeysFile } from './read-keys-file.ts';
 import { readLayered } from './read-layered.ts';
 import type { ReadOptions } from './read-options.ts';
 import { withSound } from './read-sound.ts';
@@ -20,22 +21,31 @@ import { withSound } from './read-sound.ts';
 const MOST_SHEET_BYTES = 64 * 2 ** 20;
 const OTHER_WORK: readonly (FileKind | undefined)[] = ['psd', 'zip', 'animation', 'video', 'sound'];
 
-async function withCelsInFiles(sheet: Timesheet, tree: FileTree, name: string, options: ReadOptions) {
+async function withCelsInFiles(
+  sheet: Timesheet,
+  keys: KeysFile | undefined,
+  tree: FileTree,
+  name: string,
+  options: ReadOptions,
+) {
   const images = tree.paths.filter((path) => kindByName(path) === 'image');
   const { byTrack, losses, strays } = celFiles(sheet, images);
-  const store = pictureStore(options);
+  // Cels that move may be larger than the frame, whose size only the keys file knows.
+  const store = pictureStore(keys ? { ...options, fitTo: keys } : options);
   const cels = sheet.tracks.flatMap((track, i) =>
     [...byTrack[i]!].map(([cel, path]) => ({ key: `${i} ${cel}`, path, layerName: track.name })),
   );
   const layers = new Map(
     await inPairs(cels, cels.length, options, async ({ key, path, layerName }) => {
-      return [key, await store.addFile(tree, path, layerName)] as const;
+      return [key, await store.addFile(tree, path, layerName, keys?.byTrack.get(layerName)?.cel)] as const;
     }),
   );
   const sequences = sheet.tracks.map((track, i) => heldTrack(track, (cel) => layers.get(`${i} ${cel}`)));
+  const still = { shot: store.shot(name, sequences), losses: [] };
+  const moving = keys ? withKeys(still.shot, sheet, keys) : still;
   return {
-    shot: store.shot(name, sequences),
-    losses: [...losses, ...store.losses],
+    shot: moving.shot,
+    losses: [...losses, ...store.losses, ...moving.losses],
     strays,
     hasCels: cels.length > 0,
   };
@@ -50,7 +60,7 @@ async function withCelsInPsd(sheet: Timesheet, path: string, name: string, optio
 }
 
 /**
- * A timesheet at the top of a tree, with its cels and its sound. If the tree is only what `liesBeside` the sheet,
+ * A timesheet at the top of a tree, with its cels, keys and sound. If the tree is only what `liesBeside` the sheet,
  * a PSD or a sound must have the sheet's name to belong to it.
  */
 export async function readCut(
@@ -67,7 +77,8 @@ export async function readCut(
   }
 
   const [psd, sound] = [companion('psd'), companion('sound')];
-  const inFiles = await withCelsInFiles(sheet, tree, name, options);
+  const keys = await readKeysFile(tree, sheetPath);
+  const inFiles = await withCelsInFiles(sheet, keys, tree, name, options);
   const inPsd =
     psd &&
     !inFiles.hasCels &&
@@ -78,6 +89,7 @@ export async function readCut(
   );
   const unread = leftOut([
     ...(psd && !inPsd ? [psd] : []),
+    ...(keys && inPsd ? [keys.path] : []),
     ...(liesBeside ? [] : [...inFiles.strays, ...others]),
   ]);
   const shot = sound

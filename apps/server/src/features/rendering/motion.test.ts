@@ -1,8 +1,10 @@
+import type { ShotDocument } from '@pegbar/formats';
 import { keysSchema, withCamera, withMotion, type Motion, type Transform } from '@pegbar/model';
-import { readdir, readFile } from 'node:fs/promises';
+import { readdir, readFile, writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
 import sharp from 'sharp';
 import { expect, test } from 'vitest';
+import { read } from '../../testing/read-shots.ts';
 import { exporter } from './testing/run-export.ts';
 import { sampleShot } from './testing/sample-shot.ts';
 
@@ -25,7 +27,7 @@ async function alphasOf(...path: string[]): Promise<number[]> {
   return [...data.subarray(info.width, 2 * info.width)];
 }
 
-async function exportedRows(shot: Awaited<ReturnType<typeof movingShot>>, request = {}) {
+async function exportedRows(shot: ShotDocument, request = {}) {
   const { path } = await run([shot], {
     format: 'pngs',
     transparent: true,
@@ -76,4 +78,24 @@ test('for compositing, cels are unmoved and keep their ink beyond the frame, and
     [6, 7, 8, 9, 10, 11, 12, 13],
     [],
   ]);
+});
+
+test('a compositing package comes back in at its frame’s size, and moves as it did', async () => {
+  const motion = {
+    parallax: 0.5,
+    pivot: { x: 2, y: 0 },
+    keys: keys({ frame: 4 }, { frame: 8, x: 4, opacity: 0.5 }),
+  };
+  const shot = await movingShot([{ frame: 1 }, { frame: 5, x: -8 }], motion);
+  Object.assign(shot.content.sequences[0]!.drawings[0]!.layers[0]!, { transform: [1, 0, 0, 1, -6, 0] });
+  const frames = { first: 2, last: 8 };
+  const { path } = await run([shot], { format: 'compositing', frames });
+  const { documents, losses } = await read(path);
+  expect([documents[0], losses]).toMatchObject([SIZE, []]);
+  expect(await exportedRows(documents[0]!, { frames: { first: 1, last: 7 } })).toEqual(
+    await exportedRows(shot, { frames }),
+  );
+
+  await writeFile(join(path, 'Sample.keys.json'), '{ "width": 16 }');
+  await expect(read(path)).rejects.toThrow(/Sample.keys.json. has a mistake, at height/);
 });
