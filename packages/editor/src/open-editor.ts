@@ -31,9 +31,11 @@ import { timelineCommands } from './timeline/timeline-commands.ts';
 import { LayerClaims } from './together/layer-claims.ts';
 import { BrushOutline } from './tools/brush-outline.ts';
 import { eyedropperTool } from './tools/eyedropper-tool.ts';
+import { mindingPlacement } from './tools/placement-guard.ts';
 import { routeGestures } from './tools/route-gestures.ts';
 import { strokeTool } from './tools/stroke-tool.ts';
 import { ToolMode } from './tools/tool-mode.ts';
+import type { Tool } from './tools/tool.ts';
 import type { Workspace } from './workspace.ts';
 
 /** An open shot. Screens show the state of its parts, and forward input to them. */
@@ -89,11 +91,12 @@ export async function openEditor(workspace: Workspace, shotId: string, options: 
   const outline = new BrushOutline({ skia: graphics.skia, screen, view, toolMode, settings });
   const motion = keyCommands(editing, playback, toolMode);
   const strokeParts = { editing, strokes, settings, mover, view, stream: live.stream, platform };
+  const painting = (tool: Tool) => mindingPlacement(editing, view, tool);
   const tools = {
-    brush: strokeTool('brush', strokeParts),
-    eraser: strokeTool('eraser', strokeParts),
-    shape: strokeTool('shape', strokeParts),
-    fill: fillTool(editing, view, settings, fillSettings),
+    brush: painting(strokeTool('brush', strokeParts)),
+    eraser: painting(strokeTool('eraser', strokeParts)),
+    shape: painting(strokeTool('shape', strokeParts)),
+    fill: painting(fillTool(editing, view, settings, fillSettings)),
     lasso: lassoTool({ ...editing, screen, view }),
     move: moveTool({ ...editing, mover, screen, view, playback }),
     animate: animateTool({ ...editing, screen, view, playback, toolMode, commands: motion }),
@@ -114,6 +117,9 @@ export async function openEditor(workspace: Workspace, shotId: string, options: 
     openClipboardMenu,
   });
   const input = createGestureRecogniser({ clock, emit, penOnly: () => preferences.getState().penOnly });
+  const timeline = timelineCommands(editing, playback, { replica, workspace });
+  // Lip sync steps on past the end, and the next tap holds the last mouth up to there.
+  timeline.repeating.subscribe(({ isOpen }) => screen.holdLastFrame(isOpen));
 
   return {
     canvasSize,
@@ -125,7 +131,7 @@ export async function openEditor(workspace: Workspace, shotId: string, options: 
     claims,
     approval,
     playback,
-    timeline: timelineCommands(editing, playback, { replica, workspace }),
+    timeline,
     layers: layerCommands(editing),
     importImage: imageImport(editing, platform.api),
     keepFullSize: fullSizeImport(editing, platform.api),

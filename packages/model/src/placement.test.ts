@@ -67,3 +67,11 @@ test('a pan by whole pixels lands on them exactly, and a slow one between them',
   expect(xs(24 * 7)).toEqual(Array.from({ length: 25 }, (_, i) => 7 * i));
   expect(xs(3)).toEqual(Array.from({ length: 25 }, (_, i) => i / 8));
 });
+
+test('parallax zooms no further than a key can, so that nothing shrinks to a point', () => {
+  const scaleAt = (scale: number) => {
+    const track = keys({ frame: 1, scale });
+    return placementAt({ camera: track }, { keys: track, parallax: 4 }, 1, SIZE).transform[0];
+  };
+  expect([scaleAt(0.01), scaleAt(100)]).toEqual([0.0001, 10_000]);
+});

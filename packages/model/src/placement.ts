@@ -1,3 +1,4 @@
+import { LIMITS } from './limits.ts';
 import { IDENTITY, type Transform } from './picture.ts';
 import { motionOf, REST_POSE, type Easing, type Key, type Motion, type Pose } from './records/motion.ts';
 
@@ -69,7 +70,9 @@ export function placementAt(
   const { keys, parallax, pivot } = motionOf(sequence);
   const [own, eye] = [poseAt(keys, frame), poseAt(camera, frame)];
   // Distance lessens a pan and a zoom. A roll turns near and far alike, unless it is pinned to the frame.
-  const [zoom, roll] = [eye.scale ** parallax, parallax === 0 ? 0 : -eye.rotation];
+  const roll = parallax === 0 ? 0 : -eye.rotation;
+  // Within a key's own range, or it could shrink to nothing, from where no point can be traced back.
+  const zoom = Math.max(1 / LIMITS.keyScale, Math.min(eye.scale ** parallax, LIMITS.keyScale));
   const [p, q] = scaledTurn(zoom, roll);
   const [a, b] = scaledTurn(zoom * own.scale, roll + own.rotation);
   // The pivot: where it is drawn, and where it has gone as measured from the camera's aim.

@@ -82,6 +82,9 @@ const REDUCED_BELOW = 0.5;
 /** Light enough to draw on, and dull enough for the frame to stand out. */
 const STAGE_PAPER = '#C4C7CC';
 
+/** On the whole stage, keys fade the current sequence no further, so that it can still be worked on. */
+const GHOST_OPACITY = 0.3;
+
 const bitmapKeysUnder = (live: ReadonlyMap<string, LiveLayer>) =>
   [...live.values()].flatMap(({ layer }) => layer.bitmapKey ?? []);
 
@@ -104,6 +107,7 @@ export class Screen {
   #display: Display | undefined;
   #lighting: Lighting = {};
   #guests: Guests | undefined;
+  #holdsLastFrame = false;
   #shown: Scene;
   #incompleteSinceMs: number | undefined;
   #isWhole = true;
@@ -145,6 +149,12 @@ export class Screen {
 
   setGuests(guests: Guests): void {
     this.#guests = guests;
+  }
+
+  /** Past the shot's end, shows its last drawings in place of bare paper. */
+  holdLastFrame(isHeld: boolean): void {
+    this.#holdsLastFrame = isHeld;
+    this.#request();
   }
 
   readonly redraw = (): void => {
@@ -229,13 +239,15 @@ export class Screen {
   }
 
   #frameOf({ id }: SequenceNode, flippedFrame: number | undefined): number {
-    const { frame, sequence } = this.#parts.cursor.current;
-    return id === sequence?.id ? (flippedFrame ?? frame) : frame;
+    const { cursor, previews } = this.#parts;
+    const { frame, sequence, drawing } = cursor.current;
+    if (id === sequence?.id && flippedFrame !== undefined) return flippedFrame;
+    return this.#holdsLastFrame && !drawing ? Math.min(frame, shotLength(previews.content)) : frame;
   }
 
   #scene(liveLayerIds: ReadonlySet<string>, flippedFrame: number | undefined, guests?: GuestScene): Scene {
     const { content } = guests ?? this.#parts.previews;
-    const { canvasSize, cursor } = this.#parts;
+    const { canvasSize, cursor, view } = this.#parts;
     const { sequence: current, frame } = cursor.current;
     const shotFrames = shotLength(content);
     const steps: DrawStep[] = [];
@@ -246,7 +258,9 @@ export class Screen {
         liveLayerIds,
       });
       // Flipped drawings stay on the pegs, where the playhead has put those.
-      steps.push(...placedSteps(drawn, placementAt(content, sequence, frame, canvasSize)));
+      const { transform, opacity } = placementAt(content, sequence, frame, canvasSize);
+      const least = view.showsStage && sequence.id === current?.id ? GHOST_OPACITY : 0;
+      steps.push(...placedSteps(drawn, { transform, opacity: Math.max(opacity, least) }));
     }
     return {
       steps,

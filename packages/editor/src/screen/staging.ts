@@ -1,40 +1,22 @@
-import {
-  cameraAt,
-  placementAt,
-  shotLength,
-  type SequenceNode,
-  type ShotContent,
-  type Transform,
-} from '@pegbar/model';
+import { cameraAt, placementAt, type SequenceNode, type Transform } from '@pegbar/model';
 import {
   compose,
   intersectionOf,
   invert,
   isShift,
-  placedSteps,
   rectOfSize,
-  sequenceSteps,
   transformedBounds,
   translation,
+  unfadedSteps,
   unionOf,
   widened,
-  type DrawStep,
   type Rect,
-  type Size,
 } from '@pegbar/render';
 import type { Editing } from '../editing/editing.ts';
 import { boundsOfSteps } from '../editing/flatten.ts';
 
 /** Room to paint in around the whole stage, as a share of its height. */
 const MARGIN = 0.2;
-
-/** What the camera sees, without its fade: artwork is worked on in its own colours. */
-export function unfadedSteps(content: ShotContent, frame: number, size: Size): DrawStep[] {
-  const shotFrames = shotLength(content);
-  return content.sequences.flatMap((sequence) =>
-    placedSteps(sequenceSteps(sequence, frame, shotFrames), placementAt(content, sequence, frame, size)),
-  );
-}
 
 /** From one placement's pixels to another's. Rounding keeps it exact between two that move together. */
 export function between(from: Transform, to: Transform): Transform {

@@ -62,6 +62,26 @@ test('past the end of its sequence, a repeat is held for the rest of the shot', 
   expect(sheetOf(shot)).toBe('AABBCCCCCCCCCCCCCCAABBBB');
 });
 
+test('a tap on the shot’s last frame does not lengthen it, or the other sequences would run out', async () => {
+  const shot = await mouths();
+  shot.timeline.duplicateSequence(shot.editor.cursor.current.sequence!.id);
+  shot.timeline.setHold(shot.drawings()[2]!.id, 2);
+  shot.timeline.seek(16);
+  tap(shot, 'A');
+  expect(sheetOf(shot)).toBe('AABBCCCCCCCCCCCA');
+});
+
+test('a tap that lengthens the shot leaves its mouth on the canvas, until the picker closes', async () => {
+  const shot = await mouths();
+  shot.timeline.toggleRepeating();
+  shot.timeline.seek(17);
+  tap(shot, 'CB');
+  expect([shotLength(shot.content()), shot.editor.cursor.current.frame]).toEqual([20, 21]);
+  expect(shot.onScreen(200, 200)).toEqual(INK);
+  shot.timeline.toggleRepeating();
+  expect(shot.onScreen(200, 200)).toEqual([255, 255, 255, 255]);
+});
+
 test('a drawing that is shown nowhere else makes way to the end, and keeps its place in the picker', async () => {
   const shot = await mouths();
   shot.timeline.seek(1);

@@ -1,8 +1,8 @@
-import { bitmapKeysIn, invert, type Point } from '@pegbar/render';
+import { bitmapKeysIn, invert, unfadedSteps, type Point } from '@pegbar/render';
 import type { Editing } from '../editing/editing.ts';
 import { drawFrame } from '../screen/draw-frame.ts';
 import type { Screen } from '../screen/screen.ts';
-import { liesOutsideFrame, placementOf, unfadedSteps } from '../screen/staging.ts';
+import { liesOutsideFrame, placementOf } from '../screen/staging.ts';
 import type { View } from '../screen/view.ts';
 import { drawLoupe, loupeOver, type Loupe } from './loupe.ts';
 import type { ToolMode } from './tool-mode.ts';

@@ -35,13 +35,18 @@ export function withoutGuides(content: ShotContent): ShotContent {
   };
 }
 
-/** All the sequences at a frame, as the camera sees them, without the paper. */
-export function frameSteps(content: ShotContent, frame: number, size: Size): DrawStep[] {
+/** What the camera sees, before its own fade. */
+export function unfadedSteps(content: ShotContent, frame: number, size: Size): DrawStep[] {
   const shotFrames = shotLength(content);
-  const { opacity } = cameraAt(content, frame, size);
-  if (opacity === 0) return [];
-  const steps = content.sequences.flatMap((sequence) =>
+  return content.sequences.flatMap((sequence) =>
     placedSteps(sequenceSteps(sequence, frame, shotFrames), placementAt(content, sequence, frame, size)),
   );
+}
+
+/** All the sequences at a frame, as the camera sees them, without the paper. */
+export function frameSteps(content: ShotContent, frame: number, size: Size): DrawStep[] {
+  const { opacity } = cameraAt(content, frame, size);
+  if (opacity === 0) return [];
+  const steps = unfadedSteps(content, frame, size);
   return opacity === 1 ? steps : flattened(steps, { blend: 'normal', opacity });
 }

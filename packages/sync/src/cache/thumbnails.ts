@@ -12,7 +12,7 @@ export async function storedThumbnail(store: DeviceStore, shotId: string): Promi
   return key === undefined ? undefined : ((await store.get(key)) as Uint8Array | undefined);
 }
 
-/** A shot's first frame, from the device or else from the server. */
+/** A shot's first frame, from the device or else from the server. A fade-in would leave it blank. */
 export async function fetchThumbnail(
   { store, api }: { readonly store: DeviceStore; readonly api: ServerApi },
   shotId: string,
@@ -21,7 +21,7 @@ export async function fetchThumbnail(
   const key = prefixOf(shotId) + sortable(revision);
   const stored = (await store.get(key).catch(() => undefined)) as Uint8Array | undefined;
   if (stored) return stored;
-  const png = await api.download(`/shots/${shotId}/frames/1.png?width=${WIDTH_PX}&guides`);
+  const png = await api.download(`/shots/${shotId}/frames/1.png?width=${WIDTH_PX}&guides&unfaded`);
   // Only a cache: a full device can still show the picture.
   await store
     .keys(prefixOf(shotId))

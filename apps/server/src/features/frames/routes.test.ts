@@ -72,6 +72,13 @@ async function pictureAt(path: string) {
 
 const problemAt = async (path: string) => (await get(path)).json();
 
+test('a shot that fades in has a picture for its card', async () => {
+  const { frames, apply } = await shotWith([await uploadedLayer(square('#ff0000'))]);
+  await apply({ type: 'setKey', sequenceId: null, key: { frame: 1, x: 100, opacity: 0 } });
+  expect((await pictureAt(`${frames}/1.png`)).pixel(150, 200)).toEqual(WHITE);
+  expect((await pictureAt(`${frames}/1.png?unfaded`)).pixel(150, 200)).toEqual([255, 0, 0, 255]);
+});
+
 test('a frame shows its drawing in place, on paper that blend modes do not see', async () => {
   const { frames } = await shotWith(
     [await uploadedLayer(square('#ff0000'), { blendMode: 'screen' })],

@@ -1,5 +1,5 @@
 import { LIMITS, shotLength, type ShotContent } from '@pegbar/model';
-import { frameSteps, withoutGuides } from '@pegbar/render';
+import { frameSteps, unfadedSteps, withoutGuides } from '@pegbar/render';
 import { z } from 'zod';
 import { HttpProblem } from '../../platform/http/problem.ts';
 import { idParamsSchema } from '../../platform/http/schemas.ts';
@@ -27,6 +27,7 @@ export const frameQuerySchema = z.object({
     .describe('Scales the frame down to this many pixels wide. It is never enlarged.'),
   transparent: switchSchema.describe('Leaves out the white paper.'),
   guides: switchSchema.describe('Includes guide sequences.'),
+  unfaded: switchSchema.describe('Leaves out the camera’s fade.'),
 });
 
 interface ShotToDraw {
@@ -43,8 +44,9 @@ export function createShotFrames({ files, jobs }: Pick<Services, 'files' | 'jobs
     const lastFrame = Math.max(1, shotLength(content));
     if (n > lastFrame)
       throw new HttpProblem(404, `There is no frame ${n}: the shot ends at frame ${lastFrame}.`);
+    const stepsOf = query.unfaded ? unfadedSteps : frameSteps;
     return render({
-      steps: frameSteps(query.guides ? content : withoutGuides(content), n, { width, height }),
+      steps: stepsOf(query.guides ? content : withoutGuides(content), n, { width, height }),
       size: { width, height },
       widthPx: Math.min(width, query.width ?? width),
       transparent: query.transparent ?? false,

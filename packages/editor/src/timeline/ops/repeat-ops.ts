@@ -18,7 +18,7 @@ interface Repeat {
   readonly sequence: SequenceNode;
   readonly source: DrawingNode;
   readonly frame: number;
-  /** It is held until the next drawing or the shot's end, but past the sequence's end for at least this long. */
+  /** It is held until the next drawing or the shot's end, and past the shot's end for this long. */
   readonly holdFrames: number;
 }
 
@@ -34,7 +34,7 @@ export function repeatSteps(
   newId: () => string,
 ): { steps: Step[]; displaced?: DrawingNode } {
   const toShotEnd = Math.min(shotLength(content) - frame + 1, LIMITS.holdFrames);
-  const repeat = repeatOf(source, { id: newId(), holdFrames: Math.max(holdFrames, toShotEnd) });
+  const repeat = repeatOf(source, { id: newId(), holdFrames: toShotEnd > 0 ? toShotEnd : holdFrames });
   const exposure = exposureAt(sequence, frame, shotLength(content));
   if (!exposure) return { steps: appendAtSteps(sequence, frame, repeat, newId) };
   const { drawing, index, firstFrame } = exposure;
