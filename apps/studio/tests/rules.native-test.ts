@@ -49,6 +49,17 @@ test('a popover goes below its button, or above it at the foot of the window, an
   expect(place(960, 750)).toEqual({ left: 700, top: 540, maxHeight: 740 });
 });
 
+test('a popover whose button is under the keyboard ends above the keyboard', () => {
+  const aboveKeyboard = { x: 0, y: 0, width: 1000, height: 400 };
+  const place = placeBeside(
+    { x: 480, y: 700, width: 40, height: 40 },
+    { width: 300, height: 200 },
+    aboveKeyboard,
+    10,
+  );
+  expect(place).toEqual({ left: 350, top: 200, maxHeight: 400 });
+});
+
 test('in a short window a long menu covers its button, and a short one does not', () => {
   const button = { x: 400, y: 200, width: 44, height: 44 };
   const place = (height: number) =>

@@ -3,6 +3,7 @@ import { StyleSheet, useWindowDimensions, View, type ViewProps } from 'react-nat
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { space } from '../tokens';
 import { placeBeside, type Box } from './placement';
+import { useKeyboardTop } from './use-keyboard-top';
 
 /** A control, or a point in the window. */
 export type Anchor = RefObject<View | null> | { readonly x: number; readonly y: number };
@@ -16,10 +17,11 @@ interface AnchoredProps extends ViewProps {
   sideMargin?: number;
 }
 
-/** Lies beside its anchor, inside the safe area. It is unseen until both have been measured. */
+/** Lies beside its anchor, inside the safe area and above the keyboard. It is unseen until both have been measured. */
 export function Anchored({ anchor, gap = space.xs, sideMargin = MARGIN, style, ...rest }: AnchoredProps) {
   const { width, height } = useWindowDimensions();
   const insets = useSafeAreaInsets();
+  const bottom = Math.min(height - insets.bottom, useKeyboardTop());
   const [controlBox, setControlBox] = useState<Box>();
   const [size, setSize] = useState<Box>();
 
@@ -33,7 +35,7 @@ export function Anchored({ anchor, gap = space.xs, sideMargin = MARGIN, style, .
     x: insets.left + sideMargin,
     y: insets.top + MARGIN,
     width: width - insets.left - insets.right - 2 * sideMargin,
-    height: height - insets.top - insets.bottom - 2 * MARGIN,
+    height: bottom - insets.top - 2 * MARGIN,
   };
   const place = anchorBox && size ? placeBeside(anchorBox, size, bounds, gap) : styles.unplaced;
   return (

@@ -17,7 +17,8 @@ export function placeBeside(anchor: Box, size: Pick<Box, 'width' | 'height'>, bo
   const left = Math.max(bounds.x, Math.min(wantedLeft, bounds.x + bounds.width - size.width));
   const belowTop = anchor.y + anchor.height + gap;
   const roomBelow = bounds.y + bounds.height - belowTop;
-  const roomAbove = anchor.y - gap - bounds.y;
+  // The anchor may be under the keyboard, and so below the bounds.
+  const roomAbove = Math.min(anchor.y - gap - bounds.y, bounds.height);
   const room = Math.max(roomAbove, roomBelow);
   if (anchor.width > 0 && room < CRAMPED_HEIGHT && size.height >= room - 1) {
     const top = Math.max(bounds.y, Math.min(belowTop, bounds.y + bounds.height - size.height));
@@ -26,5 +27,5 @@ export function placeBeside(anchor: Box, size: Pick<Box, 'width' | 'height'>, bo
   // What exactly fills the room below was cut to fit it, and may do better above.
   if (size.height < roomBelow - 1 || roomBelow >= roomAbove)
     return { left, top: belowTop, maxHeight: roomBelow };
-  return { left, top: anchor.y - gap - Math.min(size.height, roomAbove), maxHeight: roomAbove };
+  return { left, top: bounds.y + Math.max(0, roomAbove - size.height), maxHeight: roomAbove };
 }

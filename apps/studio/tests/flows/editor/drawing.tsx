@@ -30,11 +30,15 @@ async function savedColor(frame: number, x: number, y: number): Promise<number[]
   return [...image.readPixels(x, y, { ...image.getImageInfo(), width: 1, height: 1 })!];
 }
 
-test('a person signs in, draws with a pen and a finger, undoes by tap, and the server has the drawings', async () => {
+test('check 6: two fingers undo and three redo, and the server has what a pen and a finger drew', async () => {
   await openNewShot(server);
   const hands = pointerDriver();
   await hands.penStroke([at(100, 100), at(500, 100)]);
   await hands.penStroke([at(100, 200), at(500, 200)]);
+  await expectShown(300, 200, INK);
+  await hands.tap(2);
+  await expectShown(300, 200, PAPER);
+  await hands.tap(3);
   await expectShown(300, 200, INK);
   await hands.tap(2);
   await expectShown(300, 200, PAPER);
@@ -51,7 +55,7 @@ test('a person signs in, draws with a pen and a finger, undoes by tap, and the s
   });
 });
 
-test('a stroke drawn while the server is down is there after a relaunch, and is saved once it is back', async () => {
+test('check 9: a stroke drawn offline outlasts a relaunch and is saved; check 10: Reload discards one', async () => {
   await openNewShot(server);
   await act(() => server.stop());
   await pointerDriver().penStroke([at(100, 100), at(500, 100)]);
@@ -70,6 +74,17 @@ test('a stroke drawn while the server is down is there after a relaunch, and is 
   await act(() => server.start());
   await screen.findByRole('button', { name: 'Saved' });
   await act(async () => expect(await savedColor(1, 300, 100)).toEqual(INK));
+
+  await act(() => server.stop());
+  await pointerDriver().penStroke([at(100, 200), at(500, 200)]);
+  await expectShown(300, 200, INK);
+  await press('Save failed');
+  await act(() => server.start());
+  await press('Reload');
+  await screen.findByRole('button', { name: 'Saved' });
+  await expectShown(300, 200, PAPER);
+  await expectShown(300, 100, INK);
+  await act(async () => expect(await savedColor(1, 300, 200)).toEqual(PAPER));
 });
 
 test("a person follows a teammate from a shot's card, sees their wet ink, and draws beside them", async () => {

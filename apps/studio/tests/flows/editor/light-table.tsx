@@ -44,3 +44,20 @@ test('a person sees the last drawing as a skin, flips to it, and shifts it', asy
   await waitFor(() => expect([shownColor(300, 100), shownColor(300, 300)]).toEqual([PAPER, tint]));
   await screen.findByRole('button', { name: 'Saved' });
 });
+
+test('check 8: before stays at 6, and six tinted drawings show', async () => {
+  await openNewShot(server);
+  const rows = [1, 2, 3, 4, 5, 6, 7].map((n) => 50 * n);
+  for (const y of rows) {
+    await pointerDriver().penStroke([at(100, y), at(140, y)]);
+    await press('Add drawing');
+  }
+  await press('Onion skin settings');
+  for (let presses = 0; presses < 6; presses++) await press('More before');
+  expect(screen.getAllByRole('slider', { name: /^Opacity, \d before$/ })).toHaveLength(6);
+  const isTinted = ([red = 0, , blue = 0]: number[]) => red - blue > 10;
+  await waitFor(() =>
+    expect(rows.map((y) => isTinted(shownColor(120, y)))).toEqual([false, ...Array(6).fill(true)]),
+  );
+  await screen.findByRole('button', { name: 'Saved' });
+});

@@ -19,6 +19,13 @@ test('guides are drawn over the frame, and the whole stage has paper beyond it',
   fireEvent.press(await screen.findByRole('menuitem', { name: 'Thirds' }));
   await waitFor(() => expect(shownColor(426, 100)).not.toEqual(PAPER));
 
+  await press('More');
+  fireEvent.press(await screen.findByRole('menuitem', { name: 'Zoom and turn' }));
+  await press('Zoom out');
+  await waitFor(() => expect(shownColor(100, 360)).not.toEqual(PAPER));
+  await press('Zoom in');
+  await waitFor(() => expect(shownColor(100, 360)).toEqual(PAPER));
+
   await press('Whole stage');
   await waitFor(() => expect(shownColor(20, 20)).toEqual([196, 199, 204, 255]));
   expect(shownColor(640, 360)).toEqual(PAPER);

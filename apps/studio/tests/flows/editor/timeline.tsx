@@ -5,7 +5,7 @@ import { PointerType, State } from 'react-native-gesture-handler';
 import { getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 import { openNewShot } from '../../support/editor';
 import { startServer, type ServerProcess } from '../../support/server';
-import { press } from '../../support/studio';
+import { fill, press } from '../../support/studio';
 
 let server: ServerProcess;
 beforeEach(async () => {
@@ -60,4 +60,22 @@ test('a finger opens a drawing’s menu, reorders drawings and retimes a selecti
   await waitFor(() =>
     expect(blocks()).toEqual(['Drawing 1, hold 3', 'Drawing 2, hold 2', 'Drawing 3, hold 3, key']),
   );
+});
+
+test('check 7: holds of 12 and 24 make 36 frames, and frame 30 reads 1s', async () => {
+  await openNewShot(server);
+  const layout = { x: 0, y: 0, width: 1100, height: 124 };
+  fireEvent(screen.getByTestId('timeline-surface'), 'layout', { nativeEvent: { layout } });
+  async function setHold(frame: number, hold: string, timeMs: number) {
+    await touch(['down', frame, timeMs], ['up', frame, timeMs + 600]);
+    fireEvent.press(await screen.findByRole('menuitem', { name: 'Set hold' }));
+    await fill('Frames', hold, { submit: true });
+  }
+  await setHold(1, '12', 0);
+  await press('Add drawing');
+  await screen.findByLabelText('Drawing 2, hold 12');
+  await setHold(14, '24', 1_000);
+  await screen.findByText('of 36 frames');
+  await touch(['down', 30, 2_000], ['up', 30, 2_050]);
+  expect(await screen.findByText('frame 30 · 1s')).toBeOnTheScreen();
 });

@@ -1,6 +1,7 @@
 import { afterEach, beforeEach, expect, jest, test } from '@jest/globals';
 import { screen } from '@testing-library/react-native';
 import { setStringAsync } from 'expo-clipboard';
+import { keychain } from '../../support/keychain';
 import { startServer, type ServerProcess } from '../../support/server';
 import { createFilm, fill, launchApp, press, relaunchApp, signIn } from '../../support/studio';
 
@@ -10,7 +11,7 @@ beforeEach(async () => {
 });
 afterEach(() => server.dispose());
 
-test('an admin invites someone and copies the link, which tells them that they are a member already', async () => {
+test('check 2: an invitee accepts and is an artist; check 3: an artist has no team controls', async () => {
   launchApp();
   await signIn(server, 'ada@example.com');
   await createFilm('Pilot');
@@ -24,4 +25,22 @@ test('an admin invites someone and copies the link, which tells them that they a
   expect(server.output).toContain(`Link: ${link}`);
   relaunchApp(new URL(link).pathname);
   expect(await screen.findByRole('heading', { name: 'You are already in Pilot' })).toBeOnTheScreen();
+
+  keychain.clear();
+  relaunchApp();
+  await signIn(server, 'bo@example.com');
+  await press('Accept');
+  await press('Pilot');
+  await press('Team', 'tab');
+  await screen.findByText('Artist');
+  const controls = () => screen.queryAllByLabelText(/^(Email addresses|Role of|Remove )/).length;
+  expect(controls()).toBe(0);
+
+  keychain.clear();
+  relaunchApp();
+  await signIn(server, 'ada@example.com');
+  await press('Pilot');
+  await press('Team', 'tab');
+  await screen.findByRole('button', { name: 'Role of Bo: Artist' });
+  expect(controls()).toBeGreaterThanOrEqual(3);
 });
