@@ -1,4 +1,4 @@
-import { StyleSheet } from 'react-native';
+import { StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
 import { Text } from './text';
 import { colors, space } from './tokens';
 import { Touchable } from './touchable';
@@ -7,11 +7,12 @@ interface ToggleButtonProps {
   label: string;
   on: boolean;
   disabled?: boolean;
+  style?: StyleProp<ViewStyle>;
   onChange: (on: boolean) => void;
 }
 
 /** A setting that is named by a word, and has the accent fill while it is on. */
-export function ToggleButton({ label, on, disabled, onChange }: ToggleButtonProps) {
+export function ToggleButton({ label, on, disabled, style, onChange }: ToggleButtonProps) {
   return (
     <Touchable
       aria-label={label}
@@ -19,7 +20,7 @@ export function ToggleButton({ label, on, disabled, onChange }: ToggleButtonProp
       accessibilityState={{ selected: on }}
       disabled={disabled}
       onPress={() => onChange(!on)}
-      style={[styles.button, on && styles.on]}
+      style={[styles.button, on && styles.on, style]}
     >
       <Text numberOfLines={1} color={on ? colors.onAccent : colors.text}>
         {label}

@@ -3,6 +3,8 @@ import { StyleSheet, type View } from 'react-native';
 import { useStore } from 'zustand';
 import { useEditor } from '@/features/editor/editor-context';
 import { useCommand } from '@/features/editor/shortcuts';
+import { useIsAnimateInBar } from '@/features/editor/tool-buttons';
+import { AnimateCornerButton } from '@/features/motion/animate-corner-button';
 import { IconButton } from '@/ui/icon-button';
 import { Frame, Grid3x3, SquareSquare } from '@/ui/icons';
 import { Menu, type MenuItem } from '@/ui/menu';
@@ -29,8 +31,10 @@ export function StageViewButtons() {
       onPress: () => preferences.setState({ showsThirds: !showsThirds }),
     },
   ];
+  const isAnimateInBar = useIsAnimateInBar();
   return (
     <>
+      {!isAnimateInBar && <AnimateCornerButton />}
       <IconButton
         {...useCommand('Whole stage')}
         icon={Frame}

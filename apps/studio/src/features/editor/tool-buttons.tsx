@@ -35,28 +35,33 @@ const TOOLS: readonly ToolLook[] = [
   { tool: 'eyedropper', command: 'Eyedropper', icon: Pipette },
 ];
 
-/** In a narrower window, Animate is reached from Move's bar, and lights Move's button. */
+/** In a narrower window, Animate is in the stage's corner. */
 const ANIMATE_FROM_WIDTH = 1_000;
+
+export const useIsAnimateInBar = () => useWindowDimensions().width >= ANIMATE_FROM_WIDTH;
 
 /** These change nothing, so a viewer has them too. */
 const VIEWER_TOOLS: readonly ToolName[] = ['lasso', 'eyedropper'];
 
 function ToolButton({ tool, command, icon }: ToolLook) {
-  const isNarrow = useWindowDimensions().width < ANIMATE_FROM_WIDTH;
-  const selected = useStore(
-    useEditor().toolMode.state,
-    (state) => (isNarrow && state.tool === 'animate' ? 'move' : state.tool) === tool,
-  );
+  const selected = useStore(useEditor().toolMode.state, (state) => state.tool === tool);
   const disabled = !useMayEdit() && !VIEWER_TOOLS.includes(tool);
-  const press = useCommand(command);
-  if (isNarrow && tool === 'animate') return null;
-  return <IconButton {...press} icon={icon} selected={selected} disabled={disabled} />;
+  return (
+    <IconButton
+      {...useCommand(command)}
+      icon={icon}
+      selected={selected}
+      disabled={disabled}
+      style={styles.tool}
+    />
+  );
 }
 
 export function ToolButtons({ children }: { children?: ReactNode }) {
+  const hasAnimate = useIsAnimateInBar();
   return (
     <View role="toolbar" aria-label="Tools" style={styles.tools}>
-      {TOOLS.map((look) => (
+      {TOOLS.filter(({ tool }) => hasAnimate || tool !== 'animate').map((look) => (
         <ToolButton key={look.tool} {...look} />
       ))}
       {children}
@@ -64,4 +69,8 @@ export function ToolButtons({ children }: { children?: ReactNode }) {
   );
 }
 
-const styles = StyleSheet.create({ tools: { flexDirection: 'row', justifyContent: 'space-between' } });
+const styles = StyleSheet.create({
+  tools: { flexDirection: 'row', justifyContent: 'space-between' },
+  // In the narrowest split view they close up, or the last would be out of reach.
+  tool: { flexShrink: 1, minWidth: 36 },
+});

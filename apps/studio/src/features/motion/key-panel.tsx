@@ -92,6 +92,8 @@ export function KeyPanel(panel: OpenPanelProps) {
           value={key.y}
           onCommit={(y) => change({ y })}
         />
+      </View>
+      <View style={styles.row}>
         <NumberField
           label={track === null ? 'Zoom %' : 'Scale %'}
           least={100 / LIMITS.keyScale}
@@ -126,6 +128,7 @@ export function KeyPanel(panel: OpenPanelProps) {
               {row.map((easing) => (
                 <ToggleButton
                   key={easing}
+                  style={styles.easing}
                   label={EASING_NAMES[easing]}
                   on={key.easing === easing}
                   disabled={!editable}
@@ -143,6 +146,7 @@ export function KeyPanel(panel: OpenPanelProps) {
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', gap: space.sm },
+  easing: { flexGrow: 1, flexBasis: 0, alignItems: 'center' },
   choices: { gap: space.sm },
   note: { marginBottom: space.md },
 });

@@ -9,11 +9,12 @@ import { useCommand } from '@/features/editor/shortcuts';
 import { useMayEdit } from '@/features/locks/use-may-edit';
 import { IconButton } from '@/ui/icon-button';
 import { ChevronLeft, ChevronRight, X } from '@/ui/icons';
-import { useLayoutClass } from '@/ui/layout-class';
+import { useIsShort, useLayoutClass } from '@/ui/layout-class';
 import { Text } from '@/ui/text';
 import { colors, radius, space } from '@/ui/tokens';
 import { Touchable } from '@/ui/touchable';
 import { LinkBadge } from './link-badge';
+import { PlayButton } from './transport';
 
 const CHOICE = { width: 72, height: 56 };
 const STEP_NAMES = ['Stay', 'On 1s', 'On 2s', 'On 3s'];
@@ -78,17 +79,22 @@ function Stepping() {
   );
 }
 
+export function useIsRepeating(): boolean {
+  const isOpen = useStore(useEditor().timeline.repeating, (state) => state.isOpen);
+  return useMayEdit() && isOpen;
+}
+
 /** The sequence's drawings, each once. A tap shows one from the playhead on, and steps on through the sound. */
 export function RepeatBar() {
   const { timeline } = useEditor();
-  const isOpen = useStore(timeline.repeating, (state) => state.isOpen);
-  const [mayEdit, isPhone] = [useMayEdit(), useLayoutClass() === 'phone'];
-  if (!isOpen || !mayEdit) return null;
+  const [isRepeating, isShort, layout] = [useIsRepeating(), useIsShort(), useLayoutClass()];
+  const hasTwoRows = layout === 'phone' && !isShort;
+  if (!isRepeating) return null;
   return (
     <View role="toolbar" aria-label="Repeat drawing" style={styles.bar}>
       <View style={styles.row}>
         <IconButton label="Stop repeating" icon={X} onPress={timeline.toggleRepeating} />
-        <View style={isPhone ? styles.choices : styles.words}>
+        <View style={hasTwoRows ? styles.choices : styles.words}>
           <Text strong numberOfLines={1}>
             Repeat drawing
           </Text>
@@ -96,10 +102,11 @@ export function RepeatBar() {
             Tap to place at the playhead
           </Text>
         </View>
-        {!isPhone && <Choices />}
+        {!hasTwoRows && <Choices />}
+        {isShort && <PlayButton />}
         <Stepping />
       </View>
-      {isPhone && (
+      {hasTwoRows && (
         <View style={styles.row}>
           <Choices />
         </View>

@@ -14,7 +14,7 @@ import { colors, space } from '@/ui/tokens';
 import { DragMarks } from './drag-marks';
 import { SurfaceMenus } from './menus/surface-menus';
 import { OverTracks } from './over-tracks';
-import { RepeatBar } from './repeat-bar';
+import { RepeatBar, useIsRepeating } from './repeat-bar';
 import { useRowsHeight } from './resize-grip';
 import { Ruler } from './ruler';
 import { PasteProgress, SelectionBar } from './selection-bar';
@@ -50,7 +50,7 @@ export function Timeline() {
   const layout = useLayoutClass();
   const [namesWidth, height] = [NAMES_WIDTH[layout], useRowsHeight()];
   const isSelecting = useStore(editor.cursor.state, ({ selectedDrawings }) => selectedDrawings.length > 0);
-  const hasRoomForBoth = !useIsShort();
+  const [hasRoomForBoth, isRepeating] = [!useIsShort(), useIsRepeating()];
   const [fullWidth, setFullWidth] = useState(0);
   useLayoutEffect(
     () => editor.timeline.viewport.resize({ namesWidth, height, width: Math.max(0, fullWidth - namesWidth) }),
@@ -63,7 +63,7 @@ export function Timeline() {
         <PasteProgress />
         <SelectionBar />
         <RepeatBar />
-        {(hasRoomForBoth || !isSelecting) && <Transport />}
+        {(hasRoomForBoth || !(isSelecting || isRepeating)) && <Transport />}
         <View>
           <SurfaceArea
             input={surface}

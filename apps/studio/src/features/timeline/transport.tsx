@@ -55,12 +55,25 @@ function FrameCounter({ stacked }: { stacked: boolean }) {
   );
 }
 
+export function PlayButton() {
+  const isPlaying = useStore(useEditor().playback.state, ({ direction }) => direction === 'forward');
+  return (
+    <IconButton
+      {...useCommand('Play forward')}
+      {...(isPlaying && { label: 'Pause' })}
+      icon={isPlaying ? Pause : Play}
+      tint={colors.text}
+      style={styles.play}
+    />
+  );
+}
+
 function PlayButtons({ withKeys }: { withKeys: boolean }) {
   const { playback, cursor } = useEditor();
   const direction = useStore(playback.state, (state) => state.direction);
   const drawings = useStore(cursor.state, ({ sequence }) => sequence?.drawings);
   const hasKeys = useMemo(() => withKeys && drawings?.some(isKey), [withKeys, drawings]);
-  const [forward, backward] = [useCommand('Play forward'), useCommand('Play backward')];
+  const backward = useCommand('Play backward');
   const [previousKey, nextKey] = [useCommand('Previous key'), useCommand('Next key')];
   return (
     <View style={styles.buttons}>
@@ -71,13 +84,7 @@ function PlayButtons({ withKeys }: { withKeys: boolean }) {
           <Icon icon={direction === 'backward' ? Pause : Play} />
         </View>
       </IconButton>
-      <IconButton
-        {...forward}
-        {...(direction === 'forward' && { label: 'Pause' })}
-        icon={direction === 'forward' ? Pause : Play}
-        tint={colors.text}
-        style={styles.play}
-      />
+      <PlayButton />
       <IconButton {...useCommand('Next drawing')} icon={SkipForward} />
       {hasKeys && <IconButton {...nextKey} icon={ChevronsRight} />}
     </View>
