@@ -1,5 +1,6 @@
 import type { Queries } from '../../platform/database/database.ts';
 import { withdrawMail } from '../../platform/mail/mail-queue.ts';
+import { withdrawFilm } from '../inbox/withdraw.ts';
 import { announceAccessChange, announceShotDeleted } from '../live/announce.ts';
 import { discardFilm } from '../media/discard.ts';
 import { mailTopicOf, pendingInvitations } from '../team/invitation-rows.ts';
@@ -12,5 +13,6 @@ export async function deleteFilm(db: Queries, filmId: string): Promise<void> {
   for (const { userId } of await listTeam(db, filmId)) announceAccessChange(db, userId);
   await withdrawMail(db, (await pendingInvitations(db, { filmId })).map(mailTopicOf));
   await db.deleteFrom('invitations').where('filmId', '=', filmId).execute();
+  await withdrawFilm(db, filmId);
   await discardFilm(db, filmId);
 }

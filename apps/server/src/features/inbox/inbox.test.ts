@@ -1,13 +1,15 @@
-import type { Inbox, Note } from '@pegbar/model';
-import { afterAll, beforeAll, expect, test, vi } from 'vitest';
-import { MINUTE_MS } from '../../platform/clock.ts';
+import { INBOX_ENTRIES_SHOWN, type Inbox, type Note } from '@pegbar/model';
+import { afterAll, beforeAll, expect, onTestFinished, test, vi } from 'vitest';
+import { MINUTE_MS, timestamp } from '../../platform/clock.ts';
 import type { Client, Person } from '../../testing/client.ts';
+import { startMailServer } from '../../testing/mail-server.ts';
 import { newShot } from '../../testing/new-shot.ts';
 import { newTeam } from '../../testing/new-team.ts';
 import { backUp } from '../../testing/restore.ts';
 import { openSocket } from '../../testing/socket-client.ts';
 import { startTestServer, type TestServer } from '../../testing/test-server.ts';
 import { mailDueEntries } from './inbox-mail.ts';
+import { notify } from './notify.ts';
 import { MAIL_INBOXES } from './routes.ts';
 
 let server: TestServer;
@@ -114,6 +116,72 @@ test('entries go with the membership, and with the shot', async () => {
   expect(await kindsIn(admin)).toEqual(['inReview']);
   await admin.send('DELETE', `/shots/${shot.id}`);
   expect(await kindsIn(admin)).toEqual([]);
+});
+
+test.each(['shot', 'film'])('deleting a %s tells those whose entries go with it', async (what) => {
+  const { admin, artist, filmId, shot, assign } = await studio();
+  await assign();
+  const socket = await openSocket(server, `/ws/users/${artist.user.id}`, artist.token);
+  await socket.next('welcome');
+  await admin.send('DELETE', what === 'shot' ? `/shots/${shot.id}` : `/films/${filmId}`);
+  await socket.next('inbox');
+  expect(await inboxOf(artist)).toEqual({ unread: 0, entries: [] });
+});
+
+test('words that were taken back are neither shown nor mailed', async () => {
+  const { admin, artist, shot } = await studio();
+  await artist.json('PATCH', '/me', { displayName: 'Bo' });
+  const { id } = await admin.json<Note>('POST', `/shots/${shot.id}/notes`, { frame: 1, text: '@Bo awful' });
+  await admin.json('PATCH', `/notes/${id}`, { text: '@Bo nearly there' });
+  const { replies } = await admin.json<Note>('POST', `/notes/${id}/replies`, { text: '@Bo still awful' });
+  await admin.send('DELETE', `/notes/${id}/replies/${replies[0]!.id}`);
+  expect((await inboxOf(artist)).entries).toMatchObject([{ excerpt: '@Bo nearly there' }]);
+  await mailAfter(11);
+  expect(mailsTo(artist)).toEqual([expect.not.stringContaining('awful')]);
+});
+
+test('an inbox keeps only its newest entries', async () => {
+  const { admin, artist, filmId, shot } = await studio();
+  await server.services.database.write(async (db) => {
+    for (let frame = 1; frame <= INBOX_ENTRIES_SHOWN + 2; frame++) {
+      const edit = { userId: admin.user.id, at: timestamp(server.services.clock() + frame) };
+      await notify(
+        db,
+        { id: shot.id, filmId, stage: 'rough' },
+        { kind: 'reply', to: [artist.user.id], frame },
+        edit,
+      );
+    }
+  });
+  const { unread, entries } = await inboxOf(artist);
+  expect([unread, entries.at(-1)?.frame]).toEqual([INBOX_ENTRIES_SHOWN, 3]);
+});
+
+test('a mail server gets the mail, in which names and notes stay text', async () => {
+  const post = await startMailServer();
+  const sender = await startTestServer({ ...post.env, PEGBAR_PUBLIC_URL: 'https://pegbar.studio.test' });
+  onTestFinished(() => sender.close().then(() => post.stop()));
+  const { admin, member, filmId } = await newTeam(sender);
+  const [artist, shot] = [await member('artist'), await newShot(admin, filmId)];
+  const name = '<b>Ü</b>\u2028Bcc: x@x.test';
+  await admin.json('PATCH', '/me', { displayName: 'Ada' });
+  await admin.json('PATCH', `/shots/${shot.id}`, {
+    name,
+    assigneeId: artist.user.id,
+    brief: '<img src="x">\r\nSoar',
+  });
+  sender.advanceClock(11 * MINUTE_MS);
+  await sender.services.chores.run(MAIL_INBOXES);
+
+  let mail = await post.take(artist.user.email!);
+  while (!mail.subject?.startsWith('Ada assigned')) mail = await post.take(artist.user.email!);
+  expect(mail).toMatchObject({
+    recipients: [artist.user.email],
+    subject: 'Ada assigned you “<b>Ü</b> Bcc: x@x.test” for Boards',
+    link: `https://pegbar.studio.test/shot/${shot.id}?watch=1&frame=1`,
+  });
+  expect(mail.text).toContain('in “Pilot”: <img src="x"> Soar');
+  expect(mail.html).not.toMatch(/<(b|img)\b/);
 });
 
 test('what stays unread goes in one mail, once, even from two processes', async () => {

@@ -1,6 +1,6 @@
 import { mentionsIn } from '@pegbar/model';
 import type { Queries } from '../../platform/database/database.ts';
-import { announceInboxChange, notify } from '../inbox/notify.ts';
+import { notify } from '../inbox/notify.ts';
 import type { Edit, ShotRow } from '../shots/shot-rows.ts';
 import { listTeam } from '../team/members.ts';
 
@@ -27,28 +27,5 @@ export async function notifyPeople(db: Queries, shot: ShotRow, said: Said, edit:
     shot,
     { ...notice, kind: 'reply', to: thread.filter((id) => !mentioned.includes(id)) },
     edit,
-  );
-}
-
-/** For a note that is deleted: its entries quote it, and would lead nowhere. */
-export async function withdrawEntries(db: Queries, shotId: string, noteId: string): Promise<void> {
-  // A retake still holds without the note that it opened at.
-  const kept = await db
-    .updateTable('inboxEntries')
-    .set({ noteId: null, excerpt: '' })
-    .where('shotId', '=', shotId)
-    .where('noteId', '=', noteId)
-    .where('kind', '=', 'retake')
-    .returning('userId')
-    .execute();
-  const gone = await db
-    .deleteFrom('inboxEntries')
-    .where('shotId', '=', shotId)
-    .where('noteId', '=', noteId)
-    .returning('userId')
-    .execute();
-  announceInboxChange(
-    db,
-    [...kept, ...gone].map(({ userId }) => userId),
   );
 }

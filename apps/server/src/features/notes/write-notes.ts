@@ -13,13 +13,14 @@ import { randomUUID } from 'node:crypto';
 import { timestamp } from '../../platform/clock.ts';
 import type { Queries } from '../../platform/database/database.ts';
 import { fieldProblem, HttpProblem, notFound } from '../../platform/http/problem.ts';
+import { requoteNote, withdrawNote, withdrawReply } from '../inbox/withdraw.ts';
 import { announceNoteChange } from '../live/announce.ts';
 import { missingAmong } from '../media/file-rows.ts';
 import { addFileReferences, dropFileReferences } from '../media/references.ts';
 import type { Edit, ShotRow } from '../shots/shot-rows.ts';
 import { roleIn } from '../team/members.ts';
 import { findNote, type NoteRow } from './note-rows.ts';
-import { notifyPeople, withdrawEntries } from './notify-people.ts';
+import { notifyPeople } from './notify-people.ts';
 import { versionSeen } from './version-seen.ts';
 
 // Notes are no part of a shot's content: they take no lock, and do not raise its revision.
@@ -108,6 +109,7 @@ export async function updateNote(
   if (text !== note.text) {
     if (note.authorId !== edit.userId) throw new HttpProblem(403, "Only a note's author can reword it.");
     if (!text && !note.drawOver) throw fieldProblem(400, 'text', 'A note needs text or a draw-over.');
+    await requoteNote(db, note, text);
     const said = { noteId: note.id, frame: noteFrame(note, content), text, earlierText: note.text };
     await notifyPeople(db, shot, said, edit);
   }
@@ -166,7 +168,7 @@ async function recordDeletion(
 export async function deleteNote(db: Queries, shot: ShotRow, note: NoteRow, edit: Edit): Promise<void> {
   await recordDeletion(db, shot, note, edit);
   await db.deleteFrom('notes').where('id', '=', note.id).execute();
-  await withdrawEntries(db, shot.id, note.id);
+  await withdrawNote(db, note);
   await dropFileReferences(db, { scopeId: shot.id, holderId: note.id }, edit.at);
   announceNoteChange(db, shot, note.id);
 }
@@ -181,9 +183,10 @@ export async function deleteReply(
     .deleteFrom('noteReplies')
     .where('id', '=', replyId)
     .where('noteId', '=', noteId)
-    .returning(['id', 'authorId'])
+    .returning(['id', 'authorId', 'createdAt', 'text'])
     .executeTakeFirst();
   if (!reply) throw notFound('reply');
   await recordDeletion(db, shot, reply, edit);
+  await withdrawReply(db, { id: noteId, shotId: shot.id }, reply);
   announceNoteChange(db, shot, noteId);
 }

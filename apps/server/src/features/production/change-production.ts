@@ -10,7 +10,8 @@ import {
 } from '@pegbar/model';
 import type { Queries } from '../../platform/database/database.ts';
 import { fieldProblem, HttpProblem, notFound } from '../../platform/http/problem.ts';
-import { notify, withdrawUnread } from '../inbox/notify.ts';
+import { notify } from '../inbox/notify.ts';
+import { withdrawUnread } from '../inbox/withdraw.ts';
 import { reviseRecord, type Edit, type ShotRow } from '../shots/shot-rows.ts';
 import { listTeam, roleIn } from '../team/members.ts';
 import { keepVersion } from '../versions/keep-version.ts';

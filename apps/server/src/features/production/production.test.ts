@@ -156,7 +156,7 @@ test('the CSV keeps what people typed as text', async () => {
     brief,
     cutFrames: 30,
   });
-  const names = ['010', '1-2', '1e3', 'true', '+1', '＝A1', '010 Dawn', 'Été'];
+  const names = ['010', '1-2', '1e3', 'true', 'March 5', '+1', '＝A1', '010 Dawn', 'Été'];
   for (const name of names) await admin.json('POST', `/films/${filmId}/shots`, { name });
 
   const answer = await artist.send('GET', `/films/${filmId}/shots.csv`);
@@ -166,13 +166,16 @@ test('the CSV keeps what people typed as text', async () => {
     .trimEnd()
     .split('\r\n');
   expect(header).toBe('\uFEFF"Number","Shot","Stage","Status","Assignee","Due","Frames","Seconds","Brief"');
-  expect(row).toBe(`1,"'=1+1","Clean-up","To do","'@SUM(A1)","2027-03-31",30,1.25,"'-2+3, ""then""\n=cmd|x"`);
+  expect(row).toBe(
+    `1,"'=1+1\t","Clean-up","To do","'@SUM(A1)","2027-03-31",30,1.25,"'-2+3, ""then""\n=cmd|x"`,
+  );
   expect(rest.map((line) => line.split('"')[1])).toEqual([
-    "'010",
-    "'1-2",
-    "'1e3",
-    "'true",
-    "'+1",
+    '010\t',
+    '1-2\t',
+    '1e3\t',
+    'true\t',
+    'March 5\t',
+    "'+1\t",
     "'＝A1",
     '010 Dawn',
     'Été',

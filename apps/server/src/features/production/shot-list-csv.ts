@@ -1,11 +1,18 @@
 import { STAGE_NAMES, STATUS_NAMES, type Shot, type TeamMember } from '@pegbar/model';
 import { stringify } from 'csv-stringify/sync';
 
-/** What a spreadsheet would turn into a number, a date or a truth value, such as the shot names 010 and 1-2. */
-const CONVERTED = /^(?:[\s.,$£€(]*\d[\d\s.,:/%)-]*(?:e[+-]?\d+)?|true|false)$/i;
+/** The words that may stand in a date, a time or a number. */
+const NUMBER_WORDS = /(?:jan|feb|mar|apr|may|jun|jul|aug|sep|oct|nov|dec)[a-z]*|[ap]m|(?<=\d)[et]/gi;
 
-/** An apostrophe marks a cell as text. The library adds one before a formula. */
-const asText = (typed: string) => (CONVERTED.test(typed) ? `'${typed}` : typed);
+/** Whether a spreadsheet would turn it into a number, a date or a truth value, such as 010, 1-2 and March 5. */
+function isConverted(typed: string): boolean {
+  return (
+    /^(?:true|false)$/i.test(typed) || (/\d/.test(typed) && !/\p{L}/u.test(typed.replace(NUMBER_WORDS, '')))
+  );
+}
+
+/** A tab at its end keeps a cell as text, and does not show. The library puts an apostrophe before a formula. */
+const asText = (typed: string) => (isConverted(typed) ? `${typed}\t` : typed);
 
 export function shotListCsv(shots: readonly Shot[], team: readonly TeamMember[]): string {
   const names = new Map(team.map(({ userId, displayName }) => [userId, displayName]));

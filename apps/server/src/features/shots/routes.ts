@@ -13,6 +13,7 @@ import { idParamsSchema, NO_CONTENT, UNCHECKED_ANSWERS } from '../../platform/ht
 import type { Services } from '../../services.ts';
 import { adminsOf, membersOf } from '../access/access.ts';
 import { callerOf } from '../access/guard.ts';
+import { withdrawShot } from '../inbox/withdraw.ts';
 import { announceShotDeleted } from '../live/announce.ts';
 import { finishRemovals } from '../media/collector.ts';
 import { discardFilesOf } from '../media/references.ts';
@@ -133,6 +134,7 @@ export function shotRoutes(app: Routes, services: Needs): void {
       await database.write(async (db) => {
         const at = timestamp(clock());
         const { id, filmId } = await moveShot(db, await requireShot(db, params.id), Infinity);
+        await withdrawShot(db, id);
         await db.deleteFrom('shots').where('id', '=', id).execute();
         await discardFilesOf(db, id, at);
         await requestRemoval(db, [reelFolderOf({ id, filmId })], at);

@@ -4,7 +4,7 @@ import type { Queries } from '../../platform/database/database.ts';
 import { HttpProblem } from '../../platform/http/problem.ts';
 import { deleteFilm } from '../films/delete-film.ts';
 import { listFilms } from '../films/films.ts';
-import { clearInboxOfFilm } from '../inbox/notify.ts';
+import { withdrawFilm } from '../inbox/withdraw.ts';
 import { announceAccessChange, announceFilmChange } from '../live/announce.ts';
 import { releaseLocksOf } from '../locks/lock-rows.ts';
 import { unassignShotsOf } from '../production/change-production.ts';
@@ -62,7 +62,7 @@ export async function removeMember(
   const at = timestamp(parts.clock());
   await releaseLocksOf(db, filmId, userId, at);
   await unassignShotsOf(db, filmId, userId, { userId: byUserId, at });
-  await clearInboxOfFilm(db, filmId, userId);
+  await withdrawFilm(db, filmId, userId);
   announceAccessChange(db, userId);
   announceFilmChange(db, filmId, 'team');
 }
