@@ -4,5 +4,8 @@ export interface KeyPress {
   readonly down: boolean;
 }
 
+/** While a modal layer is open, the screen gets no keys. */
+export type KeyScope = 'screen' | 'modal';
+
 /** The handler says whether it used the key. React Native reports no keys outside text fields. */
-export function useHardwareKeys(_onKey: (press: KeyPress) => boolean): void {}
+export function useHardwareKeys(_onKey: (press: KeyPress) => boolean, _scope?: KeyScope): void {}

@@ -1,5 +1,5 @@
 import { useEffect, useEffectEvent } from 'react';
-import type { KeyPress } from './hardware-keys';
+import type { KeyPress, KeyScope } from './hardware-keys';
 
 const PRESSED_BY_KEYS = ['button', 'tab', 'radio', 'switch', 'checkbox'];
 
@@ -15,7 +15,7 @@ function belongsToFocus({ target, key }: KeyboardEvent, focusedByKeys: boolean):
   return focusedByKeys && target !== document.body && (key === 'Enter' || key === ' ');
 }
 
-export function useHardwareKeys(onKey: (press: KeyPress) => boolean): void {
+export function useHardwareKeys(onKey: (press: KeyPress) => boolean, scope: KeyScope = 'screen'): void {
   const report = useEffectEvent(onKey);
   useEffect(() => {
     const mounted = new AbortController();
@@ -41,12 +41,14 @@ export function useHardwareKeys(onKey: (press: KeyPress) => boolean): void {
       const focused = document.activeElement;
       if (focused instanceof HTMLElement && PRESSED_BY_KEYS.includes(focused.role ?? '')) focused.blur();
     };
-    window.addEventListener('keydown', onKeyDown, { signal });
+    // A modal layer stops keys at the document.
+    if (scope === 'modal') document.addEventListener('keydown', onKeyDown, { signal });
+    else window.addEventListener('keydown', onKeyDown, { signal });
     window.addEventListener('keyup', (event) => release(event.code) && event.preventDefault(), { signal });
     // A key that is let go in another window is never reported.
     window.addEventListener('blur', () => [...held.keys()].forEach(release), { signal });
     window.addEventListener('pointerdown', () => (focusedByKeys = false), { signal, capture: true });
     window.addEventListener('click', dropClickedFocus, { signal, capture: true });
     return () => mounted.abort();
-  }, []);
+  }, [scope]);
 }

@@ -31,6 +31,8 @@ interface Reading {
   readonly selectedId: string | undefined;
   /** Where a new note is being made. */
   readonly writingAt: Pick<NoteSpot, 'frame' | 'sequenceId'> | undefined;
+  /** The version that a note was made on, while it is compared with the shot. */
+  readonly compared: { readonly versionId: string; readonly frame: number } | undefined;
   /** Their draw-overs show on every frame, until they are resolved. */
   readonly onLightTable: readonly string[];
 }
@@ -45,6 +47,7 @@ export function openNotes({ shotId, editing, screen, view, playback, workspace }
     isReading: false,
     selectedId: undefined,
     writingAt: undefined,
+    compared: undefined,
     onLightTable: [],
   }));
   /** Whether an unresolved note is on the playhead's frame, and whether a draw-over lies on the light table. */
@@ -165,6 +168,11 @@ export function openNotes({ shotId, editing, screen, view, playback, workspace }
       state.setState({ writingAt: { frame: cursor.current.frame, sequenceId: cursor.current.sequence?.id } });
     },
     stopWriting: () => state.setState({ writingAt: undefined }),
+
+    compare(compared: Reading['compared']): void {
+      playback.pause();
+      state.setState({ compared });
+    },
 
     setReading(isReading: boolean): void {
       if (!isReading) select(undefined);

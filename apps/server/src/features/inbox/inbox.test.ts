@@ -173,8 +173,8 @@ test('a mail server gets the mail, in which names and notes stay text', async ()
   sender.advanceClock(11 * MINUTE_MS);
   await sender.services.chores.run(MAIL_INBOXES);
 
-  let mail = await post.take(artist.user.email!);
-  while (!mail.subject?.startsWith('Ada assigned')) mail = await post.take(artist.user.email!);
+  let mail = await post.take(artist.user.email);
+  while (!mail.subject?.startsWith('Ada assigned')) mail = await post.take(artist.user.email);
   expect(mail).toMatchObject({
     recipients: [artist.user.email],
     subject: 'Ada assigned you “<b>Ü</b> Bcc: x@x.test” for Boards',

@@ -1,14 +1,17 @@
 import { CHANGE_COLORS, laneOf, type Arrangement, type ReelPlayer } from '@pegbar/editor/reel';
 import { frameLabel, type Shot, type Soundtrack, type Version } from '@pegbar/model';
 import type { Size } from '@pegbar/render';
-import { useCallback, useMemo, useState } from 'react';
+import { use, useCallback, useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 import { FrameSlider } from '@/features/reel/frame-slider';
 import { PlayButtons } from '@/features/reel/play-buttons';
+import { keysFor, PLAYER_KEYS } from '@/features/reel/player-keys';
 import { PlayerPicture } from '@/features/reel/player-picture';
 import { useReelPlayer } from '@/features/reel/use-reel-player';
+import { useHardwareKeys } from '@/platform/hardware-keys';
 import { useIsShort, useLayoutClass } from '@/ui/layout-class';
+import { IsTopModal } from '@/ui/overlay/overlay';
 import { Slider } from '@/ui/slider';
 import { Tabs } from '@/ui/tabs';
 import { Text } from '@/ui/text';
@@ -18,6 +21,9 @@ import { nameOf, VersionChooser } from './version-chooser';
 
 const VIEWS = ['Side by side', 'Overlaid', 'Changes'] as const;
 const SIDES = ['Before', 'After'] as const;
+
+/** From the panel's Close button, which would take Space for itself. */
+const takeFocus = (view: View | null) => view?.focus();
 
 function laneFor(shot: Shot, version: Version | undefined) {
   const { revision, frameCount } = version ?? shot;
@@ -71,6 +77,7 @@ export function Comparison({ shot, versions, soundtrack, firstVersionId, firstFr
         : overlaid(room, view === 'Changes' ? 'changes' : fade),
     [view, shot, fade],
   );
+  useHardwareKeys(keysFor(use(IsTopModal) ? player : undefined, PLAYER_KEYS), 'modal');
   if (!player) return null;
 
   const captions = ({ areas }: Arrangement) =>
@@ -97,7 +104,7 @@ export function Comparison({ shot, versions, soundtrack, firstVersionId, firstFr
           ))}
         </View>
       </View>
-      <View style={styles.pictures}>
+      <View ref={takeFocus} tabIndex={-1} style={styles.pictures}>
         <PlayerPicture player={player} arrange={arrange}>
           {(arrangement) => view === 'Side by side' && captions(arrangement)}
         </PlayerPicture>
@@ -128,7 +135,7 @@ const styles = StyleSheet.create({
   choices: { paddingHorizontal: space.lg, paddingVertical: space.sm, gap: space.sm },
   choosers: { flexDirection: 'row', gap: space.sm },
   choosersInRow: { flex: 1, maxWidth: 520, marginLeft: space.lg },
-  pictures: { flex: 1, backgroundColor: colors.backdrop },
+  pictures: { flex: 1, outlineWidth: 0, backgroundColor: colors.backdrop },
   corner: { position: 'absolute', padding: space.sm, alignItems: 'flex-start', pointerEvents: 'none' },
   caption: {
     paddingHorizontal: space.sm,

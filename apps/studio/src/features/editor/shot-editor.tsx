@@ -3,6 +3,8 @@ import { SafeAreaView } from 'react-native-safe-area-context';
 import { Stage } from '@/features/canvas/stage';
 import { useImageDrop } from '@/features/image-import/use-image-drop';
 import { ImportDialog } from '@/features/import/import-dialog';
+import { BesideNotes } from '@/features/notes/beside-notes';
+import { NoteDialogs } from '@/features/notes/note-dialogs';
 import { ApprovalQuestion } from '@/features/production/approval-question';
 import { Timeline } from '@/features/timeline/timeline';
 import { HistoryHost } from '@/features/versions/history-host';
@@ -23,11 +25,14 @@ export function ShotEditor() {
         </HistoryHost>
         <View style={styles.middle}>
           <Stage />
-          <ShotNotices />
+          <BesideNotes>
+            <ShotNotices />
+          </BesideNotes>
         </View>
         <Timeline />
       </OnePanelAtATime>
       <ImportDialog />
+      <NoteDialogs />
       <ApprovalQuestion />
     </SafeAreaView>
   );

@@ -13,13 +13,13 @@ import { NewShotButton } from '@/features/shots/new-shot-button';
 import { ShotsTab } from '@/features/shots/shots-tab';
 import { TeamTab } from '@/features/team/team-tab';
 import { Button } from '@/ui/button';
-import { SearchX } from '@/ui/icons';
+import { SearchX, Share } from '@/ui/icons';
 import { useIsShort, useLayoutClass } from '@/ui/layout-class';
 import { Page, PageSection } from '@/ui/page';
 import { EmptyState, ErrorState, LoadingState } from '@/ui/states';
 import { Tabs } from '@/ui/tabs';
 import { counted } from '@/ui/wording';
-import { FilmMenuButton } from './film-menu-button';
+import { exportFilm, FilmMenuButton } from './film-menu-button';
 
 const TABS = ['Shots', 'Team'] as const;
 
@@ -77,9 +77,10 @@ export function FilmScreen({ filmId }: { filmId: string }) {
       onBack={backToFilms}
       actions={
         <>
-          {!(isPhone && canAddShot) && <InboxButton />}
+          <InboxButton />
           {!playsFromProgress && play}
-          {canAddShot && <ImportShotsButton filmId={film.id} />}
+          {hasShots && !isPhone && <Button label="Export" icon={Share} onPress={() => exportFilm(film)} />}
+          {film.role === 'admin' && <ImportShotsButton filmId={film.id} isInMenu={hasShots || isPhone} />}
           {canAddShot && shots.value && (
             <NewShotButton filmId={film.id} shots={shots.value} onAdded={() => setFilter({})} />
           )}

@@ -1,3 +1,4 @@
+import type { ServerApi } from '@pegbar/sync';
 import { useIsFocused } from 'expo-router';
 import { useEffect } from 'react';
 import { useSession } from '@/features/sign-in/session';
@@ -6,13 +7,24 @@ import { Button } from '@/ui/button';
 import { IconButton } from '@/ui/icon-button';
 import { Import } from '@/ui/icons';
 import { useLayoutClass } from '@/ui/layout-class';
+import type { MenuItem } from '@/ui/menu';
 import { ImportDialog } from './import-dialog';
 import { importShots } from './import-shots';
 import { isImportShowing } from './import-state';
 import { chooseAndImport } from './run-import';
 
-/** Makes new shots of a film, or without one, a new film. While it shows, files can be dropped on the page. */
-export function ImportShotsButton({ filmId }: { filmId?: string }) {
+export const importShotsItem = (api: ServerApi, filmId: string | undefined) =>
+  ({
+    label: 'Import',
+    icon: Import,
+    onPress: () => chooseAndImport((files) => importShots(api, files, filmId)),
+  }) satisfies MenuItem;
+
+/**
+ * Makes new shots of a film, or without one, a new film. While it is mounted, files can be dropped on the page, also
+ * where a menu has taken the button's place.
+ */
+export function ImportShotsButton({ filmId, isInMenu }: { filmId?: string; isInMenu?: boolean }) {
   const { api } = useSession();
   const isFocused = useIsFocused();
   useEffect(
@@ -23,11 +35,7 @@ export function ImportShotsButton({ filmId }: { filmId?: string }) {
   const Control = useLayoutClass() === 'phone' ? IconButton : Button;
   return (
     <>
-      <Control
-        label="Import"
-        icon={Import}
-        onPress={() => chooseAndImport((files) => importShots(api, files, filmId))}
-      />
+      {!isInMenu && <Control {...importShotsItem(api, filmId)} />}
       <ImportDialog />
     </>
   );

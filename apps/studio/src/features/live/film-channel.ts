@@ -10,6 +10,9 @@ import { realtimeFor } from './realtime';
 /** Who is in the shots of the film on screen. */
 export const useFilmPeople = create<{ people: readonly FilmPresence[] }>(() => ({ people: [] }));
 
+/** Rises whenever a note of the film on screen may have changed. */
+export const useNoteChanges = create(() => 0);
+
 /** A change to the team may be to this person's own role, which the film's record holds. */
 function partsShownBy(path: string, filmId: string): readonly FilmPart[] {
   if (!path.includes(filmId)) return [];
@@ -20,6 +23,7 @@ function partsShownBy(path: string, filmId: string): readonly FilmPart[] {
 }
 
 function refetch(filmId: string, parts: ReadonlySet<FilmPart>): void {
+  if (parts.has('notes')) useNoteChanges.setState((count) => count + 1, true);
   refetchResources((path) => partsShownBy(path, filmId).some((part) => parts.has(part)));
 }
 

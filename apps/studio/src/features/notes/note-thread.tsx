@@ -1,9 +1,7 @@
 import type { PlacedNote } from '@pegbar/editor/notes';
 import type { TeamMember } from '@pegbar/model';
-import { useState } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
-import { ComparePanel } from '@/features/compare/compare-panel';
 import { useEditor } from '@/features/editor/editor-context';
 import { Button } from '@/ui/button';
 import { Check, GitCompareArrows, RotateCcw } from '@/ui/icons';
@@ -40,7 +38,7 @@ export function NoteThread({ placed, team }: { placed: PlacedNote; team: readonl
   const { notes } = useEditor();
   const { note } = placed;
   const isOnLightTable = useStore(notes.state, ({ onLightTable }) => onLightTable.includes(note.id));
-  const [isComparing, setComparing] = useState(false);
+  const { versionId } = note;
   return (
     <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.thread}>
       <View>
@@ -59,11 +57,11 @@ export function NoteThread({ placed, team }: { placed: PlacedNote; team: readonl
           onPress={() => tryChange(notes.list.setResolved(note.id, !note.resolved))}
           style={styles.action}
         />
-        {note.versionId && (
+        {versionId && (
           <Button
             label="Then and now"
             icon={GitCompareArrows}
-            onPress={() => setComparing(true)}
+            onPress={() => notes.compare({ versionId, frame: placed.frame })}
             style={styles.action}
           />
         )}
@@ -86,14 +84,6 @@ export function NoteThread({ placed, team }: { placed: PlacedNote; team: readonl
         </View>
       ))}
       <ReplyBox noteId={note.id} team={team} />
-      {isComparing && note.versionId && (
-        <ComparePanel
-          shotId={note.shotId}
-          versionId={note.versionId}
-          frame={placed.frame}
-          onClose={() => setComparing(false)}
-        />
-      )}
     </ScrollView>
   );
 }

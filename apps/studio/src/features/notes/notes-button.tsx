@@ -8,7 +8,6 @@ import { MessageSquare } from '@/ui/icons';
 import type { MenuItem } from '@/ui/menu';
 import { Text } from '@/ui/text';
 import { colors, radius } from '@/ui/tokens';
-import { NoteComposer } from './note-composer';
 import { NotesPanel } from './notes-panel';
 
 const MOST_COUNTED = 99;
@@ -37,13 +36,11 @@ export function useNotesItems(): MenuItem[] {
   return useHasNotesButton() ? [] : [item];
 }
 
-/** Also holds the panel and the composer, which keys, marks and addresses open too. */
+/** Also holds the panel, which keys and addresses open too. */
 export function NotesButton() {
-  const { notes, replica } = useEditor();
+  const { notes } = useEditor();
   const anchor = useRef<View>(null);
-  const shotId = useStore(replica.state, ({ shot }) => shot.id);
   const isReading = useStore(notes.state, (state) => state.isReading);
-  const writingAt = useStore(notes.state, (state) => state.writingAt);
   const command = useCommand('Notes');
   return (
     <>
@@ -55,14 +52,6 @@ export function NotesButton() {
         <View ref={anchor} collapsable={false} style={styles.anchor} />
       )}
       {isReading && <NotesPanel anchor={anchor} onClose={() => notes.setReading(false)} />}
-      {writingAt && (
-        <NoteComposer
-          shotId={shotId}
-          {...writingAt}
-          onClose={notes.stopWriting}
-          onAdded={() => notes.read(undefined)}
-        />
-      )}
     </>
   );
 }

@@ -6,13 +6,17 @@ import {
   type StageProgress,
   type Status,
 } from '@pegbar/model';
-import type { ReactNode } from 'react';
+import { useMemo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { FilmBar } from '@/features/reel/film-bar';
+import { filmLaneOf } from '@/features/reel/film-lane';
 import { CARD_GAP } from '@/ui/card-layout';
 import { useLayoutClass } from '@/ui/layout-class';
 import { Text } from '@/ui/text';
 import { colors, radius, space } from '@/ui/tokens';
 import { STATUS_FILLS } from './status-colors';
+
+const STRIP_HEIGHT = 8;
 
 /** Nearest to done first, so that a bar fills from the left. */
 const UNDER_WAY: readonly Status[] = ['inReview', 'retake', 'inProgress'];
@@ -39,6 +43,14 @@ function StageBar({ progress, allFrames }: { progress: StageProgress; allFrames:
       aria-valuetext={`${words} approved`}
       style={styles.stage}
     >
+      <View style={styles.words}>
+        <Text size="small" numberOfLines={1}>
+          {STAGE_NAMES[stage]}
+        </Text>
+        <Text size="small" secondary tabular numberOfLines={1}>
+          {isPhone ? seconds(doneFrames) : words}
+        </Text>
+      </View>
       <View style={styles.bar}>
         {parts.map(([status, count]) => (
           <View
@@ -50,42 +62,44 @@ function StageBar({ progress, allFrames }: { progress: StageProgress; allFrames:
           />
         ))}
       </View>
-      <View style={!isPhone && styles.words}>
-        <Text size="small" strong numberOfLines={1}>
-          {STAGE_NAMES[stage]}
-        </Text>
-        <Text size="small" secondary tabular numberOfLines={1}>
-          {isPhone ? seconds(doneFrames) : words}
-        </Text>
+    </View>
+  );
+}
+
+/** A strip of the shots, over a bar for each stage. It draws the same few views however many shots there are. */
+export function FilmProgress({ shots, leading }: { shots: readonly Shot[]; leading: ReactNode }) {
+  const lane = useMemo(() => filmLaneOf(shots), [shots]);
+  const gap = useLayoutClass() === 'phone' ? space.sm : CARD_GAP;
+  return (
+    <View style={styles.progress}>
+      <View style={styles.film}>
+        {leading && <View style={styles.leading}>{leading}</View>}
+        <View accessible role="img" aria-label="The shots, by length and status" style={styles.strip}>
+          <FilmBar lane={lane} height={STRIP_HEIGHT} />
+        </View>
+      </View>
+      <View role="group" aria-label="Progress by stage" style={[styles.stages, { gap }]}>
+        {progressByStage(shots).map((progress) => (
+          <StageBar key={progress.stage} progress={progress} allFrames={lane.frameCount} />
+        ))}
       </View>
     </View>
   );
 }
 
-/** One bar for each stage, each as long as the film. It draws the same few views however many shots there are. */
-export function FilmProgress({ shots, leading }: { shots: readonly Shot[]; leading: ReactNode }) {
-  const allFrames = shots.reduce((total, { frameCount }) => total + frameCount, 0);
-  const gap = useLayoutClass() === 'phone' ? space.sm : CARD_GAP;
-  return (
-    <View role="group" aria-label="Progress by stage" style={[styles.stages, { gap }]}>
-      {leading && <View style={styles.leading}>{leading}</View>}
-      {progressByStage(shots).map((progress) => (
-        <StageBar key={progress.stage} progress={progress} allFrames={allFrames} />
-      ))}
-    </View>
-  );
-}
-
 const styles = StyleSheet.create({
-  stages: { flexDirection: 'row', alignItems: 'center' },
+  progress: { gap: space.md },
+  film: { flexDirection: 'row', alignItems: 'center', gap: space.md },
   leading: { borderRadius: radius.control, backgroundColor: colors.control },
-  stage: { flex: 1, gap: space.xs + 2 },
+  strip: { flex: 1, height: STRIP_HEIGHT },
+  stages: { flexDirection: 'row', alignItems: 'flex-end' },
+  stage: { flex: 1, gap: space.xs },
   bar: {
     flexDirection: 'row',
-    height: space.sm,
+    height: 2,
     borderRadius: radius.round,
     overflow: 'hidden',
     backgroundColor: colors.border,
   },
-  words: { flexDirection: 'row', gap: space.sm },
+  words: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-between', columnGap: space.xs },
 });

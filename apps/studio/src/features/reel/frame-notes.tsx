@@ -9,6 +9,7 @@ import { shotAddress } from '@/features/editor/shot-address';
 import { Byline } from '@/features/notes/byline';
 import { FrameDrawOvers } from '@/features/notes/frame-draw-overs';
 import { NoteText } from '@/features/notes/note-text';
+import { useAuthorName } from '@/features/notes/use-author-name';
 import { useTeam } from '@/features/production/film-team';
 import { IconButton } from '@/ui/icon-button';
 import { X } from '@/ui/icons';
@@ -19,6 +20,16 @@ import { Touchable } from '@/ui/touchable';
 import { counted } from '@/ui/wording';
 import { useCurrentShot, type Reel, type ShotClip } from './film-lane';
 import { frameOfNote, useOpenNotes, type NoteCounts } from './open-notes';
+
+function LastReply({ replies }: Pick<ShownNote, 'replies'>) {
+  const { author, text } = replies.at(-1)!;
+  return (
+    <Text size="small" secondary numberOfLines={2}>
+      {replies.length > 1 && `${replies.length} replies · `}
+      {useAuthorName(author)}: {text}
+    </Text>
+  );
+}
 
 /** It may cover the very thing that it speaks of, so it can be put away. The editor's panel has the other notes. */
 function NoteCard({ shot, note, others }: { shot: ShotClip; note: ShownNote; others: number }) {
@@ -35,6 +46,7 @@ function NoteCard({ shot, note, others }: { shot: ShotClip; note: ShownNote; oth
       >
         <Byline writing={note} />
         {note.text !== '' && <NoteText text={note.text} team={team} lines={3} />}
+        {note.replies.length > 0 && <LastReply replies={note.replies} />}
         {note.unsent && (
           <Text size="small" color={note.unsent.refusal ? colors.danger : colors.information}>
             {note.unsent.refusal ? 'Not sent' : 'Waiting to send'}
@@ -51,17 +63,11 @@ function NoteCard({ shot, note, others }: { shot: ShotClip; note: ShownNote; oth
   );
 }
 
-function NotesOfShot({
-  player,
-  lane,
-  shot,
-  count,
-  room,
-}: Reel & { shot: ShotClip; count: number; room: Size }) {
+function NotesOfShot({ player, lane, shot, room }: Reel & { shot: ShotClip; room: Size }) {
   const frame = useStore(player.state, (state) =>
     state.isPlaying || state.isWaiting ? undefined : placeAt(lane, state.frame).frame,
   );
-  const notes = useOpenNotes(shot, count).filter((note) => frameOfNote(note, shot) === frame);
+  const notes = useOpenNotes(shot).filter((note) => frameOfNote(note, shot) === frame);
   const newest = notes.at(-1);
   if (frame === undefined || !newest) return null;
   return (
@@ -79,8 +85,7 @@ function NotesOfShot({
 /** The open notes of the frame on which the film has stopped. It lies over the picture, whose `room` it shares. */
 export function FrameNotes({ counts, room, ...reel }: Reel & { counts: NoteCounts; room: Size }) {
   const shot = useCurrentShot(reel);
-  const count = counts.get(shot.id);
-  return count !== undefined && <NotesOfShot key={shot.id} {...reel} {...{ shot, count, room }} />;
+  return counts.has(shot.id) && <NotesOfShot key={shot.id} {...reel} {...{ shot, room }} />;
 }
 
 const styles = StyleSheet.create({

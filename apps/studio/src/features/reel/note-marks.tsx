@@ -10,19 +10,13 @@ import { BLOCK_HEIGHT, POINTS_A_FRAME } from './shot-block';
 const MARK_SIZE = 13;
 
 interface NoteMarksProps extends PlacedClip<ShotClip> {
-  count: number;
   /** Is told the film's frames that have a mark, and gives the way to take them back. */
   onMarks: (frames: readonly number[]) => () => void;
 }
 
 /** A mark over each frame of a shot that has an open note. */
-export const NoteMarks = memo(function NoteMarks({
-  clip: shot,
-  framesBefore,
-  count,
-  onMarks,
-}: NoteMarksProps) {
-  const notes = useOpenNotes(shot, count);
+export const NoteMarks = memo(function NoteMarks({ clip: shot, framesBefore, onMarks }: NoteMarksProps) {
+  const notes = useOpenNotes(shot);
   const frames = useMemo(() => [...new Set(notes.map((note) => frameOfNote(note, shot)))], [notes, shot]);
   useEffect(() => onMarks(frames.map((frame) => framesBefore + frame)), [frames, framesBefore, onMarks]);
   return frames.map((frame) => (

@@ -1,6 +1,7 @@
 import type { NoteCount } from '@pegbar/model';
 import type { ShownNote } from '@pegbar/sync';
 import { useMemo } from 'react';
+import { useNoteChanges } from '@/features/live/film-channel';
 import { useShotNotes } from '@/features/notes/use-shot-notes';
 import { useResource } from '@/features/server-data/resource';
 import type { ShotClip } from './film-lane';
@@ -18,9 +19,9 @@ export function useNoteCounts(filmId: string, notedIds: readonly string[]): Note
   }, [counts, notedIds]);
 }
 
-/** They move with their drawings, so a change to the shot fetches them again, as a new count does. */
-export function useOpenNotes(shot: ShotClip, count: number): readonly ShownNote[] {
-  const notes = useShotNotes(shot.id, `${shot.revision} ${count}`);
+/** They move with their drawings, so a change to the shot fetches them again, as a change to a note does. */
+export function useOpenNotes(shot: ShotClip): readonly ShownNote[] {
+  const notes = useShotNotes(shot.id, `${shot.revision} ${useNoteChanges()}`);
   return useMemo(() => notes.filter(({ resolved }) => !resolved), [notes]);
 }
 

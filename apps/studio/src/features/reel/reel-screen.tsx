@@ -16,7 +16,7 @@ import { colors } from '@/ui/tokens';
 import { filmLaneOf, stopAtFrame, type FramePlace, type ShotClip } from './film-lane';
 import { FrameNotes } from './frame-notes';
 import { useNoteCounts } from './open-notes';
-import { PLAYER_KEYS } from './player-keys';
+import { keysFor, REEL_KEYS } from './player-keys';
 import { PlayerPicture } from './player-picture';
 import { ReelHeader } from './reel-header';
 import { ReelTransport } from './reel-transport';
@@ -41,12 +41,7 @@ function Playing({ title, lane, soundtrack, firstShotId, onBack }: PlayingProps)
   const [noted, setNoted] = useState<FramePlace>();
   const isFocused = useIsFocused();
   const startNote = (on: ReelPlayer) => setNoted(stopAtFrame({ player: on, lane }));
-  useHardwareKeys(({ combo, down }) => {
-    const run = combo === 'c' ? startNote : PLAYER_KEYS[combo];
-    if (!player || !isFocused || !run) return false;
-    if (down) run(player);
-    return true;
-  });
+  useHardwareKeys(keysFor(isFocused ? player : undefined, { ...REEL_KEYS, c: startNote }));
 
   if (!player) return <LoadingState label="Loading the film" />;
   const reel = { player, lane };

@@ -75,7 +75,7 @@ export function ReelTransport({
       <FrameSlider
         label="Film"
         player={player}
-        track={<FilmBar lane={lane} counts={counts} />}
+        track={<FilmBar lane={lane} height={space.md} counts={counts} />}
         style={styles.slider}
       />
     </View>

@@ -67,14 +67,11 @@ export function ShotStrip({ player, lane, counts }: Reel & { counts: NoteCounts 
         {near.map((placed) => (
           <ShotBlock key={placed.clip.id} {...placed} />
         ))}
-        {near.map((placed) => {
-          const count = counts.get(placed.clip.id);
-          return (
-            count !== undefined && (
-              <NoteMarks key={placed.clip.id} {...placed} count={count} onMarks={marks.add} />
-            )
-          );
-        })}
+        {near
+          .filter(({ clip }) => counts.has(clip.id))
+          .map((placed) => (
+            <NoteMarks key={placed.clip.id} {...placed} onMarks={marks.add} />
+          ))}
       </UnderPlayhead>
       <View style={styles.playhead} />
     </DragArea>
