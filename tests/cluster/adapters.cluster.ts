@@ -1,9 +1,9 @@
-import { sql } from 'kysely';
 import { randomBytes } from 'node:crypto';
 import { writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
 import { Readable } from 'node:stream';
 import { buffer } from 'node:stream/consumers';
+import { Client } from 'pg';
 import { afterAll, beforeAll, expect, onTestFinished, test } from 'vitest';
 import { requireShot } from '../../apps/server/src/features/shots/shot-rows.ts';
 import { takeOps } from '../../apps/server/src/features/shots/take-ops.ts';
@@ -64,12 +64,26 @@ test('writes that all collide all end, as if in turn, and each is announced once
 
 test('a write whose failed query was swallowed is not acknowledged, and a lost connection is an outage', async () => {
   const { database } = server.services;
-  await expect(database.write((db) => sql`select 1 / 0`.execute(db).catch(() => 'ignored'))).rejects.toThrow(
-    /abort/i,
+  const twice = { id: 1, secret: '', epoch: '' } as const;
+  const swallowing = database.write((db) =>
+    db
+      .insertInto('installation')
+      .values(twice)
+      .execute()
+      .catch(() => 'ignored'),
   );
-  await expect(
-    database.write((db) => sql`select pg_terminate_backend(pg_backend_pid())`.execute(db)),
-  ).rejects.toThrow(EngineUnavailable);
+  await expect(swallowing).rejects.toThrow(/abort/i);
+
+  const operator = new Client(server.env.PEGBAR_DATABASE_URL);
+  await operator.connect();
+  onTestFinished(() => operator.end());
+  const cutOff = database.write(async (db) => {
+    const { pid } = await db
+      .selectNoFrom(({ fn }) => fn<number>('pg_backend_pid').as('pid'))
+      .executeTakeFirstOrThrow();
+    await operator.query('select pg_terminate_backend($1, 30000)', [pid]);
+  });
+  await expect(cutOff).rejects.toThrow(EngineUnavailable);
   await database.ping();
 });
 
