@@ -1,4 +1,3 @@
-import { loadImage } from '@napi-rs/canvas';
 import type { ShotDocument } from '@pegbar/formats';
 import { readOpenRaster, writeOpenRaster } from '@pegbar/formats/openraster';
 import { readPsd, writePsd } from '@pegbar/formats/psd';
@@ -6,7 +5,7 @@ import { emptyContent, layersIn, type LayerNode } from '@pegbar/model';
 import { bitmapKeysIn, layerSteps, type DrawStep, type Size } from '@pegbar/render';
 import { sceneOf, type LayerSpec } from '@pegbar/render/testing';
 import sharp from 'sharp';
-import { drawWithCanvas } from '../../apps/server/src/features/frames/draw-with-canvas.ts';
+import { Easel } from '../../apps/server/src/features/rendering/painting/easel.ts';
 
 export const FORMATS = {
   psd: { read: readPsd, write: writePsd },
@@ -31,15 +30,14 @@ export function pictureOf(specs: readonly LayerSpec[], size: Size): Picture {
   return { layers, document: { name: 'Shot', ...size, fps: 24, content: emptyContent('film'), readFile } };
 }
 
-/** Straight-alpha RGBA from the server's compositor. */
-async function flatten(document: ShotDocument, steps: readonly DrawStep[], size: Size) {
-  const load = async (key: string) => [key, await loadImage(await document.readFile(key))] as const;
-  const images = new Map(await Promise.all(bitmapKeysIn(steps).map(load)));
-  const canvas = await drawWithCanvas(steps, size, {
-    sizeOf: (key) => images.get(key),
-    decode: async (key) => images.get(key)!,
-  });
-  return canvas.getContext('2d').getImageData(0, 0, size.width, size.height).data;
+/** Straight-alpha RGBA as an export draws it. */
+async function flatten(document: ShotDocument, steps: readonly DrawStep[], { width, height }: Size) {
+  const load = async (key: string) => [key, await document.readFile(key)] as const;
+  const files = new Map(await Promise.all(bitmapKeysIn(steps).map(load)));
+  const picture = { steps, size: { width, height }, transparent: true, encoding: 'rgba' } as const;
+  const outcome = await new Easel().paint({ picture, files });
+  if (!('bytes' in outcome)) throw new Error('The picture was not drawn.', { cause: outcome });
+  return outcome.bytes;
 }
 
 export function rendered({ document, layers }: Picture) {

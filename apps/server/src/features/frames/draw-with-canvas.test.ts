@@ -1,7 +1,6 @@
-import { loadImage } from '@napi-rs/canvas';
 import { placementAt } from '@pegbar/model';
 import { Random, randomKey } from '@pegbar/model/testing';
-import { imageFromPixels, layerSteps, placedSteps } from '@pegbar/render';
+import { bitmapKeysIn, imageFromPixels, layerSteps, placedSteps } from '@pegbar/render';
 import {
   graphics,
   largestDifference,
@@ -11,6 +10,7 @@ import {
   sceneOf,
 } from '@pegbar/render/testing';
 import { expect, test } from 'vitest';
+import { LayerShelf } from '../rendering/painting/layer-shelf.ts';
 import { drawWithCanvas } from './draw-with-canvas.ts';
 
 /** Without groups, the server draws in eight bits. */
@@ -35,13 +35,14 @@ test.each([
     for (let seed = 0; seed < 200; seed++) {
       const { layers, bitmaps } = sceneOf(picked(randomLayers(seed, { resampled })));
       const steps = keyed ? placedSteps(layerSteps(layers), randomPlacement(seed)) : layerSteps(layers);
-      const onServer = await drawWithCanvas(steps, RANDOM_CANVAS, {
-        sizeOf: (key) => bitmaps.get(key),
-        async decode(key) {
-          using image = imageFromPixels(graphics.skia, bitmaps.get(key)!);
-          return await loadImage(await graphics.encodePng(image));
-        },
-      });
+      const files = new Map<string, Uint8Array>();
+      for (const key of bitmapKeysIn(steps)) {
+        using image = imageFromPixels(graphics.skia, bitmaps.get(key)!);
+        files.set(key, await graphics.encodePng(image));
+      }
+      const shelf = new LayerShelf();
+      shelf.stock({ steps, size: RANDOM_CANVAS }, files);
+      const onServer = await drawWithCanvas(steps, RANDOM_CANVAS, shelf);
       const inApp = renderWithSkia(steps, bitmaps, { size: RANDOM_CANVAS });
       expect.soft(largestDifference(onServer.data(), inApp.data), `seed ${seed}`).toBeLessThanOrEqual(3);
     }

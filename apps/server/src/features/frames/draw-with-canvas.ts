@@ -1,10 +1,9 @@
-import { createCanvas, type Canvas, type Image, type SKRSContext2D } from '@napi-rs/canvas';
+import { createCanvas, type Canvas, type SKRSContext2D } from '@napi-rs/canvas';
 import {
   compose,
   drawSteps,
   intersectionOf,
   isWholePixelShift,
-  rectOfSize,
   smoothedRect,
   transformedBounds,
   translation,
@@ -18,7 +17,7 @@ import {
   type Size,
   type StepCanvas,
 } from '@pegbar/render/compositor';
-import { Bitmap, mipmapLevel } from './bitmap.ts';
+import { mipmapLevel, type Bitmap } from './bitmap.ts';
 import { releaseCanvas, releasePixels } from './release.ts';
 
 type ColorType = 'unorm8' | 'float16';
@@ -27,16 +26,16 @@ export interface PlacedBitmap extends Point {
   readonly bitmap: Bitmap;
 }
 
+/** It owns what it decodes. A bitmap may be asked for several times in one picture. */
 export interface CanvasSource {
-  /** A bitmap with no size is left out. */
-  sizeOf(key: string): Size | undefined;
-  decode(key: string): Promise<Image | Bitmap>;
+  sizeOf(key: string): Size;
+  decode(key: string): Promise<Bitmap>;
   /** A part of the bitmap that has all its ink. */
-  inkOf?(key: string): Rect;
+  inkOf(key: string): Rect;
   /** Decodes no more than it must to have that part, and says where it lies. */
-  decodeInk?(key: string): Promise<PlacedBitmap>;
-  /** Told when a bitmap has been drawn, by a source that frees them itself. */
-  drawn?(key: string): void;
+  decodeInk(key: string): Promise<PlacedBitmap>;
+  /** The bitmap may be freed from now on. */
+  drawn(key: string): void;
 }
 
 /** A canvas that lies at `rect` in the frame, and takes the frame's coordinates. */
@@ -84,9 +83,7 @@ export function colorTypeFor(steps: readonly DrawStep[]): ColorType {
 
 /** The whole pixels of the frame that a bitmap's ink can touch. */
 export function inkBoundsOf({ key, transform }: BitmapStep, source: CanvasSource): Rect | undefined {
-  const size = source.sizeOf(key);
-  if (!size) return undefined;
-  const ink = source.inkOf?.(key) ?? rectOfSize(size);
+  const ink = source.inkOf(key);
   const placed = compose(transform, translation(ink.x, ink.y));
   const rect = smoothedRect(ink, placed);
   return rect && transformedBounds(placed, rect);
@@ -123,19 +120,14 @@ export async function drawWithCanvas(
     releaseCanvas(sheet.canvas);
   }
 
-  async function whole(key: string): Promise<PlacedBitmap> {
-    const decoded = await source.decode(key);
-    return { bitmap: decoded instanceof Bitmap ? decoded : new Bitmap(decoded), x: 0, y: 0 };
-  }
-
   async function drawBitmap(step: BitmapStep, mix: Mix) {
     const { key, transform } = step;
     const bounds = boundsOf(step);
     if (!bounds || !intersectionOf(top().rect, bounds)) return;
-    const level = mipmapLevel(source.sizeOf(key)!, transform);
+    const level = mipmapLevel(source.sizeOf(key), transform);
     // Mipmaps are made of the whole bitmap, as the app's are.
-    const ink = level === 0 ? await source.decodeInk?.(key) : undefined;
-    const { bitmap, x, y } = ink ?? (await whole(key));
+    const { bitmap, x, y } =
+      level === 0 ? await source.decodeInk(key) : { bitmap: await source.decode(key), x: 0, y: 0 };
     const placed = compose(transform, translation(x, y));
     const [larger, share] = [Math.floor(level), level % 1];
     if (isWholePixelShift(placed)) {
@@ -151,8 +143,7 @@ export async function drawWithCanvas(
       }
       endGroup();
     }
-    if (source.drawn) source.drawn(key);
-    else bitmap.release();
+    source.drawn(key);
   }
 
   // The compositor cannot wait, so its calls are noted and then made in turn. Each bitmap is thus decoded

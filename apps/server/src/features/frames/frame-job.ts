@@ -40,7 +40,7 @@ function reduced(frame: Canvas, width: number): Canvas {
 const shelf = new LayerShelf();
 
 async function fileOf(job: FrameJob): Promise<Uint8Array> {
-  shelf.stock({ picture: { ...job, encoding: 'png' }, files: job.files });
+  shelf.stock(job, job.files);
   const frame = await drawWithCanvas(job.steps, job.size, shelf);
   const canvas = reduced(frame, job.widthPx);
   if (!job.transparent) addPaper(canvas);

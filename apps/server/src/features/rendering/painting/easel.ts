@@ -47,7 +47,7 @@ export class Easel {
 
   async paint(job: PaintJob): Promise<PaintOutcome> {
     try {
-      this.#shelf.stock(job);
+      this.#shelf.stock(job.picture, job.files);
       return { bytes: this.#finished(await this.#draw(job.picture), job.picture) };
     } catch (error) {
       return error instanceof DamagedFile ? { damagedKey: error.key } : { error: error as Error };

@@ -3,7 +3,7 @@ import type { CanvasSource } from '../../frames/draw-with-canvas.ts';
 import { noteGarbage } from '../../frames/release.ts';
 import { bytesOf } from '../../frames/bitmap.ts';
 import { LayerFile } from './layer-file.ts';
-import type { PaintJob } from './picture.ts';
+import type { PaintJob, Picture } from './picture.ts';
 
 /** For decoded layers beside the largest one. A frame that is larger gets its own size. */
 const ROOM_BYTES = 24 * 2 ** 20;
@@ -17,7 +17,7 @@ export class LayerShelf implements CanvasSource {
   #takenBytes = 0;
   #roomBytes = 0;
 
-  stock({ picture, files }: PaintJob): void {
+  stock(picture: Pick<Picture, 'steps' | 'size'>, files: PaintJob['files']): void {
     const keys = new Set(bitmapKeysIn(picture.steps));
     this.keepOnly(keys);
     for (const [key, bytes] of files)
