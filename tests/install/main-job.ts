@@ -1,7 +1,10 @@
+import type { ImportedShots } from '@pegbar/model';
 import { expect, type Page } from '@playwright/test';
 import { dirname, join } from 'node:path';
 import sharp from 'sharp';
 import { findFfmpeg } from '../../bin/launcher/ffmpeg.mjs';
+import { apiOf } from '../browser/support/api.ts';
+import { skipGestureHint } from '../browser/support/gesture-hint.ts';
 import { InputClock } from '../browser/support/input-clock.ts';
 import { line } from '../browser/support/paths.ts';
 import { Pen } from '../browser/support/pen.ts';
@@ -17,6 +20,7 @@ const ROWS = [200, 500];
 /** Signs in at `url`, makes a film and a shot, and draws two drawings, on twos. Gives their ids. */
 export async function animate(page: Page, server: ServerProcess, url: string) {
   const idInAddress = () => new URL(page.url()).pathname.split('/').at(-1)!;
+  await skipGestureHint(page.context());
   await signIn(page, server, ARTIST, `${url}/`);
   await createFilm(page, 'Pilot');
   const filmId = idInAddress();
@@ -60,6 +64,9 @@ export async function deliver(
   const imported = await pegbar('import', 'second.psd', '--film', filmId);
   await pegbar('export', '--shot', imported, '--out', 'second.png');
   expect(await colorsIn(join(installed.folder, 'second.png'))).toEqual([PAPER, INK]);
+
+  const sample = await (await apiOf(server, ARTIST)).json<ImportedShots>('POST', '/films/sample');
+  expect(sample.shots).toHaveLength(3);
 
   await pegbar('backup', 'studio.tar', ...data);
   await pegbar('restore', 'studio.tar', '--data', 'restored');

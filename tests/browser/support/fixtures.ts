@@ -6,6 +6,7 @@ import {
   type Page,
 } from '@playwright/test';
 import { Fingers } from './fingers.ts';
+import { skipGestureHint } from './gesture-hint.ts';
 import { InputClock } from './input-clock.ts';
 import { Pen } from './pen.ts';
 import { ServerProcess } from './server-process.ts';
@@ -19,6 +20,8 @@ export interface Device {
 interface Fixtures {
   /** `PEGBAR_*` variables for the server: `test.use({ serverSettings: { … } })`. */
   serverSettings: Record<string, string>;
+  /** The hint of a device's first visit to the editor. It lies over the paper, so most tests do without. */
+  showsGestureHint: boolean;
   /** This test's own server. Relative addresses go to it. */
   server: ServerProcess;
   /** Any that is still listed when the test ends fails it. */
@@ -43,6 +46,7 @@ function collectErrors(context: BrowserContext, errors: Error[]): BrowserContext
 
 export const test = base.extend<Fixtures>({
   serverSettings: [{}, { option: true }],
+  showsGestureHint: [false, { option: true }],
 
   server: async ({ serverSettings }, provide, testInfo) => {
     const server = await ServerProcess.create(serverSettings);
@@ -66,17 +70,21 @@ export const test = base.extend<Fixtures>({
       'Uncaught errors in the page',
     ).toEqual([]);
   },
-  context: ({ context, pageErrors }, provide) => provide(collectErrors(context, pageErrors)),
+  context: async ({ context, pageErrors, showsGestureHint }, provide) => {
+ if (!showsGestureHint) await skipGestureHint(context);
+ await provide(collectErrors(context, pageErrors));
+ },
 
   device: async ({ page }, provide) => provide(await deviceOf(page)),
   pen: ({ device }, provide) => provide(device.pen),
   fingers: ({ device }, provide) => provide(device.fingers),
 
-  openDevice: async ({ browser, pageErrors }, provide) => {
+  openDevice: async ({ browser, pageErrors, showsGestureHint }, provide) => {
     const contexts: BrowserContext[] = [];
     await provide(async (options) => {
       const context = collectErrors(await browser.newContext(options), pageErrors);
       contexts.push(context);
+      if (!showsGestureHint) await skipGestureHint(context);
       return deviceOf(await context.newPage());
     });
     await Promise.all(contexts.map((context) => context.close()));

@@ -2,6 +2,7 @@ import { FILM_FILE, SHOT_FILE } from '@pegbar/formats/shot-folder';
 import { importedContentSchema, importedShotsSchema, LIMITS, nameSchema } from '@pegbar/model';
 import { randomUUID } from 'node:crypto';
 import { readFile } from 'node:fs/promises';
+import { createRequire } from 'node:module';
 import { basename, join } from 'node:path';
 import pLimit from 'p-limit';
 import { z } from 'zod';
@@ -27,6 +28,8 @@ import { FORM_TYPE, takeUploads, type Upload } from './uploads.ts';
 const READERS_AT_ONCE = 2;
 const bodyLimit = LIMITS.importedFileBytes;
 const consumes = [FORM_TYPE];
+/** `npm run sample` draws it. Named in this way, it goes into the packed server too. */
+const sampleFilm = () => createRequire(import.meta.url).resolve('./sample-film.pegbar');
 
 const querystring = z.object({
   name: nameSchema.optional().meta({ description: 'For a shot that has none, in place of its file’s.' }),
@@ -84,6 +87,17 @@ export function importRoutes(app: Routes, services: Services): void {
 
   const living = (filmId: string) => (db: Queries) => requireLivingFilm(db, filmId).then(() => filmId);
 
+  async function addFilm(upload: Upload, userId: string, options: Pick<ReaderTask, 'name' | 'panels'> = {}) {
+        const filmId = randomUUID();
+        const staged = await read(upload, { ...options, filmId });
+        const { name, ...first } = staged.shots[0]!;
+        const { title, width, height } = staged.film ?? { ...first, title: options.name ?? name };
+        const edit = editBy(userId);
+        const create = async (db: Queries) =>
+          (await createFilm(db, edit.userId, { title, width, height }, edit.at, filmId)).id;
+        return keep(upload, staged, create, (db) => addShots(db, contents, filmId, staged, edit));
+  }
+
   app.post(
     '/films/import',
     {
@@ -96,17 +110,16 @@ export function importRoutes(app: Routes, services: Services): void {
         response: { 201: importedShotsSchema },
       },
     },
-    (request, reply) =>
-      answer(request, reply.code(201), async (upload) => {
-        const filmId = randomUUID();
-        const staged = await read(upload, { ...request.query, filmId });
-        const { name, ...first } = staged.shots[0]!;
-        const { title, width, height } = staged.film ?? { ...first, title: request.query.name ?? name };
-        const edit = editBy(callerOf(request).id);
-        const create = async (db: Queries) =>
-          (await createFilm(db, edit.userId, { title, width, height }, edit.at, filmId)).id;
-        return keep(upload, staged, create, (db) => addShots(db, contents, filmId, staged, edit));
-      }),
+    (request, reply) => answer(request, reply.code(201), (upload) => addFilm(upload, callerOf(request).id, request.query)),
+  );
+
+  app.post(
+    '/films/sample',
+    {
+      config: { access: 'signed-in' },
+      schema: { summary: 'Create a film of one’s own from the sample film', response: { 201: importedShotsSchema } },
+    },
+    (request, reply) => answer(request, reply.code(201), (upload) => addFilm(upload, callerOf(request).id), sampleFilm()),
   );
 
   app.post(

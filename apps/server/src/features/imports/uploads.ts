@@ -2,7 +2,7 @@ import { FormatError } from '@pegbar/formats';
 import { IMPORT_LINES_TYPE, type ImportLine, type ImportProgress } from '@pegbar/model';
 import type { FastifyReply, FastifyRequest } from 'fastify';
 import { mkdtemp, rm } from 'node:fs/promises';
-import { join } from 'node:path';
+import { basename, dirname, join } from 'node:path';
 import { PassThrough } from 'node:stream';
 import type { Routes } from '../../platform/http/create-http-app.ts';
 import { problemFor } from '../../platform/http/error-answers.ts';
@@ -34,6 +34,8 @@ export type AnswerUpload = <Result>(
   request: FastifyRequest,
   reply: FastifyReply,
   work: (upload: Upload) => Promise<Result>,
+  /** A file of the server's own, which stands for the request's. */
+  ownFile?: string,
 ) => Promise<Result>;
 
 /** Starts an answer in lines, whose status can no longer tell of a failure. */
@@ -60,6 +62,7 @@ export function takeUploads(app: Routes, services: Services): AnswerUpload {
     request: FastifyRequest,
     reply: FastifyReply,
     work: (upload: Upload) => Promise<Result>,
+    ownFile?: string,
   ) => {
     const userId = callerOf(request).id;
     if (underWay.filter((id) => id === userId).length >= MOST_OF_ONE_PERSON) {
@@ -77,8 +80,8 @@ export function takeUploads(app: Routes, services: Services): AnswerUpload {
     let endLines: ReturnType<typeof answerInLines> | undefined;
 
     async function run(scratch: string): Promise<Result> {
-      const folder = join(scratch, 'files');
-      const names = await receiveFiles(request.raw, folder, request.routeOptions.bodyLimit, signal);
+      const folder = ownFile ? dirname(ownFile) : join(scratch, 'files');
+      const names = ownFile ? [basename(ownFile)] : await receiveFiles(request.raw, folder, request.routeOptions.bodyLimit, signal);
       const requireStillWanted = () => admitRequest(services, request).then(() => signal.throwIfAborted());
       await requireStillWanted();
       if (names.length === 0) throw fieldProblem(400, 'file', 'Send at least one file.');

@@ -2,6 +2,7 @@ import { GONE } from '@pegbar/sync';
 import { router } from 'expo-router';
 import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
+import { GestureHint } from '@/features/first-visit/gesture-hint';
 import { ClaimNotice } from '@/features/live/claim-notice';
 import { LockNotice } from '@/features/locks/lock-notice';
 import { StrandedNotice } from '@/features/saving/stranded-notice';
@@ -29,6 +30,7 @@ export function ShotNotices() {
           <Button label="Go to Films" onPress={() => router.dismissTo('/')} />
         </Notice>
       )}
+      <GestureHint style={styles.notice} />
     </View>
   );
 }

@@ -3,6 +3,7 @@ import { router } from 'expo-router';
 import { useState } from 'react';
 import { AccountButton } from '@/features/account/account-button';
 import { NameOffer } from '@/features/account/name-offer';
+import { SampleFilmButton } from '@/features/first-visit/sample-film-button';
 import { ImportShotsButton } from '@/features/import/import-shots-button';
 import { InboxButton } from '@/features/inbox/inbox-button';
 import { MyShots } from '@/features/production/my-shots';
@@ -74,6 +75,7 @@ export function FilmsScreen() {
               message="A film holds your shots and your team. Give it a title, add a shot, and start drawing."
             >
               {newFilm}
+              <SampleFilmButton />
             </EmptyState>
           )
         }

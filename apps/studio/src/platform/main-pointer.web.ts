@@ -1,0 +1,1 @@
+export const isTouchDevice = (): boolean => matchMedia('(pointer: coarse)').matches;
