@@ -15,6 +15,13 @@ import { runTests } from './tasks/test.mjs';
 // npm moves to the root before it runs a script, but paths in the arguments start where the user was.
 const cwd = process.env.INIT_CWD ?? process.cwd();
 
+async function runWithBrowser(script, args) {
+  const tools = await prepareCheckout();
+  await ensureChromium(process.env);
+  await prepareWebApp(tools);
+  return run(tools.node(join(ROOT, script), ...args), { cwd });
+}
+
 const TASKS = {
   start: (args) => runPegbar(['serve', ...args], cwd),
   dev: (args) => develop(args, cwd),
@@ -24,12 +31,9 @@ const TASKS = {
   prepare: preparePackage,
   prove: runProofs,
   format: async () => run((await prepareCheckout()).tool('prettier', '--write', '--log-level=warn', '.')),
-  bench: async (args) => {
-    const tools = await prepareCheckout();
-    await ensureChromium(process.env);
-    await prepareWebApp(tools);
-    return run(tools.node(join(ROOT, 'bench/main.ts'), ...args), { cwd });
-  },
+  bench: (args) => runWithBrowser('bench/main.ts', args),
+  sample: async () => run((await prepareCheckout()).node(join(ROOT, 'sample-film/draw-film.ts'))),
+  pictures: (args) => runWithBrowser('sample-film/readme-pictures.ts', args),
 };
 
 const [name, ...args] = process.argv.slice(2);

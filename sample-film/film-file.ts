@@ -55,7 +55,11 @@ export function placed({ png, transform }: Picture, [x, y]: Spot, scale = 1): Pi
 const nameOf = (bytes: NodeJS.ArrayBufferView) => createHash('sha1').update(bytes).digest('hex').slice(0, 8);
 
 /** The bytes of a `.pegbar` file. Files are named by their content, so each is stored once. */
-export function packFilm(facts: { title: string; width: number; height: number }, sound: Float32Array, shots: readonly Shot[]): Uint8Array {
+export function packFilm(
+  facts: { title: string; width: number; height: number },
+  sound: Float32Array,
+  shots: readonly Shot[],
+): Uint8Array {
   const files: Zippable = {};
   function stored(_key: string, value: unknown): unknown {
     if (value instanceof Float32Array) {

@@ -24,14 +24,30 @@ async function exportGif(scratch: string): Promise<void> {
   files['film.json'] = Buffer.from(JSON.stringify({ ...film, width: 512, height: 288 }));
   const small = join(scratch, 'small.pegbar');
   await writeFile(small, zipSync(files));
-  const render = [SERVER_MAIN, 'render', small, '--frames', '145-264', '--out', join(PICTURES, 'night-light.gif')];
-  execFileSync(process.execPath, render, { stdio: 'inherit', env: { ...process.env, PEGBAR_FFMPEG: findFfmpeg(process.env) } });
+  const render = [
+    SERVER_MAIN,
+    'render',
+    small,
+    '--frames',
+    '145-264',
+    '--out',
+    join(PICTURES, 'night-light.gif'),
+  ];
+  execFileSync(process.execPath, render, {
+    stdio: 'inherit',
+    env: { ...process.env, PEGBAR_FFMPEG: findFfmpeg(process.env) },
+  });
 }
 
 async function photographEditor(server: ServerProcess): Promise<void> {
   const { shots } = await (await apiOf(server, EMAIL)).json<ImportedShots>('POST', '/films/sample');
   await using browser = await chromium.launch(config.use?.launchOptions);
-  const page = await browser.newPage({ viewport: { width: 1366, height: 960 }, hasTouch: true, serviceWorkers: 'block', deviceScaleFactor: 1.5 });
+  const page = await browser.newPage({
+    viewport: { width: 1366, height: 960 },
+    hasTouch: true,
+    serviceWorkers: 'block',
+    deviceScaleFactor: 1.5,
+  });
   await skipGestureHint(page.context());
   await signIn(page, server, EMAIL, `${server.url}/shot/${shots[0]!.id}`);
   await page.locator('[data-frame]').waitFor({ state: 'attached' });

@@ -52,7 +52,9 @@ export class Cel {
   /** Twice over, as a searching hand does. */
   sketch(path: Outline): void {
     for (const pass of [0, 1]) {
-      const loose = path.map((spot, i) => plus(spot, [3 * Math.sin(i / 7 + 2 * pass), 3 * Math.cos(i / 9 + 4 * pass)]));
+      const loose = path.map((spot, i) =>
+        plus(spot, [3 * Math.sin(i / 7 + 2 * pass), 3 * Math.cos(i / 9 + 4 * pass)]),
+      );
       this.rough.stroke(loose, '#3D8BFD', { brush: 'Pencil', width: 4 - pass });
     }
   }
@@ -63,7 +65,13 @@ export class Cel {
     return [
       ...(withRough ? [{ name: 'Rough', visible: false, ...rough }] : []),
       { name: 'Colour', ...(await this.colour.picture(16)) },
-      { name: 'Shade', clipped: true, blendMode: 'multiply', opacity: 0.45, ...(await this.shade.picture(16)) },
+      {
+        name: 'Shade',
+        clipped: true,
+        blendMode: 'multiply',
+        opacity: 0.45,
+        ...(await this.shade.picture(16)),
+      },
       { name: 'Line', ...(await this.line.picture(16)) },
     ];
   }

@@ -17,7 +17,11 @@ async function paintGlow() {
 
 const glow = await paintGlow();
 
-export const glowAt = (spot: Spot, scale: number) => ({ name: 'Glow', blendMode: 'screen' as const, ...placed(glow, spot, scale) });
+export const glowAt = (spot: Spot, scale: number) => ({
+  name: 'Glow',
+  blendMode: 'screen' as const,
+  ...placed(glow, spot, scale),
+});
 
 /** A wing beat on the spot, in the middle of the frame. */
 export function fireflyCycle(scale: number): Promise<Drawing[]> {
@@ -25,7 +29,9 @@ export function fireflyCycle(scale: number): Promise<Drawing[]> {
     const sheet = new Sheet(AROUND_ORIGIN);
     const sized = (outline: Spot[]) => outline.map(([x, y]): Spot => [x * scale, y * scale]);
     const paintWing = (degrees: number) =>
-      sheet.fill(sized(oval(towards([8, -7], degrees, 14), 14, 6.5, degrees)), PALETTE.White, { alpha: 0.75 });
+      sheet.fill(sized(oval(towards([8, -7], degrees, 14), 14, 6.5, degrees)), PALETTE.White, {
+        alpha: 0.75,
+      });
     paintWing(wing + 34);
     sheet.fill(sized(oval([-3, 2], 13, 10.5, -22)), PALETTE.Light);
     sheet.fill(sized(oval([-5, 3], 8, 6.5, -22)), PALETTE.White);

@@ -1,7 +1,22 @@
 import type { Layer } from '../film-file.ts';
 import { Cel } from './cel.ts';
 import { SITTING, type Pose } from './frog-pose.ts';
-import { along, bearing, between, blob, curve, joint, oval, plus, spots, times, towards, tube, turned, type Spot } from './geometry.ts';
+import {
+  along,
+  bearing,
+  between,
+  blob,
+  curve,
+  joint,
+  oval,
+  plus,
+  spots,
+  times,
+  towards,
+  tube,
+  turned,
+  type Spot,
+} from './geometry.ts';
 import { PALETTE } from './palette.ts';
 
 const BODY = spots('-34,-70 20,-78 68,-62 93,-26 88,14 80,50 42,80 -30,82 -76,56 -82,6 -66,-42');
@@ -43,7 +58,10 @@ type Rig = ReturnType<typeof rigOf>;
 
 function digits(from: Spot, degrees: number, length: number, spread: number, scale: number): Spot[][] {
   return [-spread, 0, spread].map((turn) =>
-    tube(curve([from, towards(from, degrees + turn, length * scale)]), [6, 4, 5.5].map((radius) => radius * scale)),
+    tube(
+      curve([from, towards(from, degrees + turn, length * scale)]),
+      [6, 4, 5.5].map((radius) => radius * scale),
+    ),
   );
 }
 
@@ -52,11 +70,15 @@ function paintLeg(cel: Cel, { legs, at }: Pose, { onBody, onGround, scale }: Rig
   const ankle = (legs === 'planted' ? onGround : onBody)(ANKLES[legs][side]!);
   const isPushing = legs === 'planted' && at[1] < -30;
   const isBentLeft = !side && !isPushing && (legs === 'planted' || legs === 'tucked');
-  const knee = isPushing || legs === 'trailing' || legs === 'reaching'
+  const knee =
+    isPushing || legs === 'trailing' || legs === 'reaching'
       ? joint(hip, ankle, 52 * scale, -1)
       : plus(between(hip, ankle, 0.5), times([isBentLeft ? -34 : 42, -30], scale));
   const sized = (radii: number[]) => radii.map((radius) => radius * scale);
-  const [thigh, shin] = [tube(curve([hip, knee]), sized([23, 23, 15])), tube(curve([knee, ankle]), sized([15, 13, 7]))];
+  const [thigh, shin] = [
+    tube(curve([hip, knee]), sized([23, 23, 15])),
+    tube(curve([knee, ankle]), sized([15, 13, 7])),
+  ];
   const foot = digits(ankle, TOES[legs][side]!, 38, 20, scale);
   if (legs === 'planted' && !isPushing) {
     const haunch = tube(curve([between(hip, ankle, 0.35), knee]), sized([20, 24, 19]));
@@ -81,13 +103,19 @@ function paintArm(cel: Cel, { arms, legs }: Pose, { onBody, onGround, scale }: R
 }
 
 function paintScarfEnds(cel: Cel, { scarf: [degrees, curl] }: Pose, { onBody, scale }: Rig): void {
-  for (const [length, turn] of [[78, -20], [104, 6]] as const) {
+  for (const [length, turn] of [
+    [78, -20],
+    [104, 6],
+  ] as const) {
     let spot = onBody([-80, -8]);
     const spine = along(16, (share) => {
       const heading = degrees + turn + curl * share + 16 * Math.sin(7 * share + degrees / 12);
       return (spot = towards(spot, heading, (length * scale) / 16));
     });
-    const end = tube(spine, [7, 12, 14, 11, 1].map((radius) => radius * scale));
+    const end = tube(
+      spine,
+      [7, 12, 14, 11, 1].map((radius) => radius * scale),
+    );
     cel.part([end], PALETTE.Scarf, turn < 0 ? 1.2 : 0.4);
   }
 }
@@ -96,7 +124,8 @@ function paintEye(cel: Cel, { lids, look, eyeSize }: Pose, { body }: Rig, side: 
   const { centre, radius } = EYES[side];
   const [r, lid] = [(radius - 9) * eyeSize, lids[side]];
   const near = (x: number, y: number) => plus(centre, [2 + x * r, y * r]);
-  const across = (edges: number, middle: number) => body(curve([near(-1, edges), near(0, middle), near(1, edges)]));
+  const across = (edges: number, middle: number) =>
+    body(curve([near(-1, edges), near(0, middle), near(1, edges)]));
   if (lid === 'glad') return cel.ink(across(0.3, -0.35), 1.3);
   if (lid === 1) return cel.ink(across(0, 0.45), 1.3);
 
@@ -130,7 +159,11 @@ function paintMouth(cel: Cel, { mouth, tongue }: Pose, { body, onBody, onGround,
   if (!tongue) return;
   const [root, tip] = [onBody([38, -20]), onGround(tongue)];
   const sag = plus(between(root, tip, 0.5), [0, Math.max(0, 24 * scale - (tip[0] - root[0]) / 22)]);
-  cel.part([tube(curve([root, sag, tip]), [8 * scale, 4 * scale, 4.5 * scale]), oval(tip, 12 * scale)], PALETTE.Blush, 0.2);
+  cel.part(
+    [tube(curve([root, sag, tip]), [8 * scale, 4 * scale, 4.5 * scale]), oval(tip, 12 * scale)],
+    PALETTE.Blush,
+    0.2,
+  );
 }
 
 function paintBody(cel: Cel, pose: Pose, { body, scale }: Rig): void {
@@ -138,21 +171,39 @@ function paintBody(cel: Cel, pose: Pose, { body, scale }: Rig): void {
   const bumps = EYES.map(({ centre, radius }) => body(oval(centre, radius * pose.eyeSize)));
   const cheeks = pose.mouth === 'full' ? [body(oval([80, -30], 25, 22))] : [];
   cel.part([outline, ...bumps, ...cheeks], pose.isLit ? '#D3EC6C' : PALETTE.Frog, pose.isLit ? 0.5 : 1);
-  const mark = (shape: Spot[], hex: string) => cel.colour.within(outline, () => cel.colour.fill(body(shape), hex));
+  const mark = (shape: Spot[], hex: string) =>
+    cel.colour.within(outline, () => cel.colour.fill(body(shape), hex));
   mark(oval([34, 48], 52, 46), pose.isLit ? PALETTE.Light : PALETTE.Belly);
   if (pose.isLit) mark(oval([30, 50], 32, 26), PALETTE.White);
-  for (const spot of [oval([-56, -42], 8, 6, -40), oval([-66, -24], 4.5), oval([-44, -56], 4)]) mark(spot, PALETTE.Spots);
+  for (const spot of [oval([-56, -42], 8, 6, -40), oval([-66, -24], 4.5), oval([-44, -56], 4)])
+    mark(spot, PALETTE.Spots);
   mark(oval([-26, -32], pose.mouth === 'full' ? 17 : 13, pose.mouth === 'full' ? 12 : 8), PALETTE.Blush);
   for (const x of [28, 42]) cel.line.fill(body(oval([x, -50], 2.5 / Math.sqrt(scale))), PALETTE.Line);
-  for (const shape of [outline, ...bumps, body(curve(spots('24,-112 40,-20 26,90'))), body(curve(spots('-86,-44 20,-28 100,-42')))]) cel.sketch(shape);
+  for (const shape of [
+    outline,
+    ...bumps,
+    body(curve(spots('24,-112 40,-20 26,90'))),
+    body(curve(spots('-86,-44 20,-28 100,-42'))),
+  ])
+    cel.sketch(shape);
 }
 
 /** Paints the frog in a pose, with `ground` under the place where it sits. */
-export function paintFrog(change: Partial<Pose>, ground: Spot, scale: number, withRough: boolean): Promise<Layer[]> {
+export function paintFrog(
+  change: Partial<Pose>,
+  ground: Spot,
+  scale: number,
+  withRough: boolean,
+): Promise<Layer[]> {
   const pose = { ...SITTING, ...change };
   const rig = rigOf(pose, ground, scale);
   const [x, y] = plus(rig.onBody([0, 0]), times([-240, -230], scale)).map(Math.round) as [number, number];
-  const area = { x, y, width: Math.round((pose.tongue ? 640 : 480) * scale), height: Math.round(480 * scale) };
+  const area = {
+    x,
+    y,
+    width: Math.round((pose.tongue ? 640 : 480) * scale),
+    height: Math.round(480 * scale),
+  };
   const cel = new Cel(area, 4.2 * scale ** 0.7, times([15, -13], scale));
   const isLeaning = pose.arms === 'down' && pose.legs === 'planted';
 

@@ -12,7 +12,8 @@ export function turned([x, y]: Spot, degrees: number): Spot {
   return [x * cos - y * sin, x * sin + y * cos];
 }
 
-export const towards = (from: Spot, degrees: number, length: number) => plus(from, turned([length, 0], degrees));
+export const towards = (from: Spot, degrees: number, length: number) =>
+  plus(from, turned([length, 0], degrees));
 
 /** Each gets its share of the way, from 0 to 1, and its index. */
 export function along<Item>(count: number, make: (share: number, index: number) => Item): Item[] {

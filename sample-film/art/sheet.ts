@@ -1,5 +1,13 @@
 import type { Brush } from '@pegbar/model';
-import { areAllZero, BLEND_OF_INK_MODE, BUILT_IN_BRUSHES, createStrokeEngine, pixelWords, trim, type InkMode } from '@pegbar/paint';
+import {
+  areAllZero,
+  BLEND_OF_INK_MODE,
+  BUILT_IN_BRUSHES,
+  createStrokeEngine,
+  pixelWords,
+  trim,
+  type InkMode,
+} from '@pegbar/paint';
 import { rectOfSize, type Rect } from '@pegbar/render';
 import { graphics } from '@pegbar/render/testing';
 import type { SkPath } from '@shopify/react-native-skia';
@@ -51,12 +59,23 @@ export class Sheet {
     this.#canvas.translate(-area.x, -area.y);
   }
 
-  stroke(path: readonly Spot[], hex: string, { brush: name, width, pressure = taper, alpha = 1, mode = 'paint' }: Hand): void {
+  stroke(
+    path: readonly Spot[],
+    hex: string,
+    { brush: name, width, pressure = taper, alpha = 1, mode = 'paint' }: Hand,
+  ): void {
     const preset = BUILT_IN_BRUSHES.find((each) => each.name === name)!.brush;
     const brush: Brush = { ...preset, width: Math.max(1, Math.round(width)), smoothing: 0 };
     const stroke = engine.begin({ brush, color: { hex, alpha }, mode, seed: ++this.#strokes }, this.#area);
     stroke.add(
-      path.map(([x, y], i) => ({ x, y, pressure: pressure(path.length > 1 ? i / (path.length - 1) : 0.5, i), tiltX: 0, tiltY: 0, timeMs: 8 * i })),
+      path.map(([x, y], i) => ({
+        x,
+        y,
+        pressure: pressure(path.length > 1 ? i / (path.length - 1) : 0.5, i),
+        tiltX: 0,
+        tiltY: 0,
+        timeMs: 8 * i,
+      })),
     );
     stroke.end();
     stroke.drawSparsely(this.#canvas);
@@ -93,7 +112,9 @@ export class Sheet {
     this.#surface.dispose();
     const fewer = colours === 'all' ? { adaptiveFiltering: true } : { palette: true, colours, dither: 0 };
     return {
-      png: await sharp(whole).png({ compressionLevel: 9, ...fewer }).toBuffer(),
+      png: await sharp(whole)
+        .png({ compressionLevel: 9, ...fewer })
+        .toBuffer(),
       transform: [scale, 0, 0, scale, scale * (this.#area.x + crop.x), scale * (this.#area.y + crop.y)],
     };
   }

@@ -7,7 +7,12 @@ import { paintPond } from '../art/pond.ts';
 import type { Drawing, Keys, Layer, Sequence } from '../film-file.ts';
 
 const [dusk, night, hills, bank, pond, tint] = await Promise.all([
-  paintDusk(), paintNight(), paintHills(), paintBank(), paintPond(), paintNightTint(),
+  paintDusk(),
+  paintNight(),
+  paintHills(),
+  paintBank(),
+  paintPond(),
+  paintNightTint(),
 ]);
 
 export function still(name: string, frames: number, layers: readonly Layer[], parallax = 1): Sequence {
@@ -31,7 +36,12 @@ export function scenery(frames: number, hour: 'dusk' | 'night'): Sequence[] {
  * Exposes poses as a timesheet lists them: "sit:6 blink:2 sit:8". A pose that comes again is a linked drawing, and
  * one with a star is a key.
  */
-export async function expose(timesheet: string, poses: Record<string, Partial<Pose>>, ground: Spot, scale: number): Promise<Drawing[]> {
+export async function expose(
+  timesheet: string,
+  poses: Record<string, Partial<Pose>>,
+  ground: Spot,
+  scale: number,
+): Promise<Drawing[]> {
   const painted = new Map<string, Layer[]>();
   const drawings: Drawing[] = [];
   for (const entry of timesheet.split(' ')) {

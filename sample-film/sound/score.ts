@@ -15,11 +15,31 @@ function glide(frames: number, hertz: (share: number) => number, loudness: (shar
 }
 
 const EFFECTS = {
-  Hop: glide(6, (t) => 170 + 420 * t + 30 * Math.sin(34 * t), (t) => 0.22 * (1 - t)),
-  Plop: glide(3, (t) => 330 * 3 ** t, (t) => 0.26 * (1 - t) ** 2),
-  Tongue: glide(5, (t) => 400 + 1_300 * Math.sin(Math.PI * t), (t) => 0.16 * Math.sin(Math.PI * t)),
-  Gulp: glide(5, (t) => 130 + 900 * (t - 0.6) ** 2, (t) => 0.32 * Math.abs(Math.sin(2 * Math.PI * t))),
-  Hiccup: glide(3, (t) => 420 + 900 * t ** 2, (t) => 0.28 * Math.sin(Math.PI * t)),
+  Hop: glide(
+    6,
+    (t) => 170 + 420 * t + 30 * Math.sin(34 * t),
+    (t) => 0.22 * (1 - t),
+  ),
+  Plop: glide(
+    3,
+    (t) => 330 * 3 ** t,
+    (t) => 0.26 * (1 - t) ** 2,
+  ),
+  Tongue: glide(
+    5,
+    (t) => 400 + 1_300 * Math.sin(Math.PI * t),
+    (t) => 0.16 * Math.sin(Math.PI * t),
+  ),
+  Gulp: glide(
+    5,
+    (t) => 130 + 900 * (t - 0.6) ** 2,
+    (t) => 0.32 * Math.abs(Math.sin(2 * Math.PI * t)),
+  ),
+  Hiccup: glide(
+    3,
+    (t) => 420 + 900 * t ** 2,
+    (t) => 0.28 * Math.sin(Math.PI * t),
+  ),
 };
 
 /** By the frames of the film, as the tune is. */
@@ -48,8 +68,22 @@ export function playSoundtrack(frames: number): Float32Array {
   }
   for (const [frame, midi] of TUNE) {
     // A thumb piano: a round tone, and a high one that dies at once.
-    play(frame, glide(22, () => hertzOf(midi), (t) => 0.15 * Math.exp(-4.5 * t) * (1 - t)));
-    play(frame, glide(2, () => 4 * hertzOf(midi), (t) => 0.025 * (1 - t) ** 3));
+    play(
+      frame,
+      glide(
+        22,
+        () => hertzOf(midi),
+        (t) => 0.15 * Math.exp(-4.5 * t) * (1 - t),
+      ),
+    );
+    play(
+      frame,
+      glide(
+        2,
+        () => 4 * hertzOf(midi),
+        (t) => 0.025 * (1 - t) ** 3,
+      ),
+    );
   }
   for (const [name, sound] of Object.entries(EFFECTS)) {
     for (const frame of CUES[name as keyof typeof EFFECTS]) play(frame, sound);

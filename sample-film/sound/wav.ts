@@ -8,7 +8,15 @@ function wavOf(samples: Float32Array): Buffer {
   wav.write('RIFF....WAVEfmt ');
   wav.write('data', 36);
   const [pcmInMono, sixteenBits] = [0x1_0001, 0x10_0002];
-  const fields = { 4: wav.length - 8, 16: 16, 20: pcmInMono, 24: SAMPLE_RATE, 28: 2 * SAMPLE_RATE, 32: sixteenBits, 40: 2 * samples.length };
+  const fields = {
+    4: wav.length - 8,
+    16: 16,
+    20: pcmInMono,
+    24: SAMPLE_RATE,
+    28: 2 * SAMPLE_RATE,
+    32: sixteenBits,
+    40: 2 * samples.length,
+  };
   for (const [at, value] of Object.entries(fields)) wav.writeUInt32LE(value, Number(at));
   for (const [i, value] of samples.entries())
     wav.writeInt16LE(STEP * Math.round((value * 2 ** 15) / STEP), WAV_HEADER_BYTES + 2 * i);

@@ -71,9 +71,9 @@ export const test = base.extend<Fixtures>({
     ).toEqual([]);
   },
   context: async ({ context, pageErrors, showsGestureHint }, provide) => {
- if (!showsGestureHint) await skipGestureHint(context);
- await provide(collectErrors(context, pageErrors));
- },
+    if (!showsGestureHint) await skipGestureHint(context);
+    await provide(collectErrors(context, pageErrors));
+  },
 
   device: async ({ page }, provide) => provide(await deviceOf(page)),
   pen: ({ device }, provide) => provide(device.pen),

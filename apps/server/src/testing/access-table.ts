@@ -171,6 +171,8 @@ export const ROUTES: Record<string, readonly [Statuses, body?: unknown]> = {
   ],
   'DELETE /films/{id}/soundtrack': [admins(204)],
 
+  // Whoever is let in is told that it takes no JSON, which spares each of them an import.
+  'POST /films/sample': [users(415), {}],
   // Whoever is let in is told that the form has no file.
   'POST /films/import': [users(400), EMPTY_FORM],
   'POST /films/{id}/shots/import': [admins(400), EMPTY_FORM],

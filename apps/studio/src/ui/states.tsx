@@ -77,5 +77,12 @@ const styles = StyleSheet.create({
     backgroundColor: colors.bar,
   },
   words: { maxWidth: 340, textAlign: 'center' },
-  actions: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'center', gap: space.sm, marginTop: space.lg, marginBottom: space.xxl },
+  actions: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'center',
+    gap: space.sm,
+    marginTop: space.lg,
+    marginBottom: space.xxl,
+  },
 });

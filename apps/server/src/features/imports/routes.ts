@@ -88,14 +88,14 @@ export function importRoutes(app: Routes, services: Services): void {
   const living = (filmId: string) => (db: Queries) => requireLivingFilm(db, filmId).then(() => filmId);
 
   async function addFilm(upload: Upload, userId: string, options: Pick<ReaderTask, 'name' | 'panels'> = {}) {
-        const filmId = randomUUID();
-        const staged = await read(upload, { ...options, filmId });
-        const { name, ...first } = staged.shots[0]!;
-        const { title, width, height } = staged.film ?? { ...first, title: options.name ?? name };
-        const edit = editBy(userId);
-        const create = async (db: Queries) =>
-          (await createFilm(db, edit.userId, { title, width, height }, edit.at, filmId)).id;
-        return keep(upload, staged, create, (db) => addShots(db, contents, filmId, staged, edit));
+    const filmId = randomUUID();
+    const staged = await read(upload, { ...options, filmId });
+    const { name, ...first } = staged.shots[0]!;
+    const { title, width, height } = staged.film ?? { ...first, title: options.name ?? name };
+    const edit = editBy(userId);
+    const create = async (db: Queries) =>
+      (await createFilm(db, edit.userId, { title, width, height }, edit.at, filmId)).id;
+    return keep(upload, staged, create, (db) => addShots(db, contents, filmId, staged, edit));
   }
 
   app.post(
@@ -110,16 +110,21 @@ export function importRoutes(app: Routes, services: Services): void {
         response: { 201: importedShotsSchema },
       },
     },
-    (request, reply) => answer(request, reply.code(201), (upload) => addFilm(upload, callerOf(request).id, request.query)),
+    (request, reply) =>
+      answer(request, reply.code(201), (upload) => addFilm(upload, callerOf(request).id, request.query)),
   );
 
   app.post(
     '/films/sample',
     {
       config: { access: 'signed-in' },
-      schema: { summary: 'Create a film of one’s own from the sample film', response: { 201: importedShotsSchema } },
+      schema: {
+        summary: 'Create a film of one’s own from the sample film',
+        response: { 201: importedShotsSchema },
+      },
     },
-    (request, reply) => answer(request, reply.code(201), (upload) => addFilm(upload, callerOf(request).id), sampleFilm()),
+    (request, reply) =>
+      answer(request, reply.code(201), (upload) => addFilm(upload, callerOf(request).id), sampleFilm()),
   );
 
   app.post(

@@ -18,7 +18,10 @@ test('the sample film opens whole, as the caller’s own, with all that it is me
 
   const { database, contents } = server.services;
   const contentOf = (id: string) => database.read(async (db) => contents.load(db, await requireShot(db, id)));
-  const [first, chase] = (await Promise.all(shots.map(({ id }) => contentOf(id)))) as [ShotContent, ShotContent];
+  const [first, chase] = (await Promise.all(shots.map(({ id }) => contentOf(id)))) as [
+    ShotContent,
+    ShotContent,
+  ];
   const frog = first.sequences.at(-1)!;
   expect(layersIn([frog]).slice(0, 4)).toMatchObject([
     { name: 'Rough', visible: false },
@@ -26,10 +29,14 @@ test('the sample film opens whole, as the caller’s own, with all that it is me
     { name: 'Shade', clipped: true },
     { name: 'Line' },
   ]);
-  expect(frog.drawings[2]!.celId ?? frog.drawings[2]!.id).toBe(frog.drawings[0]!.celId ?? frog.drawings[0]!.id);
+  expect(frog.drawings[2]!.celId ?? frog.drawings[2]!.id).toBe(
+    frog.drawings[0]!.celId ?? frog.drawings[0]!.id,
+  );
   expect(chase.sequences.at(-1)).toMatchObject({ name: 'Frog', loop: true });
   expect(chase.camera).toMatchObject([{ x: 0 }, { x: 1280 }]);
-  expect(await database.read((db) => findSoundtrack(db, filmId))).toMatchObject({ sound: { samples: 264 * 2_000 } });
+  expect(await database.read((db) => findSoundtrack(db, filmId))).toMatchObject({
+    sound: { samples: 264 * 2_000 },
+  });
   expect(chase.soundtrackUse.offsetFrames).toBe(72);
   expect(await person.json('GET', `/shots/${shots[0]!.id}/notes`)).toMatchObject([
     { author: { userId: null, name: 'Sample note' }, drawOver: { key: expect.stringContaining(filmId) } },

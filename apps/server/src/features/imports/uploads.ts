@@ -81,7 +81,9 @@ export function takeUploads(app: Routes, services: Services): AnswerUpload {
 
     async function run(scratch: string): Promise<Result> {
       const folder = ownFile ? dirname(ownFile) : join(scratch, 'files');
-      const names = ownFile ? [basename(ownFile)] : await receiveFiles(request.raw, folder, request.routeOptions.bodyLimit, signal);
+      const names = ownFile
+        ? [basename(ownFile)]
+        : await receiveFiles(request.raw, folder, request.routeOptions.bodyLimit, signal);
       const requireStillWanted = () => admitRequest(services, request).then(() => signal.throwIfAborted());
       await requireStillWanted();
       if (names.length === 0) throw fieldProblem(400, 'file', 'Send at least one file.');

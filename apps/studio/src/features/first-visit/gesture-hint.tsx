@@ -36,7 +36,11 @@ export function GestureHint({ style }: { style: StyleProp<ViewStyle> }) {
 
   const dismiss = { label: 'Got it', onPress: () => setShown(false) };
   return (
-    <View role="region" aria-label="First gestures" style={[style, styles.hint, isPhone ? styles.narrow : styles.wide]}>
+    <View
+      role="region"
+      aria-label="First gestures"
+      style={[style, styles.hint, isPhone ? styles.narrow : styles.wide]}
+    >
       <View role="list" style={styles.gestures}>
         {(isTouchDevice() ? TOUCH_GESTURES : MOUSE_GESTURES).map(({ does, how, picture }) => (
           <View key={does} role="listitem" style={[styles.gesture, { width: isPhone ? 80 : 104 }]}>

@@ -29,11 +29,10 @@ function Finger({ x, y, lean = 0, taps }: { x: number; y: number; lean?: number;
 
 function Key({ x, width, label }: { x: number; width: number; label: string }) {
   return (
-    <>
-      <Rect x={x} y={12} width={width} height={24} rx={5} fill={colors.control} />
+    <G transform={`translate(${x} 12)`}>
+      <Rect width={width} height={24} rx={5} fill={colors.control} />
       <Text
-        x={x + width / 2}
-        y={28}
+        transform={`translate(${width / 2} 16)`}
         textAnchor="middle"
         fontFamily={fonts.semibold}
         fontSize={11}
@@ -42,7 +41,7 @@ function Key({ x, width, label }: { x: number; width: number; label: string }) {
       >
         {label}
       </Text>
-    </>
+    </G>
   );
 }
 
@@ -50,7 +49,7 @@ function Mouse({ x, children }: { x: number; children: ReactNode }) {
   return (
     <G transform={`translate(${x} 24)`}>
       {children}
-      <Rect x={-11} y={-17} width={22} height={34} rx={11} />
+      <Rect transform="translate(-11 -17)" width={22} height={34} rx={11} />
     </G>
   );
 }
