@@ -10,9 +10,9 @@ export interface Mention {
   readonly userIds: readonly string[];
 }
 
-/** Scripts that put no spaces between words run straight on after a name. */
+/** Scripts that put no spaces between words run straight on after a name. Hermes has no `scx` for Thai. */
 const SPACED_LETTER =
-  /(?![\p{scx=Han}\p{scx=Hiragana}\p{scx=Katakana}\p{scx=Hangul}\p{scx=Thai}])[\p{L}\p{N}]/u;
+  /(?![\p{scx=Han}\p{scx=Hiragana}\p{scx=Katakana}\p{scx=Hangul}\p{sc=Thai}])[\p{L}\p{N}]/u;
 const isInWord = (character: string | undefined) => SPACED_LETTER.test(character ?? '');
 
 /** Each "@" that starts a word and is followed by someone's name, in any case. The longest name wins. */

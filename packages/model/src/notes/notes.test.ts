@@ -56,6 +56,7 @@ describe('mentions', () => {
     ['@ana, and @Ben (BG)', ['Ana', 'Ben (BG)']],
     ['@Ana María please', ['Ana María']],
     ['ここは@田中さん', ['田中']],
+    ['ถาม@Anaครับ', ['Ana']],
     ['mail@Ana, @Anatole, @ Ana, @', []],
   ])('%s', (text, names) =>
     expect(mentionsIn(text, people).flatMap(({ userIds }) => userIds)).toEqual(names),
