@@ -6,7 +6,6 @@ import { useEditor } from '@/features/editor/editor-context';
 import { LightTableControls } from '@/features/light-table/light-table-controls';
 import { LiveNotes } from '@/features/live/live-notes';
 import { PenNames } from '@/features/live/pen-names';
-import { SheetWindow } from '@/features/model-sheets/sheet-window';
 import { DisplayView } from '@/platform/display/display-view';
 import { PointerArea } from '@/platform/pointer/pointer-area';
 import { useIsShort, useLayoutClass } from '@/ui/layout-class';
@@ -75,7 +74,6 @@ export function Stage() {
       <LightTableControls side={railSide === 'left' ? 'right' : 'left'} />
       <StageNotices side={railSide === 'left' ? 'right' : 'left'} />
       <WidthRail side={railSide} />
-      {size && <SheetWindow stage={size} />}
       <ClipboardMenu />
     </View>
   );

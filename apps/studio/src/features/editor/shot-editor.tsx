@@ -5,6 +5,7 @@ import { useImageDrop } from '@/features/image-import/use-image-drop';
 import { ImportDialog } from '@/features/import/import-dialog';
 import { BesideNotes } from '@/features/notes/beside-notes';
 import { NoteDialogs } from '@/features/notes/note-dialogs';
+import { SheetWindow } from '@/features/model-sheets/sheet-window';
 import { ApprovalQuestion } from '@/features/production/approval-question';
 import { Timeline } from '@/features/timeline/timeline';
 import { HistoryHost } from '@/features/versions/history-host';
@@ -24,12 +25,15 @@ export function ShotEditor() {
           <TopBar />
         </HistoryHost>
         <View style={styles.middle}>
-          <Stage />
-          <BesideNotes>
-            <ShotNotices />
-          </BesideNotes>
+          <View style={styles.middle}>
+            <Stage />
+            <BesideNotes>
+              <ShotNotices />
+            </BesideNotes>
+          </View>
+          <Timeline />
+          <SheetWindow />
         </View>
-        <Timeline />
       </OnePanelAtATime>
       <ImportDialog />
       <NoteDialogs />

@@ -1,7 +1,7 @@
 import { modelSheetsPath, type ModelSheet } from '@pegbar/model';
 import type { Size } from '@pegbar/render';
 import { useEffect, useState } from 'react';
-import { ActivityIndicator, StyleSheet, View } from 'react-native';
+import { ActivityIndicator, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useStore } from 'zustand';
 import { useEditor } from '@/features/editor/editor-context';
 import { useFilmChannel } from '@/features/live/film-channel';
@@ -33,7 +33,7 @@ function useSheets(filmId: string) {
   return list;
 }
 
-function OpenWindow({ stage }: { stage: Size }) {
+function OpenWindow({ room }: { room: Size }) {
   const { replica, preferences } = useEditor();
   const filmId = useStore(replica.state, ({ shot }) => shot.filmId);
   const railSide = useStore(preferences, (state) => state.railSide);
@@ -41,7 +41,7 @@ function OpenWindow({ stage }: { stage: Size }) {
   const { value: sheets, error, retry } = useSheets(filmId);
   const { isAdding, add } = useAddSheets();
   const sheet = sheets?.find(({ id }) => id === sheetId) ?? sheets?.[0];
-  const frame = frameOn(stage, railSide, wanted);
+  const frame = frameOn(room, railSide, wanted);
   const [isChoosing, setChoosing] = useState(false);
   function choose(id: string): void {
     useSheetWindow.setState({ sheetId: id });
@@ -99,7 +99,7 @@ function OpenWindow({ stage }: { stage: Size }) {
           <Grip
             testID="sheet-size-grip"
             frame={frame}
-            change={(start, by) => resized(start, by, stage)}
+            change={(start, by) => resized(start, by, room)}
             style={styles.corner}
           >
             <Icon icon={MoveDiagonal2} size={sizes.smallIcon} color={colors.textSecondary} />
@@ -110,12 +110,20 @@ function OpenWindow({ stage }: { stage: Size }) {
   );
 }
 
-/** Floats over the stage, whose size it is given. */
-export function SheetWindow({ stage }: { stage: Size }) {
-  return useSheetWindow((state) => state.isOpen) && <OpenWindow stage={stage} />;
+/** Floats over the canvas and the timeline, since a short screen's canvas alone has no room for it. */
+export function SheetWindow() {
+  const isOpen = useSheetWindow((state) => state.isOpen);
+  const { width, height } = useWindowDimensions();
+  const [room, setRoom] = useState<Size>({ width, height });
+  return (
+    <View style={styles.room} onLayout={({ nativeEvent }) => setRoom(nativeEvent.layout)}>
+      {isOpen && <OpenWindow room={room} />}
+    </View>
+  );
 }
 
 const styles = StyleSheet.create({
+  room: { position: 'absolute', inset: 0, pointerEvents: 'box-none' },
   window: { ...floatingSurface, position: 'absolute', overflow: 'hidden' },
   body: { flex: 1 },
   bar: { flexDirection: 'row', alignItems: 'center' },
