@@ -1,5 +1,8 @@
 import { spawnSync } from 'node:child_process';
-import { constants, setPriority } from 'node:os';
+import { constants, cpus, setPriority } from 'node:os';
+
+const LOOK_EVERY_MS = 1_000;
+const LEAST_SPARE_SHARE = 0.1;
 
 /** Makes a process give way to all others. */
 export function lowerPriorityOf(pid: number): void {
@@ -10,11 +13,6 @@ export function lowerPriorityOf(pid: number): void {
   }
 }
 
-/** Only Linux keeps a priority for each thread. Elsewhere the whole process would be slowed. */
-export function lowerPriorityOfThread(): void {
-  if (process.platform === 'linux') lowerPriorityOf(0);
-}
-
 /**
  * Lets this process, and all that it starts, run only on a core that nothing else wants. At the lowest priority alone,
  * Linux lets it finish its turn first, and a save meets that wait each time it moves to another thread. Where there is
@@ -22,4 +20,27 @@ export function lowerPriorityOfThread(): void {
  */
 export function runOnlyWhenIdle(): void {
   spawnSync('chrt', ['--idle', '--all-tasks', '--pid', '0', String(process.pid)]);
+}
+
+/** The cores' time so far, and the part of it that was idle or went to work that gives way. */
+function coreTime() {
+  let [spareMs, allMs] = [0, 0];
+  for (const { times } of cpus()) {
+    spareMs += times.idle + times.nice;
+    allMs += times.idle + times.nice + times.user + times.sys + times.irq;
+  }
+  return { spareMs, allMs };
+}
+
+/**
+ * Linux gives work that gives way next to nothing of a busy machine. This tells when under a tenth of the cores' time
+ * has been spare. It counts from now, so a rush late in a long job is waited out. Gives the function that ends the watch.
+ */
+export function watchForStarving(onStarving: () => void, read = coreTime): () => void {
+  const start = read();
+  const timer = setInterval(() => {
+    const { spareMs, allMs } = read();
+    if (spareMs - start.spareMs < LEAST_SPARE_SHARE * (allMs - start.allMs)) onStarving();
+  }, LOOK_EVERY_MS);
+  return () => clearInterval(timer);
 }

@@ -2,7 +2,7 @@ import { FormatError, type Loss } from '@pegbar/formats';
 import { fork } from 'node:child_process';
 import { once } from 'node:events';
 import { EngineUnavailable } from '../../platform/errors.ts';
-import { lowerPriorityOf } from '../../platform/priority.ts';
+import { lowerPriorityOf, watchForStarving } from '../../platform/priority.ts';
 import type { S3Settings } from '../../platform/settings/cluster-settings.ts';
 import type { Settings } from '../../platform/settings/settings.ts';
 import type { Sources } from './documents.ts';
@@ -23,6 +23,7 @@ const IN_LITTLE_MEMORY = {
 
 export interface WriterOrder extends Order, Pick<Settings, 'dataDir' | 'ffmpeg'> {
   readonly s3: S3Settings | undefined;
+  readonly givesWay: boolean;
 }
 
 type Outcome =
@@ -30,19 +31,15 @@ type Outcome =
   | { readonly failure: string | undefined; readonly isOutage: boolean; readonly log: string };
 export type FromWriter = Outcome | { readonly progress: number };
 
-/**
- * `writeResult`, in a process of the lowest priority. Threads would not do: they share the server's file threads and
- * garbage collectors, which saves wait for, and a crash in one would end the server.
- */
-export async function writeApart(
-  { dataDir, ffmpeg, cluster }: Settings,
-  order: Order,
+/** Gives nothing if the writer was ended for want of a core. */
+async function runWriter(
+  order: WriterOrder,
   { film, shots }: Sources,
   { signal, onProgress }: Watcher,
-): Promise<Loss[]> {
+): Promise<Loss[] | undefined> {
   signal.throwIfAborted();
   const child = fork(WRITER, { ...IN_LITTLE_MEMORY, stdio: ['ignore', 'ignore', 'inherit', 'ipc'] });
-  if (child.pid !== undefined) lowerPriorityOf(child.pid);
+  if (order.givesWay && child.pid !== undefined) lowerPriorityOf(child.pid);
   const exited = once(child, 'exit');
   let killer: ReturnType<typeof setTimeout> | undefined;
   function stop(): void {
@@ -60,15 +57,24 @@ export async function writeApart(
 
   /** A shot at a time, so that other people's saves get in between. A failure to send shows as the exit. */
   async function sendOrder(): Promise<void> {
-    const first: WriterOrder = { ...order, dataDir, ffmpeg, s3: cluster?.s3 };
-    for (const message of [first, film, ...film.shots.map(({ id }) => shots.get(id)!)]) {
+    for (const message of [order, film, ...film.shots.map(({ id }) => shots.get(id)!)]) {
       if (child.connected) await new Promise((sent) => child.send(message, sent));
     }
   }
 
+  // Its exit is not waited for, since that needs a core too.
+  let stopWatching: (() => void) | undefined;
+  const starved = new Promise<'starved'>((resolve) => {
+    // Other systems neither starve it nor tell its time from the rest.
+    if (order.givesWay && process.platform === 'linux')
+      stopWatching = watchForStarving(() => resolve('starved'));
+  });
+
   signal.addEventListener('abort', stop);
   void sendOrder();
-  await exited.finally(() => {
+  const ending = await Promise.race([exited, starved]).finally(() => {
+    stopWatching?.();
+    child.kill('SIGKILL');
     signal.removeEventListener('abort', stop);
     clearTimeout(killer);
   });
@@ -76,5 +82,22 @@ export async function writeApart(
   signal.throwIfAborted();
   if (outcome?.isOutage) throw new EngineUnavailable('S3', outcome.log);
   if (outcome?.failure) throw new FormatError(outcome.failure);
+  if (ending === 'starved' && !outcome) return undefined;
   throw new Error(outcome?.log ?? `The export’s process ended with ${child.signalCode ?? child.exitCode}.`);
+}
+
+/**
+ * `writeResult`, in a process that gives way to all others. Threads would not do: they share the server's file threads
+ * and garbage collectors, which saves wait for, and a crash in one would end the server. A priority cannot be raised
+ * again, so on a machine with no core to spare the work starts over at the usual one.
+ */
+export async function writeApart(
+  { dataDir, ffmpeg, cluster }: Settings,
+  order: Order,
+  sources: Sources,
+  watcher: Watcher,
+): Promise<Loss[]> {
+  const run = (givesWay: boolean) =>
+    runWriter({ ...order, dataDir, ffmpeg, s3: cluster?.s3, givesWay }, sources, watcher);
+  return (await run(true)) ?? (await run(false))!;
 }

@@ -17,8 +17,6 @@ process.once('disconnect', () => stopping.abort());
 // A terminal sends these to the server too, which decides.
 for (const signal of ['SIGINT', 'SIGTERM']) process.on(signal, () => {});
 
-runOnlyWhenIdle();
-
 const messages = on(process, 'message', { signal: stopping.signal });
 const next = async <Message>() => ((await messages.next()).value as [Message])[0];
 // With a callback, a server that has left is no error.
@@ -26,6 +24,7 @@ const tell = (message: FromWriter) => process.send!(message, () => {});
 
 async function write(): Promise<FromWriter> {
   const order = await next<WriterOrder>();
+  if (order.givesWay) runOnlyWhenIdle();
   const painters = new Painters({ fonts: order.request.burnIn });
   // The threads start while the rest of the code loads.
   if (order.paintsMany) painters.warmUp();

@@ -19,8 +19,6 @@ export interface ExportJob {
   /** An empty folder, which is removed afterwards. ffmpeg runs in it, and is told only names that we made up. */
   readonly scratch: string;
   readonly cacheDir: string | undefined;
-  /** The work gives way to all else on the machine. */
-  readonly background: boolean;
   readonly painters: Painters;
   readonly signal: AbortSignal;
   ffmpeg(args: readonly (string | readonly string[])[], input?: FfmpegOptions['input']): Promise<void>;

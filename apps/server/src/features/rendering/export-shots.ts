@@ -38,8 +38,6 @@ export interface ExportOptions {
   readonly film?: FilmFacts | undefined;
   /** Where each shot's encode is kept for the next export. Only for documents whose keys never name other pixels. */
   readonly cacheDir?: string | undefined;
-  /** The work gives way to all else on the machine. */
-  readonly background?: boolean | undefined;
   /** Threads that the caller has started early, and will close. */
   readonly painters?: Painters | undefined;
 }
@@ -53,14 +51,14 @@ export async function exportShots(
   request: ExportRequest,
   options: ExportOptions,
 ): Promise<Loss[]> {
-  const { ffmpeg, onProgress, film, cacheDir, background = false } = options;
+  const { ffmpeg, onProgress, film, cacheDir } = options;
   const flaw = exportFlaw(documents, request);
   if (flaw) throw new FormatError(flaw);
   const losses: Loss[] = [];
   if (request.burnIn && WITHOUT_BURN_IN.includes(request.format)) {
     losses.push({ where: 'Burn-in', message: 'This format keeps drawings as they are, so it is left out.' });
   }
-  const painters = options.painters ?? new Painters({ background, fonts: request.burnIn });
+  const painters = options.painters ?? new Painters({ fonts: request.burnIn });
   // A failure in one part of the work must stop the parts that run beside it.
   const ending = new AbortController();
   const signal = AbortSignal.any([options.signal, ending.signal]);
@@ -71,12 +69,11 @@ export async function exportShots(
     film,
     scratch,
     cacheDir,
-    background,
     painters,
     signal,
     cuts: cutsOf(documents, request.frames),
     async ffmpeg(args, input) {
-      await buffer(ffmpeg(args.flat(), signal, { input, cwd: scratch, background }));
+      await buffer(ffmpeg(args.flat(), signal, { input, cwd: scratch }));
     },
     track(total) {
       let done = 0;

@@ -1,15 +1,13 @@
 import { on } from 'node:events';
 import { parentPort, workerData } from 'node:worker_threads';
-import { lowerPriorityOfThread } from '../../../platform/priority.ts';
 import { Easel } from './easel.ts';
 import type { PaintJob } from './picture.ts';
 
 // Loads none of the model, whose schemas would take longer to build than a second of film takes to draw.
 
-const { background, stopped } = workerData as { background: boolean; stopped: Int32Array };
+const { stopped } = workerData as { stopped: Int32Array };
 
 const easel = new Easel();
-if (background) lowerPriorityOfThread();
 for await (const [job] of on(parentPort!, 'message') as AsyncIterable<[PaintJob | 'stop']>) {
   if (job === 'stop' || Atomics.load(stopped, 0)) break;
   const outcome = await easel.paint(job);

@@ -27,16 +27,10 @@ export class Painters {
   readonly count: number;
   readonly #threads: Thread[] = [];
   readonly #stopped = new Int32Array(new SharedArrayBuffer(4));
-  readonly #background: boolean;
   readonly #env: NodeJS.ProcessEnv;
 
-  constructor({
-    background = false,
-    fonts = true,
-    threads = Math.min(MOST_THREADS, availableParallelism()),
-  } = {}) {
+  constructor({ fonts = true, threads = Math.min(MOST_THREADS, availableParallelism()) } = {}) {
     this.count = threads;
-    this.#background = background;
     this.#env = threadEnv({ fonts });
   }
 
@@ -63,7 +57,7 @@ export class Painters {
 
   #thread(index: number): Thread {
     if (this.#threads[index]) return this.#threads[index];
-    const workerData = { background: this.#background, stopped: this.#stopped };
+    const workerData = { stopped: this.#stopped };
     const worker = new Worker(PAINT_THREAD, { workerData, env: this.#env, resourceLimits: LIMITS });
     const ended = once(worker, 'exit')
       .then(

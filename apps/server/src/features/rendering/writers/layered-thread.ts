@@ -2,7 +2,6 @@ import { FormatError, type Loss, type ShotDocument } from '@pegbar/formats';
 import type { LayerNode } from '@pegbar/model';
 import { bitmapKeysIn, type DrawStep, type Size } from '@pegbar/render';
 import { parentPort, workerData } from 'node:worker_threads';
-import { lowerPriorityOfThread } from '../../../platform/priority.ts';
 import { Easel } from '../painting/easel.ts';
 import { DamagedFile, LayerFile } from '../painting/layer-file.ts';
 
@@ -12,13 +11,12 @@ export interface LayeredWork {
   readonly layers: readonly LayerNode[];
   readonly files: ReadonlyMap<string, Uint8Array>;
   readonly outPath: string;
-  readonly background: boolean;
 }
 
 export type LayeredOutcome =
   { readonly losses: Loss[] } | { readonly damagedKey: string } | { readonly refusal: string };
 
-const { format, shot, layers, files, outPath, background } = workerData as LayeredWork;
+const { format, shot, layers, files, outPath } = workerData as LayeredWork;
 const stopping = new AbortController();
 const easel = new Easel();
 let drawing: Promise<unknown> = Promise.resolve();
@@ -50,7 +48,6 @@ async function write(): Promise<LayeredOutcome> {
   }
 }
 
-if (background) lowerPriorityOfThread();
 parentPort!.once('message', () => stopping.abort());
 parentPort!.postMessage(await write());
 parentPort!.close();

@@ -76,10 +76,7 @@ export function layeredWriter(format: LayeredWork['format']): Writer {
     ]);
     const { name, width, height, fps, content } = document;
     const shot = { name, width, height, fps, content: emptyContent(content.filmId) };
-    const outcome = await runOnThread(
-      { format, shot, layers, files, outPath, background: job.background },
-      job.signal,
-    );
+    const outcome = await runOnThread({ format, shot, layers, files, outPath }, job.signal);
     if ('damagedKey' in outcome) throw unusable(document, outcome.damagedKey, 'is damaged');
     if ('refusal' in outcome) throw new FormatError(outcome.refusal);
     for (const loss of outcome.losses) job.lose(loss);
