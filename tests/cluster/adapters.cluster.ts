@@ -4,10 +4,12 @@ import { join } from 'node:path';
 import { Readable } from 'node:stream';
 import { buffer } from 'node:stream/consumers';
 import { Client } from 'pg';
-import { afterAll, beforeAll, expect, onTestFinished, test } from 'vitest';
+import { afterAll, beforeAll, expect, onTestFinished, test, vi } from 'vitest';
 import { requireShot } from '../../apps/server/src/features/shots/shot-rows.ts';
 import { takeOps } from '../../apps/server/src/features/shots/take-ops.ts';
+import { openPostgres } from '../../apps/server/src/platform/cluster/postgres.ts';
 import { publishAfterCommit } from '../../apps/server/src/platform/database/after-commit.ts';
+import type { Queries } from '../../apps/server/src/platform/database/database.ts';
 import { EngineUnavailable } from '../../apps/server/src/platform/errors.ts';
 import { PIECE_BYTES, readPieces, storePieces } from '../../apps/server/src/platform/file-pieces.ts';
 import { readSettings } from '../../apps/server/src/platform/settings/settings.ts';
@@ -85,6 +87,19 @@ test('a write whose failed query was swallowed is not acknowledged, and a lost c
   });
   await expect(cutOff).rejects.toThrow(EngineUnavailable);
   await database.ping();
+});
+
+test('a query that gets no answer is given up, unless its write runs alone', async () => {
+  const { settings, bus } = server.services;
+  const silentFor = (seconds: number) => (db: Queries) =>
+    db.selectNoFrom(({ fn, lit }) => fn('pg_sleep', [lit(seconds)]).as('slept')).execute();
+  // A busy machine can keep any query waiting this long, so those that must get through are tried again.
+  const surely = <Result>(attempt: () => Promise<Result>) => vi.waitFor(attempt, 50_000);
+  const database = await surely(() => openPostgres(settings.cluster!, bus, { silenceMs: 500 }));
+  onTestFinished(() => database.close());
+  await surely(() => database.write(silentFor(1.2), { alone: true }));
+  await expect(database.read(silentFor(600))).rejects.toThrow(EngineUnavailable);
+  await surely(() => database.ping());
 });
 
 test('a folder of more files than one listing holds is listed and removed whole, and its neighbour stays', async () => {

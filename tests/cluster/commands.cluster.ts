@@ -7,11 +7,14 @@ import { readSettings } from '../../apps/server/src/platform/settings/settings.t
 import { MOVED_NAME } from '../../apps/server/src/platform/storage.ts';
 import { clientOf } from '../../apps/server/src/testing/client.ts';
 import { placeOn, testEngines } from '../../apps/server/src/testing/cluster-place.ts';
+import { newShot } from '../../apps/server/src/testing/new-shot.ts';
 import { startProviderStandIn } from '../../apps/server/src/testing/provider-stand-in.ts';
 import { studioForThisTest } from '../../apps/server/src/testing/small-studio.ts';
 import { tempFolder } from '../../apps/server/src/testing/temp-folder.ts';
 import { startTestServer, type TestServer } from '../../apps/server/src/testing/test-server.ts';
 import { fillServer } from '../formats/fill-server.ts';
+import { ServerProcess } from '../browser/support/server-process.ts';
+import { startProxy } from './support/proxy.ts';
 import { runPegbar } from './support/run-pegbar.ts';
 
 vi.setConfig({ testTimeout: 180_000 });
@@ -153,4 +156,26 @@ test('pegbar check names a file that the bucket has lost, or has changed', async
     out: `${earlierKey} has changed since it was stored.\n${key} is missing.\n`,
     err: 'Found 2 problems in the cluster.\n',
   });
+});
+
+test('a server stops when it is told to, though S3 hangs', async () => {
+  const { env } = await emptyCluster();
+  const bucket = new URL(testEngines()!.PEGBAR_S3_URL!);
+  const s3 = await startProxy([Number(bucket.port)]);
+  onTestFinished(() => s3.close());
+  const server = await ServerProcess.create({ ...env, PEGBAR_S3_URL: s3.address + bucket.pathname });
+  onTestFinished(() => server.dispose());
+  await server.start();
+  const shot = await newShot(clientOf({ address: server.url }, await server.token('artist@example.com')));
+
+  const isHeld = Promise.withResolvers<void>();
+  s3.rules.treat = ({ method }) => (method === 'PUT' ? new Promise(() => isHeld.resolve()) : 'pass');
+  const upload = shot.upload(1).then(
+    () => 'acknowledged',
+    () => 'cut off',
+  );
+  await isHeld.promise;
+  await server.stop();
+  expect(await upload).toBe('cut off');
+  expect(server.output).toContain('Pegbar stopped without an answer from its storage.');
 });

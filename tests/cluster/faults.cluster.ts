@@ -174,6 +174,7 @@ test('PostgreSQL crashes and comes back', () =>
     expect(await admin.problem('GET', '/films')).toMatchObject({ status: 503 });
     await postgres.start();
     await expectWhole();
+    for (const worker of workers) expect(worker.log()).not.toContain('secretKey');
   }));
 
 test('Valkey crashes and comes back', () =>

@@ -1,3 +1,4 @@
+import { availableParallelism } from 'node:os';
 import { defineConfig } from 'vitest/config';
 import { ROOT } from '../../bin/launcher/places.mjs';
 import embedded from '../../vitest.config.ts';
@@ -18,6 +19,8 @@ export default defineConfig({
     include: ['tests/cluster/*.cluster.ts', 'apps/server/**/*.test.ts'],
     exclude: ['**/node_modules/**', ...WITHOUT_STORAGE, ...EMBEDDED_ONLY],
     globalSetup: 'tests/cluster/set-up.ts',
+    // Each has servers, and all share one PostgreSQL's connections.
+    maxWorkers: Math.min(6, availableParallelism()),
     testTimeout: 60_000,
     hookTimeout: 60_000,
   },

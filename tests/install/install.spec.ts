@@ -5,6 +5,7 @@ import { pathToFileURL } from 'node:url';
 import { ROOT } from '../../bin/launcher/places.mjs';
 import manifest from '../../package.json' with { type: 'json' };
 import { freePort } from '../cluster/engines/engine.ts';
+import { growIntoCluster } from './cluster-job.ts';
 import { startProxy } from './https-proxy.ts';
 import { Installation, run } from './installation.ts';
 import { animate, ARTIST, deliver } from './main-job.ts';
@@ -34,7 +35,7 @@ function expectWholeAndLean({ home }: Installation): void {
   expect(named.filter((name) => !existsSync(join(home, 'dist/server', name)))).toEqual([]);
 }
 
-test('installed from its package, Pegbar does the main job behind an HTTPS proxy', async ({
+test('installed from its package, Pegbar does the main job behind an HTTPS proxy, and moves to a cluster', async ({
   installed,
   browser,
 }) => {
@@ -75,6 +76,8 @@ test('installed from its package, Pegbar does the main job behind an HTTPS proxy
   expect((await context.request.get(link)).status()).toBe(502);
   await expect.poll(proxy.log).toContain('"status":502');
   expect(proxy.log()).not.toContain(basename(link));
+
+  await growIntoCluster(installed, server.dataFolder, made.filmId);
 });
 
 test('installed from a git address, Pegbar does the main job', async ({ installed, page }) => {

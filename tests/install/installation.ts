@@ -32,7 +32,7 @@ export class Installation {
     return join(this.folder, 'lib/node_modules/pegbar');
   }
 
-  get #command(): string {
+  get command(): string {
     return join(this.folder, 'bin/pegbar');
   }
 
@@ -41,11 +41,11 @@ export class Installation {
   }
 
   pegbar(args: string[], env?: Record<string, string>): Promise<string> {
-    return run(this.#command, args, this.folder, env);
+    return run(this.command, args, this.folder, env);
   }
 
   async serve(settings: Record<string, string> = {}): Promise<ServerProcess> {
-    const server = await ServerProcess.create({ PEGBAR_WEB_DIR: '', ...settings }, this.#command);
+    const server = await ServerProcess.create({ PEGBAR_WEB_DIR: '', ...settings }, this.command);
     this.#servers.push(server);
     await server.start();
     return server;

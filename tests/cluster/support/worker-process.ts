@@ -9,7 +9,7 @@ import { SERVER_MAIN } from '../../../bin/launcher/places.mjs';
 export type WorkerProcess = Awaited<ReturnType<typeof startWorkerProcess>>;
 
 /** `pegbar worker`, with a data folder of its own, as on another machine. Resolves once it takes jobs. */
-export async function startWorkerProcess(settings: Record<string, string>) {
+export async function startWorkerProcess(settings: Record<string, string>, main = SERVER_MAIN) {
   const dataDir = await mkdtemp(join(tmpdir(), 'pegbar-test-'));
   const { PATH, NODE_COMPILE_CACHE } = process.env;
   const env = {
@@ -19,7 +19,7 @@ export async function startWorkerProcess(settings: Record<string, string>) {
     PEGBAR_LOG_LEVEL: 'info',
     ...settings,
   };
-  const child = spawn(process.execPath, [SERVER_MAIN, 'worker', '--data', dataDir], { env });
+  const child = spawn(process.execPath, [main, 'worker', '--data', dataDir], { env });
   const exited = once(child, 'exit').then(([code]) => code as number | null);
   let log = '';
   child.stderr.on('data', (text) => (log += text));

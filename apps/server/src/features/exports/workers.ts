@@ -20,8 +20,8 @@ async function joinShotQueue(services: Needs, stopping: AbortSignal, log: Fastif
   const { cluster } = services.settings;
   if (!cluster) return undefined;
   const { openJobQueue } = await import('../../platform/cluster/job-queue.ts');
-  const queue = await openJobQueue<ShotJob>(cluster, SHOT_QUEUE, (err) =>
-    log.warn({ err }, 'The job queue failed.'),
+  const queue = await openJobQueue<ShotJob>(cluster, SHOT_QUEUE, (reason) =>
+    log.warn({ reason }, 'The job queue failed.'),
   );
   await queue.take(async (job, lost) => {
     const facts = { exportId: job.exportId, shotId: job.shotId };

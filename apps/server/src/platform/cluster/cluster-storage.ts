@@ -6,7 +6,7 @@ import type { FileStore } from '../file-store.ts';
 import { loadInstallation, type Installation } from '../installation.ts';
 import type { ClusterSettings } from '../settings/cluster-settings.ts';
 import type { Storage } from '../storage.ts';
-import { openPostgres } from './postgres.ts';
+import { openPostgres, SILENCE_MS } from './postgres.ts';
 import { s3Store } from './s3-store.ts';
 import { openValkeyBus } from './valkey-bus.ts';
 
@@ -37,9 +37,8 @@ export async function releaseBucket(files: FileStore, installation: Installation
 
 export async function openClusterStorage(settings: ClusterSettings): Promise<Storage> {
   let bus: Bus | undefined;
-  const database = await openPostgres(settings, {
-    publish: (topic, message) => bus?.publish(topic, message),
-  });
+  const publish: Bus['publish'] = (topic, message) => bus?.publish(topic, message);
+  const database = await openPostgres(settings, { publish }, { silenceMs: SILENCE_MS });
   const close = () => database.close().finally(() => bus?.close());
   try {
     await migrate(database);

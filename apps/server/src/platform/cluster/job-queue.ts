@@ -37,7 +37,7 @@ const unavailable = (error: unknown) => Promise.reject(new EngineUnavailable('Po
 export async function openJobQueue<Job extends object>(
   { databaseUrl }: ClusterSettings,
   name: string,
-  onError: (error: unknown) => void,
+  onError: (reason: string) => void,
 ): Promise<JobQueue<Job>> {
   const boss = new PgBoss({
     connectionString: databaseUrl,
@@ -47,7 +47,9 @@ export async function openJobQueue<Job extends object>(
     schedule: false,
     superviseIntervalSeconds: LOOK_EVERY_SECONDS,
     monitorIntervalSeconds: LOOK_EVERY_SECONDS,
-  }).on('error', onError);
+  });
+  // The error itself may carry its whole connection, with that one's settings and keys.
+  boss.on('error', ({ message }) => onError(message));
   const close = () => boss.stop({ timeout: STOP_GRACE_MS });
   try {
     await boss.start();

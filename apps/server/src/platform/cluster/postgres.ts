@@ -6,6 +6,7 @@ import {
   type DatabaseConnection,
   type TransactionSettings,
 } from 'kysely';
+import { Socket } from 'node:net';
 import { setTimeout as sleep } from 'node:timers/promises';
 import pg from 'pg';
 import Cursor from 'pg-cursor';
@@ -21,6 +22,9 @@ import type { ClusterSettings } from '../settings/cluster-settings.ts';
 
 const TRIES_SIDE_BY_SIDE = 6;
 const CONNECT_MS = 10_000;
+const IDLE_MS = 30_000;
+/** For a process whose queries are all short. It is longer than an unused connection is kept. */
+export const SILENCE_MS = 2 * IDLE_MS;
 /** A serialization failure, and a deadlock. */
 const COLLISIONS = ['40001', '40P01'];
 /** The classes of error that tell of the connection or the server's state, and not of the query. */
@@ -55,7 +59,15 @@ class TurnTakingDriver extends PostgresDriver {
   }
 }
 
-function openPool({ databaseUrl, databaseConnections }: ClusterSettings): pg.Pool {
+/** A machine that vanishes closes no connection, and the system would wait a quarter of an hour for its answer. */
+function impatientSocket(silenceMs: number, mayWait: () => boolean): Socket {
+  const socket = new Socket().setTimeout(silenceMs);
+  return socket.on('timeout', () =>
+    mayWait() ? socket.setTimeout(silenceMs) : socket.destroy(new Error('it has stopped answering')),
+  );
+}
+
+function openPool({ databaseUrl, databaseConnections }: ClusterSettings, stream: () => Socket): pg.Pool {
   const types = new pg.TypeOverrides();
   for (const type of [pg.types.builtins.INT8, pg.types.builtins.NUMERIC]) types.setTypeParser(type, Number);
   const pool = new pg.Pool({
@@ -63,18 +75,27 @@ function openPool({ databaseUrl, databaseConnections }: ClusterSettings): pg.Poo
     application_name: 'pegbar',
     max: databaseConnections,
     connectionTimeoutMillis: CONNECT_MS,
-    idleTimeoutMillis: 60_000,
+    idleTimeoutMillis: IDLE_MS,
     keepAlive: true,
     keepAliveInitialDelayMillis: CONNECT_MS,
     types,
+    stream,
   });
   // A lost connection fails its query, and leaves the pool. Unheard, its event would also end the process.
   const ignore = () => undefined;
   return pool.on('error', ignore).on('connect', (client) => client.on('error', ignore));
 }
 
-export async function openPostgres(settings: ClusterSettings, bus: Pick<Bus, 'publish'>): Promise<Database> {
-  const config = { pool: openPool(settings), cursor: Cursor };
+/** Given `silenceMs`, a query that gets no answer for that long fails, unless a write here has asked to run alone. */
+export async function openPostgres(
+  settings: ClusterSettings,
+  bus: Pick<Bus, 'publish'>,
+  { silenceMs = 0 } = {},
+): Promise<Database> {
+  /** Such as an upgrade of the tables, which takes as long as it takes. */
+  let longWrites = 0;
+  const pool = openPool(settings, () => impatientSocket(silenceMs, () => longWrites > 0));
+  const config = { pool, cursor: Cursor };
   const dialect = new PostgresDialect(config);
   dialect.createDriver = () => new TurnTakingDriver(config);
   /** A broken connection's errors have no type of their own, so they are told from the work's as they arise. */
@@ -106,7 +127,11 @@ export async function openPostgres(settings: ClusterSettings, bus: Pick<Bus, 'pu
   const database: Database = {
     read: (work) => kysely.transaction().setAccessMode('read only').execute(work).catch(explain),
     async write(work, { alone = false } = {}) {
-      for (let tries = 0; !alone && tries < TRIES_SIDE_BY_SIDE; tries++) {
+      if (alone) {
+        longWrites++;
+        return commit(work, true).finally(() => longWrites--);
+      }
+      for (let tries = 0; tries < TRIES_SIDE_BY_SIDE; tries++) {
         try {
           return await commit(work, false);
         } catch (error) {
