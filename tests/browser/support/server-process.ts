@@ -28,7 +28,7 @@ export class ServerProcess {
   readonly dataFolder: string;
   /** The script that is run. */
   readonly #main: string;
-  #env: NodeJS.ProcessEnv;
+  readonly #env: NodeJS.ProcessEnv;
   readonly #mailsRead = new Map<string, number>();
   #child: ChildProcess | undefined;
   #output = '';
@@ -65,9 +65,8 @@ export class ServerProcess {
   }
 
   /** Resolves once it answers. After `stop`, it comes back on the same port with the same data. */
-  async start(newSettings: Record<string, string> = {}): Promise<void> {
+  async start(): Promise<void> {
     if (this.#child) throw new Error('The server is already running.');
-    this.#env = { ...this.#env, ...newSettings };
     const args = [this.#main, 'serve', '--port', String(this.port), '--data', this.dataFolder];
     const printedBefore = this.#output.length;
     const child = spawn(process.execPath, args, { env: this.#env, stdio: ['ignore', 'pipe', 'pipe'] });
