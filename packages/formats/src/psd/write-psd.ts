@@ -1,4 +1,3 @@
-import { writeFile } from 'node:fs/promises';
 import { readPsd, writePsdUint8Array, type Layer, type LayerMaskData } from 'ag-psd';
 import { blankBitmap, croppedToInk, imageOf, ONE_PIXEL, type Bitmap } from '../layered/bitmap.ts';
 import {
@@ -12,6 +11,7 @@ import { stackOf, type Drawing, type WriteOptions } from '../layered/drawing-sta
 import type { StackLayer, StackMask } from '../layered/stack.ts';
 import type { Loss, ShotDocument } from '../shot-document.ts';
 import { psdBlendMode } from './blend-modes.ts';
+import { ChannelStore } from './channel-store.ts';
 
 const THUMBNAIL_SIDE_PX = 160;
 
@@ -54,6 +54,7 @@ function passesThrough(layer: StackLayer): boolean {
 
 async function psdLayers(
   siblings: readonly StackLayer[],
+  store: ChannelStore,
   losses: Loss[],
   signal?: AbortSignal,
 ): Promise<Layer[]> {
@@ -68,7 +69,7 @@ async function psdLayers(
     const passes = passesThrough(layer);
     const children = layer.children && (passes ? layer.children : withLoneGroupIsolated(layer.children));
     layers.push({
-      ...(await packed(layer)),
+      ...(await store.take(await packed(layer))),
       name: layer.name,
       hidden: !layer.visible,
       opacity: layer.opacity,
@@ -77,7 +78,7 @@ async function psdLayers(
       transparencyProtected: layer.alphaLocked,
       // Asks for a soft edge to be added rather than faded, as Pegbar does it.
       ...(adds && { transparencyShapesLayer: false }),
-      ...(children && { children: await psdLayers(children, losses, signal) }),
+      ...(children && { children: await psdLayers(children, store, losses, signal) }),
     });
   }
   return layers;
@@ -105,13 +106,18 @@ export async function writePsd(
   options: WriteOptions,
 ): Promise<Loss[]> {
   const { stack, merged, losses } = await stackOf(document, drawing, options);
-  const file = writePsdUint8Array({
-    width: document.width,
-    height: document.height,
-    children: await psdLayers(stack, losses, options.signal),
-    imageResources: { thumbnailRaw: await thumbnailOf(merged) },
-    imageData: withWhiteWhereEmpty(merged),
-  });
-  await writeFile(options.outPath, file, { signal: options.signal });
+  const store = await ChannelStore.at(`${options.outPath}.channels`);
+  try {
+    const file = writePsdUint8Array({
+      width: document.width,
+      height: document.height,
+      children: await psdLayers(stack, store, losses, options.signal),
+      imageResources: { thumbnailRaw: await thumbnailOf(merged) },
+      imageData: withWhiteWhereEmpty(merged),
+    });
+    await store.write(file, options.outPath, options.signal);
+  } finally {
+    await store.close();
+  }
   return losses;
 }

@@ -1,9 +1,12 @@
 import { createCanvas, ImageData, loadImage } from '@napi-rs/canvas';
 import { rectOfSize, type Rect, type Size } from '@pegbar/render/compositor';
+import { readFileSync } from 'node:fs';
 import type { PlacedBitmap } from '../../frames/draw-with-canvas.ts';
 import { Bitmap } from '../../frames/bitmap.ts';
 import { chunksOf, PNG_SIGNATURE, type Chunk } from '../../media/png-chunks.ts';
+import { noteGarbage } from '../../frames/release.ts';
 import { readCel, type Ink } from '../png/read-cel.ts';
+import type { LayerPng } from './picture.ts';
 
 export class DamagedFile extends Error {
   readonly key: string;
@@ -12,6 +15,26 @@ export class DamagedFile extends Error {
     super(`${key} is damaged.`);
     this.key = key;
   }
+}
+
+interface OpenPng {
+  readonly png: Buffer;
+  /** None if it is damaged. The decoder would quietly draw as much as it could read. */
+  readonly chunks: readonly Chunk[];
+}
+
+function opened(bytes: Uint8Array): OpenPng {
+  const png = Buffer.from(bytes.buffer, bytes.byteOffset, bytes.length);
+  return {
+    png,
+    chunks: (png.subarray(0, PNG_SIGNATURE.length).equals(PNG_SIGNATURE) && chunksOf(png)) || [],
+  };
+}
+
+export function readSetAside(path: string): Uint8Array {
+  const png = readFileSync(path);
+  noteGarbage(png.length);
+  return png;
 }
 
 function celOf(ink: Ink | undefined) {
@@ -25,27 +48,32 @@ function celOf(ink: Ink | undefined) {
 export class LayerFile {
   readonly size: Size;
   readonly #key: string;
-  readonly #png: Buffer;
-  readonly #chunks: readonly Chunk[];
+  /** What it holds of the file. */
+  readonly fileBytes: number;
+  readonly #open: () => OpenPng;
   readonly #whole: Rect;
   #inkRect: Rect | undefined;
   #image: Bitmap | undefined;
   #cel: ReturnType<typeof celOf>;
 
-  constructor(key: string, bytes: Uint8Array) {
+  constructor(key: string, png: LayerPng) {
     this.#key = key;
-    this.#png = Buffer.from(bytes.buffer, bytes.byteOffset, bytes.length);
-    // The decoder would quietly draw as much of a damaged file as it could read.
-    this.#chunks =
-      (this.#png.subarray(0, PNG_SIGNATURE.length).equals(PNG_SIGNATURE) && chunksOf(this.#png)) || [];
-    const [header] = this.#chunks;
+    if (typeof png === 'string') {
+      this.fileBytes = 0;
+      this.#open = () => opened(readSetAside(png));
+    } else {
+      const kept = opened(png);
+      this.fileBytes = png.length;
+      this.#open = () => kept;
+    }
+    const [header] = this.#open().chunks;
     if (header?.type !== 'IHDR' || header.data.length !== 13) throw new DamagedFile(key);
     this.size = { width: header.data.readUInt32BE(0), height: header.data.readUInt32BE(4) };
     this.#whole = rectOfSize(this.size);
   }
 
   async image(): Promise<Bitmap> {
-    this.#image ??= await loadImage(this.#png).then(
+    this.#image ??= await loadImage(this.#open().png).then(
       (image) => new Bitmap(image),
       () => undefined,
     );
@@ -56,18 +84,14 @@ export class LayerFile {
   /** A part that has all the ink. To find it, a cel is decoded. */
   inkRect(): Rect {
     if (this.#inkRect) return this.#inkRect;
-    const ink = readCel(this.#chunks, this.size);
+    const ink = readCel(this.#open().chunks, this.size);
     this.#cel = celOf(ink);
     return (this.#inkRect = ink ? { x: ink.x, y: ink.y, width: ink.width, height: ink.height } : this.#whole);
   }
 
   async ink(): Promise<PlacedBitmap> {
-    if (this.inkRect() !== this.#whole) this.#cel ??= celOf(readCel(this.#chunks, this.size));
+    if (this.inkRect() !== this.#whole) this.#cel ??= celOf(readCel(this.#open().chunks, this.size));
     return this.#cel ?? { bitmap: await this.image(), x: 0, y: 0 };
-  }
-
-  get fileBytes(): number {
-    return this.#png.length;
   }
 
   get decodedBytes(): number {

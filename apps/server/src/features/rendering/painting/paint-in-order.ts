@@ -47,7 +47,7 @@ function paceFor({ within, size, encoding }: Picture, count: number, largestLaye
  */
 export async function* paintInOrder<Item extends Wanted>(
   items: AsyncIterable<Item> | Iterable<Item>,
-  { painters, signal }: { painters: Painters; signal: AbortSignal },
+  { painters, scratch, signal }: { painters: Painters; scratch: string; signal: AbortSignal },
 ): AsyncGenerator<Item & { readonly bytes: Uint8Array }> {
   const feeds: ThreadFeed[] = [];
   const paintings = new Map<string, Painting>();
@@ -60,7 +60,7 @@ export async function* paintInOrder<Item extends Wanted>(
       if (painting.bytes) continue;
       const { threads, run } = pace(item);
       const index = Math.floor(started / run) % threads;
-      const feed = (feeds[index] ??= new ThreadFeed(painters, index));
+      const feed = (feeds[index] ??= new ThreadFeed(painters, scratch, index));
       painting.bytes = feed.paint(item);
       // A failure is thrown in its turn, or dropped if an earlier one was.
       painting.bytes.catch(() => {});

@@ -19,10 +19,13 @@ export interface Picture {
   readonly encoding: Encoding;
 }
 
+/** A PNG, or the path of one that there was no room for in memory. */
+export type LayerPng = Uint8Array | string;
+
 export interface PaintJob {
   readonly picture: Picture;
   /** The PNGs that the thread's last picture did not have. */
-  readonly files: ReadonlyMap<string, Uint8Array>;
+  readonly files: ReadonlyMap<string, LayerPng>;
 }
 
 export type PaintOutcome =

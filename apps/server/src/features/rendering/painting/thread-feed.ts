@@ -1,12 +1,17 @@
 import { FormatError, type ShotDocument } from '@pegbar/formats';
 import { layersIn, LIMITS } from '@pegbar/model';
 import { bitmapKeysIn, type Size } from '@pegbar/render/compositor';
+import { hash, randomUUID } from 'node:crypto';
+import { rename, writeFile } from 'node:fs/promises';
+import { join } from 'node:path';
 import { noteGarbage } from '../../frames/release.ts';
 import type { Painters } from './painters.ts';
-import type { Picture } from './picture.ts';
+import type { LayerPng, Picture } from './picture.ts';
 
 const MB = 2 ** 20;
 const PICTURE_FILES_MB = 512;
+/** Each is in memory twice while it is sent. The rest of a picture's PNGs wait in the scratch folder. */
+const SENT_FILES_MB = 24;
 
 export interface Wanted {
   readonly document: ShotDocument;
@@ -20,8 +25,17 @@ export function unusable({ name, content }: ShotDocument, key: string, reason: s
   return new FormatError(`The picture of the layer “${layer?.name}” in “${name}” ${reason}.`);
 }
 
-export async function readLayers(document: ShotDocument, keys: readonly string[]) {
-  const files = new Map<string, Uint8Array>();
+/** By way of a draft, since another thread may be reading the same layer. */
+async function setAside(key: string, png: Uint8Array, scratch: string): Promise<string> {
+  const [draft, path] = [join(scratch, randomUUID()), join(scratch, `layer-${hash('sha256', key)}`)];
+  await writeFile(draft, png);
+  await rename(draft, path);
+  noteGarbage(png.length);
+  return path;
+}
+
+export async function readLayers(document: ShotDocument, keys: readonly string[], scratch: string) {
+  const files = new Map<string, LayerPng>();
   let [totalBytes, largestBytes] = [0, 0];
   for (const key of keys) {
     const png = await document.readFile(key);
@@ -34,7 +48,7 @@ export async function readLayers(document: ShotDocument, keys: readonly string[]
     if ((totalBytes += png.length) > PICTURE_FILES_MB * MB) {
       throw new FormatError(`A frame of “${document.name}” has over ${PICTURE_FILES_MB} MB of layers.`);
     }
-    files.set(key, png);
+    files.set(key, totalBytes > SENT_FILES_MB * MB ? await setAside(key, png, scratch) : png);
     largestBytes = Math.max(largestBytes, decodedBytes(size));
   }
   return { files, totalBytes, largestBytes };
@@ -45,13 +59,15 @@ export class ThreadFeed {
   /** Of all that it has been sent, once decoded. */
   largestLayerBytes = 0;
   readonly #painters: Painters;
+  readonly #scratch: string;
   readonly #index: number;
   /** The layers of its last picture. */
   #held = new Set<string>();
   /** Jobs must reach the thread in the order in which `#held` was worked out. */
   #sent: Promise<unknown> = Promise.resolve();
 
-  constructor(painters: Painters, index: number) {
+  constructor(painters: Painters, scratch: string, index: number) {
+    this.#scratch = scratch;
     this.#painters = painters;
     this.#index = index;
   }
@@ -73,6 +89,7 @@ export class ThreadFeed {
     const { files, totalBytes, largestBytes } = await readLayers(
       document,
       keys.filter((key) => !this.#held.has(key)),
+      this.#scratch,
     );
     this.#held = new Set(keys);
     this.largestLayerBytes = Math.max(this.largestLayerBytes, largestBytes);

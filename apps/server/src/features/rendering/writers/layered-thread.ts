@@ -3,13 +3,14 @@ import type { LayerNode } from '@pegbar/model';
 import { bitmapKeysIn, type DrawStep, type Size } from '@pegbar/render';
 import { parentPort, workerData } from 'node:worker_threads';
 import { Easel } from '../painting/easel.ts';
-import { DamagedFile, LayerFile } from '../painting/layer-file.ts';
+import { DamagedFile, LayerFile, readSetAside } from '../painting/layer-file.ts';
+import type { LayerPng } from '../painting/picture.ts';
 
 export interface LayeredWork {
   readonly format: 'psd' | 'ora';
   readonly shot: Omit<ShotDocument, 'readFile'>;
   readonly layers: readonly LayerNode[];
-  readonly files: ReadonlyMap<string, Uint8Array>;
+  readonly files: ReadonlyMap<string, LayerPng>;
   readonly outPath: string;
 }
 
@@ -31,12 +32,17 @@ async function flatten(steps: readonly DrawStep[], { width, height }: Size): Pro
   throw 'error' in outcome ? outcome.error : new DamagedFile(outcome.damagedKey);
 }
 
+function readFile(key: string): Promise<Uint8Array> {
+  const png = files.get(key)!;
+  return Promise.resolve(typeof png === 'string' ? readSetAside(png) : png);
+}
+
 async function write(): Promise<LayeredOutcome> {
   const writeFormat =
     format === 'psd'
       ? (await import('@pegbar/formats/psd')).writePsd
       : (await import('@pegbar/formats/openraster')).writeOpenRaster;
-  const document = { ...shot, readFile: (key: string) => Promise.resolve(files.get(key)!) };
+  const document = { ...shot, readFile };
   try {
     // Hidden layers are written too, and they are never drawn.
     for (const [key, bytes] of files) new LayerFile(key, bytes).release();

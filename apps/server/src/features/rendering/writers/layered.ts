@@ -71,9 +71,8 @@ export function layeredWriter(format: LayeredWork['format']): Writer {
   return async (job, outPath) => {
     const { document, layers } = subjectOf(job);
     const count = job.track(1);
-    const { files } = await readLayers(document, [
-      ...new Set(layers.flatMap(({ bitmapKey }) => bitmapKey ?? [])),
-    ]);
+    const keys = new Set(layers.flatMap(({ bitmapKey }) => bitmapKey ?? []));
+    const { files } = await readLayers(document, [...keys], job.scratch);
     const { name, width, height, fps, content } = document;
     const shot = { name, width, height, fps, content: emptyContent(content.filmId) };
     const outcome = await runOnThread({ format, shot, layers, files, outPath }, job.signal);
