@@ -30,7 +30,6 @@ interface SheetGridProps {
   onChoose: (sheetId: string) => void;
 }
 
-/** Lies over the sheet that is shown. */
 export function SheetGrid({ sheets, shownId, width, onChoose }: SheetGridProps) {
   const columns = Math.max(1, Math.floor(width / LEAST_TILE_WIDTH));
   return (
@@ -63,7 +62,8 @@ export function SheetGrid({ sheets, shownId, width, onChoose }: SheetGridProps) 
 }
 
 const styles = StyleSheet.create({
-  grid: { position: 'absolute', inset: 0, backgroundColor: colors.backdrop },
+  // No colour: behind an opaque list, Chromium without a GPU leaves out a patch of the canvas.
+  grid: { flex: 1 },
   tiles: { padding: space.xs },
   tile: { padding: space.xs, gap: space.xs, borderWidth: 2, borderColor: 'transparent' },
   shown: { borderColor: colors.accent },

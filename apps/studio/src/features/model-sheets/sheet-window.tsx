@@ -67,13 +67,10 @@ function OpenWindow({ room }: { room: Size }) {
         {sheet && <SheetMenuButton key={sheet.id} sheet={sheet} onAdd={add} />}
         <IconButton label="Close model sheets" icon={X} onPress={toggleSheetWindow} />
       </View>
-      {sheets && sheet ? (
-        <View style={styles.body}>
-          <SheetPicture bitmapKey={sheet.bitmapKey} />
-          {isChoosing && (
-            <SheetGrid sheets={sheets} shownId={sheet.id} width={frame.width} onChoose={choose} />
-          )}
-        </View>
+      {sheets && sheet && isChoosing ? (
+        <SheetGrid sheets={sheets} shownId={sheet.id} width={frame.width} onChoose={choose} />
+      ) : sheet ? (
+        <SheetPicture bitmapKey={sheet.bitmapKey} />
       ) : sheets ? (
         <SheetNote text="Keep characters and props on model. The whole team sees the images that you add, and can pick colours from them.">
           <Button kind="primary" icon={ImagePlus} label="Add model sheets" busy={isAdding} onPress={add} />
@@ -125,7 +122,6 @@ export function SheetWindow() {
 const styles = StyleSheet.create({
   room: { position: 'absolute', inset: 0, pointerEvents: 'box-none' },
   window: { ...floatingSurface, position: 'absolute', overflow: 'hidden' },
-  body: { flex: 1 },
   bar: { flexDirection: 'row', alignItems: 'center' },
   title: {
     flex: 1,
