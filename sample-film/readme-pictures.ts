@@ -1,5 +1,5 @@
 import type { ImportedShots } from '@pegbar/model';
-import { chromium } from '@playwright/test';
+import { chromium, type Page } from '@playwright/test';
 import { unzipSync, zipSync } from 'fflate';
 import { execFileSync } from 'node:child_process';
 import { mkdir, readFile, writeFile } from 'node:fs/promises';
@@ -17,26 +17,39 @@ import { SAMPLE_FILM } from './film-file.ts';
 const PICTURES = join(ROOT, 'docs/pictures');
 const EMAIL = 'artist@example.com';
 
-/** A film's shots are fitted to its size, so a smaller film gives a smaller GIF. */
+function halved(key: string, value: unknown): unknown {
+  if (key === 'transform') return (value as number[]).map((each) => each / 2);
+  return key === 'x' || key === 'y' ? (value as number) / 2 : value;
+}
+
+/** The last shot at half its size, since an export has the size of its shot. */
 async function exportGif(scratch: string): Promise<void> {
-  const files = unzipSync(await readFile(SAMPLE_FILM));
-  const film = JSON.parse(Buffer.from(files['film.json']!).toString()) as object;
-  files['film.json'] = Buffer.from(JSON.stringify({ ...film, width: 512, height: 288 }));
+  const { 'film.json': _film, ...files } = unzipSync(await readFile(SAMPLE_FILM));
+  const shot = JSON.parse(Buffer.from(files['shots/3.json']!).toString(), halved) as object;
+  files['shot.json'] = Buffer.from(JSON.stringify({ ...shot, width: 640, height: 360 }));
   const small = join(scratch, 'small.pegbar');
   await writeFile(small, zipSync(files));
-  const render = [
-    SERVER_MAIN,
-    'render',
-    small,
-    '--frames',
-    '145-264',
-    '--out',
-    join(PICTURES, 'night-light.gif'),
-  ];
+  const render = [SERVER_MAIN, 'render', small, '--out', join(PICTURES, 'night-light.gif')];
   execFileSync(process.execPath, render, {
     stdio: 'inherit',
     env: { ...process.env, PEGBAR_FFMPEG: findFfmpeg(process.env) },
   });
+}
+
+/** Three rows that show the whole shot, and the frog in its leap. */
+async function arrangeEditor(page: Page): Promise<void> {
+  const grip = (await page.getByTestId('timeline-grip').boundingBox())!;
+  await page.mouse.move(grip.x + grip.width / 2, grip.y + 3);
+  await page.mouse.down();
+  await page.mouse.move(grip.x + grip.width / 2, grip.y + 100, { steps: 4 });
+  await page.mouse.up();
+  await page.mouse.move(202, 780);
+  await page.keyboard.down('Control');
+  await page.mouse.wheel(0, 150);
+  await page.keyboard.up('Control');
+  for (let step = 0; step < 60; step++) await page.keyboard.press('ArrowRight');
+  await button(page, 'Layers').click();
+  await page.mouse.move(0, 0);
 }
 
 async function photographEditor(server: ServerProcess): Promise<void> {
@@ -51,9 +64,7 @@ async function photographEditor(server: ServerProcess): Promise<void> {
   await skipGestureHint(page.context());
   await signIn(page, server, EMAIL, `${server.url}/shot/${shots[0]!.id}`);
   await page.locator('[data-frame]').waitFor({ state: 'attached' });
-  for (let step = 0; step < 60; step++) await page.keyboard.press('ArrowRight');
-  await button(page, 'Layers').click();
-  await page.mouse.move(0, 0);
+  await arrangeEditor(page);
   // Thumbnails come one by one, so it waits until the screen has stopped changing.
   let [picture, before] = [await page.screenshot(), Buffer.alloc(0) as Buffer];
   while (!picture.equals(before)) {

@@ -11,7 +11,9 @@ import { useLayoutClass } from '@/ui/layout-class';
 import { Text } from '@/ui/text';
 import { space } from '@/ui/tokens';
 import { MOUSE_GESTURES, TOUCH_GESTURES } from './gesture-pictures';
-import { HINT_SHOWN_KEY } from './hint-key';
+
+/** Among the device's small values, since gestures belong to the device and not to who is signed in. */
+const HINT_SHOWN_KEY = 'pegbar.gesture-hint-shown';
 
 async function isFirstVisit(): Promise<boolean> {
   if (await secrets.get(HINT_SHOWN_KEY)) return false;
