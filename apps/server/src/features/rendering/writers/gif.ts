@@ -39,8 +39,9 @@ export async function writeGif(job: ExportJob, path: string): Promise<void> {
     const palette = ['-vf', 'palettegen', '-update', '1', 'palette.png'];
     await job.ffmpeg([input, palette], rawFrames(job, eachOnce(holds(), count), count));
   }
+  // With the palette as a second input, ffmpeg would read eight frames ahead.
   const colors = isOneShot
-    ? ['-i', 'palette.png', '-lavfi', USE_PALETTE]
+    ? ['-lavfi', `movie=palette.png[p];[0:v][p]${USE_PALETTE}`]
     : ['-lavfi', `split[a][b];[a]palettegen=stats_mode=single[p];[b][p]${USE_PALETTE}:new=1`];
   // On paper, a frame holds only what differs from the one before.
   const wholeFrames = request.transparent ? ['-gifflags', '0'] : [];
