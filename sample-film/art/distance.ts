@@ -4,7 +4,7 @@ import { along, curve, oval, plus, spots, tube, type Spot } from './geometry.ts'
 import { PALETTE } from './palette.ts';
 import { Sheet } from './sheet.ts';
 
-export const HORIZON = 440;
+const HORIZON = 440;
 const FRAME = { x: 0, y: 0, width: 1280, height: 720 };
 const FULL = () => 1;
 /** A wash is painted this much smaller than it is shown. */

@@ -3,7 +3,7 @@ export type Spot = readonly [x: number, y: number];
 export const plus = (a: Spot, b: Spot): Spot => [a[0] + b[0], a[1] + b[1]];
 export const times = ([x, y]: Spot, factor: number): Spot => [x * factor, y * factor];
 export const between = (a: Spot, b: Spot, share: number): Spot => plus(times(a, 1 - share), times(b, share));
-export const distance = (a: Spot, b: Spot) => Math.hypot(b[0] - a[0], b[1] - a[1]);
+const distance = (a: Spot, b: Spot) => Math.hypot(b[0] - a[0], b[1] - a[1]);
 export const bearing = (a: Spot, b: Spot) => (Math.atan2(b[1] - a[1], b[0] - a[0]) * 180) / Math.PI;
 
 /** Clockwise, as all angles here are, from pointing right. */

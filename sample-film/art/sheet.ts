@@ -8,11 +8,12 @@ import {
   trim,
   type InkMode,
 } from '@pegbar/paint';
-import { rectOfSize, type Rect } from '@pegbar/render';
+import { rectOfSize, type Rect, type SkiaApi } from '@pegbar/render';
 import { graphics } from '@pegbar/render/testing';
-import type { SkPath } from '@shopify/react-native-skia';
 import sharp from 'sharp';
 import type { Spot } from './geometry.ts';
+
+type SkPath = ReturnType<SkiaApi['Path']['Make']>;
 
 const { skia } = graphics;
 const engine = createStrokeEngine(graphics);
@@ -37,7 +38,7 @@ export interface Hand extends Paint {
 }
 
 /** Comes down and lifts off. */
-export const taper = (share: number) => 0.12 + 0.88 * Math.sin(Math.PI * share) ** 0.6;
+const taper = (share: number) => 0.12 + 0.88 * Math.sin(Math.PI * share) ** 0.6;
 
 function withPath(outline: readonly Spot[], use: (path: SkPath) => void): void {
   const path = skia.Path.MakeFromSVGString(`M${outline.join(' ')}Z`)!;
