@@ -1,0 +1,3 @@
+import { runWithVitest } from '../run-with-vitest.ts';
+
+await runWithVitest('monkey/monkey.test.ts', 250);
