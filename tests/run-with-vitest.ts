@@ -22,7 +22,7 @@ function readOptions(usualSeeds: number) {
 /** Runs a proof that is written as tests, on one core and with a capped heap. `file` is a path from `tests`. */
 export async function runWithVitest(file: string, usualSeeds = 1): Promise<void> {
   const { seeds, from, only } = readOptions(usualSeeds);
-  const vitest = await startVitest('test', [], {
+  const vitest = await startVitest([], {
     root: join(import.meta.dirname, '..'),
     config: false,
     watch: false,

@@ -4,7 +4,7 @@ import { ROOT } from '../launcher/places.mjs';
 import { runInSeries } from '../launcher/processes.mjs';
 import { Failure } from '../launcher/report.mjs';
 
-const PROOFS = ['simulation', 'durability', 'peers', 'webkit'];
+const PROOFS = ['simulation', 'durability', 'peers', 'webkit', 'monkey', 'fuzz', 'limits'];
 
 /** The long runs of the proofs: all of them, or the one named, which gets the words after its name. */
 export async function runProofs([name, ...args]) {

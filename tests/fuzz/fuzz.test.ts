@@ -68,31 +68,40 @@ const READERS = {
 
 const SAMPLES = { shot: await shotFiles(root), palette: PALETTES, brushes: BRUSHES, png: PNGS };
 const CASES = Object.entries(SAMPLES).flatMap(([kind, files]) =>
-  Object.entries(files).map(([name, whole]) => ({ kind, name, whole, read: READERS[kind as keyof typeof READERS] })),
+  Object.entries(files).map(([name, whole]) => ({
+    kind,
+    name,
+    whole,
+    read: READERS[kind as keyof typeof READERS],
+  })),
 );
 
-test.for(CASES)('$kind: a faulty $name is read or refused', { timeout: 900_000 }, async ({ name, whole, read }) => {
-  async function readApart(file: Buffer): Promise<void> {
-    const folder = await mkdtemp(join(root, 'case-'));
-    await mkdir(join(folder, 'in'));
-    await writeFile(join(folder, 'in', name), file);
-    await read(join(folder, 'in', name)).finally(() => rm(folder, { recursive: true }));
-  }
-  await readApart(whole);
+test.for(CASES)(
+  '$kind: a faulty $name is read or refused',
+  { timeout: 900_000 },
+  async ({ name, whole, read }) => {
+    async function readApart(file: Buffer): Promise<void> {
+      const folder = await mkdtemp(join(root, 'case-'));
+      await mkdir(join(folder, 'in'));
+      await writeFile(join(folder, 'in', name), file);
+      await read(join(folder, 'in', name)).finally(() => rm(folder, { recursive: true }));
+    }
+    await readApart(whole);
 
-  const problems: string[] = [];
-  let refused = 0;
-  for (const seed of SEEDS) {
-    const file = mutated(whole, new Random(seed));
-    const { cpuMs, grownMb } = await costOf(() =>
-      readApart(file).catch((error: unknown) => {
-        if (error instanceof FormatError && !CRASH_WORDS.test(error.message)) refused++;
-        else problems.push(`Seed ${seed}: ${String(error).replace(/\s+/g, ' ').slice(0, 300)}`);
-      }),
-    );
-    if (IS_PROOF && (cpuMs > MOST.cpuMs || grownMb > MOST.grownMb))
-      problems.push(`Seed ${seed} took ${cpuMs} ms and ${grownMb} MB.`);
-  }
-  if (IS_PROOF) console.log(`${name}: ${refused} of ${SEEDS.length} refused`);
-  expect(problems).toEqual([]);
-});
+    const problems: string[] = [];
+    let refused = 0;
+    for (const seed of SEEDS) {
+      const file = mutated(whole, new Random(seed));
+      const { cpuMs, grownMb } = await costOf(() =>
+        readApart(file).catch((error: unknown) => {
+          if (error instanceof FormatError && !CRASH_WORDS.test(error.message)) refused++;
+          else problems.push(`Seed ${seed}: ${String(error).replace(/\s+/g, ' ').slice(0, 300)}`);
+        }),
+      );
+      if (IS_PROOF && (cpuMs > MOST.cpuMs || grownMb > MOST.grownMb))
+        problems.push(`Seed ${seed} took ${cpuMs} ms and ${grownMb} MB.`);
+    }
+    if (IS_PROOF) console.log(`${name}: ${refused} of ${SEEDS.length} refused`);
+    expect(problems).toEqual([]);
+  },
+);

@@ -2,9 +2,47 @@ import type { Random } from '@pegbar/model/testing';
 import { unzipSync, zipSync } from 'fflate';
 import { crc32 } from 'node:zlib';
 
-const EDGE_WORDS = [0, 1, 0x7f, 0x80, 0xff, 0x100, 0x2000, 0x2001, 0x7fff, 0xffff, 2 ** 24, 2 ** 31 - 1, 2 ** 32 - 1];
-const EDGE_NUMBERS = ['0', '-1', '1', '0.5', '241', '4097', '86400', '86401', '1e9', '-1e9', '1e308', '1e-300'];
-const EDGE_TEXTS = ['', ' ', '..', '../x.png', '/', '__proto__', 'constructor', '\0', '\ud800', '線'.repeat(300)];
+const EDGE_WORDS = [
+  0,
+  1,
+  0x7f,
+  0x80,
+  0xff,
+  0x100,
+  0x2000,
+  0x2001,
+  0x7fff,
+  0xffff,
+  2 ** 24,
+  2 ** 31 - 1,
+  2 ** 32 - 1,
+];
+const EDGE_NUMBERS = [
+  '0',
+  '-1',
+  '1',
+  '0.5',
+  '241',
+  '4097',
+  '86400',
+  '86401',
+  '1e9',
+  '-1e9',
+  '1e308',
+  '1e-300',
+];
+const EDGE_TEXTS = [
+  '',
+  ' ',
+  '..',
+  '../x.png',
+  '/',
+  '__proto__',
+  'constructor',
+  '\0',
+  '\ud800',
+  '線'.repeat(300),
+];
 const EDGE_VALUES: unknown[] = [null, true, [], {}, [[]], [null], ...EDGE_TEXTS];
 const PNG_HEAD_BYTES = 8;
 
@@ -64,7 +102,7 @@ function withValueChanged(json: string, random: Random): string {
 
 /** A wrong checksum would stop the reader before it met the change. */
 function withPngSumsMended(png: Buffer): Buffer {
-  for (let at = PNG_HEAD_BYTES; at + 12 <= png.length; ) {
+  for (let at = PNG_HEAD_BYTES; at + 12 <= png.length;) {
     const end = at + 8 + png.readUInt32BE(at);
     if (end + 4 > png.length) break;
     png.writeUInt32BE(crc32(png.subarray(at + 4, end)), end);

@@ -29,9 +29,20 @@ export const PALETTES = {
       sized(1, joined(words(4), wide('Red'), model, longs(0x3f000000, 0x3f800000, 0), words(2))),
     ),
   ),
-  'a.aco': joined(words(1, 1), RED, words(2, 2), RED, words(0, 4), wide('Red'), words(7, 5_000, 9, 9, 0, 0, 2), wide('L')),
+  'a.aco': joined(
+    words(1, 1),
+    RED,
+    words(2, 2),
+    RED,
+    words(0, 4),
+    wide('Red'),
+    words(7, 5_000, 9, 9, 0, 0, 2),
+    wide('L'),
+  ),
   'a.swatches': Buffer.from(
-    zipSync({ 'Swatches.json': joined('{"swatches":[null,{"hue":0.5,"saturation":1,"brightness":1,"alpha":1}]}') }),
+    zipSync({
+      'Swatches.json': joined('{"swatches":[null,{"hue":0.5,"saturation":1,"brightness":1,"alpha":1}]}'),
+    }),
   ),
 };
 
@@ -47,8 +58,12 @@ export const BRUSHES = {
 
 export const PNGS = {
   'plain.png': makePng(),
-  'interlaced.png': await sharp(makePng({ width: 9, height: 9 })).png({ progressive: true }).toBuffer(),
-  'paletted.png': await sharp(makePng({ width: 9, height: 9 })).png({ palette: true }).toBuffer(),
+  'interlaced.png': await sharp(makePng({ width: 9, height: 9 }))
+    .png({ progressive: true })
+    .toBuffer(),
+  'paletted.png': await sharp(makePng({ width: 9, height: 9 }))
+    .png({ palette: true })
+    .toBuffer(),
 };
 
 /** Files of every kind that becomes a shot, written by our own writers in `folder`. */
@@ -63,19 +78,25 @@ export async function shotFiles(folder: string): Promise<Record<string, Buffer>>
     return readFile(join(folder, name));
   }
   const layered = (format: Format) =>
-    written(`a.${format}`, (path) => writeAs(format, pictureOf(randomLayers(4), { width: 16, height: 16 }), path));
+    written(`a.${format}`, (path) =>
+      writeAs(format, pictureOf(randomLayers(4), { width: 16, height: 16 }), path),
+    );
   const film = { title: 'Film', width: 16, height: 16, palette: [{ name: 'Sky', hex: '#3A7BD5', alpha: 1 }] };
   const byHand = {
     width: 16,
     height: 16,
     camera: [{ frame: 1 }, { frame: 9, x: 4, scale: 2 }],
-    sequences: [{ name: 'Bird', keys: [{ frame: 2, rotation: 9 }], drawings: [{ layers: [{ file: 'a.png' }] }] }],
+    sequences: [
+      { name: 'Bird', keys: [{ frame: 2, rotation: 9 }], drawings: [{ layers: [{ file: 'a.png' }] }] },
+    ],
   };
   const drawn = documentOf(shotOf(2635).content);
   const sheet = joined(timesheetOf(drawn, { firstFrame: 1, lastFrame: 12, withGuides: true }).text);
   return {
     'shot.pegbar': await written('shot.pegbar', (path) => writeZip(path, pegbarFiles([shotOf(2635)]))),
-    'film.pegbar': await written('film.pegbar', (path) => writeZip(path, pegbarFiles([shotOf(7), shotOf(8)], film))),
+    'film.pegbar': await written('film.pegbar', (path) =>
+      writeZip(path, pegbarFiles([shotOf(7), shotOf(8)], film)),
+    ),
     'folder.zip': Buffer.from(zipSync({ 'shot.json': joined(JSON.stringify(byHand)), 'a.png': makePng() })),
     'cut.zip': Buffer.from(
       zipSync({ 'cut.xdts': sheet, 'cut.wav': makeWav({ seconds: 0.01, valueAt: () => 0.1 }) }),

@@ -5,7 +5,6 @@ import { readPalette } from '@pegbar/formats/palettes';
 import { LIMITS, SOCKET_MESSAGE_BYTES } from '@pegbar/model';
 import { zipSync } from 'fflate';
 import { randomUUID } from 'node:crypto';
-import { openAsBlob } from 'node:fs';
 import { truncate, writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
 import sharp from 'sharp';
@@ -15,6 +14,7 @@ import { openSocket } from '../../apps/server/src/testing/socket-client.ts';
 import { makeWav } from '../../apps/server/src/testing/sound-files.ts';
 import { tempFolder } from '../../apps/server/src/testing/temp-folder.ts';
 import { BRUSHES, PALETTES, shotFiles } from '../fuzz/samples.ts';
+import { sendLarge } from './send-large.ts';
 import { asking, type Attempt, type Scene, type Trial } from './trial.ts';
 
 const CHUNK_FRAME_BYTES = 12;
@@ -35,14 +35,16 @@ async function fileOfLength(name: string, content: Uint8Array, bytes = content.l
   return path;
 }
 
-const reading = (read: () => Promise<unknown>): Attempt => () =>
-  read().then(
-    () => undefined,
-    (error: unknown) => {
-      if (error instanceof FormatError) return error.message;
-      throw error;
-    },
-  );
+const reading =
+  (read: () => Promise<unknown>): Attempt =>
+  () =>
+    read().then(
+      () => undefined,
+      (error: unknown) => {
+        if (error instanceof FormatError) return error.message;
+        throw error;
+      },
+    );
 
 /** Its directory says that it unpacks to so many bytes. */
 function zipClaiming(bytes: number): Buffer {
@@ -60,7 +62,12 @@ const putLayer = ({ upload, shot }: Scene, png: Buffer) =>
   asking(() => upload('PUT', `/media/${shot.picture(1).bitmapKey}`, png as Buffer<ArrayBuffer>, 'image/png'));
 const putTip = ({ upload, admin }: Scene, png: Buffer) =>
   asking(() =>
-    upload('PUT', `/media/users/${admin.user.id}/tips/${randomUUID()}.png`, png as Buffer<ArrayBuffer>, 'image/png'),
+    upload(
+      'PUT',
+      `/media/users/${admin.user.id}/tips/${randomUUID()}.png`,
+      png as Buffer<ArrayBuffer>,
+      'image/png',
+    ),
   );
 const convert = ({ upload }: Scene, file: Buffer) =>
   asking(() => upload('POST', '/images/convert', file as Buffer<ArrayBuffer>));
@@ -99,6 +106,11 @@ export const FILE_TRIALS: Trial[] = [
     },
   },
   {
+    what: 'side of an image',
+    most: LIMITS.importedImageSidePx,
+    prepare: (scene, width) => convert(scene, makePng({ width })),
+  },
+  {
     what: 'bytes of an image',
     most: LIMITS.importedImageBytes,
     words: '128 MB',
@@ -113,22 +125,17 @@ export const FILE_TRIALS: Trial[] = [
   {
     what: 'bytes of a sound',
     most: LIMITS.importedSoundBytes,
-    words: '1 GB',
-    async prepare(scene, bytes) {
-      const wav = makeWav({ seconds: 1, valueAt: () => 0 });
-      return addSound(scene, await openAsBlob(await fileOfLength('a.wav', wav, bytes)));
-    },
+    words: '1024 MB',
+    prepare: (scene, bytes) =>
+      sendLarge(scene, `/films/${scene.shot.filmId}/sounds`, { start: makeWav({ seconds: 1, valueAt: () => 0 }), bytes }),
   },
   {
     what: 'bytes of an imported file',
     most: LIMITS.importedFileBytes,
     words: '1 GB',
-    async prepare({ server, admin, shot }, bytes) {
-      const body = new FormData();
-      const path = await fileOfLength('a.psd', (await shotFiles(await tempFolder()))['a.psd']!, bytes);
-      body.append('file', await openAsBlob(path), 'a.psd');
-      const headers = { authorization: `Bearer ${admin.token}` };
-      return asking(() => fetch(`${server.address}/films/${shot.filmId}/shots/import`, { method: 'POST', headers, body }));
+    async prepare(scene, bytes) {
+      const start = (await shotFiles(await tempFolder()))['a.psd']!;
+      return sendLarge(scene, `/films/${scene.shot.filmId}/shots/import`, { start, bytes, name: 'a.psd' });
     },
   },
   {
@@ -145,7 +152,10 @@ export const FILE_TRIALS: Trial[] = [
     most: LIMITS.paletteFileBytes,
     words: '4 MB',
     async prepare(_, bytes) {
-      const path = await fileOfLength('a.gpl', Buffer.alloc(bytes, '\n').fill(PALETTES['a.gpl'], 0, PALETTES['a.gpl'].length));
+      const path = await fileOfLength(
+        'a.gpl',
+        Buffer.alloc(bytes, '\n').fill(PALETTES['a.gpl'], 0, PALETTES['a.gpl'].length),
+      );
       return reading(() => readPalette(path));
     },
   },

@@ -1,11 +1,13 @@
-import { DEFAULT_ERASER, LIMITS, together, type Op } from '@pegbar/model';
+import { LIMITS, together, type Op } from '@pegbar/model';
+import { DEFAULT_ERASER } from '@pegbar/paint';
 import { randomUUID } from 'node:crypto';
 import { makePng } from '../../apps/server/src/testing/png.ts';
 import { makeWav } from '../../apps/server/src/testing/sound-files.ts';
 import { asking, type Scene, type Trial } from './trial.ts';
 
 const LAST = { after: null };
-const times = <Item>(count: number, make: (i: number) => Item) => Array.from({ length: count }, (_, i) => make(i));
+const times = <Item>(count: number, make: (i: number) => Item) =>
+  Array.from({ length: count }, (_, i) => make(i));
 
 async function must(sent: Promise<Response>): Promise<unknown> {
   const response = await sent;
@@ -14,7 +16,11 @@ async function must(sent: Promise<Response>): Promise<unknown> {
 }
 
 /** One request carries the whole amount. */
-const atOnce = (what: string, most: number, send: (scene: Scene, amount: number) => Promise<Response>): Trial => ({
+const atOnce = (
+  what: string,
+  most: number,
+  send: (scene: Scene, amount: number) => Promise<Response>,
+): Trial => ({
   what,
   most,
   prepare: (scene, amount) => asking(() => send(scene, amount)),
@@ -29,6 +35,7 @@ const oneByOne = (
 ): Trial => ({
   what,
   most,
+  addsOne: true,
   async prepare(scene, amount) {
     const add = await adder(scene);
     for (let count = present; count < amount - 1; count++) {
@@ -41,7 +48,12 @@ const oneByOne = (
 });
 
 /** Each step adds one. The last is sent by itself. */
-const bySteps = (what: string, most: number, stepAt: (scene: Scene, i: number) => object, present = 0): Trial => ({
+const bySteps = (
+  what: string,
+  most: number,
+  stepAt: (scene: Scene, i: number) => object,
+  present = 0,
+): Trial => ({
   what,
   most,
   async prepare(scene, amount) {
@@ -80,8 +92,12 @@ const clipField = (what: string, most: number, field: string): Trial => ({
 });
 
 export const RECORD_TRIALS: Trial[] = [
-  atOnce('characters in a name', LIMITS.nameCharacters, (scene, n) => patchShot(scene, { name: '🎬'.repeat(n) })),
-  atOnce('characters in a brief', LIMITS.briefCharacters, (scene, n) => patchShot(scene, { brief: '線'.repeat(n) })),
+  atOnce('characters in a name', LIMITS.nameCharacters, (scene, n) =>
+    patchShot(scene, { name: '🎬'.repeat(n) }),
+  ),
+  atOnce('characters in a brief', LIMITS.briefCharacters, (scene, n) =>
+    patchShot(scene, { brief: '線'.repeat(n) }),
+  ),
   atOnce('frames in a cut', LIMITS.cutFrames, (scene, cutFrames) => patchShot(scene, { cutFrames })),
   atOnce('side of a shot', LIMITS.shotSidePx, ({ admin }, side) =>
     admin.send('POST', '/films', { title: 'Large', width: side, height: side }),
@@ -94,13 +110,19 @@ export const RECORD_TRIALS: Trial[] = [
     sendOps(together(times(n, (i) => shot.hold(1 + (i % 9))))),
   ),
   atOnce('offset of a key', LIMITS.keyOffsetPx, (scene, x) => scene.sendOps(setKey(scene, { frame: 1, x }))),
-  atOnce('scale of a key', LIMITS.keyScale, (scene, scale) => scene.sendOps(setKey(scene, { frame: 1, scale }))),
-  atOnce('turn of a key', LIMITS.keyDegrees, (scene, rotation) => scene.sendOps(setKey(scene, { frame: 1, rotation }))),
+  atOnce('scale of a key', LIMITS.keyScale, (scene, scale) =>
+    scene.sendOps(setKey(scene, { frame: 1, scale })),
+  ),
+  atOnce('turn of a key', LIMITS.keyDegrees, (scene, rotation) =>
+    scene.sendOps(setKey(scene, { frame: 1, rotation })),
+  ),
   atOnce('parallax', LIMITS.parallax, ({ sendOps, shot: { sequenceId } }, parallax) =>
     sendOps({ type: 'updateMotion', sequenceId, set: { parallax } }),
   ),
   atOnce('width of a brush', LIMITS.brushWidthPx, (scene, width) => addPreset(scene, { width })),
-  atOnce('characters in a note', LIMITS.noteCharacters, (scene, n) => addNote(scene, { text: '線'.repeat(n) })),
+  atOnce('characters in a note', LIMITS.noteCharacters, (scene, n) =>
+    addNote(scene, { text: '線'.repeat(n) }),
+  ),
   atOnce('frame of a note', LIMITS.noteFrame, (scene, frame) => addNote(scene, { frame })),
   atOnce('onion skins a side', LIMITS.onionSkinsASide, async ({ admin, shot }, before) => {
     const path = `/shots/${shot.id}/onion-settings`;
@@ -128,7 +150,11 @@ export const RECORD_TRIALS: Trial[] = [
   ),
   bySteps('layers in a drawing', LIMITS.layersInDrawing, (scene) => addLayer(scene), 1),
   bySteps('nesting of groups', LIMITS.groupNesting, (scene, i) =>
-    addLayer(scene, { id: groupId(scene, i), kind: 'group', parentGroupId: i > 0 ? groupId(scene, i - 1) : null }),
+    addLayer(scene, {
+      id: groupId(scene, i),
+      kind: 'group',
+      parentGroupId: i > 0 ? groupId(scene, i - 1) : null,
+    }),
   ),
   bySteps('keys in a track', LIMITS.keysInTrack, (scene, i) => setKey(scene, { frame: i + 1 })),
 
@@ -136,14 +162,17 @@ export const RECORD_TRIALS: Trial[] = [
   oneByOne(
     'shots in a film',
     LIMITS.shotsInFilm,
-    ({ admin, shot }) => () => admin.send('POST', `/films/${shot.filmId}/shots`, { name: 'More' }),
+    ({ admin, shot }) =>
+      () =>
+        admin.send('POST', `/films/${shot.filmId}/shots`, { name: 'More' }),
     1,
   ),
   oneByOne(
     'members of a film',
     LIMITS.membersInFilm,
-    ({ admin, shot: { filmId } }) => () =>
-      admin.send('POST', '/invitations', { filmId, email: `${randomUUID()}@example.com` }),
+    ({ admin, shot: { filmId } }) =>
+      () =>
+        admin.send('POST', '/invitations', { filmId, email: `${randomUUID()}@example.com` }),
     1,
   ),
   oneByOne('notes in a shot', LIMITS.notesInShot, (scene) => () => addNote(scene)),
@@ -156,11 +185,18 @@ export const RECORD_TRIALS: Trial[] = [
     return () => admin.send('POST', '/palette-colors', { hex: `#${100_000 + count++}` });
   }),
   oneByOne('saved brushes', LIMITS.presetsOfUser, (scene) => () => addPreset(scene)),
-  oneByOne('brush tips', LIMITS.tipsOfUser, ({ admin }) => () =>
-    admin.send('PUT', `/media/users/${admin.user.id}/tips/${randomUUID()}.png`, makePng()),
+  oneByOne(
+    'brush tips',
+    LIMITS.tipsOfUser,
+    ({ admin }) =>
+      () =>
+        admin.send('PUT', `/media/users/${admin.user.id}/tips/${randomUUID()}.png`, makePng()),
   ),
-  oneByOne('model sheets in a film', LIMITS.modelSheetsInFilm, async ({ admin, shot }) => {
-    const { bitmapKey } = await shot.upload(1);
-    return () => admin.send('POST', `/films/${shot.filmId}/model-sheets`, { name: 'Hero', bitmapKey });
+  oneByOne('model sheets in a film', LIMITS.modelSheetsInFilm, ({ admin, shot }) => {
+    let revision = 0;
+    return async () => {
+      const { bitmapKey } = await shot.upload(++revision);
+      return admin.send('POST', `/films/${shot.filmId}/model-sheets`, { name: 'Hero', bitmapKey });
+    };
   }),
 ];

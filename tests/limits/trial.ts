@@ -37,19 +37,25 @@ export interface Trial {
   readonly most: number;
   /** How the refusal names the limit, if not by its number. */
   readonly words?: string;
+  /** The attempt that reaches the limit passes it when it is made again. */
+  readonly addsOne?: boolean;
   /** Sets the scene, and gives the attempt that reaches `amount`. Only that is measured. */
   prepare(scene: Scene, amount: number): Attempt | Promise<Attempt>;
 }
 
-export const asking = (send: () => Promise<Response>): Attempt => async () => {
-  const response = await send();
-  const text = await response.text();
-  if (response.status >= 500) throw new Error(text);
-  return response.ok ? undefined : text;
-};
+export const asking =
+  (send: () => Promise<Response>): Attempt =>
+  async () => {
+    const response = await send();
+    const text = await response.text();
+    if (response.status >= 500) throw new Error(text);
+    return response.ok ? undefined : text;
+  };
 
 function allThatIsStored({ admin, shot }: Scene): Promise<unknown[]> {
-  const inFilm = ['shots', 'invitations', 'colors', 'model-sheets'].map((list) => `/films/${shot.filmId}/${list}`);
+  const inFilm = ['shots', 'invitations', 'colors', 'model-sheets'].map(
+    (list) => `/films/${shot.filmId}/${list}`,
+  );
   const inShot = ['content', 'notes', 'onion-settings'].map((part) => `/shots/${shot.id}/${part}`);
   const own = ['/films', '/brush-presets', '/brush-tips', '/palette-colors'];
   return Promise.all([...inFilm, ...inShot, ...own].map((path) => admin.json('GET', path)));
@@ -59,19 +65,21 @@ export function tryAtAndOver(trials: readonly Trial[]): void {
   test.for(trials)('$what', { timeout: 600_000 }, async (trial) => {
     const { what, most, words = String(most) } = trial;
     let refusal: string | undefined;
-    const scene = await newScene();
-    const tooMuch = await trial.prepare(scene, most + 1);
+    const first = await newScene();
+    const enough = await trial.prepare(first, most);
+    const at = await costOf(async () => (refusal = await enough()));
+    expect.soft(refusal).toBeUndefined();
+
+    const scene = trial.addsOne ? first : await newScene();
+    const tooMuch = trial.addsOne ? enough : await trial.prepare(scene, most + 1);
     const before = await allThatIsStored(scene);
     const over = await costOf(async () => (refusal = await tooMuch()));
     expect.soft(refusal?.replace(/(?<=\d),(?=\d)/g, '') ?? 'It was accepted.').toContain(words);
     expect.soft(await allThatIsStored(scene)).toEqual(before);
 
-    const enough = await trial.prepare(await newScene(), most);
-    const at = await costOf(async () => (refusal = await enough()));
     console.log(
       `${what}: ${most} takes ${at.cpuMs} ms and ${at.grownMb} MB; a refusal ${over.cpuMs} ms and ${over.grownMb} MB`,
     );
-    expect(refusal).toBeUndefined();
     expect(at.cpuMs).toBeLessThan(MOST.workingMs);
     expect(over.cpuMs).toBeLessThan(MOST.refusingMs);
     expect(Math.max(at.grownMb, over.grownMb)).toBeLessThan(MOST.grownMb);

@@ -21,7 +21,10 @@ export function handActions(player: Player): Actions {
   function land(): void {
     lift();
     const handle = mover.box && coin() && pick(handlesOf(mover.box, view.transform, view.room).handles).at;
-    pen.down(handle ? [handle.x, handle.y] : spot(), { pressure: random.fraction(), shift: random.chance(0.1) });
+    pen.down(handle ? [handle.x, handle.y] : spot(), {
+      pressure: random.fraction(),
+      shift: random.chance(0.1),
+    });
     isPenDown = true;
     pen.moveTo(spot());
   }
@@ -44,7 +47,9 @@ export function handActions(player: Player): Actions {
     ...Object.fromEntries(TOOLS.map((tool) => [`drag with ${tool}`, dragWith(tool)])),
     stroke: dragWith('brush'),
     'stroke on top'() {
-      const top = editor.cursor.current.drawing?.layers.findLast(({ kind, visible }) => kind === 'paint' && visible);
+      const top = editor.cursor.current.drawing?.layers.findLast(
+        ({ kind, visible }) => kind === 'paint' && visible,
+      );
       if (top) editor.cursor.selectLayer(top.id);
       view.reset();
       dragWith('brush')();
@@ -108,7 +113,16 @@ export function toolActions({ editor, random, pick, coin, between }: Player): Ac
   };
 }
 
-export function viewActions({ editor, workspace, random, pick, coin, spot, between, ...player }: Player): Actions {
+export function viewActions({
+  editor,
+  workspace,
+  random,
+  pick,
+  coin,
+  spot,
+  between,
+  ...player
+}: Player): Actions {
   const { view, lightTable, notes, cursor } = editor;
   const someNote = () => random.pick(notes.placed.getState().inOrder)?.note.id;
   return {
@@ -118,7 +132,8 @@ export function viewActions({ editor, workspace, random, pick, coin, spot, betwe
     'reset the view': () => view.reset(),
     'stage view': () => view.showStage(!view.showsStage),
     'onion skins': () => lightTable.onion.setCount(pick(['before', 'after']), random.integer(0, 3)),
-    'shift and trace': () => (lightTable.shifter.isShifting || random.chance(0.3)) && lightTable.shifter.toggle(),
+    'shift and trace': () =>
+      (lightTable.shifter.isShifting || random.chance(0.3)) && lightTable.shifter.toggle(),
     flip() {
       if (coin()) lightTable.flipper.roll();
       else lightTable.flipper.hold('thumb', random.integer(-3, 3));

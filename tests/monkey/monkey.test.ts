@@ -15,6 +15,8 @@ import { followSkiaObjects } from './skia-objects.ts';
 const { PEGBAR_SEEDS = '1', PEGBAR_FIRST_SEED = '1' } = process.env;
 const SEEDS = Array.from({ length: Number(PEGBAR_SEEDS) }, (_, i) => Number(PEGBAR_FIRST_SEED) + i);
 const ACTIONS_IN_SEED = 400;
+/** Of 255. The server has another build of Skia, and their rounding adds up over a stack of layers. */
+const MOST_ROUNDING = 8;
 /** Commands show what they throw as a message. These are the words of a bug, and not of a refusal. */
 const THROWN = /Cannot (read|pass)|is not a function|deleted object|undefined|NaN|Invalid/;
 
@@ -26,14 +28,17 @@ function thrownInQueue({ editor: { queue } }: Shot): unknown[] {
   const thrown: unknown[] = [];
   const add = queue.add.bind(queue);
   queue.add = (run, ...rest) =>
-    add(() => {
-      try {
-        run();
-      } catch (error) {
-        if (!(error instanceof Refusal || error instanceof BitmapTooLargeError)) thrown.push(error);
-        throw error;
-      }
-    }, ...rest);
+    add(
+      () => {
+        try {
+          run();
+        } catch (error) {
+          if (!(error instanceof Refusal || error instanceof BitmapTooLargeError)) thrown.push(error);
+          throw error;
+        }
+      },
+      ...rest,
+    );
   return thrown;
 }
 
@@ -49,7 +54,15 @@ async function play(shot: Shot, random: Random, story: string[]): Promise<void> 
   });
   // Each seed leans on some kinds, so that they meet in states which an even mix seldom builds.
   const painting = hand!.filter(([name]) => name.startsWith('stroke'));
-  const mix = [hand!, hand!, hand!, painting, saving, ...others, ...random.list(0, 4, () => player.pick(others))];
+  const mix = [
+    hand!,
+    hand!,
+    hand!,
+    painting,
+    saving,
+    ...others,
+    ...random.list(0, 4, () => player.pick(others)),
+  ];
   while (story.length < ACTIONS_IN_SEED) {
     const [name, act] = player.pick(player.pick(mix));
     story.push(name);
@@ -106,18 +119,10 @@ test.each(SEEDS)('a monkey breaks, leaks and loses nothing (seed %i)', { timeout
   showOnlyArtwork(fresh.shot);
   expect(fresh.shot.content()).toEqual(shot.content());
   const onScreen = await display.film();
-  if (process.env.DUMP) { // TMP
-    const sharp = (await import('sharp')).default; const fs = await import('node:fs'); // TMP
-    const rows = [onScreen, await fresh.display.film(), await serversFilm(shot)]; // TMP
-    console.log('VIEW', seed, differencesOf(rows[0], rows[1]).join(' '), shot.editor.view.frameTransform.join(), fresh.shot.editor.view.frameTransform.join()); // TMP
-    fs.writeFileSync(`../scratch/s${seed}.json`, JSON.stringify(shot.content())); // TMP
-    const im = await sharp({ create: { width: 8 * 98, height: 3 * 66, channels: 4, background: 'green' } }).composite(rows.flatMap((r, y) => r.slice(0, 8).map((p, x) => ({ input: Buffer.from(p), raw: { ...SHOT_SIZE, channels: 4 }, left: x * 98, top: y * 66 })))).png().toBuffer(); // TMP
-    await sharp(im).resize(16 * 98, null, { kernel: 'nearest' }).toFile(`../scratch/s${seed}.png`); // TMP
-  } // TMP
   expect(differencesOf(onScreen, await fresh.display.film())).toEqual(onScreen.map(() => 0));
   const layers = await layerPixels(shot);
   expect(differencesOf(layers, await layerPixels(fresh.shot))).toEqual(layers.map(() => 0));
-  console.log('DIFF', layers.length, seed, differencesOf(onScreen, await serversFilm(shot)).join(' '));
+  expect(Math.max(0, ...differencesOf(onScreen, await serversFilm(shot)))).toBeLessThanOrEqual(MOST_ROUNDING);
 
   const { history } = shot.editor;
   const said = shot.messages.length;
@@ -127,5 +132,4 @@ test.each(SEEDS)('a monkey breaks, leaks and loses nothing (seed %i)', { timeout
   showOnlyArtwork(shot);
   expect(shot.messages.slice(said)).toEqual([]);
   expect(differencesOf(onScreen, await display.film())).toEqual(onScreen.map(() => 0));
-  if (process.env.SAY) console.log([...new Set(shot.messages)].map((m) => `MSG ${m}`).join('\n'));
 });

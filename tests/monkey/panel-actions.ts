@@ -28,7 +28,8 @@ export function layerActions({ editor, onLayer, random, pick, coin, between }: P
 export function timelineActions(player: Player): Actions {
   const { editor, timeline, content, onDrawing, onSequence, random, pick, coin, between } = player;
   const { cursor, playback } = editor;
-  const along = (use: (ids: string[]) => unknown) => onDrawing((id) => use(timeline.selection.idsAlongWith(id)));
+  const along = (use: (ids: string[]) => unknown) =>
+    onDrawing((id) => use(timeline.selection.idsAlongWith(id)));
   return {
     'add a drawing': () => timeline.addDrawing(),
     'in-between': onDrawing((id) => timeline.insertInBetween(id)),
@@ -50,13 +51,16 @@ export function timelineActions(player: Player): Actions {
     'select a drawing': onDrawing((id) => timeline.selection.toggle(id)),
     'select all or none': () => (coin() ? timeline.selection.all() : timeline.selection.clear()),
     'keep timing': () => timeline.session.setState({ keepTiming: random.chance(0.3) }),
-    step: () => pick([timeline.nextDrawing, timeline.previousDrawing, timeline.nextKey, timeline.previousKey])(),
+    step: () =>
+      pick([timeline.nextDrawing, timeline.previousDrawing, timeline.nextKey, timeline.previousKey])(),
     seek: onSequence((id) => cursor.seek(random.integer(1, shotLength(content()) + 3), id)),
     play: () => playback.toggle(pick(['forward', 'backward'])),
     pause: () => playback.pause(),
     'loop a range': timeline.toggleRange,
     'add a sequence': () => timeline.addSequence(),
-    'duplicate a sequence': onSequence((id) => content().sequences.length < 5 && timeline.duplicateSequence(id)),
+    'duplicate a sequence': onSequence(
+      (id) => content().sequences.length < 5 && timeline.duplicateSequence(id),
+    ),
     'delete a sequence': onSequence((id) => timeline.deleteSequence(id)),
     'move a sequence': onSequence((id) => timeline.moveSequence(id, random.integer(0, 2))),
     'set a sequence': onSequence((id) =>
@@ -83,7 +87,8 @@ export function keyActions({ editor, content, onSequence, random, pick, coin, be
     'delete a key': () => motion.deleteKey(),
     'delete all keys': () => motion.deleteAllKeys(someTrack()),
     'place a key': () => motion.change({ x: between(-60, 60), y: random.integer(-40, 40) }),
-    'scale a key': () => motion.change({ scale: between(0.5, 2.5), rotation: coin() ? 0 : between(-400, 400) }),
+    'scale a key': () =>
+      motion.change({ scale: between(0.5, 2.5), rotation: coin() ? 0 : between(-400, 400) }),
     'fade a key': () => motion.change({ opacity: pick([0, 0.5, 1, 1]) }),
     ease: () => motion.setEasing(pick(EASINGS)),
     'copy keys': () => motion.copyKeys(someTrack()),

@@ -13,9 +13,7 @@ export function playerOf(shot: Shot, random: Random) {
   const { cursor } = shot.editor;
   const pick = <Item>(items: readonly Item[]) => random.pick(items)!;
   const withOneOf =
-    (list: () => readonly { id: string }[]) =>
-    (use: (id: string) => unknown) =>
-    (): unknown => {
+    (list: () => readonly { id: string }[]) => (use: (id: string) => unknown) => (): unknown => {
       const item = random.pick(list());
       return item && use(item.id);
     };

@@ -15,7 +15,10 @@ export function followSkiaObjects() {
   const create = Object.create.bind(Object);
   const original: unknown = Reflect.get(Object, 'create');
   const births = new Map<Handle, Error>();
+  const { stackTraceLimit } = Error;
   let made = 0;
+  // The test runner's long stacks would be most of the cost.
+  Error.stackTraceLimit = 10;
 
   function forgetFreed(): void {
     for (const handle of births.keys()) if (handle.isDeleted()) births.delete(handle);
@@ -47,6 +50,9 @@ export function followSkiaObjects() {
         return room <= 0;
       });
     },
-    stop: () => Reflect.set(Object, 'create', original),
+    stop(): void {
+      Reflect.set(Object, 'create', original);
+      Error.stackTraceLimit = stackTraceLimit;
+    },
   };
 }

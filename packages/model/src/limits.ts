@@ -30,6 +30,8 @@ export const LIMITS = {
   modelSheetSidePx: 3_072,
   colorsInPalette: 1_000,
   importedImageMegapixels: 200,
+  /** As in a JPEG. Shrinking takes memory for each pixel of a row, however few rows there are. */
+  importedImageSidePx: 65_500,
   importedImageBytes: 128 * 1024 * 1024,
   importedSoundBytes: 1024 * 1024 * 1024,
   /** Any other imported file, and all that is in an archive. */

@@ -76,6 +76,7 @@ test('an ABR gives its computed brushes our round tips, and its sampled ones the
 test.each([
   [gbr({}).subarray(0, -1), 'is damaged or cut short'],
   [gbr({ width: 2 ** 31 }), 'is damaged or cut short'],
+  [gbr({ width: 65_501, pixels: Buffer.alloc(65_501) }), 'at most 65500 px a side'],
   [gbr({ depth: 18 }), 'neither 8-bit grey nor 8-bit RGBA'],
   [Buffer.concat([words(6, 2), Buffer.from('8BIMsamp'), longs(99)]), 'is damaged or cut short'],
   [words(6, 2), 'has no brushes'],

@@ -49,6 +49,8 @@ function withinRange({ width, ...others }: FoundBrush['settings']): ImportedBrus
 
 /** Black, with the tip as its alpha. */
 async function pngOf({ width, height, cover }: Stamp): Promise<Uint8Array> {
+  if (Math.max(width, height) > LIMITS.importedImageSidePx)
+    throw new FormatError(`An imported tip is at most ${LIMITS.importedImageSidePx} px a side.`);
   const { data, info } = await sharp(cover, { raw: { width, height, channels: 1 } })
     .resize(LIMITS.tipSidePx, LIMITS.tipSidePx, { fit: 'inside', withoutEnlargement: true })
     .extractChannel(0)

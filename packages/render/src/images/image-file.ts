@@ -26,11 +26,11 @@ export interface ImageHeader {
   readonly megapixels: number;
 }
 
-function headerOf(bytes: Uint8Array): ImageHeader | undefined {
+function headerOf(bytes: Uint8Array): (Size & { format: ImageFormat }) | undefined {
   try {
     const { type = '', width, height } = imageSize(bytes);
     const format = FORMATS[type];
-    return format && { format, megapixels: (width * height) / 1e6 };
+    return format && { format, width, height };
   } catch {
     return undefined;
   }
@@ -46,11 +46,14 @@ export function readImageHeader(bytes: Uint8Array): ImageHeader | string {
   const header = headerOf(bytes);
   if (!header)
     return 'That file is not an image. Choose a PNG, JPEG, HEIC, WebP, AVIF, GIF, TIFF or BMP file.';
-  const most = LIMITS.importedImageMegapixels;
-  if (header.megapixels > most) {
-    return `An imported image is at most ${most} megapixels, and that one is ${Math.ceil(header.megapixels)}.`;
+  const { format, width, height } = header;
+  const [megapixels, most] = [(width * height) / 1e6, LIMITS.importedImageMegapixels];
+  if (megapixels > most) {
+    return `An imported image is at most ${most} megapixels, and that one is ${Math.ceil(megapixels)}.`;
   }
-  return imageBytesFlaw(bytes.length) ?? header;
+  if (Math.max(width, height) > LIMITS.importedImageSidePx)
+    return `An imported image is at most ${LIMITS.importedImageSidePx} px a side.`;
+  return imageBytesFlaw(bytes.length) ?? { format, megapixels };
 }
 
 /** The largest size of the same shape that fits. */

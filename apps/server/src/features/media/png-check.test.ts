@@ -1,6 +1,7 @@
 import { createCanvas } from '@napi-rs/canvas';
 import { expect, test } from 'vitest';
 import { makePng } from '../../testing/png.ts';
+import { pngChunk } from '../images/png-tags.ts';
 import { pngFlaw } from './png-check.ts';
 
 const DAMAGED = 'That PNG is damaged or cut short.';
@@ -47,4 +48,21 @@ test('a PNG is refused if it is cut anywhere, changed anywhere, or has anything 
     expect(await pngFlaw(Buffer.from(png).fill(png[at]! ^ 1, at, at + 1))).toBe(DAMAGED);
   }
   expect(await pngFlaw(Buffer.concat([png, Buffer.from('x')]))).toBe(DAMAGED);
+});
+
+test.each([
+  ['tEXt', 4, undefined],
+  ['pH\0s', 4, DAMAGED],
+  ['WHAT', 4, DAMAGED],
+  ['IHDR', 13, DAMAGED],
+  ['PLTE', 3, undefined],
+  ['PLTE', 4, DAMAGED],
+])('a chunk %j of %i bytes is taken only if decoders take it', async (type, length, flaw) => {
+  const [png, afterHeader] = [makePng(), 33];
+  const parts = [
+    png.subarray(0, afterHeader),
+    pngChunk(type, Buffer.alloc(length)),
+    png.subarray(afterHeader),
+  ];
+  expect(await pngFlaw(Buffer.concat(parts))).toBe(flaw);
 });

@@ -1,8 +1,9 @@
 import { LIMITS } from '@pegbar/model';
 import { createInflate } from 'node:zlib';
-import { chunksOf, PNG_SIGNATURE } from './png-chunks.ts';
+import { chunksOf, PNG_SIGNATURE, type Chunk } from './png-chunks.ts';
 
 const PALETTED = 3;
+const MOST_COLORS = 256;
 const LAST_FILTER = 4;
 const LARGEST_PIECE_BYTES = 2 ** 21;
 
@@ -64,6 +65,16 @@ async function unpacksToRows(packed: Buffer, rows: readonly number[]): Promise<b
   return row === rows.length && next === 0;
 }
 
+/** Decoders give up on a name that is not four letters, and on a vital chunk that they do not expect where it is. */
+function areInOrder(chunks: readonly Chunk[], isPaletted: boolean): boolean {
+  const kinds = chunks.map(({ type, data: { length } }) => {
+    if (type === 'PLTE') return length > 0 && length <= 3 * MOST_COLORS && length % 3 === 0 ? 'P' : '!';
+    if (type === 'IDAT') return 'D';
+    return /^[a-z][A-Za-z]{3}$/.test(type) ? '-' : '!';
+  });
+  return (isPaletted ? /^-*P-*D+-*$/ : /^-*(P-*)?D+-*$/).test(kinds.join(''));
+}
+
 const LAYER_BITMAP = { name: "A layer's bitmap", sidePx: LIMITS.bitmapSidePx };
 
 /** Says why a file cannot be stored. A key is written once, so a broken file could never be mended. */
@@ -81,7 +92,7 @@ export async function pngFlaw(
     return `${name} is 1 to ${sidePx} px a side.`;
   }
   const rows = rowLengths(header.data, width, height);
-  const lacksPalette = header.data[9] === PALETTED && !chunks.some(({ type }) => type === 'PLTE');
+  if (!rows || !areInOrder(chunks, header.data[9] === PALETTED)) return damaged;
   const packed = Buffer.concat(chunks.filter(({ type }) => type === 'IDAT').map(({ data }) => data));
-  return rows && !lacksPalette && (await unpacksToRows(packed, rows)) ? undefined : damaged;
+  return (await unpacksToRows(packed, rows)) ? undefined : damaged;
 }

@@ -154,6 +154,7 @@ test.each([
   ['a.txt', 'Hello', 'is not something that Pegbar imports'],
   ['a.png', '', '“a.png” is empty'],
   ['a.png', shade(1).subarray(0, 45), '“a.png” is damaged'],
+  ['a.png', pngClaiming(16_000_000, 2), 'at most 65500 px a side'],
   ['a.png', pngClaiming(20_000, 20_000), 'at most 200 megapixels'],
   ['a.pegbar', 'Hello', 'not a zip archive'],
   ['a.xdts', '{}', 'is not an XDTS timesheet'],

@@ -146,6 +146,15 @@ test('a sound that is too long, or whose time runs out, leaves no file', async (
   expect(await isStored(server, `films/${film.filmId}`)).toBe(false);
 });
 
+test('a large file that is too long is refused before any of it is decoded', async () => {
+  async function firstPiece(seconds: number) {
+    const path = await onDisk('long.wav', makeWav({ seconds, sampleRate: 22_050, valueAt: () => 0 }));
+    for await (const piece of decodeSound(server.services.ffmpeg, path, NEVER, 1)) return piece.length;
+  }
+  await expect(firstPiece(62)).rejects.toThrow('A sound lasts at most 1 minutes.');
+  expect(await firstPiece(60)).toBe(44 + 2 * 5 * 48_000);
+});
+
 test('a file over 1 GB is refused before it is sent', async () => {
   const headers = {
     authorization: `Bearer ${artist.token}`,
