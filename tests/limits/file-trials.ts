@@ -27,6 +27,14 @@ function pngOfLength(bytes: number): Buffer<ArrayBuffer> {
   return Buffer.concat([png.subarray(0, -CHUNK_FRAME_BYTES), padding, png.subarray(-CHUNK_FRAME_BYTES)]);
 }
 
+/** The start of a WAV whose last chunk, which readers pass over, takes it to that length. */
+function wavPaddedTo(bytes: number): Buffer {
+  const wav = Buffer.concat([makeWav({ seconds: 1, valueAt: () => 0 }), Buffer.from('JUNK....')]);
+  wav.writeUInt32LE(bytes - 8, 4);
+  wav.writeUInt32LE(bytes - wav.length, wav.length - 4);
+  return wav;
+}
+
 /** Zeros follow the content, and take no room on the disk. */
 async function fileOfLength(name: string, content: Uint8Array, bytes = content.length): Promise<string> {
   const path = join(await tempFolder(), name);
@@ -127,12 +135,13 @@ export const FILE_TRIALS: Trial[] = [
     most: LIMITS.importedSoundBytes,
     words: '1024 MB',
     prepare: (scene, bytes) =>
-      sendLarge(scene, `/films/${scene.shot.filmId}/sounds`, { start: makeWav({ seconds: 1, valueAt: () => 0 }), bytes }),
+      sendLarge(scene, `/films/${scene.shot.filmId}/sounds`, { start: wavPaddedTo(bytes), bytes }),
   },
   {
     what: 'bytes of an imported file',
     most: LIMITS.importedFileBytes,
     words: '1 GB',
+    isCountedAsItArrives: true,
     async prepare(scene, bytes) {
       const start = (await shotFiles(await tempFolder()))['a.psd']!;
       return sendLarge(scene, `/films/${scene.shot.filmId}/shots/import`, { start, bytes, name: 'a.psd' });

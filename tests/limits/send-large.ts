@@ -15,7 +15,11 @@ interface LargeFile {
 }
 
 /** Posts a file that is never in memory, and stops sending once the server has answered. */
-export function sendLarge({ server, admin }: Scene, path: string, { start, bytes, name }: LargeFile): Attempt {
+export function sendLarge(
+  { server, admin }: Scene,
+  path: string,
+  { start, bytes, name }: LargeFile,
+): Attempt {
   const [head, tail, type] = name
     ? [
         `--b\r\ncontent-disposition: form-data; name="file"; filename="${name}"\r\n\r\n`,

@@ -47,9 +47,7 @@ export function handActions(player: Player): Actions {
     ...Object.fromEntries(TOOLS.map((tool) => [`drag with ${tool}`, dragWith(tool)])),
     stroke: dragWith('brush'),
     'stroke on top'() {
-      const top = editor.cursor.current.drawing?.layers.findLast(
-        ({ kind, visible }) => kind === 'paint' && visible,
-      );
+      const top = player.layers().findLast(({ kind, visible }) => kind === 'paint' && visible);
       if (top) editor.cursor.selectLayer(top.id);
       view.reset();
       dragWith('brush')();

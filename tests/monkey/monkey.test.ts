@@ -5,20 +5,28 @@ import { startTestServer } from '@pegbar/server/testing';
 import { setImmediate as nextTurn } from 'node:timers/promises';
 import { afterAll, expect, onTestFailed, onTestFinished, test } from 'vitest';
 import { drive, until } from '../../packages/editor/src/testing/shot-driver.ts';
-import { testDevice } from '../../packages/editor/src/testing/test-device.ts';
+import {
+  OFFLINE,
+  testDevice,
+  type DeviceOptions,
+  type Interceptor,
+} from '../../packages/editor/src/testing/test-device.ts';
 import { handActions, toolActions, viewActions } from './canvas-actions.ts';
 import { keyActions, layerActions, timelineActions } from './panel-actions.ts';
 import { differencesOf, layerPixels, serversFilm, showOnlyArtwork, smallDisplay } from './pictures.ts';
 import { playerOf, SHOT_SIZE, type Shot } from './player.ts';
 import { followSkiaObjects } from './skia-objects.ts';
 
-const { PEGBAR_SEEDS = '1', PEGBAR_FIRST_SEED = '1' } = process.env;
+const { PEGBAR_SEEDS = '1', PEGBAR_FIRST_SEED = '3' } = process.env;
 const SEEDS = Array.from({ length: Number(PEGBAR_SEEDS) }, (_, i) => Number(PEGBAR_FIRST_SEED) + i);
 const ACTIONS_IN_SEED = 400;
 /** Of 255. The server has another build of Skia, and their rounding adds up over a stack of layers. */
 const MOST_ROUNDING = 8;
 /** Commands show what they throw as a message. These are the words of a bug, and not of a refusal. */
 const THROWN = /Cannot (read|pass)|is not a function|deleted object|undefined|NaN|Invalid/;
+
+const ONLY_OPENING: Interceptor = (request, send) =>
+  /\/(content|lock)/.test(request) ? send() : OFFLINE(request, send);
 
 const server = await startTestServer();
 afterAll(() => server.close());
@@ -88,7 +96,7 @@ test.each(SEEDS)('a monkey breaks, leaks and loses nothing (seed %i)', { timeout
     expect(skiaObjects.made()).toBeGreaterThan(ACTIONS_IN_SEED);
     expect([...new Set(skiaObjects.alive())]).toEqual([]);
   });
-  async function open(options: { watch?: boolean }) {
+  async function open(options: DeviceOptions) {
     const random = new Random(options.watch ? -seed : seed);
     const shot = await drive(server, token, id, { ...options, random: () => random.fraction() });
     const display = smallDisplay(shot);
@@ -99,7 +107,10 @@ test.each(SEEDS)('a monkey breaks, leaks and loses nothing (seed %i)', { timeout
     return { shot, display };
   }
 
-  const { shot, display } = await open({});
+  // Odd seeds play offline and save at the end, so they repeat exactly. Even ones race the server's answers.
+  const isOffline = seed % 2 === 1;
+  const { shot, display } = await open(isOffline ? { network: ONLY_OPENING } : {});
+  if (isOffline) shot.network.intercept = OFFLINE;
   const { input, playback, queue, across, previews } = shot.editor;
   const thrown = thrownInQueue(shot);
   await play(shot, new Random(seed), story);
@@ -111,6 +122,7 @@ test.each(SEEDS)('a monkey breaks, leaks and loses nothing (seed %i)', { timeout
   );
   showOnlyArtwork(shot);
 
+  shot.network.intercept = undefined;
   expect(await shot.save()).toBe('saved');
   expect([...thrown, ...shot.messages.filter((message) => THROWN.test(message))]).toEqual([]);
   expect(previews.isShowing).toBe(false);
