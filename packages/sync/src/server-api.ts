@@ -42,7 +42,8 @@ export interface ServerApi {
     path: string,
     body?: unknown,
   ): Promise<Answer>;
-  download(path: string): Promise<Uint8Array>;
+  /** `onAnswer` is called once the server has answered, and only the transfer is left. */
+  download(path: string, onAnswer?: () => void): Promise<Uint8Array>;
   /** `uploadsAtOnce` counts this one and those that share the link with it. */
   uploadPng(key: string, png: Uint8Array, uploadsAtOnce?: number): Promise<void>;
   /** Has the server turn an image file into an upright sRGB PNG that fits within a size. */
@@ -116,13 +117,11 @@ export function createServerApi({ address, token, fetch }: ServerAccess): Server
         async (response) => (response.status === 204 ? undefined : await response.json()) as Answer,
       );
     },
-    download: (path) =>
-      send(
-        path,
-        { method: 'GET' },
-        DOWNLOAD_TIMEOUT_MS,
-        async (response) => new Uint8Array(await response.arrayBuffer()),
-      ),
+    download: (path, onAnswer) =>
+      send(path, { method: 'GET' }, DOWNLOAD_TIMEOUT_MS, async (response) => {
+        onAnswer?.();
+        return new Uint8Array(await response.arrayBuffer());
+      }),
     uploadPng: (key, png, uploadsAtOnce = 1) =>
       send(
         `/media/${key}`,

@@ -1,5 +1,5 @@
 import type { Graphics } from '@pegbar/render';
-import { isGone, type ServerApi } from '@pegbar/sync';
+import { isGone, type Clock, type ServerApi } from '@pegbar/sync';
 import type { SkImage } from '@shopify/react-native-skia';
 import { LRUCache } from 'lru-cache';
 import { ImageCache } from '../bitmaps/image-cache.ts';
@@ -13,10 +13,15 @@ const DECODED_BYTES = 40 * 2 ** 20;
 const DOWNLOADS_AHEAD_AT_ONCE = 4;
 const DOWNLOADS_AT_ONCE = 5;
 const DECODES_AT_ONCE = 3;
+/** Four transfers at once that each take this long bring barely one picture for each frame. */
+const SLOW_TRANSFER_MS = 120;
+/** Ends the name of a picture at half its size. */
+const SMALL = '-small';
 
 interface PicturesParts {
   readonly api: ServerApi;
   readonly graphics: Graphics;
+  readonly clock: Clock;
   readonly failures: Failures;
   readonly onSettled: () => void;
   /** The server no longer has a picture, because its clip has changed. */
@@ -33,6 +38,10 @@ interface Wanted {
 
 const namesIn = (showings: readonly Showing[]) => showings.flatMap(({ picture }) => picture ?? []);
 
+function addressOf({ path }: Clip, name: string): string {
+  return `${path}/reel/pictures/${name.replace(SMALL, '')}.jpg${name.endsWith(SMALL) ? '?size=small' : ''}`;
+}
+
 /** The server's rendered pictures: many seconds of them as files, and the next few decoded. */
 export class Pictures {
   readonly #parts: PicturesParts;
@@ -47,6 +56,7 @@ export class Pictures {
   readonly #downloading = new Set<string>();
   readonly #decoding = new Set<string>();
   #isDisposed = false;
+  #transferMs = 0;
 
   constructor(parts: PicturesParts) {
     this.#parts = parts;
@@ -57,6 +67,16 @@ export class Pictures {
 
   readonly hasFile = ({ picture }: Showing): boolean =>
     picture !== undefined && this.#fileOf(picture) !== undefined;
+
+  /** A server that is slow to draw does not count, since smaller pictures would come no sooner from it. */
+  get isLinkSlow(): boolean {
+    return this.#transferMs > SLOW_TRANSFER_MS;
+  }
+
+  readonly smallUnlessAtHand = (showing: Showing): Showing =>
+    showing.picture === undefined || this.hasFile(showing)
+      ? showing
+      : { ...showing, picture: showing.picture + SMALL };
 
   /** `onScreen` stays decoded, for the next time that the display is resized. */
   want({ now, soon, later }: Wanted, onScreen: readonly Showing[]): void {
@@ -92,10 +112,13 @@ export class Pictures {
   }
 
   async #download(clip: Clip, name: string): Promise<void> {
-    const { api, failures, onSettled, onOutdated } = this.#parts;
+    const { api, clock, failures, onSettled, onOutdated } = this.#parts;
     this.#downloading.add(name);
     try {
-      const file = await api.download(`${clip.path}/reel/pictures/${name}.jpg`);
+      let answeredMs = clock.now();
+      const file = await api.download(addressOf(clip, name), () => (answeredMs = clock.now()));
+      // A running mean, so that one busy moment of the device does not decide it.
+      this.#transferMs += (clock.now() - answeredMs - this.#transferMs) / 4;
       this.#files.set(name, file);
       if (this.#wantedFiles.has(name)) this.#wantedFiles.set(name, file);
       failures.clear(name);

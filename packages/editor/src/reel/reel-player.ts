@@ -57,6 +57,8 @@ export class ReelPlayer {
   /** A frame that is shown once it arrives, even if the playhead has moved on. Or a quick drag would show nothing. */
   #chasedFrame: number | undefined;
   #reserveSeconds = FIRST_RESERVE_SECONDS;
+  /** The link could not keep up. From then on it plays small pictures, and stops on whole ones. */
+  #playsSmall = false;
   #restTimer: unknown;
   #isRequested = false;
   #isClosed = false;
@@ -96,7 +98,7 @@ export class ReelPlayer {
     this.#playback = playback;
     this.#failures = failures;
     this.#reels = reels;
-    this.#pictures = new Pictures({ api, graphics, failures, onOutdated, onSettled: this.#update });
+    this.#pictures = new Pictures({ api, graphics, clock, failures, onOutdated, onSettled: this.#update });
     this.#sound = openReelSound({ platform, playback, cursor, reels, fps, onPiece: this.#update });
     this.screen = new ReelScreen(graphics, this.#pictures);
     this.#update();
@@ -202,10 +204,15 @@ export class ReelPlayer {
   }
 
   #showingAt(frame: number): readonly Showing[] {
-    return momentAt(this.#programme.lanes, this.#reels.reelOf, frame).lanes;
+    const { lanes } = momentAt(this.#programme.lanes, this.#reels.reelOf, frame);
+    return this.state.getState().isPlaying ? this.#asPlayed(lanes) : lanes;
   }
 
-  #showingFor(seconds: number): Showing[] {
+  #asPlayed(showings: readonly Showing[]): readonly Showing[] {
+    return this.#playsSmall ? showings.map(this.#pictures.smallUnlessAtHand) : showings;
+  }
+
+  #showingFor(seconds: number): readonly Showing[] {
     const { frame, frameCount, isLooping } = this.state.getState();
     const frames = Math.min(seconds * this.#fps, isLooping ? Infinity : frameCount + 1 - frame);
     const moments = momentsFrom(
@@ -215,7 +222,7 @@ export class ReelPlayer {
       frames,
       this.#playback.loop,
     );
-    return moments.flatMap(({ lanes }) => lanes);
+    return this.#asPlayed(moments.flatMap(({ lanes }) => lanes));
   }
 
   readonly #refresh = (): void => {
@@ -266,6 +273,7 @@ export class ReelPlayer {
       if (now.every(hasFile)) return;
       this.#playback.pause();
       this.#reserveSeconds = LATER_RESERVE_SECONDS;
+      this.#playsSmall ||= this.#pictures.isLinkSlow;
     } else if (
       isShown &&
       this.#showingFor(this.#reserveSeconds).every(hasFile) &&

@@ -133,6 +133,36 @@ test('without the server it waits and says why, and then plays on without losing
   expect([reel.state().frame, reel.state().error, reel.lines()]).toEqual([25, undefined, [300]]);
 });
 
+test.each([
+  ['link', ['?size=small', '']],
+  ['server', ['']],
+])('after a stall with a slow %s, a picture is played and then stopped on as %j', async (slow, queries) => {
+  const { first, second } = await twoShots();
+  await first.api.json('PATCH', `/shots/${first.id}`, { cutFrames: 480 });
+  const reel = await watchReel(first, await filmProgramme(first));
+  reel.network.intercept = async (_request, send) => {
+    const response = await send();
+    const bytes = await response.clone().arrayBuffer();
+    if (slow === 'server') reel.clock.advance(2_000);
+    response.arrayBuffer = async () => {
+      if (slow === 'link') reel.clock.advance(2_000);
+      return bytes;
+    };
+    return response;
+  };
+  await reel.linesAt(13);
+  await until(() => reel.downloadsUnderWay() === 0);
+  reel.network.intercept = undefined;
+  reel.player.play();
+  await until(() => !reel.state().isWaiting);
+  reel.clock.advance(20_000);
+  reel.drawFrame();
+  await until(() => !reel.state().isWaiting && reel.lines().includes(300));
+  await reel.linesAt(490);
+  const asked = reel.requests.filter((request) => request.includes(`${second.id}/reel/pictures`));
+  expect(asked.map((request) => request.split('.jpg')[1])).toEqual(queries);
+});
+
 test('a shot loops by itself', async () => {
   const { first } = await twoShots();
   const reel = await watchReel(first, await filmProgramme(first));

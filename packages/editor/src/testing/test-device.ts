@@ -54,9 +54,9 @@ export async function testDevice(server: TestServer, token: string, options: Dev
     },
   });
   let downloads = 0;
-  function download(path: string): Promise<Uint8Array> {
+  function download(path: string, onAnswer?: () => void): Promise<Uint8Array> {
     downloads++;
-    return api.download(path).finally(() => downloads--);
+    return api.download(path, onAnswer).finally(() => downloads--);
   }
   const sockets = testSockets();
   const workspace = await openWorkspace({

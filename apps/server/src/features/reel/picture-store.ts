@@ -9,9 +9,20 @@ import type { PlannedShot, ShotPlan } from './shot-plan.ts';
 // These files have no rows. So backups leave them out, and the collector takes them as strays after 30 days.
 
 const LONGEST_SIDE_PX = 1_280;
+const SMALL_QUALITY = 70;
 
 export const reelFolderOf = ({ id, filmId }: Pick<PlannedShot, 'id' | 'filmId'>) =>
   `films/${filmId}/reel/${id}`;
+
+/** For a slow link. It takes far less than drawing the picture again, so it is not stored. */
+export async function halfSize(jpeg: Buffer): Promise<Buffer> {
+  const { default: sharp } = await import('sharp');
+  const side = LONGEST_SIDE_PX / 2;
+  return sharp(jpeg)
+    .resize(side, side, { fit: 'inside', withoutEnlargement: true })
+    .jpeg({ quality: SMALL_QUALITY })
+    .toBuffer();
+}
 
 /** The rendered pictures of shots. It is only a cache, so a store that cannot be written to fails no request. */
 export function createPictureStore({ files, jobs }: Pick<Services, 'files' | 'jobs'>, app: FastifyInstance) {

@@ -14,7 +14,8 @@ async function paintedShot(filmId?: string) {
   const shot = await newShot(ada, filmId);
   await shot.send({ ops: [shot.paint(await shot.upload(1)), shot.hold(4)] });
   const holds = async () => shotReelSchema.parse(await ada.json('GET', `/shots/${shot.id}/reel`)).holds;
-  const ask = (picture: string) => ada.send('GET', `/shots/${shot.id}/reel/pictures/${picture}.jpg`);
+  const ask = (picture: string, query = '') =>
+    ada.send('GET', `/shots/${shot.id}/reel/pictures/${picture}.jpg${query}`);
   return {
     ...shot,
     holds,
@@ -47,8 +48,10 @@ test('a picture is stored once it is asked for, and served from there after a re
   const shot = await paintedShot();
   await shot.holds();
   expect(await shot.stored()).toEqual([]);
-  const { jpeg } = await shot.render();
+  const { picture, jpeg } = await shot.render();
   expect(await loadImage(jpeg)).toMatchObject({ width: 1280, height: 720 });
+  const small = await (await shot.ask(picture, '?size=small')).bytes();
+  expect(await loadImage(small)).toMatchObject({ width: 640, height: 360 });
 
   await server.services.files.remove(shot.picture(1).bitmapKey!);
   await server.stop();

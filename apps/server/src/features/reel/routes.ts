@@ -1,4 +1,5 @@
 import { idSchema, pictureNameSchema, shotReelSchema, type ShotReel } from '@pegbar/model';
+import { z } from 'zod';
 import type { Routes } from '../../platform/http/create-http-app.ts';
 import { fileAnswer, idParamsSchema, UNCHECKED_ANSWERS } from '../../platform/http/schemas.ts';
 import type { Services } from '../../services.ts';
@@ -6,7 +7,7 @@ import { membersOf } from '../access/access.ts';
 import { requireShot } from '../shots/shot-rows.ts';
 import { contentOfVersion } from '../versions/past-records.ts';
 import { requireVersion } from '../versions/version-rows.ts';
-import { createPictureStore } from './picture-store.ts';
+import { createPictureStore, halfSize } from './picture-store.ts';
 import { createPlanCache, planShot, type ShotPlan } from './shot-plan.ts';
 
 const SUBJECTS = [
@@ -73,13 +74,14 @@ export function reelRoutes(app: Routes, { database, contents, files, jobs }: Nee
         schema: {
           summary: `One picture of ${words}, with its guides`,
           params: params.extend({ picture: pictureNameSchema }),
+          querystring: z.object({ size: z.enum(['whole', 'small']).default('whole') }),
           response: { 200: fileAnswer('image/jpeg', 'The picture.') },
         },
       },
       async (request, reply) => {
         const jpeg = await pictures.jpegOf(await planOf(request.params), request.params.picture);
         reply.type('image/jpeg');
-        return jpeg;
+        return request.query.size === 'small' ? halfSize(jpeg) : jpeg;
       },
     );
   }

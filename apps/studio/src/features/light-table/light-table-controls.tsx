@@ -46,6 +46,9 @@ export function LightTableControls({ side }: { side: 'left' | 'right' }) {
   const chosenId = useStore(shifter.state, (state) => state.chosenId);
   const anchor = useRef<View>(null);
   const [open, setOpen] = useState(false);
+  const isReadingNotes = useStore(useEditor().notes.state, ({ isReading }) => isReading);
+  // A phone has little room above its notes, and the frame needs it.
+  if (isPhone && isReadingNotes) return null;
   return (
     <>
       <View style={[styles.place, place, { [side]: space.sm }]}>

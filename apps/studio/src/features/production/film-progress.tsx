@@ -101,5 +101,5 @@ const styles = StyleSheet.create({
     overflow: 'hidden',
     backgroundColor: colors.border,
   },
-  words: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-between', columnGap: space.xs },
+  words: { flexDirection: 'row', flexWrap: 'wrap', columnGap: space.xs },
 });
