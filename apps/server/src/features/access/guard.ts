@@ -83,7 +83,7 @@ export function guardRoutes(app: FastifyInstance, services: GuardParts): void {
   const stillArriving = new WeakSet<FastifyRequest>();
   app.addHook('onRequest', async (request) => {
     await admitRequest(services, request);
-    if (!request.raw.complete) stillArriving.add(request);
+    if (request.method !== 'GET' && !request.raw.complete) stillArriving.add(request);
   });
 
   // A sender can take as long as they like over a body, and may have been removed by its end.

@@ -6,6 +6,7 @@ import {
   type ShotWelcome,
   type ToShot,
 } from '@pegbar/model';
+import { z } from 'zod';
 import { timestamp } from '../../platform/clock.ts';
 import { followClaims } from '../claims/socket-claims.ts';
 import { currentLock } from '../locks/lock-rows.ts';
@@ -13,6 +14,10 @@ import { requireShot } from '../shots/shot-rows.ts';
 import { frameOf } from './outlet.ts';
 import { filmTopic, shotTopic, type RoomMessage } from './topics.ts';
 import { PONG, type Visit } from './visit.ts';
+
+let compiled: typeof toShotSchema | undefined;
+/** Each artist sends sixty messages a second, so their check is compiled, once someone has come. */
+const compiledToShot = () => (compiled ??= z.compile(toShotSchema));
 
 /** `/ws/shots/{id}`: saved changes, the lock, presence, and strokes as they are drawn. */
 export async function enterShot(visit: Visit): Promise<void> {
@@ -83,5 +88,5 @@ export async function enterShot(visit: Visit): Promise<void> {
   connection.onClose(() => [room, film].forEach((each) => each.vanish(peerId)));
   admission.onRenamed = appear;
   appear();
-  connection.expect(toShotSchema, receive);
+  connection.expect(compiledToShot(), receive);
 }
