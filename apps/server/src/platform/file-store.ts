@@ -1,7 +1,9 @@
 import { LRUCache } from 'lru-cache';
 import { randomUUID } from 'node:crypto';
-import { access, link, mkdir, open, readdir, readFile, rm, rmdir, stat, unlink } from 'node:fs/promises';
+import fs from 'node:fs';
+import { access, mkdir, readdir, readFile, rm, rmdir, stat } from 'node:fs/promises';
 import { dirname, join, posix } from 'node:path';
+import { promisify } from 'node:util';
 import { DAY_MS } from './clock.ts';
 import { codeOf } from './errors.ts';
 
@@ -46,21 +48,27 @@ async function unlessMissing<Result>(work: Promise<Result>): Promise<Result | un
   }
 }
 
+// Only writing and flushing wait for the disk. The other calls are made at once: on a busy server, each trip to the
+// thread pool would cost a save a whole turn of the event loop.
+
 async function writeAndFlush(path: string, bytes: Uint8Array): Promise<void> {
-  const file = await open(path, 'wx', 0o600);
+  const file = fs.openSync(path, 'wx', 0o600);
   try {
-    await file.writeFile(bytes);
-    await file.sync();
+    await promisify(fs.writeFile)(file, bytes);
+    await promisify(fs.fsync)(file);
   } finally {
-    await file.close();
+    fs.closeSync(file);
   }
+}
+
+async function flushPresentFolder(path: string): Promise<void> {
+  const folder = fs.openSync(path, 'r');
+  await promisify(fs.fsync)(folder).finally(() => fs.closeSync(folder));
 }
 
 export async function flushFolder(path: string): Promise<void> {
   // Windows cannot flush a folder; NTFS journals its entries.
-  if (process.platform === 'win32') return;
-  const folder = await unlessMissing(open(path, 'r'));
-  if (folder) await folder.sync().finally(() => folder.close());
+  if (process.platform !== 'win32') await unlessMissing(flushPresentFolder(path));
 }
 
 /** Unlike a rename, a link never replaces a file, so of two racing writers exactly one wins. */
@@ -71,7 +79,7 @@ async function linkIfAbsent(
   triesLeft = 20,
 ): Promise<boolean> {
   try {
-    await link(from, to);
+    fs.linkSync(from, to);
     return true;
   } catch (error) {
     if (codeOf(error) === 'EEXIST') return false;
@@ -153,7 +161,7 @@ export async function openDiskStore(root: string): Promise<FileStore> {
           if (present) return 'conflict';
         }
       } finally {
-        await unlessMissing(unlink(draft));
+        fs.rmSync(draft, { force: true });
       }
       await Promise.all([flushFolder(dirname(path)), flushWayTo(folder)]);
       return 'stored';

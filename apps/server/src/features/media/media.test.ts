@@ -1,5 +1,6 @@
 import { createHash } from 'node:crypto';
-import { open, readdir } from 'node:fs/promises';
+import fs from 'node:fs';
+import { readdir } from 'node:fs/promises';
 import { join } from 'node:path';
 import { afterAll, beforeAll, expect, test, vi } from 'vitest';
 import { signedIn, type Person } from '../../testing/client.ts';
@@ -79,10 +80,8 @@ test('no path climbs out of its film', async () => {
 test('a full disk answers 507 and leaves no part of the file', async ({ skip }) => {
   skip(server.services.settings.cluster !== undefined, 'A cluster keeps no files on this disk.');
   const { path } = await newKey();
-  const anyFile = await open(import.meta.filename);
-  await anyFile.close();
   const full = Object.assign(new Error('no space left on device'), { code: 'ENOSPC' });
-  const flush = vi.spyOn(Object.getPrototypeOf(anyFile), 'sync').mockRejectedValueOnce(full);
+  const flush = vi.spyOn(fs, 'fsync').mockImplementationOnce((_file, done) => done(full));
   expect(await admin.problem('PUT', path, makePng())).toMatchObject({
     status: 507,
     detail: "The server's disk is full.",

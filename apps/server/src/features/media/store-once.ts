@@ -22,11 +22,12 @@ export async function storeOnce(
   bytes: Buffer<ArrayBuffer>,
   advice: string,
 ): Promise<StoredFile> {
-  if ((await files.putOnce(key, bytes)) === 'conflict') {
-    throw new HttpProblem(409, `That key holds another picture. ${advice}`);
-  }
-  const sha256 = Buffer.from(await crypto.subtle.digest('SHA-256', bytes)).toString('hex');
-  return { key, sizeBytes: bytes.length, sha256 };
+  const [outcome, digest] = await Promise.all([
+    files.putOnce(key, bytes),
+    crypto.subtle.digest('SHA-256', bytes),
+  ]);
+  if (outcome === 'conflict') throw new HttpProblem(409, `That key holds another picture. ${advice}`);
+  return { key, sizeBytes: bytes.length, sha256: Buffer.from(digest).toString('hex') };
 }
 
 /** For new files, after `error` kept them from being recorded. What stays behind, the collector finds. */
