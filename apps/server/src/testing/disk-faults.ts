@@ -1,5 +1,5 @@
 import { sql } from 'kysely';
-import fs from 'node:fs/promises';
+import fs from 'node:fs';
 import { syncBuiltinESMExports } from 'node:module';
 import type { Database } from '../platform/database/database.ts';
 
@@ -10,38 +10,55 @@ export type Fault = (typeof FILE_STEPS)[number] | 'database';
 /** Gives the room back. */
 type FreeDisk = () => Promise<void>;
 
-const noSpace = () =>
-  Promise.reject(Object.assign(new Error('ENOSPC: no space left on device'), { code: 'ENOSPC' }));
+type Done = (error: Error | null) => void;
+
+const noSpace = () => Object.assign(new Error('ENOSPC: no space left on device'), { code: 'ENOSPC' });
 
 /** Fails one step for every path in `folder`, below the real file store, which is not replaced. */
 export function failFileStep(folder: string, step: Fault): FreeDisk {
-  const real = { open: fs.open, mkdir: fs.mkdir, link: fs.link };
+  const { openSync, closeSync, linkSync, writeFile, fsync } = fs;
+  const { mkdir } = fs.promises;
   const failsAt = (path: unknown, at: Fault) => at === step && String(path).startsWith(folder);
+  const opened = new Map<number, { path: string; writes: boolean }>();
 
-  const faulty: Record<string, unknown> = {
-    mkdir: (...args: Parameters<typeof fs.mkdir>) =>
-      failsAt(args[0], 'mkdir') ? noSpace() : real.mkdir(...args),
-    link: (from: string, to: string) => (failsAt(to, 'link') ? noSpace() : real.link(from, to)),
-    async open(path: string, flags = 'r', mode?: number) {
+  const faulty = {
+    openSync(path: string, flags = 'r', mode?: number) {
       const writes = flags !== 'r';
-      if (writes && failsAt(path, 'create')) return noSpace();
-      const file = await real.open(path, flags, mode);
-      if (failsAt(path, writes ? 'flush' : 'flush folder')) file.sync = noSpace;
-      if (failsAt(path, 'write')) {
-        file.writeFile = (bytes: Uint8Array) =>
-          file.write(bytes.subarray(0, bytes.length >> 1)).then(noSpace);
-      }
+      if (writes && failsAt(path, 'create')) throw noSpace();
+      const file = openSync(path, flags, mode);
+      opened.set(file, { path, writes });
       return file;
     },
+    closeSync(file: number) {
+      opened.delete(file);
+      closeSync(file);
+    },
+    linkSync(from: string, to: string) {
+      if (failsAt(to, 'link')) throw noSpace();
+      linkSync(from, to);
+    },
+    writeFile(...args: [file: number, bytes: Uint8Array, done: Done]) {
+      const [file, bytes, done] = args;
+      if (!failsAt(opened.get(file)?.path, 'write')) return writeFile(...args);
+      writeFile(file, bytes.subarray(0, bytes.length >> 1), () => done(noSpace()));
+    },
+    fsync(file: number, done: Done) {
+      const { path, writes } = opened.get(file) ?? {};
+      if (failsAt(path, writes ? 'flush' : 'flush folder')) done(noSpace());
+      else fsync(file, done);
+    },
   };
+  const faultyMkdir = (...args: Parameters<typeof mkdir>) =>
+    failsAt(args[0], 'mkdir') ? Promise.reject(noSpace()) : mkdir(...args);
 
-  function install(functions: object): Promise<void> {
+  function install(functions: object, promised: object): Promise<void> {
     Object.assign(fs, functions);
+    Object.assign(fs.promises, promised);
     syncBuiltinESMExports();
     return Promise.resolve();
   }
-  void install(faulty);
-  return () => install(real);
+  void install(faulty, { mkdir: faultyMkdir });
+  return () => install({ openSync, closeSync, linkSync, writeFile, fsync }, { mkdir });
 }
 
 /** SQLite itself refuses to grow past this limit, with the error that a full disk gives. */
