@@ -64,7 +64,10 @@ export function pageOf({ send }: WebKit) {
       await send('POST', `${field}/value`, { text: text + ENTER });
     },
     async middleOf(xpath: string): Promise<Point> {
-      const { x, y, width, height } = await run('return arguments[0].getBoundingClientRect().toJSON()', await find(xpath));
+      const { x, y, width, height } = await run(
+        'return arguments[0].getBoundingClientRect().toJSON()',
+        await find(xpath),
+      );
       return { x: Math.round(x + width / 2), y: Math.round(y + height / 2) };
     },
     async drag([start, ...rest]: Point[]): Promise<void> {
